@@ -1,0 +1,12 @@
+import type { LatLng, Place, Route } from '@errand/core';
+
+/** What the server knows of the city's ground. Every answer comes from memory. */
+export interface City {
+  /** False until an extract is loaded: routes are then straight lines, and places a list of landmarks. */
+  hasStreets: boolean;
+  route(from: LatLng, to: LatLng): Route;
+  /** Best first. Without `near`, nearness is measured from the city's centre. */
+  searchPlaces(query: string, near?: LatLng): Place[];
+  /** A readable name and address for a pin, at the pin's own position. */
+  reverse(at: LatLng): Place;
+}

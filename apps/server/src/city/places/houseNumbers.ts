@@ -1,0 +1,60 @@
+import type { Place } from '@errand/core';
+import { between, metresBetween } from '../geometry';
+import type { House, PlaceRecord } from './placeRecord';
+
+/** Known numbers farther apart than this may lie round a bend, or belong to two numberings. */
+const INTERPOLATION_REACH_M = 700;
+/** A known number this close to the typed one shows that the stretch of street is the right one. */
+const CLOSE_NUMBERS = 40;
+
+const LEADING_NUMBER =
+  /^\s*(?:(?<alley>h[eẻ]m)|s[oố](?: nh[aà])?)?\s*(?<number>\d{1,4}(?:bis|[a-z]\d?)?(?:\s*[/-]\s*\d{1,4}[a-z]?)*)[\s,]+(?<street>\S.*)$/iu;
+
+export interface TypedAddress {
+  number: string;
+  isAlley: boolean;
+  street: string;
+}
+
+/** Reads "123 Lê Lợi", "số 12/3A, Lê Lợi" and "hẻm 12 Lê Lợi". */
+export function splitHouseNumber(text: string): TypedAddress | undefined {
+  const parts = LEADING_NUMBER.exec(text.normalize('NFC'))?.groups;
+  if (!parts) return undefined;
+  const number = parts.number!.replace(/\s/g, '').toUpperCase().replace('BIS', 'bis');
+  return { number, isAlley: parts.alley !== undefined, street: parts.street! };
+}
+
+/** The typed number on a street, with how sure its position is: from 0, the street's middle, to 1. */
+export function locateHouse(street: PlaceRecord, typed: TypedAddress): { place: Place; certainty: number } {
+  const name = `${typed.isAlley ? 'Hẻm ' : ''}${typed.number} ${street.name}`;
+  const found = (
+    { address, lat, lng }: Omit<Place, 'name'>,
+    certainty: number,
+  ): { place: Place; certainty: number } => ({
+    place: { name, address, lat, lng },
+    certainty,
+  });
+  const houses = street.houses ?? [];
+
+  // 12/3/5 is reached through alley 12/3, which opens off alley 12, which opens at number 12.
+  for (const parts = typed.number.split('/'); parts.length > 0; parts.pop()) {
+    const number = parts.join('/');
+    const house = houses.find((known) => known.number === number);
+    if (house) return found(house, 1);
+  }
+
+  const wanted = parseInt(typed.number);
+  const gap = (house: House): number => parseInt(house.number) - wanted;
+  const onStreet = houses.filter((house) => !house.number.includes('/'));
+  // Odd and even sides drift apart, so the same side is the better guide.
+  const cost = (house: House): number => Math.abs(gap(house)) + (gap(house) % 2 === 0 ? 0 : CLOSE_NUMBERS);
+  const [nearest, ...others] = onStreet.sort((a, b) => cost(a) - cost(b));
+  if (!nearest) return found(street, 0);
+
+  const beyond = others.find((house) => gap(house) * gap(nearest) < 0);
+  if (beyond && metresBetween(nearest, beyond) <= INTERPOLATION_REACH_M) {
+    const share = gap(nearest) / (gap(nearest) - gap(beyond));
+    return found({ ...nearest, ...between(nearest, beyond, share) }, 0.8);
+  }
+  return found(nearest, Math.abs(gap(nearest)) <= CLOSE_NUMBERS ? 0.6 : 0);
+}

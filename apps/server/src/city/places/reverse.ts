@@ -1,0 +1,46 @@
+import type { LatLng, Place } from '@errand/core';
+import Flatbush from 'flatbush';
+import type { City } from '../city';
+import { metresBetween } from '../geometry';
+import type { PlaceRecord } from './placeRecord';
+
+const HOUSE_RADIUS_M = 12;
+const NEARBY_M = 2000;
+const NEIGHBOURS = 24;
+
+export interface Surroundings {
+  streetAt(at: LatLng): string | undefined;
+  /** "Phường Bến Nghé, Quận 1", or nothing where no boundary is known. */
+  districtAt(at: LatLng): string;
+}
+
+/** Names a pin by the place or house that it is on, else its street, else a place nearby, else its coordinates. */
+export function createReverse(records: PlaceRecord[], surroundings?: Surroundings): City['reverse'] {
+  const spots: (Place & { radiusM: number })[] = [
+    ...records.filter((record) => record.radiusM > 0),
+    ...records.flatMap(({ name, houses = [] }) =>
+      houses.map((house) => ({ ...house, name: `${house.number} ${name}`, radiusM: HOUSE_RADIUS_M })),
+    ),
+  ];
+  const index = new Flatbush(Math.max(spots.length, 1));
+  for (const { lat, lng } of spots) index.add(lng, lat);
+  // Flatbush refuses to be empty, and an extract may hold nothing but roads.
+  if (spots.length === 0) index.add(0, 0);
+  index.finish();
+
+  return ({ lat, lng }) => {
+    const at = { lat, lng };
+    const nearest = index.neighbors(lng, lat, NEIGHBOURS).flatMap((position) => spots[position] ?? []);
+    const under = nearest.find((spot) => metresBetween(at, spot) <= spot.radiusM);
+    if (under) return { name: under.name, address: under.address, ...at };
+
+    const coordinates = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+    const address = surroundings?.districtAt(at) || coordinates;
+    const street = surroundings?.streetAt(at);
+    if (street) return { name: street, address, ...at };
+
+    const nearby = nearest.find((spot) => metresBetween(at, spot) <= NEARBY_M);
+    if (nearby) return { name: `Gần ${nearby.name}`, address, ...at };
+    return { name: coordinates, address: address === coordinates ? '' : address, ...at };
+  };
+}
