@@ -1,0 +1,89 @@
+import polyline from '@mapbox/polyline';
+import { getDistance, isPointInPolygon } from 'geolib';
+import type { LatLng, Route, ServiceArea } from './schemas/city';
+
+/** Bến Thành Market. */
+export const CITY_CENTRE: LatLng = { lat: 10.7725, lng: 106.698 };
+
+const DETOUR_FACTOR = 1.3;
+const CITY_SPEED_M_PER_S = 6;
+const BORDER_TOLERANCE_M = 0.01;
+export const METRES_PER_DEGREE = 111_320;
+
+export function straightDistanceM(from: LatLng, to: LatLng): number {
+  return getDistance(from, to);
+}
+
+export function encodePolyline(points: LatLng[]): string {
+  return polyline.encode(points.map(({ lat, lng }) => [lat, lng]));
+}
+
+export function decodePolyline(encoded: string): LatLng[] {
+  return polyline.decode(encoded).map(([lat, lng]) => ({ lat, lng }));
+}
+
+/** The route to use when there are no streets to follow. */
+export function straightRoute(from: LatLng, to: LatLng): Route {
+  const distanceM = Math.round(straightDistanceM(from, to) * DETOUR_FACTOR);
+  return {
+    distanceM,
+    durationS: Math.round(distanceM / CITY_SPEED_M_PER_S),
+    polyline: encodePolyline([from, to]),
+    approximate: true,
+  };
+}
+
+// Within one city the earth is flat enough, and this is many times faster than a great circle.
+function flatDistanceM(a: LatLng, b: LatLng): number {
+  const shrink = Math.cos((a.lat * Math.PI) / 180);
+  return Math.hypot(b.lat - a.lat, (b.lng - a.lng) * shrink) * METRES_PER_DEGREE;
+}
+
+function nearestOnSegment(point: LatLng, a: LatLng, b: LatLng): LatLng {
+  const shrink = Math.cos((a.lat * Math.PI) / 180) ** 2;
+  const north = b.lat - a.lat;
+  const east = b.lng - a.lng;
+  const along =
+    ((point.lat - a.lat) * north + (point.lng - a.lng) * east * shrink) / (north ** 2 + east ** 2 * shrink);
+  const share = Math.min(1, Math.max(0, along || 0));
+  return { lat: a.lat + north * share, lng: a.lng + east * share };
+}
+
+export function pathLengthM(path: LatLng[]): number {
+  return path.reduce((sum, point, index) => sum + flatDistanceM(path[index - 1] ?? point, point), 0);
+}
+
+export interface PathSplit {
+  behind: LatLng[];
+  ahead: LatLng[];
+  offPathM: number;
+}
+
+/** Cuts a path at its point nearest to a position. */
+export function splitAt(path: LatLng[], position: LatLng): PathSplit {
+  let best = { index: 0, point: position, offPathM: Infinity };
+  path.forEach((end, index) => {
+    const point = nearestOnSegment(position, path[index - 1] ?? end, end);
+    const offPathM = flatDistanceM(position, point);
+    if (offPathM < best.offPathM) best = { index, point, offPathM };
+  });
+  return {
+    behind: [...path.slice(0, best.index), best.point],
+    ahead: [best.point, ...path.slice(best.index)],
+    offPathM: best.offPathM,
+  };
+}
+
+/** The border counts as inside. */
+export function isInsidePolygon(point: LatLng, polygon: ServiceArea['polygon']): boolean {
+  const ring = polygon.map(([lat, lng]) => ({ lat, lng }));
+  return (
+    isPointInPolygon(point, ring) ||
+    splitAt([...ring, ...ring.slice(0, 1)], point).offPathM <= BORDER_TOLERANCE_M
+  );
+}
+
+/** Whether one active area holds every point. */
+export function isServed(points: LatLng[], areas: ServiceArea[]): boolean {
+  return areas.some((area) => area.active && points.every((point) => isInsidePolygon(point, area.polygon)));
+}

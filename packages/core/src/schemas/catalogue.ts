@@ -1,0 +1,79 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { latLngSchema } from './city';
+import { amountField, idField, pageQuerySchema, phoneField, requiredTextField, textField } from './fields';
+
+/** Searching for this tag means "giftable". */
+export const GIFT_TAG = 'gift';
+/** Tags that the gift picker offers as occasions. Each is also a card design. */
+export const OCCASIONS = ['birthday', 'thanks', 'love', 'congratulations', 'tet'] as const;
+
+export const supplierInputSchema = latLngSchema.extend({
+  name: requiredTextField(100),
+  originRegion: requiredTextField(100),
+  placeName: requiredTextField(200),
+  phone: phoneField,
+  approved: z.boolean().optional(),
+  suspended: z.boolean().optional(),
+});
+export type SupplierInput = z.input<typeof supplierInputSchema>;
+
+const productSupplierSchema = latLngSchema.extend({
+  id: idField,
+  name: z.string(),
+  originRegion: z.string(),
+  placeName: z.string(),
+});
+
+export const supplierSchema = productSupplierSchema.extend({
+  phone: z.string(),
+  approved: z.boolean(),
+  suspended: z.boolean(),
+});
+export type Supplier = z.output<typeof supplierSchema>;
+
+export const productInputSchema = z.object({
+  supplierId: idField,
+  name: requiredTextField(120),
+  nameEn: textField(120).optional(),
+  description: textField(2000).optional(),
+  descriptionEn: textField(2000).optional(),
+  price: amountField(LIMITS.price),
+  stock: z.int().min(0).max(1_000_000),
+  tags: z.array(textField(40)).max(20).optional(),
+  photos: z
+    .array(textField(100))
+    .max(8)
+    .optional()
+    .describe('Ids from POST /photos, or the paths made from them.'),
+  giftable: z.boolean().optional(),
+});
+export type ProductInput = z.input<typeof productInputSchema>;
+
+export const productSchema = z.object({
+  id: idField,
+  supplierId: idField,
+  supplier: productSupplierSchema,
+  name: z.string(),
+  nameEn: z.string().optional(),
+  description: z.string(),
+  descriptionEn: z.string().optional(),
+  price: z.int(),
+  stock: z.int(),
+  available: z.int().describe('Stock less what waiting orders have reserved.'),
+  tags: z.array(z.string()),
+  photos: z.array(z.string()).describe('Paths on this server.'),
+  giftable: z.boolean(),
+});
+export type Product = z.output<typeof productSchema>;
+
+const priceBound = z.coerce.number().int().min(0).max(LIMITS.price.max).optional();
+
+export const productQuerySchema = pageQuerySchema.extend({
+  q: textField(200).optional(),
+  tags: textField(400).optional().describe('Comma-separated.'),
+  supplierId: idField.optional(),
+  minPrice: priceBound,
+  maxPrice: priceBound,
+});
+export type ProductQuery = z.output<typeof productQuerySchema>;

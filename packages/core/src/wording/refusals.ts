@@ -1,0 +1,166 @@
+import { formatMoney } from '../amounts';
+import { LIMITS } from '../limits';
+import type { Lang } from '../text';
+
+/** Each refusal's HTTP status, English and Vietnamese. `{amount}` is filled from its details. */
+const REFUSALS = {
+  invalid_input: [400, 'Some of what was sent is not valid.', 'Có thông tin chưa hợp lệ.'],
+  wrong_code: [
+    400,
+    'That code is not right. Check it and try again.',
+    'Mã chưa đúng. Hãy kiểm tra và nhập lại.',
+  ],
+  code_expired: [
+    400,
+    'That code no longer works. Ask for a new one.',
+    'Mã này không còn hiệu lực. Hãy lấy mã mới.',
+  ],
+  sign_in_method_off: [
+    400,
+    'That way of signing in is not set up here.',
+    'Cách đăng nhập này chưa được bật.',
+  ],
+  bad_photo: [
+    400,
+    'That file is not a JPEG, PNG or WebP picture that we can read.',
+    'Không đọc được tệp này. Hãy dùng ảnh JPEG, PNG hoặc WebP.',
+  ],
+  signed_out: [401, 'Please sign in again.', 'Vui lòng đăng nhập lại.'],
+  insufficient_balance: [
+    402,
+    'Your wallet is {amount} short. Top up or pay another way.',
+    'Ví còn thiếu {amount}. Hãy nạp thêm hoặc chọn cách khác.',
+  ],
+  card_declined: [
+    402,
+    'Your card was declined. Try another card or pay another way.',
+    'Thẻ bị từ chối. Hãy thử thẻ khác hoặc cách thanh toán khác.',
+  ],
+  insufficient_funds: [
+    402,
+    'Your card has insufficient funds. Try another card.',
+    'Thẻ không đủ số dư. Hãy thử thẻ khác.',
+  ],
+  card_expired: [402, 'Your card has expired. Try another card.', 'Thẻ đã hết hạn. Hãy thử thẻ khác.'],
+  card_not_confirmed: [
+    402,
+    'Your bank did not confirm the payment. Nothing was charged.',
+    'Ngân hàng chưa xác nhận giao dịch. Bạn chưa bị trừ tiền.',
+  ],
+  payment_failed: [
+    402,
+    'The payment did not go through. Nothing was charged.',
+    'Thanh toán không thành công. Bạn chưa bị trừ tiền.',
+  ],
+  forbidden: [403, 'Your account cannot do this.', 'Tài khoản của bạn không có quyền làm việc này.'],
+  not_found: [404, 'We could not find that.', 'Không tìm thấy nội dung này.'],
+  order_limit: [
+    409,
+    `Limit of ${LIMITS.activeOrders} active orders reached`,
+    `Đã đạt giới hạn ${LIMITS.activeOrders} đơn đang hoạt động`,
+  ],
+  price_changed: [
+    409,
+    'The total is now {amount}. Please check it and confirm.',
+    'Tổng tiền hiện là {amount}. Hãy kiểm tra và xác nhận lại.',
+  ],
+  out_of_stock: [409, 'There is not enough stock for this order.', 'Không còn đủ hàng cho đơn này.'],
+  product_unavailable: [409, 'One of these products is no longer sold.', 'Có sản phẩm không còn được bán.'],
+  amount_due: [
+    409,
+    'Pay the {amount} due on an earlier order first.',
+    'Hãy thanh toán {amount} còn thiếu của đơn trước.',
+  ],
+  wrong_status: [
+    409,
+    'This order has moved on, so that is no longer possible.',
+    'Đơn đã đổi trạng thái nên không thể làm việc này.',
+  ],
+  payment_pending: [
+    409,
+    'We are still checking the last payment for this order.',
+    'Chúng tôi vẫn đang kiểm tra lần thanh toán trước của đơn này.',
+  ],
+  job_taken: [409, 'Another courier has taken this job.', 'Tài xế khác đã nhận đơn này.'],
+  courier_offline: [409, 'Go online to accept jobs.', 'Hãy bật trực tuyến để nhận đơn.'],
+  courier_busy: [409, 'The current job must be finished first.', 'Cần hoàn thành đơn hiện tại trước.'],
+  cash_needed: [409, 'Record the {amount} in cash first.', 'Hãy ghi nhận đã thu {amount} tiền mặt trước.'],
+  wrong_amount: [409, 'The amount must be {amount}.', 'Số tiền phải là {amount}.'],
+  approval_needed: [
+    409,
+    'This is more than 20% over the estimate. Ask the customer first.',
+    'Giá vượt dự tính hơn 20%. Hãy hỏi ý khách trước.',
+  ],
+  already_done: [409, 'That has already been done.', 'Việc này đã được thực hiện rồi.'],
+  list_full: [409, 'This list is full. Remove one first.', 'Danh sách đã đầy. Hãy xoá bớt một mục.'],
+  stock_reserved: [
+    409,
+    'Waiting orders hold more than that stock.',
+    'Các đơn đang chờ giữ nhiều hàng hơn mức tồn kho này.',
+  ],
+  account_in_use: [
+    409,
+    'Finish your active orders and settle all money first.',
+    'Hãy hoàn tất các đơn và tất toán mọi khoản tiền trước.',
+  ],
+  last_operator: [409, 'Errand needs at least one operator.', 'Errand cần ít nhất một điều phối viên.'],
+  too_large: [413, 'That is too large to send.', 'Dữ liệu gửi lên quá lớn.'],
+  outside_area: [422, 'Delivery not yet available here', 'Chưa hỗ trợ giao hàng tại đây'],
+  mixed_suppliers: [
+    422,
+    'One order holds goods from one supplier.',
+    'Mỗi đơn chỉ gồm hàng của một nhà cung cấp.',
+  ],
+  not_giftable: [
+    422,
+    'One of these products cannot be sent as a gift.',
+    'Có sản phẩm không thể gửi làm quà.',
+  ],
+  contact_needed: [
+    422,
+    'Add a phone number so that the courier can reach you.',
+    'Hãy thêm số điện thoại để tài xế liên lạc với bạn.',
+  ],
+  payment_method_off: [422, 'Card payments are not available.', 'Hiện chưa hỗ trợ thanh toán bằng thẻ.'],
+  refund_too_high: [422, 'At most {amount} can be refunded.', 'Chỉ có thể hoàn tối đa {amount}.'],
+  key_reused: [
+    422,
+    'That idempotency key was used for a different request.',
+    'Khoá chống lặp này đã được dùng cho yêu cầu khác.',
+  ],
+  rate_limited: [
+    429,
+    'Too many tries. Wait a moment and try again.',
+    'Bạn thao tác quá nhiều lần. Hãy đợi một lát rồi thử lại.',
+  ],
+  resend_too_soon: [
+    429,
+    'Wait a minute before asking for another code.',
+    'Hãy đợi một phút trước khi lấy mã mới.',
+  ],
+  too_many_codes: [
+    429,
+    'Too many codes today. Try again tomorrow.',
+    'Hôm nay bạn đã lấy quá nhiều mã. Hãy thử lại vào ngày mai.',
+  ],
+  server_error: [
+    500,
+    'Something went wrong on our side. Please try again.',
+    'Hệ thống đang gặp sự cố. Vui lòng thử lại.',
+  ],
+  code_not_sent: [
+    503,
+    'We could not send the code. Please try again.',
+    'Chưa gửi được mã. Vui lòng thử lại.',
+  ],
+} as const satisfies Record<string, readonly [number, string, string]>;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export function refusalStatus(code: RefusalCode): number {
+  return REFUSALS[code][0];
+}
+
+export function refusalText(code: RefusalCode, lang: Lang, details?: { amount?: number }): string {
+  return REFUSALS[code][lang === 'en' ? 1 : 2].replace('{amount}', formatMoney(details?.amount ?? 0, lang));
+}
