@@ -1,0 +1,57 @@
+import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+
+import { noteServerAnswered } from '@/lib/connectivity';
+import { currentLang } from '@/lib/i18n';
+import { newId } from '@/lib/ids';
+import { absoluteUrl } from '@/lib/server';
+import { endSession, useSession } from '@/stores/session';
+
+import { ApiError } from './errors';
+
+interface Options extends Pick<AxiosRequestConfig, 'params' | 'signal' | 'timeout'> {
+  /** Give the saved key when repeating a write. Otherwise each write gets a new one. */
+  idempotencyKey?: string;
+}
+
+const POSITIONS_PATH = '/couriers/location';
+
+const http = create({ baseURL: absoluteUrl('/api'), timeout: 15_000 });
+
+async function send<Reply>(
+  method: string,
+  url: string,
+  data: unknown,
+  { idempotencyKey, ...options }: Options = {},
+): Promise<Reply> {
+  const { token } = useSession.getState();
+  const needsKey = method !== 'GET' && url !== POSITIONS_PATH;
+  const headers = {
+    'Accept-Language': currentLang(),
+    ...(token && { Authorization: `Bearer ${token}` }),
+    ...(needsKey && { 'Idempotency-Key': idempotencyKey ?? newId() }),
+  };
+
+  try {
+    const response = await http.request<Reply>({ ...options, method, url, data, headers });
+    noteServerAnswered(true);
+    return response.status === 204 ? (null as Reply) : response.data;
+  } catch (error) {
+    if (isCancel(error) || !isAxiosError(error)) throw error;
+    const { response } = error;
+    noteServerAnswered(response !== undefined);
+    // A late 401 for an older token must not end the session that replaced it.
+    if (response?.status === 401 && token && token === useSession.getState().token) endSession('expired');
+    throw new ApiError(response?.status, response?.data);
+  }
+}
+
+/** Paths are under `/api`. A call gives the reply's body (null for a 204) or throws an ApiError. */
+export const api = {
+  get: <Reply>(path: string, options?: Options): Promise<Reply> => send('GET', path, undefined, options),
+  post: <Reply>(path: string, body: unknown = {}, options?: Options): Promise<Reply> =>
+    send('POST', path, body, options),
+  patch: <Reply>(path: string, body: unknown, options?: Options): Promise<Reply> =>
+    send('PATCH', path, body, options),
+  delete: <Reply>(path: string, options?: Options): Promise<Reply> =>
+    send('DELETE', path, undefined, options),
+};

@@ -1,0 +1,38 @@
+import type { Lang, ProfilePatch, User } from '@errand/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { chooseLang } from '@/lib/i18n';
+import { endSession, updateSessionUser, useSession } from '@/stores/session';
+
+import { api } from './client';
+import { keys } from './keys';
+
+async function remember(reply: Promise<User>): Promise<User> {
+  const user = await reply;
+  updateSessionUser(user);
+  return user;
+}
+
+/** Keeps the session's user fresh. Screens read it with `useUser`. */
+export function useMe(): UseQueryResult<User> {
+  return useQuery({ queryKey: keys.me, queryFn: () => remember(api.get('/me')), meta: { persist: false } });
+}
+
+export function updateProfile(patch: ProfilePatch): Promise<User> {
+  return remember(api.patch('/me', patch));
+}
+
+export function applyAsCourier(vehicle: string): Promise<User> {
+  return remember(api.post('/me/courier-application', { vehicle }));
+}
+
+/** Every request names its language, so the account's copy can stay behind while offline. */
+export function changeLanguage(lang: Lang): void {
+  chooseLang(lang);
+  if (useSession.getState().token) updateProfile({ lang }).catch(() => undefined);
+}
+
+export async function deleteAccount(): Promise<void> {
+  await api.delete('/me');
+  endSession('signed_out');
+}

@@ -1,0 +1,79 @@
+import type { CancelRequest, Order, Page } from '@errand/core';
+import {
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { api } from './client';
+import { keys } from './keys';
+import { usePagedQuery, type PagedQuery } from './paging';
+import { queryClient } from './query-client';
+import { refreshWallet } from './wallet';
+
+type OrderPages = InfiniteData<Page<Order>>;
+
+/** Replies can arrive out of order, and an old one must not undo a newer one. */
+function newer(known: Order | undefined, received: Order): Order {
+  return known && known.revision > received.revision ? known : received;
+}
+
+function listedOrder(id: string): Order | undefined {
+  return queryClient
+    .getQueriesData<OrderPages>({ queryKey: keys.orderLists })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((order) => order.id === id);
+}
+
+export function useOrders(scope: 'active' | 'past'): PagedQuery<Order> {
+  return usePagedQuery(keys.orderList(scope), '/orders', { scope });
+}
+
+export function useOrder(id: string): UseQueryResult<Order> {
+  return useQuery({
+    queryKey: keys.order(id),
+    queryFn: async () => {
+      const order = await api.get<Order>(`/orders/${encodeURIComponent(id)}`);
+      return newer(queryClient.getQueryData(keys.order(id)), order);
+    },
+    initialData: () => listedOrder(id),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** Shows an order from a write's reply everywhere at once, then lets the lists sort themselves out. */
+export function storeOrder(order: Order): void {
+  queryClient.setQueryData<Order>(keys.order(order.id), (known) => newer(known, order));
+  queryClient.setQueriesData<OrderPages>(
+    { queryKey: keys.orderLists },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({
+          ...page,
+          items: page.items.map((listed) => (listed.id === order.id ? newer(listed, order) : listed)),
+        })),
+      },
+  );
+  void queryClient.invalidateQueries({ queryKey: keys.orderLists });
+}
+
+export async function refreshOrder(id: string): Promise<void> {
+  await Promise.all(
+    [keys.order(id), keys.orderLists].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+  );
+}
+
+export function useCancelOrder(id: string): UseMutationResult<Order, Error, CancelRequest> {
+  return useMutation({
+    mutationFn: (request: CancelRequest) => api.post<Order>(`/orders/${id}/cancel`, request),
+    onSuccess: (order) => {
+      storeOrder(order);
+      void refreshWallet();
+    },
+    onError: () => void refreshOrder(id),
+  });
+}

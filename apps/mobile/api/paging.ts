@@ -1,0 +1,44 @@
+import type { Page } from '@errand/core';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { api } from './client';
+
+/** Its `data` is every loaded item, in order. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+interface Options {
+  enabled?: boolean;
+  /** Keeps the last results on screen while new parameters load. */
+  keepPrevious?: boolean;
+  persist?: boolean;
+  refetchInterval?: number;
+}
+
+function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  path: string,
+  params: object = {},
+  { keepPrevious, persist, ...options }: Options = {},
+): PagedQuery<Item> {
+  return useInfiniteQuery({
+    ...options,
+    queryKey,
+    queryFn: ({ pageParam, signal }) =>
+      api.get<Page<Item>>(path, { params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: allItems<Item>,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    meta: { persist },
+  });
+}

@@ -1,0 +1,44 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { removeOldestQuery, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+import { isOnline } from '@/lib/connectivity';
+import { textStorage } from '@/lib/text-storage';
+import { onUserChange } from '@/stores/session';
+
+import { isRetryable } from './errors';
+import { keys } from './keys';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+// Netinfo can be wrong, so nothing waits on it: a read is tried, and a write fails rather than queues.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      gcTime: DAY_MS,
+      retry: (failures, error) => failures < 2 && isRetryable(error) && isOnline(),
+    },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({ storage: textStorage, key: 'queries', retry: removeOldestQuery }),
+  maxAge: 7 * DAY_MS,
+  buster: Constants.expoConfig?.version,
+  dehydrateOptions: {
+    // A mutation may hold a card number.
+    shouldDehydrateMutation: () => false,
+    // The default would forget data as soon as a refresh of it failed, which is when it is needed.
+    shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
+  },
+};
+
+onUserChange(() => {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== keys.config[0] });
+  queryClient.getMutationCache().clear();
+  void persistOptions.persister.removeClient();
+});

@@ -1,0 +1,1 @@
+export { RoleHome as default } from '@/components/navigation/RoleHome';

@@ -1,0 +1,3 @@
+export function LiveServices(): null {
+  return null;
+}

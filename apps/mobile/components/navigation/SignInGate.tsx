@@ -1,0 +1,40 @@
+import { router, useFocusEffect, useUnstableGlobalHref, type Href } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+
+import { useSession, useSignedIn } from '@/stores/session';
+
+const WELCOME = 'welcome';
+const PUBLIC_ROUTES = /^(track\/|\+not-found$)/;
+
+let wantedPage: Href | undefined;
+
+function ToWelcome(): null {
+  const href = useUnstableGlobalHref();
+  useFocusEffect(
+    useCallback(() => {
+      // Whoever signs in after a sign-out starts from Home.
+      if (useSession.getState().ended !== 'signed_out' && !href.startsWith(`/${WELCOME}`))
+        wantedPage ??= href as Href;
+      if (router.canDismiss()) router.dismissAll();
+      else router.replace('/welcome');
+    }, [href]),
+  );
+  return null;
+}
+
+function ToWantedPage(): null {
+  useFocusEffect(
+    useCallback(() => {
+      router.replace(wantedPage ?? '/');
+      wantedPage = undefined;
+    }, []),
+  );
+  return null;
+}
+
+/** Wraps every screen of the root stack, so a new route is private unless it is listed here. */
+export function SignInGate({ route, children }: { route: string; children: ReactNode }): ReactNode {
+  const signedIn = useSignedIn();
+  if (route === WELCOME) return signedIn ? <ToWantedPage /> : children;
+  return signedIn || PUBLIC_ROUTES.test(route) ? children : <ToWelcome />;
+}

@@ -1,0 +1,2 @@
+/** A phone's bundle already holds every page. */
+export function preloadPages(): void {}

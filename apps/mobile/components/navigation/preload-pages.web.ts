@@ -1,0 +1,12 @@
+import { ctx as pages } from 'expo-router/_ctx';
+
+const AFTER_FIRST_SCREEN_MS = 2000;
+
+/** Pages load on demand. Fetching the rest once the first is up lets them open offline. */
+export function preloadPages(): () => void {
+  const timer = setTimeout(
+    () => void Promise.allSettled(pages.keys().map((page) => pages(page))),
+    AFTER_FIRST_SCREEN_MS,
+  );
+  return () => clearTimeout(timer);
+}

@@ -1,0 +1,9 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+
+export function OperatorHomeScreen(): ReactElement {
+  const { t } = useLingui();
+  return <Screen title={t`Home`}>{null}</Screen>;
+}

@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { absoluteUrl } from '@/lib/server';
+
+import { Icon } from './Icon';
+
+interface Props {
+  /** A path on the server, such as `/api/photos/ID`, or a URI on this device. */
+  source: string | null | undefined;
+  /** Leave out when the text beside it says the same. */
+  label?: string;
+  /** The side of the square. Without it, the picture is as wide as its parent. */
+  size?: number;
+  aspectRatio?: number;
+  fit?: 'cover' | 'contain';
+  style?: StyleProp<ViewStyle>;
+}
+
+const fill = { width: '100%', height: '100%' } as const;
+
+export function Picture({
+  source,
+  label = '',
+  size,
+  aspectRatio = 1,
+  fit = 'cover',
+  style,
+}: Props): ReactElement {
+  return (
+    <View style={[styles.frame(size, aspectRatio), style]}>
+      {source ? (
+        <Image
+          source={{ uri: absoluteUrl(source) }}
+          accessibilityLabel={label}
+          contentFit={fit}
+          recyclingKey={source}
+          transition={150}
+          style={fill}
+        />
+      ) : (
+        <Icon name="image-outline" tone="muted" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  frame: (size: number | undefined, aspectRatio: number) => ({
+    width: size ?? '100%',
+    aspectRatio,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: theme.radius.box,
+    backgroundColor: theme.colors.surface,
+  }),
+}));

@@ -1,0 +1,48 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { goBack } from '@/lib/navigation';
+
+import { IconButton } from './IconButton';
+import { Heading } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** Whether there is a back button, or what it does in place of going back. */
+  back: boolean | (() => void);
+  right?: ReactNode;
+}
+
+export function ScreenHeader({ title, back, right }: ScreenHeaderProps): ReactElement {
+  const { t } = useLingui();
+  return (
+    <View style={styles.header}>
+      {back && (
+        <IconButton
+          icon="chevron-back"
+          label={t`Back`}
+          onPress={back === true ? goBack : back}
+          style={styles.back}
+        />
+      )}
+      <Heading aria-level={1} variant={back ? 'heading' : 'title'} numberOfLines={2} style={styles.title}>
+        {title}
+      </Heading>
+      {right}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: {
+    minHeight: theme.size.control + theme.space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.xs,
+    paddingHorizontal: theme.space.lg,
+  },
+  back: { marginLeft: -theme.space.md },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,40 @@
+import { formatMoney, type Lang } from '@errand/core';
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { vi } from 'date-fns/locale/vi';
+
+import { useLang } from './i18n';
+
+type Moment = string | number | Date;
+
+interface Formats {
+  money: (amount: number) => string;
+  decimal: (value: number) => string;
+  distance: (metres: number) => string;
+  time: (at: Moment) => string;
+  date: (at: Moment) => string;
+  dateTime: (at: Moment) => string;
+}
+
+export function formatsFor(lang: Lang): Formats {
+  const locale = lang === 'vi' ? vi : enGB;
+  const day = lang === 'vi' ? 'dd/MM/yyyy' : 'd MMM yyyy';
+  const decimal = (value: number): string => String(value).replace('.', lang === 'vi' ? ',' : '.');
+  return {
+    money: (amount) => formatMoney(amount, lang),
+    decimal,
+    distance: (metres) =>
+      metres < 995
+        ? `${Math.round(metres / 10) * 10}\u00a0m`
+        : `${decimal(Math.round(metres / 100) / 10)}\u00a0km`,
+    time: (at) => format(at, 'HH:mm', { locale }),
+    date: (at) => format(at, day, { locale }),
+    dateTime: (at) => format(at, `${day}, HH:mm`, { locale }),
+  };
+}
+
+const formats = { vi: formatsFor('vi'), en: formatsFor('en') };
+
+export function useFormat(): Formats {
+  return formats[useLang()];
+}

@@ -1,0 +1,24 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+interface Options {
+  detail?: string;
+  onPress?: () => void;
+}
+
+/** A sheet draws its own toasts, so one that is just closing would take the toast with it. */
+const SHEET_CLOSE_MS = 60;
+
+function show(type: 'success' | 'error', text: string, { detail, onPress }: Options): void {
+  const visibilityTime = type === 'error' || onPress ? 6000 : 3500;
+  setTimeout(
+    () => Toast.show({ type, text1: text, text2: detail, visibilityTime, props: { onPress } }),
+    SHEET_CLOSE_MS,
+  );
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export const toast = {
+  show: (text: string, options: Options = {}): void => show('success', text, options),
+  error: (text: string, options: Options = {}): void => show('error', text, options),
+};
