@@ -1,4 +1,5 @@
 import type { LatLng, Place, Route } from '@errand/core';
+import type { TileAddress } from './tiles/tileMaker';
 
 /** What the server knows of the city's ground. Every answer comes from memory. */
 export interface City {
@@ -9,4 +10,6 @@ export interface City {
   searchPlaces(query: string, near?: LatLng): Place[];
   /** A readable name and address for a pin, at the pin's own position. */
   reverse(at: LatLng): Place;
+  /** A Mapbox vector tile of the web map. */
+  tile(address: TileAddress): Uint8Array;
 }

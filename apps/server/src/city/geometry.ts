@@ -1,4 +1,5 @@
-import type { LatLng } from '@errand/core';
+import { METRES_PER_DEGREE, type LatLng } from '@errand/core';
+import Flatbush from 'flatbush';
 
 /** West, south, east, north, in degrees. */
 export type Bbox = [number, number, number, number];
@@ -6,17 +7,8 @@ export type Bbox = [number, number, number, number];
 /** Longitude, latitude, longitude, latitude…: a line in a form that is small and quick to load. */
 export type Line = ArrayLike<number>;
 
-export const METRES_PER_DEGREE = 111_195;
-
-export function lngScale(lat: number): number {
+function lngScale(lat: number): number {
   return Math.cos((lat * Math.PI) / 180);
-}
-
-/** Flat-earth distance: within a metre of the great circle across a city, and far cheaper in inner loops. */
-export function metresBetween(a: LatLng, b: LatLng): number {
-  const east = (a.lng - b.lng) * lngScale((a.lat + b.lat) / 2);
-  const north = a.lat - b.lat;
-  return Math.sqrt(east * east + north * north) * METRES_PER_DEGREE;
 }
 
 export function pointAt(line: Line, index: number): LatLng {
@@ -78,4 +70,22 @@ export function ringAreaM2(ring: Line): number {
     twice += (ring[j]! - ring[i]!) * (ring[j + 1]! + ring[i + 1]! - 2 * ring[1]!);
   }
   return (Math.abs(twice) / 2) * METRES_PER_DEGREE ** 2 * lngScale(ring[1]!);
+}
+
+export function pointsOf(line: Line): LatLng[] {
+  return Array.from({ length: line.length / 2 }, (_, index) => pointAt(line, index));
+}
+
+/** A static spatial index whose positions are those of `boxes`. */
+export function indexBoxes(boxes: Bbox[]): Flatbush {
+  // Flatbush refuses to be empty, so an empty index holds one box that is nowhere on earth.
+  const entries: Bbox[] = boxes.length > 0 ? boxes : [[999, 999, 999, 999]];
+  const index = new Flatbush(entries.length);
+  for (const box of entries) index.add(...box);
+  index.finish();
+  return index;
+}
+
+export function boxCovers(outer: Bbox, inner: Bbox): boolean {
+  return outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3];
 }

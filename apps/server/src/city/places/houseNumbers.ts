@@ -1,5 +1,5 @@
-import type { Place } from '@errand/core';
-import { between, metresBetween } from '../geometry';
+import { flatDistanceM, type Place } from '@errand/core';
+import { between } from '../geometry';
 import type { House, PlaceRecord } from './placeRecord';
 
 /** Known numbers farther apart than this may lie round a bend, or belong to two numberings. */
@@ -52,7 +52,7 @@ export function locateHouse(street: PlaceRecord, typed: TypedAddress): { place: 
   if (!nearest) return found(street, 0);
 
   const beyond = others.find((house) => gap(house) * gap(nearest) < 0);
-  if (beyond && metresBetween(nearest, beyond) <= INTERPOLATION_REACH_M) {
+  if (beyond && flatDistanceM(nearest, beyond) <= INTERPOLATION_REACH_M) {
     const share = gap(nearest) / (gap(nearest) - gap(beyond));
     return found({ ...nearest, ...between(nearest, beyond, share) }, 0.8);
   }

@@ -1,6 +1,5 @@
-import { CITY_CENTRE, foldText, type LatLng, type Place } from '@errand/core';
+import { CITY_CENTRE, flatDistanceM, foldText, type LatLng, type Place } from '@errand/core';
 import type { City } from '../city';
-import { metresBetween } from '../geometry';
 import { locateHouse, splitHouseNumber } from './houseNumbers';
 import type { PlaceRecord } from './placeRecord';
 import { textMatch } from './textMatch';
@@ -41,7 +40,7 @@ export function createPlaceSearch(records: PlaceRecord[]): City['searchPlaces'] 
       if (role && place.role !== role) continue;
       const match = textMatch(candidate, terms, index.fillerIds);
       if (match === 0) continue;
-      const nearness = NEAR_M / (NEAR_M + metresBetween(near, place));
+      const nearness = NEAR_M / (NEAR_M + flatDistanceM(near, place));
       scored.push({
         place,
         score: match + WEIGHT.prominence * place.prominence + WEIGHT.nearness * nearness,

@@ -1,7 +1,6 @@
-import type { LatLng, Place } from '@errand/core';
-import Flatbush from 'flatbush';
+import { flatDistanceM, type LatLng, type Place } from '@errand/core';
 import type { City } from '../city';
-import { metresBetween } from '../geometry';
+import { boxAround, indexBoxes } from '../geometry';
 import type { PlaceRecord } from './placeRecord';
 
 const HOUSE_RADIUS_M = 12;
@@ -22,16 +21,12 @@ export function createReverse(records: PlaceRecord[], surroundings?: Surrounding
       houses.map((house) => ({ ...house, name: `${house.number} ${name}`, radiusM: HOUSE_RADIUS_M })),
     ),
   ];
-  const index = new Flatbush(Math.max(spots.length, 1));
-  for (const { lat, lng } of spots) index.add(lng, lat);
-  // Flatbush refuses to be empty, and an extract may hold nothing but roads.
-  if (spots.length === 0) index.add(0, 0);
-  index.finish();
+  const index = indexBoxes(spots.map((spot) => boxAround(spot, 0)));
 
   return ({ lat, lng }) => {
     const at = { lat, lng };
     const nearest = index.neighbors(lng, lat, NEIGHBOURS).flatMap((position) => spots[position] ?? []);
-    const under = nearest.find((spot) => metresBetween(at, spot) <= spot.radiusM);
+    const under = nearest.find((spot) => flatDistanceM(at, spot) <= spot.radiusM);
     if (under) return { name: under.name, address: under.address, ...at };
 
     const coordinates = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
@@ -39,7 +34,7 @@ export function createReverse(records: PlaceRecord[], surroundings?: Surrounding
     const street = surroundings?.streetAt(at);
     if (street) return { name: street, address, ...at };
 
-    const nearby = nearest.find((spot) => metresBetween(at, spot) <= NEARBY_M);
+    const nearby = nearest.find((spot) => flatDistanceM(at, spot) <= NEARBY_M);
     if (nearby) return { name: `Gần ${nearby.name}`, address, ...at };
     return { name: coordinates, address: address === coordinates ? '' : address, ...at };
   };

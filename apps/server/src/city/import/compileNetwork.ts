@@ -1,0 +1,93 @@
+import { pathLengthM } from '@errand/core';
+import { pointsOf } from '../geometry';
+import { BEACONS, isBackwards, linkOf, reversed, type Network } from '../roads/network';
+import { createPathFinder } from '../roads/pathFinder';
+import type { OsmRelation } from './extract';
+import { maxBy, offsetsOf } from './lists';
+import type { RoadLink } from './roadLinks';
+import { turnRule } from './roadRules';
+
+export function compileNetwork(links: RoadLink[], relations: OsmRelation[]): Network {
+  const junctions = new Map<number, number>();
+  const arcStart = Int32Array.from(
+    links.flatMap(({ from, to }) => [from, to]),
+    (node) => junctions.get(node) ?? junctions.set(node, junctions.size).size - 1,
+  );
+  const arcLeadsTo = arcStart.map((_, arc) => {
+    const { forwards, backwards } = links[linkOf(arc)]!;
+    return (isBackwards(arc) ? backwards : forwards) ? arcStart[reversed(arc)]! : -1;
+  });
+  const arcsFrom = Array.from(junctions, (): number[] => []);
+  arcStart.forEach((junction, arc) => arcsFrom[junction]!.push(arc));
+
+  const nodeJunction = [...junctions.values()];
+  const nodeExits = arcsFrom.map((arcs) => arcs.filter((arc) => arcLeadsTo[arc]! >= 0));
+  for (const { tags, members } of relations) {
+    const rule = turnRule(tags);
+    const member = (role: string, type: string): number | undefined =>
+      members.find((candidate) => candidate.role === role && candidate.type === type)?.ref;
+    const via = junctions.get(member('via', 'node') ?? NaN);
+    if (!rule || via === undefined) continue;
+    const [from, to] = [member('from', 'way'), member('to', 'way')];
+    for (const arriving of arcsFrom[via]!.map(reversed)) {
+      if (links[linkOf(arriving)]!.way !== from || arcLeadsTo[arriving]! < 0) continue;
+      const isSigned = (arc: number): boolean =>
+        from === to && rule.endsWith('u_turn') ? arc === reversed(arriving) : links[linkOf(arc)]!.way === to;
+      const allowed = nodeExits[arcLeadsTo[arriving]!]!.filter(
+        (arc) => isSigned(arc) === rule.startsWith('only'),
+      );
+      // A sign that leaves no way out is a mistake in the data, or points off the map.
+      if (allowed.length === 0) continue;
+      nodeJunction.push(via);
+      arcLeadsTo[arriving] = nodeExits.push(allowed) - 1;
+    }
+  }
+
+  const lengthM = Float64Array.from(links, ({ line }) => pathLengthM(pointsOf(line)));
+  return {
+    arcStart,
+    arcLeadsTo,
+    nodeJunction: Int32Array.from(nodeJunction),
+    firstExit: offsetsOf(nodeExits.map((arcs) => arcs.length)),
+    exits: Uint32Array.from(nodeExits.flat()),
+    lengthM,
+    speedKmh: Uint8Array.from(links, (link) => link.speedKmh),
+    firstPoint: offsetsOf(links.map(({ line }) => line.length / 2)),
+    points: Float64Array.from(links.flatMap(({ line }) => line)),
+    beaconM: measureBeacons(links, arcsFrom, { arcStart, lengthM }),
+  };
+}
+
+/** Picks the outermost junction in each of several directions, and measures from it to every other. */
+function measureBeacons(
+  links: RoadLink[],
+  arcsFrom: number[][],
+  { arcStart, lengthM }: Pick<Network, 'arcStart' | 'lengthM'>,
+): Float32Array {
+  const table = new Float32Array(arcsFrom.length * BEACONS);
+  const distanceM = new Float64Array(arcsFrom.length);
+  // A search for a node that nothing leads to settles every junction, nearest first.
+  const nowhere = arcsFrom.length;
+  const search = createPathFinder({
+    size: nowhere + 1,
+    lowerBoundM: () => 0,
+    forEachStep(from, step) {
+      for (const arc of arcsFrom[from]!) {
+        const to = arcStart[reversed(arc)]!;
+        distanceM[to] = Math.min(distanceM[to]!, distanceM[from]! + lengthM[linkOf(arc)]!);
+        step(to, lengthM[linkOf(arc)]!);
+      }
+    },
+  });
+
+  for (let beacon = 0; beacon < BEACONS; beacon++) {
+    const angle = (2 * Math.PI * beacon) / BEACONS;
+    const [east, north] = [Math.cos(angle), Math.sin(angle)];
+    const outermost = maxBy(links, ({ line }) => line[0]! * east + line[1]! * north)!;
+    const origin = arcStart[2 * links.indexOf(outermost)]!;
+    distanceM.fill(Infinity)[origin] = 0;
+    search(origin, nowhere);
+    distanceM.forEach((metres, junction) => (table[junction * BEACONS + beacon] = metres));
+  }
+  return table;
+}

@@ -1,0 +1,68 @@
+import { CityError } from '../cityError';
+import { boundsOf, boxCovers, type Bbox } from '../geometry';
+import { readMapSummary, writeMap, type MapSummary } from '../mapFile';
+import { compileNetwork } from './compileNetwork';
+import { compileBoundaries, compilePlaces } from './compilePlaces';
+import { compileShapes } from './compileShapes';
+import { outlinesOf } from './outlines';
+import { readExtract } from './readExtract';
+import { connectedLinks, roadLinks } from './roadLinks';
+import { identifySource, openSource } from './source';
+
+export interface ImportRequest {
+  /** The path or URL of an OpenStreetMap .osm.pbf file. */
+  source: string;
+  dataDir: string;
+  bbox: Bbox;
+  /** `share` runs from 0 to 1 over the whole import. */
+  onProgress?: (share: number, stage: string) => void;
+}
+
+const READING_SHARE = 0.6;
+
+/** Compiles an extract into the data folder. A failure is a `CityError`, and leaves the previous map in place. */
+export async function importCity({ source, dataDir, bbox, onProgress }: ImportRequest): Promise<MapSummary> {
+  const sourceId = await identifySource(source);
+  const { bytes, totalBytes = Infinity } = await openSource(source);
+  async function* reported(): AsyncIterable<Uint8Array> {
+    let readBytes = 0;
+    for await (const chunk of bytes) {
+      readBytes += chunk.length;
+      onProgress?.(
+        READING_SHARE * Math.min(1, readBytes / totalBytes),
+        `Reading, ${(readBytes / 1e6).toFixed(1)} MB`,
+      );
+      yield chunk;
+    }
+  }
+  const extract = await readExtract(reported(), bbox);
+
+  onProgress?.(READING_SHARE, 'Joining roads');
+  const links = connectedLinks(roadLinks(extract, bbox));
+  if (links.length === 0) {
+    const box = bbox.map((degrees) => degrees.toFixed(3)).join(',');
+    throw new CityError(
+      `The file has no roads inside ${box} (west,south,east,north). Use an extract that covers the service area, or another --bbox.`,
+    );
+  }
+  const network = compileNetwork(links, extract.relations);
+
+  onProgress?.(0.75, 'Indexing places');
+  const outlines = outlinesOf(extract);
+  const boundaries = compileBoundaries(outlines);
+  const places = compilePlaces(extract, outlines, boundaries, bbox);
+
+  onProgress?.(0.9, 'Drawing the map');
+  const shapes = compileShapes([...extract.ways.values()], outlines, bbox);
+  const roadKm = Math.round(network.lengthM.reduce((sum, metres) => sum + metres) / 1000);
+  const summary = { sourceId, bbox, covered: boundsOf([network.points]), roadKm, places: places.length };
+  await writeMap(dataDir, summary, { network, places, boundaries, shapes });
+  onProgress?.(1, 'Done');
+  return summary;
+}
+
+/** Whether the data folder already holds this source, compiled for at least this box. */
+export async function isImported({ source, dataDir, bbox }: ImportRequest): Promise<boolean> {
+  const summary = await readMapSummary(dataDir);
+  return summary?.sourceId === (await identifySource(source)) && boxCovers(summary.bbox, bbox);
+}

@@ -1,0 +1,134 @@
+import { encodePolyline, straightRoute, type LatLng, type Route } from '@errand/core';
+import type { City } from '../city';
+import { pointsOf } from '../geometry';
+import { indexLines, type LinePosition } from '../lineIndex';
+import { BEACONS, isBackwards, linkLine, linkOf, reversed, type Network } from './network';
+import { createPathFinder } from './pathFinder';
+
+/** A pin farther than this from every road gets a straight line. */
+export const SNAP_REACH_M = 500;
+/** A pin this near a junction may use any of its roads, not only the one that it snapped to. */
+const AT_JUNCTION_M = 1;
+const NO_ARC = -1;
+
+interface End extends LinePosition {
+  junction?: number;
+}
+
+type Step = (to: number, lengthM: number, arc: number) => void;
+
+/** Shortest legal routes. The two pins join the network as two extra search nodes. */
+export function createRouter(network: Network): City['route'] {
+  const { arcStart, arcLeadsTo, nodeJunction, firstExit, exits, lengthM, speedKmh, beaconM } = network;
+  const START = nodeJunction.length;
+  const GOAL = START + 1;
+  const nearestLink = indexLines(lengthM.length, (link) => linkLine(network, link));
+
+  // The search in progress. Searches are synchronous, so there is only ever one.
+  let start: End;
+  let goal: End;
+  const goalBeaconM = new Float32Array(BEACONS);
+
+  function snap(at: LatLng): End | undefined {
+    const position = nearestLink(at, SNAP_REACH_M);
+    if (!position) return undefined;
+    const arc = [2 * position.line, 2 * position.line + 1].find(
+      (arc) => intoArcM(position, arc) < AT_JUNCTION_M,
+    );
+    return { ...position, junction: arc === undefined ? undefined : arcStart[arc] };
+  }
+
+  function intoArcM({ line, alongM }: LinePosition, arc: number): number {
+    return isBackwards(arc) ? lengthM[line]! - alongM : alongM;
+  }
+
+  function stepsFromStart(step: Step): void {
+    if (start.junction !== undefined) step(start.junction, 0, NO_ARC);
+    for (const arc of [2 * start.line, 2 * start.line + 1]) {
+      if (arcLeadsTo[arc]! < 0) continue;
+      step(arcLeadsTo[arc]!, intoArcM(start, reversed(arc)), arc);
+      const aheadM = goal.line === start.line ? intoArcM(goal, arc) - intoArcM(start, arc) : -1;
+      if (aheadM >= 0) step(GOAL, aheadM, arc);
+    }
+  }
+
+  function forEachStep(node: number, step: Step): void {
+    if (node === START) return stepsFromStart(step);
+    if (nodeJunction[node] === goal.junction) step(GOAL, 0, NO_ARC);
+    for (let exit = firstExit[node]!; exit < firstExit[node + 1]!; exit++) {
+      const arc = exits[exit]!;
+      step(arcLeadsTo[arc]!, lengthM[linkOf(arc)]!, arc);
+      if (linkOf(arc) === goal.line) step(GOAL, intoArcM(goal, arc), arc);
+    }
+  }
+
+  /** By the triangle inequality. It knows of rivers and bridges, which a straight line does not. */
+  function lowerBoundM(node: number): number {
+    if (node >= START) return 0;
+    const row = nodeJunction[node]! * BEACONS;
+    let bound = 0;
+    for (let beacon = 0; beacon < BEACONS; beacon++) {
+      bound = Math.max(bound, Math.abs(beaconM[row + beacon]! - goalBeaconM[beacon]!));
+    }
+    return bound;
+  }
+
+  function aimAtGoal(): void {
+    for (let beacon = 0; beacon < BEACONS; beacon++) {
+      const via = (arc: number): number => beaconM[arcStart[arc]! * BEACONS + beacon]! + intoArcM(goal, arc);
+      goalBeaconM[beacon] = Math.min(via(2 * goal.line), via(2 * goal.line + 1));
+    }
+  }
+
+  function riddenPoints(arc: number, from: End | undefined, to: End | undefined): LatLng[] {
+    const points = pointsOf(linkLine(network, linkOf(arc)));
+    const [low, high] = isBackwards(arc) ? [to, from] : [from, to];
+    const ridden = points.slice(low ? low.segment + 1 : 0, high ? high.segment + 1 : undefined);
+    if (low) ridden.unshift(low.point);
+    if (high) ridden.push(high.point);
+    return isBackwards(arc) ? ridden.reverse() : ridden;
+  }
+
+  function describe(path: number[]): Route {
+    const points = [start.point];
+    let distanceM = 0;
+    let durationS = 0;
+    for (let i = 1; i < path.length; i++) {
+      let taken = { arc: NO_ARC, metres: Infinity };
+      forEachStep(path[i - 1]!, (to, metres, arc) => {
+        if (to === path[i] && metres < taken.metres) taken = { arc, metres };
+      });
+      if (taken.arc === NO_ARC) continue;
+      distanceM += taken.metres;
+      durationS += taken.metres / (speedKmh[linkOf(taken.arc)]! / 3.6);
+      const ridden = riddenPoints(
+        taken.arc,
+        i === 1 ? start : undefined,
+        path[i] === GOAL ? goal : undefined,
+      );
+      points.push(...ridden.slice(1));
+    }
+    if (points.length === 1) points.push(goal.point);
+    return {
+      distanceM: Math.round(distanceM),
+      durationS: Math.round(durationS),
+      polyline: encodePolyline(points),
+      approximate: false,
+    };
+  }
+
+  const findPath = createPathFinder({
+    size: GOAL + 1,
+    forEachStep,
+    lowerBoundM,
+  });
+
+  return (from, to) => {
+    const [first, last] = [snap(from), snap(to)];
+    if (!first || !last) return straightRoute(from, to);
+    [start, goal] = [first, last];
+    aimAtGoal();
+    const path = findPath(START, GOAL);
+    return path.length > 0 ? describe(path) : straightRoute(from, to);
+  };
+}

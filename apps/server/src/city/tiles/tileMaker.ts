@@ -1,0 +1,57 @@
+import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import GeoJSONVT from 'geojson-vt';
+import { boundsOf, indexBoxes, type Bbox } from '../geometry';
+import type { Shape } from './shape';
+
+export interface TileAddress {
+  z: number;
+  x: number;
+  y: number;
+}
+
+const EXTENT = 4096;
+/** In tile units. Wide roads and labels reach into the next tile. */
+const BUFFER = 128;
+const AREA_LAYERS = new Set<Shape['layer']>(['water', 'green', 'building']);
+
+/** Cuts Mapbox vector tiles on demand, each from the few shapes that touch it. */
+export function createTileMaker(shapes: Shape[]): (address: TileAddress) => Uint8Array {
+  const index = indexBoxes(shapes.map(({ parts }) => boundsOf(parts)));
+  return (address) => {
+    const { z, x, y } = address;
+    const features = new Map<string, GeoJSON.Feature[]>();
+    const touching = index.search(...tileBox(address), (position) => shapes[position]!.fromZoom <= z);
+    for (const position of touching.sort((a, b) => a - b)) {
+      const shape = shapes[position]!;
+      if (!features.has(shape.layer)) features.set(shape.layer, []);
+      features.get(shape.layer)!.push(toFeature(shape));
+    }
+    const layers = [...features].flatMap(([layer, features]) => {
+      // One zoom more than is asked for, because geojson-vt does not simplify its last.
+      const options = { extent: EXTENT, buffer: BUFFER, maxZoom: z + 1, indexMaxZoom: 0, tolerance: 2 };
+      const tile = new GeoJSONVT({ type: 'FeatureCollection', features }, options).getTile(z, x, y);
+      return tile ? [[layer, tile]] : [];
+    });
+    return fromGeojsonVt(Object.fromEntries(layers), { version: 2, extent: EXTENT });
+  };
+}
+
+function tileBox({ z, x, y }: TileAddress): Bbox {
+  const margin = BUFFER / EXTENT;
+  const lng = (column: number): number => (column / 2 ** z) * 360 - 180;
+  const lat = (row: number): number =>
+    (Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))) * 180) / Math.PI;
+  return [lng(x - margin), lat(y + 1 + margin), lng(x + 1 + margin), lat(y - margin)];
+}
+
+function toFeature({ layer, kind, name, parts }: Shape): GeoJSON.Feature {
+  const rings = parts.map((line) =>
+    Array.from({ length: line.length / 2 }, (_, i) => line.slice(2 * i, 2 * i + 2)),
+  );
+  const geometry: GeoJSON.Geometry = AREA_LAYERS.has(layer)
+    ? { type: 'Polygon', coordinates: rings }
+    : layer === 'label'
+      ? { type: 'Point', coordinates: parts[0]! }
+      : { type: 'LineString', coordinates: rings[0]! };
+  return { type: 'Feature', geometry, properties: { ...(kind && { kind }), ...(name && { name }) } };
+}
