@@ -13,19 +13,17 @@ export function useAddresses(): UseQueryResult<Address[]> {
   return useQuery({
     queryKey: keys.addresses,
     queryFn: async () =>
-      (await api.get<Page<Address>>('/addresses', { params: { limit: LIMITS.savedAddresses } })).items,
+      (await api.get<Page<Address>>('/me/addresses', { params: { limit: LIMITS.savedAddresses } })).items,
   });
 }
 
-/** Adds an address, or changes the one whose id is given. */
-export function useSaveAddress(): UseMutationResult<Address, Error, AddressInput & { id?: string }> {
+export function useSaveAddress(): UseMutationResult<Address, Error, AddressInput> {
   return useMutation({
-    mutationFn: ({ id, ...address }) =>
-      id ? api.patch<Address>(`/addresses/${id}`, address) : api.post<Address>('/addresses', address),
+    mutationFn: (address) => api.post<Address>('/me/addresses', address),
     onSuccess: refreshAddresses,
   });
 }
 
 export function useRemoveAddress(): UseMutationResult<unknown, Error, string> {
-  return useMutation({ mutationFn: (id) => api.delete(`/addresses/${id}`), onSuccess: refreshAddresses });
+  return useMutation({ mutationFn: (id) => api.delete(`/me/addresses/${id}`), onSuccess: refreshAddresses });
 }

@@ -5,7 +5,7 @@ const AFTER_FIRST_SCREEN_MS = 2000;
 /** Pages load on demand. Fetching the rest once the first is up lets them open offline. */
 export function preloadPages(): () => void {
   const timer = setTimeout(
-    () => void Promise.allSettled(pages.keys().map((page) => pages(page))),
+    () => void Promise.allSettled(pages.keys().map((page: string) => pages(page))),
     AFTER_FIRST_SCREEN_MS,
   );
   return () => clearTimeout(timer);

@@ -1,0 +1,65 @@
+import { expect, test } from 'vitest';
+
+import { PHONES } from './support/api';
+import { startJourney } from './support/journey';
+
+test('check 1: a fresh install registers with a phone code and lands on Home with no orders and a zero balance', async () => {
+  const journey = await startJourney();
+  const linh = await journey.open();
+
+  await linh.field('Phone number').fill('12345');
+  await linh.tap('Send code');
+  await linh.sees('Enter a Vietnamese phone number of 9 to 11 digits.');
+  await linh.checkScreen('welcome');
+
+  await linh.field('Phone number').fill('+84 (91) 234-5678');
+  await linh.tap('Send code');
+  await linh.sees('We sent a six-digit code to 091 234 5678.');
+  await linh.checkScreen('code');
+  await linh.field('Six-digit code').fill('000000');
+
+  await linh.field('Your name').fill('Nguyễn Thuỳ Linh');
+  await linh.checkScreen('name');
+  await linh.tap('Get started');
+  await linh.sees('What do you need?');
+
+  await linh.openTab('Orders');
+  await linh.sees(/No (active )?orders/);
+  await linh.openTab('Wallet');
+  await linh.sees(/^0\s₫$/);
+
+  await linh.page.reload();
+  await linh.sees(/^0\s₫$/);
+  const { user } = await journey.api.signIn('0912345678');
+  expect(user).toMatchObject({ name: 'Nguyễn Thuỳ Linh', role: 'customer' });
+});
+
+test('a signed-out visitor comes back to the page that they wanted, and again after a 401', async () => {
+  const journey = await startJourney();
+  const visitor = await journey.open({ path: '/wallet' });
+  const path = () => new URL(visitor.page.url()).pathname;
+
+  await visitor.signInWithPhone(PHONES.customer);
+  await expect.poll(path, { timeout: 10_000 }).toBe('/wallet');
+
+  await journey.advanceClock(91 * 24 * 60 * 60 * 1000);
+  await visitor.page.reload();
+  await visitor.sees('Your session has ended.');
+  await visitor.tap(/^Customer/);
+  await expect.poll(path, { timeout: 10_000 }).toBe('/wallet');
+});
+
+test('Welcome follows the device language at 320 px, and remembers another choice', async () => {
+  const journey = await startJourney();
+  const visitor = await journey.open({ lang: 'vi', viewport: { width: 320, height: 568 } });
+
+  await visitor.tap('Gửi mã');
+  await visitor.sees('Hãy nhập số điện thoại Việt Nam');
+  await visitor.checkScreen('welcome-vi-320');
+  await visitor.tap('English');
+  await visitor.sees('Enter a Vietnamese phone number');
+
+  await visitor.page.reload();
+  await visitor.sees('Send code');
+  expect(await visitor.page.locator('html').getAttribute('lang')).toBe('en');
+});

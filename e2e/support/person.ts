@@ -1,0 +1,136 @@
+import { join } from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Lang, LatLng, Session } from '@errand/core';
+import type { Browser, Locator, Page } from 'playwright-core';
+import { expect } from 'vitest';
+
+import { PLACES } from './api';
+import { OUTPUT_DIR } from './paths';
+
+export interface DeviceOptions {
+  lang?: Lang;
+  scheme?: 'light' | 'dark';
+  /** Where the device is. Null denies the location permission. */
+  at?: LatLng | null;
+  viewport?: { width: number; height: number };
+}
+
+type Name = string | RegExp;
+
+/** Long enough for a theme change or a picture's fade to finish. */
+const SETTLE_MS = 300;
+
+/** Someone with a browser of their own: storage, permissions and connection are theirs alone. */
+export class Person {
+  /** Exceptions that the page did not catch. Any of them fails the journey. */
+  readonly crashes: string[] = [];
+
+  private constructor(
+    readonly page: Page,
+    private readonly scheme: 'light' | 'dark',
+  ) {
+    page.on('pageerror', (error) => this.crashes.push(error.stack ?? error.message));
+  }
+
+  static async create(
+    browser: Browser,
+    url: string,
+    options: DeviceOptions,
+    session?: Session,
+  ): Promise<Person> {
+    const {
+      lang = 'en',
+      scheme = 'light',
+      at = PLACES.benThanh,
+      viewport = { width: 390, height: 844 },
+    } = options;
+    const saved =
+      session && JSON.stringify({ version: 1, state: { token: session.token, user: session.user } });
+    const context = await browser.newContext({
+      baseURL: url,
+      viewport,
+      locale: lang === 'vi' ? 'vi-VN' : 'en-US',
+      timezoneId: 'Asia/Ho_Chi_Minh',
+      colorScheme: scheme,
+      geolocation: at ? { latitude: at.lat, longitude: at.lng } : undefined,
+      permissions: ['clipboard-read', 'clipboard-write', ...(at ? ['geolocation'] : [])],
+      storageState: {
+        cookies: [],
+        origins: saved ? [{ origin: url, localStorage: [{ name: 'errand\\session', value: saved }] }] : [],
+      },
+    });
+    context.setDefaultTimeout(15_000);
+    return new Person(await context.newPage(), scheme);
+  }
+
+  button(name: Name): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  field(name: Name): Locator {
+    return this.page
+      .getByLabel(name, { exact: true })
+      .and(this.page.locator('input, textarea'))
+      .filter({ visible: true });
+  }
+
+  /** Screens under the top one stay in the page, so only visible text counts. */
+  text(words: Name): Locator {
+    return this.page.getByText(words).filter({ visible: true });
+  }
+
+  async tap(name: Name): Promise<void> {
+    await this.button(name).click();
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async sees(words: Name, timeout?: number): Promise<void> {
+    await this.text(words).first().waitFor({ timeout });
+  }
+
+  async stopsSeeing(words: Name, timeout?: number): Promise<void> {
+    await this.text(words).first().waitFor({ state: 'detached', timeout });
+  }
+
+  /** From Welcome, in English. */
+  async signInWithPhone(phone: string): Promise<void> {
+    await this.field('Phone number').fill(phone);
+    await this.tap('Send code');
+    await this.field('Six-digit code').fill('000000');
+  }
+
+  async moveTo({ lat, lng }: LatLng): Promise<void> {
+    await this.page.context().setGeolocation({ latitude: lat, longitude: lng });
+  }
+
+  async setOffline(offline: boolean): Promise<void> {
+    await this.page.context().setOffline(offline);
+  }
+
+  async screenshot(name: string): Promise<void> {
+    await this.page.screenshot({ path: join(OUTPUT_DIR, `${name}.png`) });
+  }
+
+  /** Fails on a serious or critical axe fault in either theme, and saves a picture of each. */
+  async checkScreen(name: string): Promise<void> {
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForTimeout(SETTLE_MS);
+      await this.screenshot(`${name}-${colorScheme}`);
+      const { violations } = await new AxeBuilder({ page: this.page })
+        .options({ resultTypes: ['violations'] })
+        .analyze();
+      const faults = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) =>
+          nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+        );
+      expect(faults, `${name} in the ${colorScheme} theme`).toEqual([]);
+    }
+    await this.page.emulateMedia({ colorScheme: this.scheme });
+  }
+}
