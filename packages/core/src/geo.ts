@@ -34,12 +34,12 @@ export function straightRoute(from: LatLng, to: LatLng): Route {
 }
 
 // Within one city the earth is flat enough, and this is many times faster than a great circle.
-function flatDistanceM(a: LatLng, b: LatLng): number {
+export function flatDistanceM(a: LatLng, b: LatLng): number {
   const shrink = Math.cos((a.lat * Math.PI) / 180);
   return Math.hypot(b.lat - a.lat, (b.lng - a.lng) * shrink) * METRES_PER_DEGREE;
 }
 
-function nearestOnSegment(point: LatLng, a: LatLng, b: LatLng): LatLng {
+export function nearestOnSegment(point: LatLng, a: LatLng, b: LatLng): LatLng {
   const shrink = Math.cos((a.lat * Math.PI) / 180) ** 2;
   const north = b.lat - a.lat;
   const east = b.lng - a.lng;

@@ -17,6 +17,7 @@ export const userEventSchema = z.object({
     'price_approved',
     'price_declined',
     'payment_failed',
+    'due_paid',
     'cant_deliver',
     'problem',
     'thanks',

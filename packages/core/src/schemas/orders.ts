@@ -55,6 +55,7 @@ const statusEventSchema = z.object({
   status: orderStatusSchema,
   at: timeField,
   byUserId: idField.optional(),
+  reason: z.string().optional().describe('Why a courier released the job.'),
   ...privatePhoto,
 });
 export type StatusEvent = z.output<typeof statusEventSchema>;

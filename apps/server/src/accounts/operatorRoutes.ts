@@ -1,0 +1,93 @@
+import {
+  foldText,
+  idParamsSchema,
+  managedUserSchema,
+  pageSchema,
+  parsePhone,
+  payoutRequestSchema,
+  rolePatchSchema,
+  userQuerySchema,
+} from '@errand/core';
+import type { ManagedUser } from '@errand/core';
+import { sql } from 'kysely';
+import { newestFirst } from '../db/paging';
+import { commit } from '../events/change';
+import type { Api } from '../http/api';
+import { commitOnce } from '../http/once';
+import { changeWallet } from '../payments/wallet';
+import type { Services } from '../services';
+import { lockUser, presentUser, readUser, setRole } from './users';
+import type { UserRow } from './users';
+
+function presentManaged(row: UserRow): ManagedUser {
+  return { ...presentUser(row), balance: row.balance };
+}
+
+export function operatorAccountRoutes(api: Api, services: Services): void {
+  const config = { access: 'operator' } as const;
+
+  api.get(
+    '/operator/users',
+    {
+      config,
+      schema: {
+        summary: 'Find people',
+        querystring: userQuerySchema,
+        response: { 200: pageSchema(managedUserSchema) },
+      },
+    },
+    ({ query }) => {
+      const { q, role, applied } = query;
+      const phone = q && parsePhone(q);
+      let users = services.db.read.selectFrom('users').selectAll().where('deletedAt', 'is', null);
+      if (role) users = users.where('role', '=', role);
+      if (applied) users = users.where('courierAppliedAt', 'is not', null);
+      if (phone) users = users.where('phone', '=', phone);
+      else if (q?.includes('@')) users = users.where('email', '=', q.toLowerCase());
+      else if (q)
+        users = users.where(sql<boolean>`replace("foldedName", ${foldText(q)}, '') != "foldedName"`);
+      return newestFirst(users, query, presentManaged);
+    },
+  );
+
+  api.patch(
+    '/operator/users/:id',
+    {
+      config,
+      schema: {
+        summary: "Set a person's role, which also answers a courier application",
+        params: idParamsSchema,
+        body: rolePatchSchema,
+        response: { 200: managedUserSchema },
+      },
+    },
+    ({ params, body }) =>
+      commit(services, async (change) => presentManaged(await setRole(change, params.id, body))),
+  );
+
+  api.post(
+    '/operator/users/:id/payout',
+    {
+      config,
+      schema: {
+        summary: 'Record that wallet money was paid out',
+        params: idParamsSchema,
+        body: payoutRequestSchema,
+        response: { 200: managedUserSchema },
+      },
+    },
+    async (request) => {
+      const { params, body } = request;
+      await commitOnce(services, request, async (change) => {
+        await lockUser(change, params.id);
+        await changeWallet(change, {
+          userId: params.id,
+          kind: 'payout',
+          amount: -body.amount,
+          ref: body.reference,
+        });
+      });
+      return presentManaged(await readUser(services.db.read, params.id));
+    },
+  );
+}

@@ -1,0 +1,53 @@
+import { TIMINGS } from '@errand/core';
+import { commit } from '../events/change';
+import type { Change } from '../events/change';
+import type { Caller } from '../http/api';
+import { digest, randomToken } from '../secrets';
+import type { Services } from '../services';
+
+// How stale each "last seen" may get, so that a read seldom has to write.
+const SESSION_TOUCH_MS = 60 * 60_000;
+const COURIER_TOUCH_MS = 15_000;
+
+function hashOf(authorization: string | undefined): string {
+  return digest(authorization?.replace(/^Bearer +/i, '') ?? '');
+}
+
+export async function startSession({ sql, now }: Change, userId: string): Promise<string> {
+  const token = randomToken();
+  await sql
+    .insertInto('sessions')
+    .values({ tokenHash: digest(token), userId, lastUsedAt: now })
+    .execute();
+  return token;
+}
+
+export async function endSession({ sql }: Change, authorization: string | undefined): Promise<void> {
+  await sql.deleteFrom('sessions').where('tokenHash', '=', hashOf(authorization)).execute();
+}
+
+/** The role is read afresh on every request, so a revoked one ends at once. */
+export async function identify(
+  services: Services,
+  authorization: string | undefined,
+): Promise<Caller | undefined> {
+  const tokenHash = hashOf(authorization);
+  const now = services.clock.now();
+  const session = await services.db.read
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('couriers', 'couriers.userId', 'users.id')
+    .select(['id', 'role', 'lastUsedAt', 'heardAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (!session || now - session.lastUsedAt >= TIMINGS.sessionIdleMs) return undefined;
+
+  const { id, role, lastUsedAt, heardAt } = session;
+  if (now - lastUsedAt > SESSION_TOUCH_MS || now - (heardAt ?? now) > COURIER_TOUCH_MS) {
+    await commit(services, async ({ sql }) => {
+      await sql.updateTable('couriers').set({ heardAt: now }).where('userId', '=', id).execute();
+      await sql.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
+    });
+  }
+  return { id, role };
+}

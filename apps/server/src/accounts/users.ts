@@ -1,0 +1,112 @@
+import { foldText } from '@errand/core';
+import type { Lang, RolePatch, User } from '@errand/core';
+import type { Reader } from '../db/database';
+import type { Tables } from '../db/tables';
+import { isoTime, newId, optionalIsoTime } from '../db/values';
+import type { Change } from '../events/change';
+import { Refusal, found } from '../http/refusal';
+import type { SignInMethod } from './codePolicy';
+
+export type UserRow = Tables['users'];
+
+/** What a person signs in with: a number in E.164, or an e-mail address in lower case. */
+export interface Account {
+  method: SignInMethod;
+  value: string;
+}
+
+export function accountOf({ phone, email = '' }: { phone?: string; email?: string }): Account {
+  return phone ? { method: 'phone', value: phone } : { method: 'email', value: email };
+}
+
+export function presentUser(row: UserRow): User {
+  return {
+    id: row.id,
+    role: row.role,
+    name: row.name,
+    phone: row.phone ?? undefined,
+    email: row.email ?? undefined,
+    contactPhone: row.contactPhone ?? undefined,
+    lang: row.lang,
+    vehicle: row.vehicle ?? undefined,
+    courierAppliedAt: optionalIsoTime(row.courierAppliedAt),
+    createdAt: isoTime(row.createdAt),
+  };
+}
+
+export function phoneToCall(user: UserRow): string | undefined {
+  return user.contactPhone ?? user.phone ?? undefined;
+}
+
+export async function readUser(reader: Reader, id: string): Promise<UserRow> {
+  return found(await reader.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst());
+}
+
+/** Takes the lock that guards this user's orders, charges and wallet. */
+export async function lockUser({ sql, locked }: Change, id: string): Promise<UserRow> {
+  const query = sql.selectFrom('users').selectAll().where('id', '=', id).where('deletedAt', 'is', null);
+  return found(await locked(query).executeTakeFirst());
+}
+
+export async function updateUser({ sql }: Change, id: string, patch: Partial<UserRow>): Promise<UserRow> {
+  const update = sql
+    .updateTable('users')
+    .set({ ...patch, id, foldedName: patch.name && foldText(patch.name) });
+  return found(
+    await update.where('id', '=', id).where('deletedAt', 'is', null).returningAll().executeTakeFirst(),
+  );
+}
+
+/** A new account is always a customer. */
+export async function findOrAddUser({ sql, now }: Change, account: Account, lang: Lang): Promise<UserRow> {
+  await sql
+    .insertInto('users')
+    .values({
+      id: newId(),
+      role: 'customer',
+      name: '',
+      foldedName: '',
+      [account.method]: account.value,
+      lang,
+      balance: 0,
+      createdAt: now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return sql
+    .selectFrom('users')
+    .selectAll()
+    .where(account.method, '=', account.value)
+    .executeTakeFirstOrThrow();
+}
+
+export async function refuseIfLastOperator({ sql }: Change, user: UserRow): Promise<void> {
+  if (user.role !== 'operator') return;
+  const other = sql
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'operator')
+    .where('id', '!=', user.id);
+  if (!(await other.executeTakeFirst())) throw new Refusal('last_operator');
+}
+
+export async function setRole(change: Change, id: string, { role, vehicle }: RolePatch): Promise<UserRow> {
+  const user = await lockUser(change, id);
+  if (role !== 'operator') await refuseIfLastOperator(change, user);
+  if (role === 'courier') {
+    await change.sql
+      .insertInto('couriers')
+      .values({ userId: id, online: 0, heardAt: 0, heading: 0, reported: 0 })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  } else {
+    const courier = await change.sql
+      .deleteFrom('couriers')
+      .where('userId', '=', id)
+      .returning('jobId')
+      .executeTakeFirst();
+    if (courier?.jobId) throw new Refusal('courier_busy');
+  }
+  change.notify(id, { kind: 'role' });
+  return updateUser(change, id, { role, vehicle, courierAppliedAt: null });
+}

@@ -1,0 +1,102 @@
+import compress from '@fastify/compress';
+import Fastify from 'fastify';
+import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import { addressRoutes } from './accounts/addressRoutes';
+import { operatorAccountRoutes } from './accounts/operatorRoutes';
+import { accountRoutes } from './accounts/routes';
+import { areaRoutes } from './areas/routes';
+import { settleMeta } from './db/meta';
+import { courierRoutes } from './dispatch/courierRoutes';
+import { jobRoutes } from './dispatch/jobRoutes';
+import { eventRoutes } from './events/routes';
+import type { Api, Routes } from './http/api';
+import { BODY_BYTES, readThroughSchemas } from './http/bodies';
+import { answerError, loggable } from './http/errors';
+import { guardRoutes } from './http/guard';
+import { describeRoutes } from './http/openApi';
+import { Refusal } from './http/refusal';
+import { statusRoutes } from './http/statusRoutes';
+import { serveWebApp } from './http/webApp';
+import { linkRoutes } from './orders/linkRoutes';
+import { orderRoutes } from './orders/routes';
+import { paymentRoutes } from './payments/routes';
+import { settlementRoutes } from './payments/settlementRoutes';
+import { photoRoutes } from './photos/routes';
+import { randomToken } from './secrets';
+import type { Parts, Services } from './services';
+import { keepUp } from './upkeep/timers';
+
+const ROUTES: Routes[] = [
+  statusRoutes,
+  accountRoutes,
+  addressRoutes,
+  operatorAccountRoutes,
+  areaRoutes,
+  orderRoutes,
+  linkRoutes,
+  jobRoutes,
+  courierRoutes,
+  paymentRoutes,
+  settlementRoutes,
+  eventRoutes,
+  photoRoutes,
+];
+
+export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
+  rateLimits: boolean;
+  /** The exported web app. Without it, only the API is served. */
+  webDir?: string;
+  /** Routes that only the demo or the stand-in has. */
+  extraRoutes?: Routes[];
+}
+
+export interface App {
+  server: FastifyInstance;
+  services: Services;
+}
+
+/** Builds the server without listening. Its timers start when it listens, and closing it leaves the database open. */
+export async function buildApp(parts: Parts, options: AppOptions): Promise<App> {
+  const server = Fastify({
+    logger: options.logger,
+    trustProxy: options.trustProxy,
+    // The default lines hold the URL, and with it link tokens and photo signatures.
+    disableRequestLogging: true,
+    bodyLimit: BODY_BYTES,
+    requestTimeout: 120_000,
+    frameworkErrors: answerError,
+  });
+  const closing = new AbortController();
+  const services: Services = {
+    ...parts,
+    secret: await settleMeta(parts.db, 'secret', randomToken()),
+    closing: closing.signal,
+    reportError: (error, doing) => server.log.error(loggable(error), `${doing} failed`),
+  };
+
+  let upkeep: Promise<void> | undefined;
+  server.addHook('onListen', async () => void (upkeep ??= keepUp(services)));
+  server.addHook('preClose', async () => {
+    closing.abort();
+    parts.db.signals.wakeAll();
+    await upkeep;
+  });
+
+  readThroughSchemas(server);
+  server.setErrorHandler(answerError);
+  await server.register(
+    async (api: Api) => {
+      await guardRoutes(api, services, options.rateLimits);
+      await api.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
+      await describeRoutes(api);
+      for (const routes of [...ROUTES, ...(options.extraRoutes ?? [])]) routes(api, services);
+    },
+    { prefix: '/api' },
+  );
+
+  const { webDir } = options;
+  const https = parts.publicUrl?.startsWith('https:') ?? false;
+  if (webDir) await server.register((scope) => serveWebApp(scope, webDir, https));
+  else server.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
+  return { server, services };
+}

@@ -1,0 +1,17 @@
+import { Migrator } from 'kysely';
+import type { Kysely, Migration } from 'kysely';
+import type { Database } from './database';
+import { firstSchema } from './migrations/001-first-schema';
+import type { Tables } from './tables';
+
+export async function migrate(sql: Kysely<Tables>, dialect: Database['dialect']): Promise<void> {
+  const migrations: Record<string, Migration> = { '001-first-schema': firstSchema(dialect) };
+  const migrator = new Migrator({ db: sql, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
+    throw new Error(
+      'This database was written by a newer Errand. Upgrade the program; the data is untouched.',
+    );
+  }
+  if (error) throw error;
+}

@@ -1,0 +1,70 @@
+import type { EventsQuery, EventsReply, UserEvent } from '@errand/core';
+import { isoTime } from '../db/values';
+import { positionsForCustomer } from '../dispatch/positions';
+import type { Services } from '../services';
+
+const EVENTS_PER_REPLY = 100;
+
+async function readNews({ db, clock }: Services, userId: string, since: number): Promise<EventsReply> {
+  const newest = await db.read
+    .selectFrom('eventCursors')
+    .select('seq')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  const newestSeq = newest?.seq ?? 0;
+  const rows =
+    newestSeq > since
+      ? await db.read
+          .selectFrom('events')
+          .select(['seq', 'at', 'detail'])
+          .where('userId', '=', userId)
+          .where('seq', '>', since)
+          .orderBy('seq')
+          .limit(EVENTS_PER_REPLY)
+          .execute()
+      : [];
+  const now = clock.now();
+  const positions = await positionsForCustomer(db.read, userId, now);
+  return {
+    items: rows.map(({ seq, at, detail }) => ({
+      ...(JSON.parse(detail) as UserEvent),
+      seq,
+      at: isoTime(at),
+    })),
+    cursor: rows.at(-1)?.seq ?? newestSeq,
+    positions,
+    mark: positions.reduce((sum, position) => sum + Date.parse(position.at), 0),
+    now: isoTime(now),
+  };
+}
+
+/** Answers as soon as there is an event or a new position, and otherwise when the wait is over. */
+export async function pollEvents(
+  services: Services,
+  userId: string,
+  query: EventsQuery,
+): Promise<EventsReply> {
+  let waitIsOver = query.wait === 0;
+  let rouse = (): void => undefined;
+  const timer = setTimeout(() => {
+    waitIsOver = true;
+    rouse();
+  }, query.wait * 1000);
+  const stopListening = services.db.signals.listen(userId, () => rouse());
+
+  try {
+    let knownMark = query.mark;
+    for (;;) {
+      // Armed before reading, so that a commit during the read is not missed.
+      const roused = new Promise<void>((resolve) => (rouse = resolve));
+      const news = await readNews(services, userId, query.since);
+      knownMark ??= news.mark;
+      if (news.cursor !== query.since || news.mark !== knownMark || waitIsOver || services.closing.aborted)
+        return news;
+      await roused;
+    }
+  } finally {
+    clearTimeout(timer);
+    stopListening();
+  }
+}

@@ -1,0 +1,52 @@
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyRequest } from 'fastify';
+import { identify } from '../accounts/sessions';
+import type { Services } from '../services';
+import type { Api, Caller } from './api';
+import { Refusal } from './refusal';
+
+const REQUESTS_PER_MINUTE = { user: 1200, address: 6000 };
+
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+};
+
+function knownCaller(request: FastifyRequest): Caller | undefined {
+  return request.caller;
+}
+
+/** Identifies the caller, counts the request, and then holds it to the route's access rule. */
+export async function guardRoutes(api: Api, services: Services, rateLimits: boolean): Promise<void> {
+  api.decorateRequest('caller');
+
+  api.addHook('onRoute', ({ method, url, config }) => {
+    if (!config?.access) throw new Error(`${String(method)} ${url} states no access rule.`);
+  });
+
+  api.addHook('onRequest', async (request, reply) => {
+    void reply.headers(API_HEADERS);
+    if (request.routeOptions.config.access === 'public') return;
+    const caller = await identify(services, request.headers.authorization);
+    if (caller) request.caller = caller;
+  });
+
+  if (rateLimits) {
+    await api.register(rateLimit, {
+      timeWindow: 60_000,
+      cache: 50_000,
+      max: (request) => REQUESTS_PER_MINUTE[knownCaller(request) ? 'user' : 'address'],
+      keyGenerator: (request) => knownCaller(request)?.id ?? request.ip,
+      errorResponseBuilder: () => new Refusal('rate_limited'),
+    });
+  }
+
+  api.addHook('preParsing', (request, _reply, payload, done) => {
+    const { access } = request.routeOptions.config;
+    const caller = knownCaller(request);
+    if (access === 'public' || (caller && (access === 'user' || access === caller.role))) done(null, payload);
+    else done(new Refusal(caller ? 'forbidden' : 'signed_out'));
+  });
+}

@@ -1,0 +1,36 @@
+import { PAYMENT_METHODS, configSchema, okSchema } from '@errand/core';
+import { signInMethods } from '../accounts/codePolicy';
+import { activeAreas } from '../areas/areas';
+import type { Services } from '../services';
+import { OK } from './api';
+import type { Api } from './api';
+
+export function statusRoutes(api: Api, { db, city, codes, gateway, sample }: Services): void {
+  api.get(
+    '/health',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'Whether the server and its database answer', response: { 200: okSchema } },
+    },
+    async () => {
+      await db.read.selectFrom('meta').select('key').limit(1).execute();
+      return OK;
+    },
+  );
+
+  api.get(
+    '/config',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'What this installation offers', response: { 200: configSchema } },
+    },
+    async () => ({
+      demo: sample !== undefined,
+      paymentMethods: PAYMENT_METHODS.filter((method) => method !== 'card' || gateway),
+      signInMethods: signInMethods(codes),
+      areas: await activeAreas(db.read),
+      hasStreets: city.hasStreets,
+      ...sample,
+    }),
+  );
+}

@@ -1,0 +1,19 @@
+import type { FastifyRequest } from 'fastify';
+import type { Change } from '../events/change';
+import { commitOnce } from '../http/once';
+import type { Services } from '../services';
+import { changeOrder } from './store';
+import type { OrderRecord } from './store';
+
+export type OrderRouteRequest = FastifyRequest & { params: { id: string } };
+
+/** Changes the order that a request names, once for each idempotency key. */
+export function actOnOrder<Result>(
+  services: Services,
+  request: OrderRouteRequest,
+  act: (change: Change, order: OrderRecord) => Result | Promise<Result>,
+): Promise<Result> {
+  return commitOnce(services, request, (change) =>
+    changeOrder(change, request.params.id, (order) => act(change, order)),
+  );
+}

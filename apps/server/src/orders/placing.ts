@@ -1,0 +1,72 @@
+import { LIMITS, TIMINGS } from '@errand/core';
+import type { ParsedOrderRequest } from '@errand/core';
+import { sql } from 'kysely';
+import { lockUser, phoneToCall } from '../accounts/users';
+import { isoTime, newId } from '../db/values';
+import type { Change } from '../events/change';
+import { Refusal } from '../http/refusal';
+import { attachPhoto } from '../photos/photos';
+import { randomToken } from '../secrets';
+import type { Services } from '../services';
+import { moveOrder } from './moves';
+import { orderParts, priceRequest, requireAgreed } from './quoting';
+import { orderRow } from './store';
+import type { OrderRecord } from './store';
+
+async function requireRoomForOrder(change: Change, customerId: string): Promise<void> {
+  const mine = change.sql.selectFrom('orders').where('customerId', '=', customerId);
+  // Literals let the database see that its partial indexes apply.
+  const active = await mine.select('id').where('active', '=', sql.lit(1)).execute();
+  if (active.length >= LIMITS.activeOrders) throw new Refusal('order_limit');
+  const due = await mine.select(['id', 'amountDue']).where('amountDue', '>', sql.lit(0)).executeTakeFirst();
+  if (due) throw new Refusal('amount_due', { amount: due.amountDue, orderId: due.id });
+}
+
+/** A cash order starts its search at once. Any other waits as a draft for its payment. */
+export async function placeOrder(
+  { city, gateway }: Services,
+  change: Change,
+  customerId: string,
+  request: ParsedOrderRequest,
+): Promise<string> {
+  if (request.paymentMethod === 'card' && !gateway) throw new Refusal('payment_method_off');
+  const customer = await lockUser(change, customerId);
+  const phone = phoneToCall(customer);
+  if (!phone) throw new Refusal('contact_needed');
+  await requireRoomForOrder(change, customerId);
+  const priced = await priceRequest(change.sql, city, request);
+  requireAgreed(priced.quote, request.agreedTotal);
+
+  const id = newId();
+  const at = isoTime(change.now);
+  const isGift = request.type === 'gift';
+  const order: OrderRecord = {
+    id,
+    customerId,
+    customer: { name: customer.name, phone },
+    type: request.type,
+    status: 'draft',
+    paymentMethod: request.paymentMethod,
+    ...orderParts(id, priced),
+    package: request.package,
+    collectAmount: request.collectAmount,
+    note: request.note || undefined,
+    gift: isGift
+      ? { design: 'plain', surprise: false, ...request.gift, from: request.gift?.from || undefined }
+      : undefined,
+    amountDue: 0,
+    createdAt: at,
+    updatedAt: at,
+    revision: 1,
+    deadlineAt: isoTime(change.now + TIMINGS.draftMs),
+    events: [],
+    receipt: [],
+    problems: [],
+    internal: { stockHold: 'none', releasedBy: [], linkToken: isGift ? randomToken() : undefined },
+  };
+  if (request.package?.photoId) await attachPhoto(change, request.package.photoId, customerId, id);
+  if (request.paymentMethod === 'cash') await moveOrder(change, order, 'searching', { byUserId: customerId });
+  else order.events.push({ id: newId(), orderId: id, status: 'draft', at, byUserId: customerId });
+  await change.sql.insertInto('orders').values(orderRow(order)).execute();
+  return id;
+}

@@ -1,0 +1,74 @@
+import { hasEnded } from '@errand/core';
+import type { Order } from '@errand/core';
+import type { Reader } from '../db/database';
+import type { Tables } from '../db/tables';
+import { flag, isoTime } from '../db/values';
+import type { Change } from '../events/change';
+import { found } from '../http/refusal';
+
+export type StockHold = 'none' | 'reserved' | 'taken';
+
+/**
+ * An order is stored whole, as JSON, because it is always read and changed whole.
+ * A change to this shape needs a migration.
+ */
+export interface OrderRecord extends Omit<Order, 'linkUrl' | 'flagged'> {
+  /** Never sent to anyone. */
+  internal: { stockHold: StockHold; releasedBy: string[]; linkToken?: string };
+}
+
+export function isFlagged(order: OrderRecord): boolean {
+  return order.problems.some((problem) => !problem.resolvedAt);
+}
+
+export function parseOrder({ record }: { record: string }): OrderRecord {
+  return JSON.parse(record) as OrderRecord;
+}
+
+/** The columns that can change after an order is made. */
+function changingColumns(order: OrderRecord): Omit<Tables['orders'], 'id' | 'customerId' | 'type'> {
+  const start = found(order.stops[0]);
+  return {
+    courierId: order.courierId ?? null,
+    status: order.status,
+    active: flag(!hasEnded(order.status)),
+    flagged: flag(isFlagged(order)),
+    amountDue: order.amountDue,
+    deadlineAt: order.deadlineAt ? Date.parse(order.deadlineAt) : null,
+    settlementStatus: order.settlement?.status ?? null,
+    linkToken: order.internal.linkToken ?? null,
+    startLat: start.lat,
+    startLng: start.lng,
+    record: JSON.stringify(order),
+  };
+}
+
+export function orderRow(order: OrderRecord): Tables['orders'] {
+  return { id: order.id, customerId: order.customerId, type: order.type, ...changingColumns(order) };
+}
+
+export async function saveOrder({ sql, now }: Change, order: OrderRecord): Promise<void> {
+  const next = { ...order, updatedAt: isoTime(now), revision: order.revision + 1 };
+  await sql.updateTable('orders').set(changingColumns(next)).where('id', '=', order.id).execute();
+}
+
+export async function readOrder(reader: Reader, id: string): Promise<OrderRecord> {
+  return parseOrder(
+    found(await reader.selectFrom('orders').select('record').where('id', '=', id).executeTakeFirst()),
+  );
+}
+
+/** Locks the order's customer, lets `edit` change the order in place, and saves it. */
+export async function changeOrder<Result>(
+  change: Change,
+  id: string,
+  edit: (order: OrderRecord) => Result | Promise<Result>,
+): Promise<Result> {
+  const { sql, locked } = change;
+  const customerId = sql.selectFrom('orders').select('customerId').where('id', '=', id);
+  await locked(sql.selectFrom('users').select('id').where('id', '=', customerId)).execute();
+  const order = await readOrder(sql, id);
+  const result = await edit(order);
+  await saveOrder(change, order);
+  return result;
+}

@@ -1,0 +1,104 @@
+import {
+  chargeSchema,
+  idParamsSchema,
+  okSchema,
+  pageQuerySchema,
+  pageSchema,
+  paymentRequestSchema,
+  paymentResultSchema,
+  savedCardSchema,
+  topUpRequestSchema,
+  walletSchema,
+} from '@errand/core';
+import { newestFirst } from '../db/paging';
+import { commit } from '../events/change';
+import { OK } from '../http/api';
+import type { Api } from '../http/api';
+import { found } from '../http/refusal';
+import type { Services } from '../services';
+import { readCharge } from './charges';
+import { payOrder, topUp } from './paying';
+import { readWallet } from './wallet';
+
+export function paymentRoutes(api: Api, services: Services): void {
+  const { read } = services.db;
+  const config = { access: 'user' } as const;
+  const paying = { ...config, rateLimit: { max: 120 } };
+  const response = { 200: paymentResultSchema };
+
+  api.post(
+    '/payments',
+    {
+      config: paying,
+      schema: { summary: 'Pay a draft or an amount due', body: paymentRequestSchema, response },
+    },
+    (request) => payOrder(services, request, request.body),
+  );
+
+  api.get(
+    '/payments/:id',
+    {
+      config,
+      schema: {
+        summary: 'How a card charge stands',
+        params: idParamsSchema,
+        response: { 200: chargeSchema },
+      },
+    },
+    ({ caller, params }) => readCharge(read, caller.id, params.id),
+  );
+
+  api.get(
+    '/wallet',
+    {
+      config,
+      schema: {
+        summary: 'Balance and transactions',
+        querystring: pageQuerySchema,
+        response: { 200: walletSchema },
+      },
+    },
+    ({ caller, query }) => readWallet(read, caller.id, query),
+  );
+
+  api.post(
+    '/wallet/topup',
+    { config: paying, schema: { summary: 'Top up by card', body: topUpRequestSchema, response } },
+    (request) => topUp(services, request, request.body),
+  );
+
+  api.get(
+    '/me/cards',
+    {
+      config,
+      schema: {
+        summary: 'Saved cards',
+        querystring: pageQuerySchema,
+        response: { 200: pageSchema(savedCardSchema) },
+      },
+    },
+    ({ caller, query }) =>
+      newestFirst(
+        read.selectFrom('savedCards').select(['id', 'brand', 'last4']).where('userId', '=', caller.id),
+        query,
+        (card) => card,
+      ),
+  );
+
+  api.delete(
+    '/me/cards/:id',
+    {
+      config,
+      schema: { summary: 'Remove a saved card', params: idParamsSchema, response: { 200: okSchema } },
+    },
+    ({ caller, params }) =>
+      commit(services, async ({ sql }) => {
+        const removal = sql
+          .deleteFrom('savedCards')
+          .where('id', '=', params.id)
+          .where('userId', '=', caller.id);
+        found(await removal.returning('id').executeTakeFirst());
+        return OK;
+      }),
+  );
+}
