@@ -1,0 +1,29 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
+const KNOWN_TAGS = new Map<string, MessageDescriptor>([
+  ['gift', msg`Gift`],
+  ['tea', msg`Tea`],
+  ['flowers', msg`Flowers`],
+  ['cake', msg`Cake`],
+  ['coffee', msg`Coffee`],
+  ['fruit', msg`Fruit`],
+  ['sweets', msg`Sweets`],
+  ['food', msg`Food`],
+  ['toys', msg`Toys`],
+  ['birthday', msg`Birthday`],
+  ['thanks', msg`Thanks`],
+  ['love', msg`Love`],
+  ['congratulations', msg`Congrats`],
+  ['tet', msg`Tết`],
+]);
+
+/** Known tags are translated. One that an operator made up is shown as they wrote it. */
+export function useTagLabel(): (tag: string) => string {
+  const { t } = useLingui();
+  return (tag) => {
+    const known = KNOWN_TAGS.get(tag);
+    return known ? t(known) : tag.charAt(0).toUpperCase() + tag.slice(1);
+  };
+}
