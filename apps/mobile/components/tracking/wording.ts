@@ -1,0 +1,78 @@
+import { nameIn, type Order, type OrderStatus, type OrderType } from '@errand/core';
+import { t } from '@lingui/core/macro';
+
+import type { EmojiName } from '@/components/ui/Emoji';
+import { currentLang } from '@/lib/i18n';
+
+export const SERVICE_ART: Record<OrderType, EmojiName> = {
+  gift: 'gift',
+  purchase: 'cart',
+  shop: 'basket',
+  delivery: 'package',
+  collect: 'banknote',
+};
+
+/** The kind of order, as a noun. */
+export function serviceName(type: OrderType): string {
+  return {
+    gift: t`Gift`,
+    purchase: t`Purchase`,
+    shop: t`Shopping`,
+    delivery: t`Delivery`,
+    collect: t`Cash collection`,
+  }[type];
+}
+
+/** Ids start with their time, so it is the end that tells two apart. */
+export function shortCode(id: string): string {
+  return `#${id.slice(-6).toUpperCase()}`;
+}
+
+export function orderTitle({ type, stops }: Pick<Order, 'type' | 'stops'>): string {
+  const dropoff = stops.at(-1);
+  const receiver = dropoff?.contactName || dropoff?.placeName || '';
+  const shop = stops.find((stop) => stop.kind === 'buy');
+  const store = shop?.contactName || shop?.placeName || '';
+  switch (type) {
+    case 'gift':
+      return t`Gift for ${receiver}`;
+    case 'purchase':
+      return t`Purchase at ${store}`;
+    case 'shop':
+      return t`Order from ${store}`;
+    case 'delivery':
+      return t`Parcel for ${receiver}`;
+    case 'collect':
+      return t`Cash from ${receiver}`;
+  }
+}
+
+export function itemLabel(item: { name: string; nameEn?: string; qty: number }): string {
+  return `${nameIn(currentLang(), item)} ×\u00a0${item.qty}`;
+}
+
+/** Without a type, as in a filter, the wording suits every service. */
+export function statusLabel(status: OrderStatus, type?: OrderType): string {
+  const fromShop = type === 'gift' || type === 'shop' || type === 'purchase';
+  return {
+    draft: t`Not paid yet`,
+    searching: t`Finding a courier`,
+    accepted: t`Courier accepted`,
+    at_pickup: fromShop ? t`At the shop` : t`At the pick-up`,
+    picked_up: type === 'purchase' ? t`Bought` : t`Picked up`,
+    delivering: t`On the way`,
+    delivered: t`Delivered`,
+    cancelled: t`Cancelled`,
+    failed: t`Failed`,
+  }[status];
+}
+
+export function etaMinutes(etaS: number): number {
+  return Math.max(1, Math.round(etaS / 60));
+}
+
+/** `9:05` */
+export function countdown(leftMs: number): string {
+  const seconds = Math.max(0, Math.ceil(leftMs / 1000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

@@ -1,0 +1,49 @@
+import { t } from '@lingui/core/macro';
+import * as Notifications from 'expo-notifications';
+
+import type { Notice } from './notice';
+
+const ANDROID_CHANNEL = 'orders';
+
+// Without a handler, nothing is shown while the app is open.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Asks for permission, unless the user has already answered. */
+export async function allowNotices(): Promise<boolean> {
+  // Android asks only once a channel exists. Elsewhere this does nothing.
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
+    name: t`Orders and wallet`,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
+/** `inApp` is the same news as a toast, for when the device will not show it. */
+export async function showNotice({ topic, title, body, path }: Notice, inApp: () => void): Promise<void> {
+  if (!(await Notifications.getPermissionsAsync()).granted) return inApp();
+  await Notifications.scheduleNotificationAsync({
+    identifier: topic,
+    content: { title, body, data: { path } },
+    trigger: { channelId: ANDROID_CHANNEL },
+  });
+}
+
+/** Also reports the tap that started the app. */
+export function onNoticeTap(open: (path: string) => void): () => void {
+  function follow(response: Notifications.NotificationResponse | null): void {
+    const path = response?.notification.request.content.data?.path;
+    if (typeof path !== 'string') return;
+    Notifications.clearLastNotificationResponse();
+    open(path);
+  }
+  follow(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(follow);
+  return () => subscription.remove();
+}

@@ -1,0 +1,26 @@
+import type { Notice } from './notice';
+
+let openPage: ((path: string) => void) | undefined;
+
+/** Asks for permission, unless the user has already answered. Toasts need none, so the answer is always yes. */
+export async function allowNotices(): Promise<boolean> {
+  if ('Notification' in window) await Notification.requestPermission();
+  return true;
+}
+
+/** `inApp` is the same news as a toast. The browser's own notification is for a window that is not in front. */
+export async function showNotice({ topic, title, body, path }: Notice, inApp: () => void): Promise<void> {
+  inApp();
+  if (document.hasFocus() || !('Notification' in window) || Notification.permission !== 'granted') return;
+  const shown = new Notification(title, { body, tag: topic });
+  shown.onclick = () => {
+    window.focus();
+    shown.close();
+    openPage?.(path);
+  };
+}
+
+export function onNoticeTap(open: (path: string) => void): () => void {
+  openPage = open;
+  return () => (openPage = undefined);
+}
