@@ -7,5 +7,6 @@ module.exports = (api) => {
       '@lingui/babel-plugin-lingui-macro',
       ['react-native-unistyles/plugin', { root: 'app', autoProcessPaths: ['mobile/components'] }],
     ],
+    env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   };
 };

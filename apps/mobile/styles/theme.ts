@@ -4,7 +4,8 @@ const dayColors = {
   background: '#FFFFFF',
   surface: '#F4F4F5',
   text: '#11181C',
-  muted: '#687076',
+  // A shade under #687076, which falls short of 4.5 on the tinted grounds.
+  muted: '#636B71',
   border: '#D4D4D8',
   tint: '#0A7EA4',
   /** The tint, deep enough to be read as text on a tinted or grey ground. */

@@ -1,0 +1,28 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@formatjs',
+  '@gorhom',
+];
+
+function project(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/testing/environment.ts',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/native-mocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/testing/each-test.ts'],
+    transform: { '\\.po$': '<rootDir>/testing/po-transformer.js' },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // Its phone build needs the phone's XMLHttpRequest.
+      '^axios$': require.resolve('axios'),
+    },
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };
