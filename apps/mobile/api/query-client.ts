@@ -25,8 +25,20 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** A browser gives about 5 MB in all, and unsent orders and photos need it more than the cache does. */
+const MOST_SAVED_CHARACTERS = 1_000_000;
+
+const cacheStorage = {
+  ...textStorage,
+  setItem: (key: string, value: string): void => {
+    // The persister answers a failure by dropping the oldest query.
+    if (value.length > MOST_SAVED_CHARACTERS) throw new RangeError('The saved cache is full');
+    textStorage.setItem(key, value);
+  },
+};
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({ storage: textStorage, key: 'queries', retry: removeOldestQuery }),
+  persister: createAsyncStoragePersister({ storage: cacheStorage, key: 'queries', retry: removeOldestQuery }),
   maxAge: 7 * DAY_MS,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {

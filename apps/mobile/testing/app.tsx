@@ -1,6 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { Platform } from 'react-native';
 
 import { startSession } from '@/stores/session';
 
@@ -25,4 +26,8 @@ export async function tap(name: string | RegExp, role = 'button'): Promise<void>
 
 export async function type(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openTab(name: string): Promise<void> {
+  await tap(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }

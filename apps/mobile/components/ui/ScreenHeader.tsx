@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { goBack } from '@/lib/navigation';
@@ -17,6 +18,19 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, back, right }: ScreenHeaderProps): ReactElement {
   const { t } = useLingui();
+
+  // Android's own back button does what the header's does.
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || typeof back !== 'function') return undefined;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        back();
+        return true;
+      });
+      return () => listener.remove();
+    }, [back]),
+  );
+
   return (
     <View style={styles.header}>
       {back && (
