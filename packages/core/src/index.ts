@@ -1,6 +1,7 @@
 export * from './amounts';
 export * from './cards';
 export * from './geo';
+export * from './geoJson';
 export * from './job';
 export * from './limits';
 export * from './phone';

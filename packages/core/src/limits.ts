@@ -19,6 +19,8 @@ export const LIMITS = {
   anyAmount: { min: 0, max: 1_000_000_000_000 },
   releases: 3,
   jobRadiusM: 5_000,
+  areaCorners: 5_000,
+  productPhotos: 8,
   savedAddresses: 50,
   savedCards: 10,
   pageSize: 100,

@@ -43,7 +43,7 @@ export const productInputSchema = z.object({
   tags: z.array(textField(40)).max(20).optional(),
   photos: z
     .array(textField(100))
-    .max(8)
+    .max(LIMITS.productPhotos)
     .optional()
     .describe('Ids from POST /photos, or the paths made from them.'),
   giftable: z.boolean().optional(),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import { idField, readOr, requiredTextField } from './fields';
 
 export const latLngSchema = z.object({
@@ -36,7 +37,7 @@ export type Route = z.output<typeof routeSchema>;
 const polygonSchema = z
   .array(z.tuple([latLngSchema.shape.lat, latLngSchema.shape.lng]))
   .min(3)
-  .max(5000);
+  .max(LIMITS.areaCorners);
 
 export const serviceAreaSchema = z.object({
   id: idField,

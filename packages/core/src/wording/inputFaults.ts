@@ -27,6 +27,8 @@ const INPUT_FAULTS = {
     `Enter a weight over 0 and up to ${LIMITS.weightKg} kg.`,
     `Hãy nhập khối lượng trên 0 và tối đa ${LIMITS.weightKg} kg.`,
   ],
+  count: ['Enter a whole number, such as 20.', 'Hãy nhập số nguyên, ví dụ 20.'],
+  place: ['Choose a place.', 'Hãy chọn một địa điểm.'],
   quantity: [`Quantity is 1 to ${LIMITS.quantity}.`, `Số lượng từ 1 đến ${LIMITS.quantity}.`],
   note_too_long: [
     `A note has at most ${LIMITS.noteCharacters} characters.`,
@@ -53,12 +55,16 @@ const INPUT_FAULTS = {
     'Vĩ độ và kinh độ bị đảo: GeoJSON ghi kinh độ trước.',
   ],
   geojson_projected: [
-    'These coordinates are not degrees. Save the file in WGS 84 (EPSG:4326).',
-    'Toạ độ không tính bằng độ. Hãy lưu tệp theo WGS 84 (EPSG:4326).',
+    'These coordinates are not GPS degrees. Save the file in WGS 84 (EPSG:4326).',
+    'Đây không phải toạ độ GPS. Hãy lưu tệp theo WGS 84 (EPSG:4326).',
   ],
   geojson_several: [
     'The file holds several polygons. Add one area for each.',
     'Tệp có nhiều đa giác. Hãy thêm mỗi đa giác thành một khu vực.',
+  ],
+  geojson_corners: [
+    `An area has at most ${formatCount(LIMITS.areaCorners, 'en')} corners. Simplify its outline.`,
+    `Khu vực có tối đa ${formatCount(LIMITS.areaCorners, 'vi')} đỉnh. Hãy giản lược đường viền.`,
   ],
   geojson_holes: [
     'An area cannot have holes. Split it into several areas.',
