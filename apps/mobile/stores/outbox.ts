@@ -1,0 +1,90 @@
+import type { OrderRequest, RefusalCode, StatusRequest } from '@errand/core';
+
+import { discardPhoto } from '@/lib/photo-files';
+
+import { createUserStore } from './user-store';
+
+interface Envelope {
+  /** The Idempotency-Key of every send. */
+  key: string;
+  queuedAt: number;
+  /** Uploaded first, under its own key. Its id then joins the body, before the body's first send. */
+  photo?: { uri: string; key: string; uploaded?: true };
+  /** A send has failed, so the entry is shown as waiting. */
+  delayed?: true;
+  refusal?: { code?: RefusalCode; message: string; details?: Record<string, unknown> };
+}
+
+export interface QueuedOrder extends Envelope {
+  kind: 'order';
+  body: OrderRequest;
+  /** It waited too long and the server does not have it, so only the customer's yes sends it. */
+  asking?: true;
+}
+
+/** `kind` is the last part of the step's path. */
+export type Step =
+  | { kind: 'status'; body: StatusRequest }
+  | { kind: 'cash'; body: { amount: number } }
+  | { kind: 'problem'; body: { reason: string; cantDeliver?: boolean } };
+
+export type QueuedStep = Envelope & Step & { orderId: string };
+export type Entry = QueuedOrder | QueuedStep;
+
+interface Outbox {
+  entries: Entry[];
+  /** The latest orders that left the queue, for a draft that is submitted again. */
+  placed: { key: string; orderId: string }[];
+}
+
+const PLACED_TO_REMEMBER = 20;
+
+export const useOutbox = createUserStore<Outbox>({
+  name: 'outbox',
+  version: 1,
+  initial: { entries: [], placed: [] },
+  keepOnSignOut: true,
+});
+
+export function findEntry(key: string): Entry | undefined {
+  return useOutbox.getState().entries.find((entry) => entry.key === key);
+}
+
+export function addEntry(entry: Entry): void {
+  useOutbox.setState(({ entries }) => ({ entries: [...entries, entry] }));
+}
+
+export function changeEntry(key: string, change: (entry: Entry) => Entry): void {
+  useOutbox.setState(({ entries }) => ({
+    entries: entries.map((entry) => (entry.key === key ? change(entry) : entry)),
+  }));
+}
+
+/** Leaves the photo on the device, for whoever still refers to it. */
+export function withdrawEntry(key: string): void {
+  useOutbox.setState(({ entries }) => ({ entries: entries.filter((entry) => entry.key !== key) }));
+}
+
+export function removeEntry(key: string): void {
+  const photo = findEntry(key)?.photo;
+  withdrawEntry(key);
+  if (photo) discardPhoto(photo.uri);
+}
+
+export function rememberPlaced(key: string, orderId: string): void {
+  useOutbox.setState(({ placed }) => ({ placed: [...placed, { key, orderId }].slice(-PLACED_TO_REMEMBER) }));
+}
+
+/** Orders and steps that the server has not answered yet. Sign-out warns when there are any. */
+export function useUnsentCount(): number {
+  return useOutbox(({ entries }) => entries.filter((entry) => !entry.refusal).length);
+}
+
+/** Waiting and refused orders, oldest first. */
+export function useQueuedOrders(): QueuedOrder[] {
+  return useOutbox((outbox) => outbox.entries).filter((entry) => entry.kind === 'order');
+}
+
+export function useQueuedSteps(): QueuedStep[] {
+  return useOutbox((outbox) => outbox.entries).filter((entry) => entry.kind !== 'order');
+}
