@@ -1,14 +1,11 @@
 import type { Lang } from './text';
 
+const CURRENCY = /^(?:₫|vnd)|(?:₫|vn[dđ]|đồng|dong|[đd])$/;
 const GROUPED_IN_THREES = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*$/;
 
 /** Reads `200.000`, `200,000`, `200 000 ₫` or `200k`. Undefined for anything that is not plainly whole dong. */
 export function parseAmount(typed: string): number | undefined {
-  const bare = typed
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/₫|vn[dđ]|đồng|dong|[đd]/, '')
-    .trim();
+  const bare = typed.normalize('NFKC').toLowerCase().trim().replace(CURRENCY, '').trim();
   const thousands = bare.endsWith('k');
   const digits = thousands ? bare.slice(0, -1).trim() : bare;
   if (!/^\d+$/.test(digits) && !GROUPED_IN_THREES.test(digits)) return undefined;

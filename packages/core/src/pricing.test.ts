@@ -1,0 +1,50 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { deliveryFee, highestTotal, quoteFor } from './pricing';
+
+const seed = 20_270_106;
+const metres = fc.nat(200_000);
+
+test.each([
+  [0, 15_000],
+  [2000, 15_000],
+  [2001, 20_000],
+  [3000, 20_000],
+  [3001, 25_000],
+  [5400, 35_000],
+])('%i m costs %i', (distanceM, fee) => {
+  expect([deliveryFee(distanceM, 'S'), deliveryFee(distanceM, 'M'), deliveryFee(distanceM, 'L')]).toEqual([
+    fee,
+    fee,
+    fee + 10_000,
+  ]);
+});
+
+test('a fee is whole thousands, and never falls with distance', () => {
+  fc.assert(
+    fc.property(metres, metres, (near, extra) => {
+      expect(deliveryFee(near) % 1000).toBe(0);
+      expect(deliveryFee(near + extra)).toBeGreaterThanOrEqual(deliveryFee(near));
+    }),
+    { seed },
+  );
+});
+
+test('a quote prices the whole route once, and is approximate if any leg is', () => {
+  const leg = (distanceM: number, approximate: boolean) => ({
+    distanceM,
+    approximate,
+    durationS: 0,
+    polyline: '',
+  });
+  expect(quoteFor([leg(1400, false), leg(4000, true)], 250_000)).toMatchObject({
+    distanceM: 5400,
+    total: 285_000,
+    approximate: true,
+  });
+});
+
+test('only a purchase can cost more unasked: 20% of its goods', () => {
+  const quote = { fee: 35_000, goodsEstimate: 200_000 };
+  expect([highestTotal('purchase', quote), highestTotal('gift', quote)]).toEqual([275_000, 235_000]);
+});
