@@ -14,10 +14,11 @@ const JUMP_M = 1000;
 const PADDING = { still: 28, interactive: 48, underButtons: 72 };
 
 interface RouteScene {
+  stopPoints: LatLng[];
   lines: RouteLine[];
   /** Where to draw the courier now. */
   rider: LatLng | undefined;
-  /** What the view should hold. It keeps its identity until the stops or legs change. */
+  /** What the view should hold. It and `stopPoints` keep their identity until the stops or legs change. */
   extent: LatLng[];
   padding: { top: number; right: number; bottom: number; left: number };
   description: string;
@@ -30,14 +31,14 @@ export function useRouteScene(props: RouteMapProps): RouteScene {
 
   // Callers build these arrays as they render, so it is their content that tells a change.
   const content = JSON.stringify([stops, props.legs]);
-  const { legs, extent } = useMemo(() => {
-    const [places, routes] = JSON.parse(content) as [LatLng[], RouteMapProps['legs']];
+  const { stopPoints, legs, extent } = useMemo(() => {
+    const [stopPoints, routes] = JSON.parse(content) as [LatLng[], RouteMapProps['legs']];
     const legs = routes.map((route) => ({
       points: decodePolyline(route.polyline),
       dashed: route.approximate,
     }));
-    const extent = [...places, ...legs.flatMap(({ points }) => points)];
-    return { legs, extent: extent.length > 0 ? extent : [CITY_CENTRE] };
+    const extent = [...stopPoints, ...legs.flatMap(({ points }) => points)];
+    return { stopPoints, legs, extent: extent.length > 0 ? extent : [CITY_CENTRE] };
   }, [content]);
 
   const rider = useGlide(courier, legs);
@@ -56,7 +57,7 @@ export function useRouteScene(props: RouteMapProps): RouteScene {
   const description = courier
     ? t`Map of the route and the courier: ${places}`
     : t`Map of the route: ${places}`;
-  return { lines, rider, extent, padding, description };
+  return { stopPoints, lines, rider, extent, padding, description };
 }
 
 /** Moves to each new position over the time since the one before, so a steady rider never seems to stop. */

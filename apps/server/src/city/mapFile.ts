@@ -1,19 +1,21 @@
-import { existsSync } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { deserialize, serialize } from 'node:v8';
 import { CityError } from './cityError';
 import type { Bbox } from './geometry';
 import type { Boundary } from './places/districts';
-import type { PlaceRecord } from './places/placeRecord';
+import type { WordTable } from './places/wordTable';
 import type { Network } from './roads/network';
-import type { Shape } from './tiles/shape';
+import type { ShapeTable } from './tiles/shapeTable';
 
 /** The compiled map's name in the data folder. */
 export const MAP_FILE = 'city.map';
 
-/** Raise it whenever what is stored changes its shape or meaning. */
-const SIGNATURE = 'errand-map 1';
+/** Raise it whenever what is stored changes its shape or meaning, as it does with the search vocabulary. */
+const SIGNATURE = 'errand-map 2';
+const MAX_HEAD_BYTES = 4096;
 
 export interface MapSummary {
   /** Tells one version of a source from another. */
@@ -27,9 +29,9 @@ export interface MapSummary {
 
 export interface CityMap {
   network: Network;
-  places: PlaceRecord[];
+  wordTable: WordTable;
   boundaries: Boundary[];
-  shapes: Shape[];
+  shapes: ShapeTable;
 }
 
 /** A line of text, a line of JSON, and the map. It is renamed into place, so a reader sees the old or the new. */
@@ -46,31 +48,23 @@ export async function writeMap(dataDir: string, summary: MapSummary, map: CityMa
 
 /** Nothing when there is no map, or one of another format. */
 export async function readMapSummary(dataDir: string): Promise<MapSummary | undefined> {
-  return (await readSections(dataDir))?.summary;
+  const path = join(dataDir, MAP_FILE);
+  if (!existsSync(path)) return undefined;
+  const [signature, summary, body] = (await text(createReadStream(path, { end: MAX_HEAD_BYTES }))).split(
+    '\n',
+  );
+  return signature === SIGNATURE && body !== undefined ? (JSON.parse(summary!) as MapSummary) : undefined;
 }
 
 export async function readMap(dataDir: string): Promise<CityMap | undefined> {
   const path = join(dataDir, MAP_FILE);
   if (!existsSync(path)) return undefined;
-  try {
-    return deserialize((await readSections(dataDir))!.body) as CityMap;
-  } catch (cause) {
-    throw new CityError(
-      `${path} is damaged, or from another version of Errand. Load the extract again with "errand city <file or URL>", or delete it.`,
-      { cause },
-    );
-  }
-}
-
-async function readSections(dataDir: string): Promise<{ summary: MapSummary; body: Buffer } | undefined> {
-  const path = join(dataDir, MAP_FILE);
-  if (!existsSync(path)) return undefined;
+  const unreadable = `${path} is damaged, or from another version of Errand. Load the extract again with "errand city <file or URL>", or delete it.`;
+  if (!(await readMapSummary(dataDir))) throw new CityError(unreadable);
   const bytes = await readFile(path);
-  const summaryEnd = bytes.indexOf('\n', SIGNATURE.length + 1);
-  if (summaryEnd < 0 || bytes.toString('utf8', 0, SIGNATURE.length + 1) !== `${SIGNATURE}\n`)
-    return undefined;
-  return {
-    summary: JSON.parse(bytes.toString('utf8', SIGNATURE.length, summaryEnd)) as MapSummary,
-    body: bytes.subarray(summaryEnd + 1),
-  };
+  try {
+    return deserialize(bytes.subarray(bytes.indexOf('\n', SIGNATURE.length + 1) + 1)) as CityMap;
+  } catch (cause) {
+    throw new CityError(unreadable, { cause });
+  }
 }

@@ -6,8 +6,10 @@ import { formatAddress, indexBoundaries } from './places/districts';
 import { landmarks } from './places/landmarks';
 import { createPlaceSearch } from './places/placeSearch';
 import { createReverse } from './places/reverse';
+import { buildWordTable } from './places/wordTable';
 import { createRouter } from './roads/router';
-import { landmarkLabels, placeLabels } from './tiles/shape';
+import { landmarkLabels } from './tiles/shape';
+import { lookOf, packShapes, partsOf } from './tiles/shapeTable';
 import { createTileMaker } from './tiles/tileMaker';
 
 /** A pin is named after a street this near. */
@@ -19,22 +21,25 @@ export async function openCity(dataDir: string | undefined): Promise<City> {
   return map ? mappedCity(map) : landmarkCity();
 }
 
-function mappedCity({ network, places, boundaries, shapes }: CityMap): City {
-  const streets = shapes.filter(({ layer, name }) => layer === 'road' && name);
-  const nearestStreet = indexLines(streets.length, (position) => streets[position]!.parts[0]!);
+function mappedCity({ network, wordTable, boundaries, shapes }: CityMap): City {
+  const places = wordTable.places.map(({ record }) => record);
+  const streets = [...shapes.names.keys()].filter(
+    (shape) => shapes.names[shape] && lookOf(shapes, shape).layer === 'road',
+  );
+  const nearestStreet = indexLines(streets.length, (position) => partsOf(shapes, streets[position]!)[0]!);
   const localityAt = indexBoundaries(boundaries);
   return {
     hasStreets: true,
     route: createRouter(network),
-    searchPlaces: createPlaceSearch(places),
+    searchPlaces: createPlaceSearch(wordTable),
     reverse: createReverse(places, {
       streetAt(at) {
         const nearest = nearestStreet(at, STREET_REACH_M);
-        return nearest && streets[nearest.line]!.name;
+        return nearest && shapes.names[streets[nearest.line]!];
       },
       districtAt: (at) => formatAddress(localityAt(at)),
     }),
-    tile: createTileMaker([...shapes, ...placeLabels(places)]),
+    tile: createTileMaker(shapes),
   };
 }
 
@@ -42,8 +47,8 @@ function landmarkCity(): City {
   return {
     hasStreets: false,
     route: straightRoute,
-    searchPlaces: createPlaceSearch(landmarks),
+    searchPlaces: createPlaceSearch(buildWordTable(landmarks)),
     reverse: createReverse(landmarks),
-    tile: createTileMaker(landmarkLabels(landmarks)),
+    tile: createTileMaker(packShapes(landmarkLabels(landmarks))),
   };
 }

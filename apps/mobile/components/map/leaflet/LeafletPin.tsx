@@ -20,7 +20,7 @@ export function LeafletPin({ initial, onMove }: PinMapProps): ReactElement {
   const hasStreets = useConfig().data?.hasStreets;
   const [map, ref] = useLeaflet({
     center: initial,
-    zoom: hasStreets ? ZOOM.streets : ZOOM.landmarks,
+    zoom: hasStreets === false ? ZOOM.landmarks : ZOOM.streets,
     keyboardPanDelta: KEY_STEP_PX,
     scrollWheelZoom: 'center',
     touchZoom: 'center',

@@ -1,3 +1,5 @@
+import type { LatLng } from '@errand/core';
+import { CRS, latLng } from 'leaflet';
 import {
   CenteredTextSymbolizer,
   CircleSymbolizer,
@@ -11,14 +13,20 @@ import {
   TextPlacements,
   type Filter,
   type LabelRule,
+  type LabelSymbolizer,
   type PaintRule,
 } from 'protomaps-leaflet';
 
 import type { Theme } from '@/styles/theme';
 
+import { MARKER_SIZE } from '../Markers';
+
 type MapColors = Theme['colors']['map'];
 
 const FAMILY = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+const LABEL_GAP = 4;
+/** Tiles shrink by up to a third between two zooms, and markers do not. */
+const STOP_RADIUS = (MARKER_SIZE.stop / 2) * 1.2;
 
 /** Narrowest first, so wider roads are drawn over them. Widths are [zoom, pixels]. */
 // prettier-ignore
@@ -56,23 +64,25 @@ export function paintRules(colors: MapColors): PaintRule[] {
 }
 
 /** Earlier rules claim space first. Names are drawn on a canvas, so none is ever read as HTML. */
-export function labelRules(colors: MapColors): LabelRule[] {
+export function labelRules(colors: MapColors, stops: LatLng[]): LabelRule[] {
   const text = { fill: colors.label, stroke: colors.land, width: 1.5, lineHeight: 1.2 };
-  const dotted = (kind: string, radius: number, font: string): LabelRule => ({
-    dataLayer: 'label',
-    filter: ofKind(kind),
-    symbolizer: new GroupSymbolizer([
-      new CircleSymbolizer({ radius, fill: colors.travelled, stroke: colors.land, width: 1 }),
+  const dotted = (kind: string, radius: number, font: string): LabelRule => {
+    const beside = (gap: number): LabelSymbolizer =>
       new OffsetTextSymbolizer({
         ...text,
         font,
-        offsetX: radius + 4,
-        offsetY: radius + 4,
+        offsetX: gap + LABEL_GAP,
         maxLineChars: 18,
-        placements: [TextPlacements.E, TextPlacements.W, TextPlacements.S, TextPlacements.N],
-      }),
-    ]),
-  });
+        placements: [TextPlacements.E],
+      });
+    const dot = new CircleSymbolizer({ radius, fill: colors.travelled, stroke: colors.land, width: 1 });
+    const withDot = new GroupSymbolizer([dot, beside(radius)]);
+    return {
+      dataLayer: 'label',
+      filter: ofKind(kind),
+      symbolizer: clearOfStops(stops, withDot, beside(STOP_RADIUS)),
+    };
+  };
   const alongLine = (font: string, stroke: string): LineLabelSymbolizer =>
     new LineLabelSymbolizer({
       ...text,
@@ -96,7 +106,7 @@ export function labelRules(colors: MapColors): LabelRule[] {
       maxzoom: 13,
       symbolizer: new CenteredTextSymbolizer({
         ...text,
-        font: `600 10px ${FAMILY}`,
+        font: `500 10px ${FAMILY}`,
         textTransform: 'uppercase',
       }),
     },
@@ -106,4 +116,19 @@ export function labelRules(colors: MapColors): LabelRule[] {
     ...minor,
     { dataLayer: 'stream', minzoom: 14, symbolizer: alongLine(`italic 400 11px ${FAMILY}`, colors.water) },
   ];
+}
+
+/** A place that is a stop has its name beside the stop's marker, not under it. */
+function clearOfStops(stops: LatLng[], usual: LabelSymbolizer, besideStop: LabelSymbolizer): LabelSymbolizer {
+  return {
+    place(layout, geometry, feature) {
+      const anchor = geometry[0]![0]!;
+      const isStop = stops.some(
+        (stop) =>
+          CRS.EPSG3857.latLngToPoint(latLng(stop), layout.zoom).distanceTo([anchor.x, anchor.y]) <
+          STOP_RADIUS / 2,
+      );
+      return (isStop ? besideStop : usual).place(layout, geometry, feature);
+    },
+  };
 }

@@ -1,4 +1,4 @@
-import type { ServiceArea } from '@errand/core';
+import type { LatLng, ServiceArea } from '@errand/core';
 import { GridLayer, layerGroup, polygon, type Layer, type Map as LeafletMap } from 'leaflet';
 import { leafletLayer } from 'protomaps-leaflet';
 import { useEffect } from 'react';
@@ -16,7 +16,7 @@ const DEEPEST_TILES = 16;
 const WORLD: [number, number][] = [[-85, -180], [-85, 180], [85, 180], [85, -180]];
 
 /** Draws the city under a map: its streets or, without them, a grid and landmarks; and the edge of the served area. */
-export function useGround(map: LeafletMap | undefined): void {
+export function useGround(map: LeafletMap | undefined, stops?: LatLng[]): void {
   const { theme } = useUnistyles();
   const { hasStreets, areas } = useConfig().data ?? {};
   const colors = theme.colors.map;
@@ -28,19 +28,21 @@ export function useGround(map: LeafletMap | undefined): void {
       url: absoluteUrl(`/api/map/{z}/{x}/{y}?${hasStreets ? 'streets' : 'landmarks'}`),
       maxDataZoom: DEEPEST_TILES,
       paintRules: paintRules(colors),
-      labelRules: labelRules(colors),
+      labelRules: labelRules(colors, stops ?? []),
       devicePixelRatio: Math.max(2, Math.ceil(window.devicePixelRatio)),
       zIndex: 2,
     }) as unknown as Layer;
     const ground = layerGroup(hasStreets ? [tiles] : [graphPaper(colors.road), tiles]).addTo(map);
     return () => void ground.remove();
-  }, [map, hasStreets, colors]);
+  }, [map, hasStreets, colors, stops]);
 
+  // A route along streets needs no other frame of reference.
+  const outlined = !stops || !hasStreets;
   useEffect(() => {
-    if (!map || !areas?.length) return;
+    if (!map || !outlined || !areas?.length) return;
     const outline = servedOutline(areas, theme).addTo(map).bringToBack();
     return () => void outline.remove();
-  }, [map, areas, theme]);
+  }, [map, outlined, areas, theme]);
 }
 
 /** A veil over the world with a hole for each area. */
@@ -67,5 +69,5 @@ function graphPaper(color: string): GridLayer {
       return tile;
     }
   }
-  return new GraphPaper({ opacity: 0.7, zIndex: 1 });
+  return new GraphPaper({ zIndex: 1 });
 }

@@ -7,7 +7,6 @@ export const CANVAS_STYLE: CSSProperties = {
   inset: 0,
   isolation: 'isolate',
   background: 'transparent',
-  outlineOffset: -3,
 };
 
 /** A Leaflet map in the element that takes the returned ref. The options are read once. */

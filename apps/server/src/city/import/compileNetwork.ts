@@ -3,7 +3,7 @@ import { pointsOf } from '../geometry';
 import { BEACONS, isBackwards, linkOf, reversed, type Network } from '../roads/network';
 import { createPathFinder } from '../roads/pathFinder';
 import type { OsmRelation } from './extract';
-import { maxBy, offsetsOf } from './lists';
+import { laidEndToEnd, maxBy, offsetsOf } from '../lists';
 import type { RoadLink } from './roadLinks';
 import { turnRule } from './roadRules';
 
@@ -14,7 +14,7 @@ export function compileNetwork(links: RoadLink[], relations: OsmRelation[]): Net
     (node) => junctions.get(node) ?? junctions.set(node, junctions.size).size - 1,
   );
   const arcLeadsTo = arcStart.map((_, arc) => {
-    const { forwards, backwards } = links[linkOf(arc)]!;
+    const { forwards, backwards } = links[linkOf(arc)]!.rule;
     return (isBackwards(arc) ? backwards : forwards) ? arcStart[reversed(arc)]! : -1;
   });
   const arcsFrom = Array.from(junctions, (): number[] => []);
@@ -51,9 +51,9 @@ export function compileNetwork(links: RoadLink[], relations: OsmRelation[]): Net
     firstExit: offsetsOf(nodeExits.map((arcs) => arcs.length)),
     exits: Uint32Array.from(nodeExits.flat()),
     lengthM,
-    speedKmh: Uint8Array.from(links, (link) => link.speedKmh),
+    speedKmh: Uint8Array.from(links, (link) => link.rule.speedKmh),
     firstPoint: offsetsOf(links.map(({ line }) => line.length / 2)),
-    points: Float64Array.from(links.flatMap(({ line }) => line)),
+    points: laidEndToEnd(links.map(({ line }) => line)),
     beaconM: measureBeacons(links, arcsFrom, { arcStart, lengthM }),
   };
 }

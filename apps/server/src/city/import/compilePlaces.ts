@@ -1,13 +1,12 @@
-import { flatDistanceM, type LatLng } from '@errand/core';
+import type { LatLng } from '@errand/core';
 import { boundsOf, boxHolds, ringAreaM2, type Bbox } from '../geometry';
 import { indexLines } from '../lineIndex';
 import { formatAddress, indexBoundaries, type Boundary } from '../places/districts';
 import { landmarks } from '../places/landmarks';
 import type { PlaceRecord } from '../places/placeRecord';
-import { nameKey } from '../places/vocabulary';
 import { compileStreets, type NumberedPoint } from './compileStreets';
 import type { Extract, Tags } from './extract';
-import { addTo } from './lists';
+import { mergeDuplicates } from './mergeDuplicates';
 import { aliasesOf, cleanName, nameOf, streetName } from './names';
 import type { Outline } from './outlines';
 import { classify, isBusStop } from './placeKinds';
@@ -15,10 +14,7 @@ import { classify, isBusStop } from './placeKinds';
 const WARD = /^(?:Phường|Xã|Thị trấn) /;
 const HOUSE_NUMBER = /^\d[\da-z/-]{0,15}$/i;
 const STREET_REACH_M = 150;
-const PIN_RADIUS_M = { least: 12, most: 80 };
-/** Two branches of a chain can stand a block apart; two markets of one name cannot. */
-const SAME_PLACE_M = { small: 60, large: 500 };
-const LARGE_FROM_PROMINENCE = 0.4;
+const LEAST_RADIUS_M = 12;
 
 interface Site extends LatLng {
   tags: Tags;
@@ -43,9 +39,10 @@ export function compilePlaces(
   const streets = [...extract.ways.values()].filter(
     ({ tags }) => tags.highway && !isBusStop(tags) && nameOf(tags),
   );
-  const nearestStreet = indexLines(streets.length, (position) => streets[position]!.line);
+  const frontages = streets.filter(({ tags }) => !tags.bridge && tags.highway !== 'service');
+  const nearestStreet = indexLines(frontages.length, (position) => frontages[position]!.line);
   const sites: Site[] = [
-    ...extract.points.map((point) => ({ ...point, areaM2: 0 })),
+    ...extract.points.map(({ tags, lat, lng }) => ({ tags, areaM2: 0, lat, lng })),
     ...outlines.filter(({ tags }) => !tags.highway && !tags.waterway && !tags.boundary).map(siteOf),
   ].filter((site) => boxHolds(bbox, site));
 
@@ -53,13 +50,13 @@ export function compilePlaces(
     const { 'addr:housenumber': number = '', 'addr:street': stated } = site.tags;
     if (stated) return cleanName(`${number} ${streetName(cleanName(stated))}`);
     const nearest = nearestStreet(site, STREET_REACH_M + Math.sqrt(site.areaM2) / 2);
-    return nearest && streetName(nameOf(streets[nearest.line]!.tags)!);
+    return nearest && streetName(nameOf(frontages[nearest.line]!.tags)!);
   }
 
   const spots = sites.flatMap((site): PlaceRecord[] => {
     const { tags, lat, lng, areaM2 } = site;
     const name = nameOf(tags);
-    if (!name) return [];
+    if (!name || tags.railway === 'proposed' || tags.construction || tags.proposed) return [];
     const common = { name, aliases: aliasesOf(tags), lat, lng };
     const address = formatAddress(localityAt(site), tags.place ? undefined : streetAddress(site));
     if (isBusStop(tags) && !tags.amenity && !tags.railway) {
@@ -67,16 +64,16 @@ export function compilePlaces(
         { ...common, role: 'stop', address: `Trạm xe buýt, ${address}`, kind: '', prominence: 0, radiusM: 0 },
       ];
     }
-    const radiusM = Math.min(PIN_RADIUS_M.most, Math.max(PIN_RADIUS_M.least, Math.sqrt(areaM2) / 2));
+    const radiusM = Math.max(LEAST_RADIUS_M, Math.sqrt(areaM2) / 2);
     const role = tags.place ? 'district' : 'spot';
-    return [{ ...common, ...classify(tags, areaM2), role, address, radiusM: tags.place ? 0 : radiusM }];
+    return [{ ...common, ...classify(name, tags, areaM2), role, address, radiusM: tags.place ? 0 : radiusM }];
   });
 
   const districts = boundaries.flatMap(({ level, name, rings }): PlaceRecord[] => {
     const { lat, lng } = siteOf({ tags: {}, rings });
     if (!boxHolds(bbox, { lat, lng })) return [];
     const address = level === 'ward' ? (localityAt({ lat, lng }).district ?? '') : '';
-    const prominence = level === 'ward' ? 0.3 : 0.7;
+    const prominence = level === 'ward' ? 0.45 : 0.7;
     return [{ role: 'district', name, aliases: [], address, kind: '', lat, lng, prominence, radiusM: 0 }];
   });
 
@@ -99,35 +96,4 @@ function siteOf({ tags, rings }: Outline): Site {
   const [west, south, east, north] = boundsOf(rings);
   const areaM2 = Math.max(...rings.map(ringAreaM2));
   return { tags, areaM2, lat: (south + north) / 2, lng: (west + east) / 2 };
-}
-
-/** A place is often mapped as a point, a building and a bus stop. The most prominent takes the others' names. */
-function mergeDuplicates(records: PlaceRecord[]): PlaceRecord[] {
-  const byName = new Map<string, PlaceRecord[]>();
-  const merged: PlaceRecord[] = [];
-  for (const record of records.toSorted((a, b) => b.prominence - a.prominence)) {
-    const keys = [record.name, ...record.aliases].map(nameKey);
-    const twin = keys
-      .flatMap((key) => byName.get(key) ?? [])
-      .find((other) => flatDistanceM(record, other) <= samePlaceM(other, record));
-    const kept = twin ?? { ...record };
-    if (twin) {
-      twin.aliases = [...new Set([...twin.aliases, record.name, ...record.aliases])].filter(
-        (name) => name !== twin.name,
-      );
-      twin.kind ||= record.kind;
-    } else {
-      merged.push(kept);
-    }
-    for (const key of keys) addTo(byName, key, kept);
-  }
-  return merged;
-}
-
-function samePlaceM(kept: PlaceRecord, other: PlaceRecord): number {
-  if (kept.role === 'district' && other.role === 'district')
-    return kept.address === '' ? Infinity : SAME_PLACE_M.large;
-  return kept.prominence >= LARGE_FROM_PROMINENCE || other.role === 'stop'
-    ? SAME_PLACE_M.large
-    : SAME_PLACE_M.small;
 }

@@ -1,7 +1,7 @@
 import { boundsOf, boxesMeet, ringAreaM2, type Bbox } from '../geometry';
 import type { Shape } from '../tiles/shape';
 import type { OsmWay, Tags } from './extract';
-import { addTo } from './lists';
+import { addTo } from '../lists';
 import { nameOf, streetName } from './names';
 import { joinLines, type Outline } from './outlines';
 import { roadClass } from './roadRules';
@@ -48,8 +48,14 @@ export function compileShapes(ways: OsmWay[], outlines: Outline[], bbox: Bbox): 
     if (look) addTo(alike, JSON.stringify(look), line);
   }
   const lines = [...alike].flatMap(([key, pieces]) => {
-    const look = JSON.parse(key) as Look;
-    return (look.name ? joinLines(pieces) : pieces).map((line) => ({ ...look, parts: [line] }));
+    const { layer, kind, fromZoom, name } = JSON.parse(key) as Look;
+    return (name ? joinLines(pieces) : pieces).map((line) => ({
+      layer,
+      kind,
+      fromZoom,
+      name,
+      parts: [line],
+    }));
   });
   return [...areas, ...lines].filter(({ parts }) => boxesMeet(bbox, boundsOf(parts)));
 }

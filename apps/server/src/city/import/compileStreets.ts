@@ -1,10 +1,11 @@
 import { flatDistanceM, type LatLng } from '@errand/core';
 import { between, boundsOf, boxesMeet, boxHolds, pointsOf, widen, type Bbox } from '../geometry';
 import { formatAddress, type Locality } from '../places/districts';
+import { standardNumber } from '../places/houseNumbers';
 import type { PlaceRecord } from '../places/placeRecord';
 import { nameKey, standardWords, writtenWords } from '../places/vocabulary';
 import type { OsmWay } from './extract';
-import { addTo, maxBy } from './lists';
+import { addTo, maxBy } from '../lists';
 import { aliasesOf, nameOf, streetName } from './names';
 import { roadClass } from './roadRules';
 
@@ -23,6 +24,11 @@ const ALLEY = /^(?:hẻm|hem|ngõ|kiệt) (\d[\dA-Z/]*) (.+)$/i;
 
 interface Sample extends LatLng, Locality {
   way: OsmWay;
+}
+
+interface Cluster {
+  samples: Sample[];
+  reach: Bbox;
 }
 
 /** Something with a number on a named street. */
@@ -50,7 +56,7 @@ export function compileStreets(
 
   const streets = [...groups.values()]
     .flatMap(cluster)
-    .map((samples) => ({ samples, record: toRecord(samples) }));
+    .map(({ samples, reach }) => ({ samples, reach, record: toRecord(samples) }));
   const byName = new Map<string, typeof streets>();
   for (const street of streets) addTo(byName, nameKey(street.record.name), street);
 
@@ -64,17 +70,15 @@ export function compileStreets(
     ...alleyMouths,
   ];
   for (const { number, street, ends } of known) {
-    const options = (byName.get(nameKey(street)) ?? []).flatMap(({ record, samples }) =>
-      ends.map((at) => ({
-        record,
-        at,
-        gapM: Math.min(...samples.map((sample) => flatDistanceM(at, sample))),
-      })),
+    const options = (byName.get(nameKey(street)) ?? []).flatMap(({ record, samples, reach }) =>
+      ends
+        .filter((at) => boxHolds(reach, at))
+        .map((at) => ({ record, at, gapM: Math.min(...samples.map((sample) => flatDistanceM(at, sample))) })),
     );
     const best = maxBy(options, ({ gapM }) => -gapM);
     if (!best || best.gapM > SAME_STREET_M) continue;
     const houses = (best.record.houses ??= []);
-    const label = number.toUpperCase().replace('BIS', 'bis');
+    const label = standardNumber(number);
     if (houses.some((house) => house.number === label)) continue;
     houses.push({ number: label, address: formatAddress(localityAt(best.at)), ...best.at });
   }
@@ -98,15 +102,16 @@ function sampleWay(way: OsmWay, localityAt: (at: LatLng) => Locality): Sample[] 
           lat: at.lat + (end.lng - start.lng) * side,
           lng: at.lng - (end.lat - start.lat) * side,
         };
-        samples.push({ ...at, ...localityAt(kerb), way });
+        const { ward, district } = localityAt(kerb);
+        samples.push({ lat: at.lat, lng: at.lng, ward, district, way });
       }
     }
   });
   return samples;
 }
 
-function cluster(pieces: Sample[][]): Sample[][] {
-  let clusters: { reach: Bbox; samples: Sample[] }[] = [];
+function cluster(pieces: Sample[][]): Cluster[] {
+  let clusters: Cluster[] = [];
   for (const piece of pieces) {
     const box = boxOf(piece);
     const touching = clusters.filter(({ reach }) => boxesMeet(reach, box));
@@ -114,7 +119,7 @@ function cluster(pieces: Sample[][]): Sample[][] {
     clusters = clusters.filter((other) => !touching.includes(other));
     clusters.push({ samples, reach: widen(boxOf(samples), SAME_STREET_M) });
   }
-  return clusters.map(({ samples }) => samples);
+  return clusters;
 }
 
 function boxOf(samples: Sample[]): Bbox {

@@ -1,6 +1,9 @@
 import { CityError } from '../cityError';
 import { boundsOf, boxCovers, type Bbox } from '../geometry';
 import { readMapSummary, writeMap, type MapSummary } from '../mapFile';
+import { buildWordTable } from '../places/wordTable';
+import { placeLabels } from '../tiles/shape';
+import { packShapes } from '../tiles/shapeTable';
 import { compileNetwork } from './compileNetwork';
 import { compileBoundaries, compilePlaces } from './compilePlaces';
 import { compileShapes } from './compileShapes';
@@ -51,12 +54,16 @@ export async function importCity({ source, dataDir, bbox, onProgress }: ImportRe
   const outlines = outlinesOf(extract);
   const boundaries = compileBoundaries(outlines);
   const places = compilePlaces(extract, outlines, boundaries, bbox);
+  const wordTable = buildWordTable(places);
 
   onProgress?.(0.9, 'Drawing the map');
-  const shapes = compileShapes([...extract.ways.values()], outlines, bbox);
+  const shapes = packShapes([
+    ...compileShapes([...extract.ways.values()], outlines, bbox),
+    ...placeLabels(places),
+  ]);
   const roadKm = Math.round(network.lengthM.reduce((sum, metres) => sum + metres) / 1000);
   const summary = { sourceId, bbox, covered: boundsOf([network.points]), roadKm, places: places.length };
-  await writeMap(dataDir, summary, { network, places, boundaries, shapes });
+  await writeMap(dataDir, summary, { network, wordTable, boundaries, shapes });
   onProgress?.(1, 'Done');
   return summary;
 }

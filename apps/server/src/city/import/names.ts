@@ -1,6 +1,7 @@
 import type { Tags } from './extract';
 
 const OTHER_NAME = /^(?:name:(?:vi|en)|(?:alt|short|official|old|int|loc)_name(?::(?:vi|en))?)$/;
+const OTHER_SCRIPT = /[^\P{L}\p{Script=Latin}]/u;
 const MAX_NAME_LENGTH = 120;
 
 /** Composed, on one line, and with a true Đ in place of its Icelandic look-alike. */
@@ -14,8 +15,12 @@ export function cleanName(name: string): string {
     .slice(0, MAX_NAME_LENGTH);
 }
 
+/** Vietnamese first. A name in another script is no use to a courier, and on a street it is a tourist's note. */
 export function nameOf(tags: Tags): string | undefined {
-  const name = tags['name:vi'] ?? tags.name ?? tags['name:en'];
+  const names = [tags['name:vi'], tags.name, tags['name:en']].filter((name) => name !== undefined);
+  const name =
+    names.find((text) => !OTHER_SCRIPT.test(text)) ??
+    (tags.highway ? undefined : names.find((text) => /\p{Script=Latin}/u.test(text)));
   return name === undefined ? undefined : cleanName(name) || undefined;
 }
 
@@ -29,7 +34,8 @@ export function aliasesOf(tags: Tags): string[] {
   return [...new Set([...stated, ...halves].map(cleanName))].filter((name) => name && name !== shown);
 }
 
-/** Streets are called by their names alone, except those named by a number: Lê Lợi, but Đường số 7. */
+/** Streets are called by their names alone, except those named by a number: Lê Lợi, but Đường 3 Tháng 2. */
 export function streetName(name: string): string {
+  if (/^\d\w*(?:\/\d+| tháng \d+)?$/i.test(name)) return `Đường ${name}`;
   return name.replace(/^Đường (?!(?:số|sắt|hầm|nội|vào|dẫn|cao tốc) )(?=\p{L}+ \p{L})/iu, '');
 }

@@ -1,7 +1,7 @@
 import { flatDistanceM } from '@errand/core';
 import { pointAt } from '../geometry';
 import type { Extract, Tags } from './extract';
-import { addTo, maxBy } from './lists';
+import { addTo, maxBy } from '../lists';
 
 /** A closed way or a multipolygon. Rings nest by the even-odd rule. */
 export interface Outline {

@@ -1,3 +1,4 @@
+import { nameKey } from '../places/vocabulary';
 import type { Tags } from './extract';
 
 type Kind = [words: string, prominence: number];
@@ -45,7 +46,7 @@ const KINDS: [tag: string, ...Kind][] = [
   ['shop=bakery', 'tiệm bánh', 0.25],
   ['shop', 'cửa hàng tiệm', 0.2],
   ['historic', '', 0.35],
-  ['place', '', 0.3],
+  ['place', '', 0.4],
   ['landuse', '', 0.3],
   ['leisure', '', 0.3],
   ['amenity', '', 0.25],
@@ -55,12 +56,14 @@ const KINDS: [tag: string, ...Kind][] = [
 const OTHER: Kind = ['', 0.2];
 
 /** What a place is, and how prominent: by its kind, its size, and how much the world has written about it. */
-export function classify(tags: Tags, areaM2: number): { kind: string; prominence: number } {
+export function classify(name: string, tags: Tags, areaM2: number): { kind: string; prominence: number } {
   const match = KINDS.find(([tag]) => {
     const [key, value] = tag.split('=');
     return value ? tags[key!] === value : tags[key!] !== undefined;
   });
   const [kind, base] = match ? [match[1], match[2]] : OTHER;
+  // "Chợ" or "B" alone is a note by the mapper, not a name.
+  if (name.length < 3 || nameKey(name) === nameKey(kind)) return { kind, prominence: 0.05 };
   const size = Math.min(0.15, Math.max(0, 0.06 * Math.log10(areaM2 / 500)));
   const translations = Object.keys(tags).filter((key) => key.startsWith('name:')).length;
   const fame = (tags.wikidata || tags.wikipedia ? 0.15 : 0) + Math.min(0.12, 0.03 * translations);

@@ -72,7 +72,7 @@ export async function readExtract(bytes: AsyncIterable<Uint8Array>, bbox: Bbox):
       const at = { lat: element.lat, lng: element.lon };
       if (!boxHolds(kept, at)) return;
       offsets.set(id, coordinates.push(at.lng, at.lat) - 2);
-      if (tags && boxHolds(bbox, at)) extract.points.push({ id, tags, ...at });
+      if (tags && boxHolds(bbox, at)) extract.points.push({ id, tags, lat: at.lat, lng: at.lng });
     } else if (element.type === 'way') {
       const way: OsmWay = { id, tags: tags ?? {}, nodes: [], line: [] };
       for (const node of element.refs) {

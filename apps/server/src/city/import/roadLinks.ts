@@ -1,10 +1,11 @@
 import { boxHolds, pointAt, type Bbox } from '../geometry';
 import type { Extract, OsmWay } from './extract';
-import { addTo } from './lists';
+import { addTo } from '../lists';
 import { blocksMotorbikes, roadRule, type RoadRule } from './roadRules';
 
 /** A stretch of one way between two junctions, which are named by node id. */
-export interface RoadLink extends RoadRule {
+export interface RoadLink {
+  rule: RoadRule;
   way: number;
   from: number;
   to: number;
@@ -37,7 +38,7 @@ export function roadLinks({ ways, points }: Extract, bbox: Bbox): RoadLink[] {
         first = index + 1;
       } else if (index > first && (!inside[index + 1] || uses.get(node)! > 1 || barriers.has(node))) {
         const stretch = line.slice(2 * first, 2 * index + 2);
-        links.push({ ...rule, way: id, from: junction(nodes[first]!), to: junction(node), line: stretch });
+        links.push({ rule, way: id, from: junction(nodes[first]!), to: junction(node), line: stretch });
         first = index;
       }
     });
@@ -53,9 +54,9 @@ export function connectedLinks(links: RoadLink[]): RoadLink[] {
     addTo(onwards, from, to);
     addTo(back, to, from);
   };
-  for (const { from, to, forwards, backwards } of links) {
-    if (forwards) join(from, to);
-    if (backwards) join(to, from);
+  for (const { from, to, rule } of links) {
+    if (rule.forwards) join(from, to);
+    if (rule.backwards) join(to, from);
   }
 
   const unplaced = new Set(onwards.keys());

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
@@ -13,7 +14,8 @@ const isUrl = (source: string): boolean => /^https?:\/\//i.test(source);
 
 /** A URL is taken never to change; a file changes with its size or its time. */
 export async function identifySource(source: string): Promise<string> {
-  if (isUrl(source)) return source;
+  // Hashed, since a URL may hold a password or a signature.
+  if (isUrl(source)) return createHash('sha256').update(source).digest('hex');
   const { size, mtimeMs } = await statFile(source);
   return `${basename(source)} ${size} ${Math.round(mtimeMs)}`;
 }

@@ -8,7 +8,7 @@ const INTERPOLATION_REACH_M = 700;
 const CLOSE_NUMBERS = 40;
 
 const LEADING_NUMBER =
-  /^\s*(?:(?<alley>h[eẻ]m)|s[oố](?: nh[aà])?)?\s*(?<number>\d{1,4}(?:bis|[a-z]\d?)?(?:\s*[/-]\s*\d{1,4}[a-z]?)*)[\s,]+(?<street>\S.*)$/iu;
+  /^\s*(?:(?<alley>h[eẻ]m)|s[oố](?: nh[aà])?)?\s*(?<number>\d{1,4}(?:bis|[a-z]\d?)?(?:\s*[/-]\s*\d{1,4}[a-z]?)*)[\s,]+(?<street>(?!th[aá]ng \d)\S.*)$/iu;
 
 export interface TypedAddress {
   number: string;
@@ -16,11 +16,16 @@ export interface TypedAddress {
   street: string;
 }
 
-/** Reads "123 Lê Lợi", "số 12/3A, Lê Lợi" and "hẻm 12 Lê Lợi". */
+/** 12/3A and 45bis. */
+export function standardNumber(number: string): string {
+  return number.replace(/\s/g, '').toUpperCase().replace('BIS', 'bis');
+}
+
+/** Reads "123 Lê Lợi", "số 12/3A, Lê Lợi" and "hẻm 12 Lê Lợi", but not the street "3 Tháng 2". */
 export function splitHouseNumber(text: string): TypedAddress | undefined {
   const parts = LEADING_NUMBER.exec(text.normalize('NFC'))?.groups;
   if (!parts) return undefined;
-  const number = parts.number!.replace(/\s/g, '').toUpperCase().replace('BIS', 'bis');
+  const number = standardNumber(parts.number!);
   return { number, isAlley: parts.alley !== undefined, street: parts.street! };
 }
 

@@ -13,7 +13,7 @@ export interface PlaceRecord extends Place {
   kind: string;
   /** From 0 to 1: how likely people are to mean this place rather than another of a like name. */
   prominence: number;
-  /** A pin this near is at the place. */
+  /** About half its width; 0 for what a pin is never named after. */
   radiusM: number;
   /** Streets only: the wards that it runs through, and its known numbers. */
   wards?: string;

@@ -5,6 +5,7 @@ import type { PlaceRecord } from './placeRecord';
 import { textMatch } from './textMatch';
 import { standardWords, writtenWords } from './vocabulary';
 import { WordIndex } from './wordIndex';
+import type { WordTable } from './wordTable';
 
 const RESULTS = 8;
 const SHORTLIST = 40;
@@ -12,39 +13,40 @@ const MAX_WORDS = 16;
 /** Nearness counts half at this distance. */
 const NEAR_M = 3000;
 /** A result this far behind the best is noise. */
-const SCORE_SPREAD = 2.5;
+const SCORE_SPREAD = 2;
+const LEAST_MATCH = 2.4;
+/** One word in this many may match nothing: a ward's new name, a branch that the map does not know. */
+const WORDS_PER_FORGIVEN = 3;
 
-const WEIGHT = { prominence: 1.5, nearness: 0.8, accents: 1.5, numbered: 0.3, numberKnown: 0.35 };
+const WEIGHT = {
+  prominence: 1.5,
+  busStop: -0.4,
+  nearness: 0.8,
+  accents: 1.5,
+  numbered: 0.3,
+  numberKnown: 0.35,
+};
 
 interface Scored<T> {
   place: T;
   score: number;
 }
 
-export function createPlaceSearch(records: PlaceRecord[]): City['searchPlaces'] {
-  const index = new WordIndex(records);
+export function createPlaceSearch(table: WordTable): City['searchPlaces'] {
+  const index = new WordIndex(table);
 
-  function shortlist(
-    text: string,
-    near: LatLng,
-    missing: number,
-    role?: PlaceRecord['role'],
-  ): Scored<PlaceRecord>[] {
-    const words = standardWords(writtenWords(text)).slice(0, MAX_WORDS);
-    // With one word forgiven, two would leave a single word to go on.
-    if (words.length === 0 || (missing > 0 && words.length < 3)) return [];
-    const terms = index.terms(words);
+  function shortlist(text: string, near: LatLng, role?: PlaceRecord['role']): Scored<PlaceRecord>[] {
+    const terms = index.terms(standardWords(writtenWords(text)).slice(0, MAX_WORDS));
+    const forgiven = Math.floor(terms.filter((term) => !term.optional).length / WORDS_PER_FORGIVEN);
     const scored: Scored<PlaceRecord>[] = [];
-    for (const candidate of index.candidates(terms, missing)) {
+    for (const candidate of index.candidates(terms, forgiven)) {
       const place = candidate.record;
       if (role && place.role !== role) continue;
-      const match = textMatch(candidate, terms, index.fillerIds);
-      if (match === 0) continue;
+      const match = textMatch(candidate, terms);
+      if (match < LEAST_MATCH) continue;
       const nearness = NEAR_M / (NEAR_M + flatDistanceM(near, place));
-      scored.push({
-        place,
-        score: match + WEIGHT.prominence * place.prominence + WEIGHT.nearness * nearness,
-      });
+      const standing = place.role === 'stop' ? WEIGHT.busStop : WEIGHT.prominence * place.prominence;
+      scored.push({ place, score: match + standing + WEIGHT.nearness * nearness });
     }
     const accented = accentedWords(text);
     return bestFirst(scored)
@@ -52,12 +54,12 @@ export function createPlaceSearch(records: PlaceRecord[]): City['searchPlaces'] 
       .map(({ place, score }) => ({ place, score: score - WEIGHT.accents * accentClash(accented, place) }));
   }
 
-  /** A leading number may be a house number or part of a name ("3 Tháng 2"), so both readings compete. */
-  function readings(query: string, near: LatLng, missing: number): Scored<Place>[] {
-    const asName = shortlist(query, near, missing);
+  /** A leading number may be a house number or part of a name ("7 Kỳ Quan"), so both readings compete. */
+  function readings(query: string, near: LatLng): Scored<Place>[] {
+    const asName = shortlist(query, near);
     const typed = splitHouseNumber(query);
     if (!typed) return asName;
-    const asAddress = shortlist(typed.street, near, missing, 'street').map(({ place: street, score }) => {
+    const asAddress = shortlist(typed.street, near, 'street').map(({ place: street, score }) => {
       const { place, certainty } = locateHouse(street, typed);
       return { place, score: score + WEIGHT.numbered + WEIGHT.numberKnown * certainty };
     });
@@ -65,8 +67,7 @@ export function createPlaceSearch(records: PlaceRecord[]): City['searchPlaces'] 
   }
 
   return (query, near = CITY_CENTRE) => {
-    const complete = readings(query, near, 0);
-    const ranked = bestFirst(complete.length > 0 ? complete : readings(query, near, 1));
+    const ranked = bestFirst(readings(query, near));
     const results = new Map<string, Place>();
     for (const { place, score } of ranked) {
       if (results.size === RESULTS || score < ranked[0]!.score - SCORE_SPREAD) break;

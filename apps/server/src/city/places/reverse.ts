@@ -4,6 +4,8 @@ import { boxAround, indexBoxes } from '../geometry';
 import type { PlaceRecord } from './placeRecord';
 
 const HOUSE_RADIUS_M = 12;
+/** In a large park or campus, the street beside the pin tells a courier more than the name does. */
+const WIDEST_RADIUS_M = 80;
 const NEARBY_M = 2000;
 const NEIGHBOURS = 24;
 
@@ -18,7 +20,13 @@ export function createReverse(records: PlaceRecord[], surroundings?: Surrounding
   const spots: (Place & { radiusM: number })[] = [
     ...records.filter((record) => record.radiusM > 0),
     ...records.flatMap(({ name, houses = [] }) =>
-      houses.map((house) => ({ ...house, name: `${house.number} ${name}`, radiusM: HOUSE_RADIUS_M })),
+      houses.map(({ number, address, lat, lng }) => ({
+        name: `${number} ${name}`,
+        address,
+        lat,
+        lng,
+        radiusM: HOUSE_RADIUS_M,
+      })),
     ),
   ];
   const index = indexBoxes(spots.map((spot) => boxAround(spot, 0)));
@@ -26,7 +34,7 @@ export function createReverse(records: PlaceRecord[], surroundings?: Surrounding
   return ({ lat, lng }) => {
     const at = { lat, lng };
     const nearest = index.neighbors(lng, lat, NEIGHBOURS).flatMap((position) => spots[position] ?? []);
-    const under = nearest.find((spot) => flatDistanceM(at, spot) <= spot.radiusM);
+    const under = nearest.find((spot) => flatDistanceM(at, spot) <= Math.min(spot.radiusM, WIDEST_RADIUS_M));
     if (under) return { name: under.name, address: under.address, ...at };
 
     const coordinates = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

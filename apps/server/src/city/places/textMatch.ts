@@ -1,74 +1,87 @@
-import type { IndexedPlace, Term } from './wordIndex';
+import type { Term } from './wordIndex';
+import { isFiller, type IndexedPlace } from './wordTable';
 
 /** What a query word is worth when it is not in the name. */
 const AS_KIND = 0.9;
-const AS_SURROUNDINGS = 0.7;
+const AS_SURROUNDINGS = 0.75;
 const AS_FILLER = 0.7;
 /** What a word of the name weighs when it only says what the place is. */
-const GENERIC_WORD = 0.25;
+const GENERIC_WORD = 0.3;
 
-const WEIGHT = { answered: 4, covered: 1.2, inOrder: 1 };
+const WEIGHT = { answered: 4, covered: 1.2, inOrder: 1, kindAsked: 0.5, unanswered: -0.8, otherName: -0.15 };
 
 /** How well a place's best name answers the query. 0 when neither its name nor its kind has any of the words. */
-export function textMatch(place: IndexedPlace, terms: Term[], fillerIds: ReadonlySet<number>): number {
+export function textMatch(place: IndexedPlace, terms: Term[]): number {
   let best = 0;
-  for (const name of place.names) best = Math.max(best, nameMatch(name, place, terms, fillerIds));
+  place.names.forEach((name, form) => {
+    best = Math.max(best, nameMatch(name, place, terms) + (form < place.shownForms ? 0 : WEIGHT.otherName));
+  });
   return best;
 }
 
-function nameMatch(
-  name: number[],
-  place: IndexedPlace,
-  terms: Term[],
-  fillerIds: ReadonlySet<number>,
-): number {
-  const used: number[] = [];
+function nameMatch(name: number[], place: IndexedPlace, terms: Term[]): number {
+  /** A bit for each word of the name that a term has taken. */
+  let taken = 0;
   let answered = 0;
+  let unanswered = 0;
   let pairsInOrder = 0;
-  let previous = -2;
+  let kindAsked = false;
   let relevant = false;
+  let previous = { inName: -2, around: -2 };
 
   for (const term of terms) {
-    const position = bestPosition(name, term, used, previous + 1);
-    const inName = position < 0 ? 0 : term.quality[name[position]!]!;
-    const inKind = bestQuality(place.kind, term) * AS_KIND;
+    const position = bestPosition(name, term, taken, previous.inName + 1);
+    const around = bestPosition(place.surroundings, term, 0, previous.around + 1);
+    const inName = qualityAt(name, position, term);
+    const inKind = qualityAt(place.kind, bestPosition(place.kind, term, 0, 0), term);
     const elsewhere = Math.max(
-      inKind,
-      bestQuality(place.surroundings, term) * AS_SURROUNDINGS,
+      inKind * AS_KIND,
+      qualityAt(place.surroundings, around, term) * AS_SURROUNDINGS,
       term.optional ? AS_FILLER : 0,
     );
     const takesName = inName > 0 && inName >= elsewhere;
     answered += takesName ? inName : elsewhere;
-    relevant ||= !term.optional && (takesName || inKind === AS_KIND);
-    if (takesName) {
-      used.push(position);
-      if (position === previous + 1) pairsInOrder++;
-    }
-    previous = takesName ? position : -2;
+    if (!takesName && elsewhere === 0) unanswered++;
+    // People put the kind first in Vietnamese and last in English.
+    kindAsked ||= inKind === 1 && (term === terms[0] || term === terms.at(-1));
+    relevant ||= !term.optional && (takesName || inKind === 1);
+
+    if (takesName) taken |= 1 << position;
+    if (takesName && position === previous.inName + 1) pairsInOrder++;
+    else if (!takesName && around === previous.around + 1) pairsInOrder += 0.7;
+    previous = takesName
+      ? { inName: position, around: -2 }
+      : { inName: -2, around: around < 0 ? -2 : around };
   }
   if (!relevant) return 0;
 
-  let nameWeight = 0;
-  let coveredWeight = 0;
-  name.forEach((id, position) => {
-    const weight = fillerIds.has(id) || place.kind.includes(id) ? GENERIC_WORD : 1;
-    nameWeight += weight;
-    if (used.includes(position)) coveredWeight += weight;
-  });
   return (
     (WEIGHT.answered * answered) / terms.length +
-    (WEIGHT.covered * coveredWeight) / nameWeight +
-    WEIGHT.inOrder * (terms.length > 1 ? pairsInOrder / (terms.length - 1) : 1)
+    WEIGHT.covered * coveredShare(name, place.kind, taken) +
+    WEIGHT.inOrder * (terms.length > 1 ? pairsInOrder / (terms.length - 1) : 1) +
+    WEIGHT.unanswered * unanswered +
+    (kindAsked ? WEIGHT.kindAsked : 0)
   );
 }
 
-/** The unused word of the name that answers the term best; on a tie, the one that continues the phrase. */
-function bestPosition(name: number[], term: Term, used: number[], next: number): number {
+function coveredShare(name: number[], kind: number[], taken: number): number {
+  let whole = 0;
+  let covered = 0;
+  name.forEach((id, position) => {
+    const weight = isFiller(id) || kind.includes(id) ? GENERIC_WORD : 1;
+    whole += weight;
+    if (taken & (1 << position)) covered += weight;
+  });
+  return covered / whole;
+}
+
+/** The free word that answers the term best, or -1; on a tie, the one that continues the phrase. */
+function bestPosition(ids: number[], term: Term, taken: number, next: number): number {
   let best = -1;
   let quality = 0;
-  for (let position = 0; position < name.length; position++) {
-    const candidate = term.quality[name[position]!]!;
-    if (candidate === 0 || candidate < quality || used.includes(position)) continue;
+  for (let position = 0; position < ids.length; position++) {
+    const candidate = term.quality[ids[position]!]!;
+    if (candidate === 0 || candidate < quality || taken & (1 << position)) continue;
     if (candidate > quality || position === next) {
       best = position;
       quality = candidate;
@@ -77,8 +90,6 @@ function bestPosition(name: number[], term: Term, used: number[], next: number):
   return best;
 }
 
-function bestQuality(ids: number[], term: Term): number {
-  let best = 0;
-  for (const id of ids) best = Math.max(best, term.quality[id]!);
-  return best;
+function qualityAt(ids: number[], position: number, term: Term): number {
+  return position < 0 ? 0 : term.quality[ids[position]!]!;
 }

@@ -1,18 +1,9 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import type { PlaceRecord } from './placeRecord';
-import { FILLERS, standardWords, writtenWords } from './vocabulary';
+import { FILLERS } from './vocabulary';
+import type { IndexedPlace, WordTable } from './wordTable';
 
-const PREFIX_QUALITY = 0.8;
-const TYPO_QUALITY = 0.55;
-
-/** A place with its texts as word ids. */
-export interface IndexedPlace {
-  record: PlaceRecord;
-  /** Each name as written and in standard form. */
-  names: number[][];
-  kind: number[];
-  surroundings: number[];
-}
+const QUALITY = { exact: 1, unfinished: 0.8, swapped: 0.65, shortened: 0.6, mistyped: 0.5 };
+const COMMON_WORD_HOLDERS = 2;
 
 export interface Term {
   /** How well each word of the index, by id, answers this word of the query: from 0 to 1. */
@@ -21,106 +12,79 @@ export interface Term {
   optional: boolean;
 }
 
-/** Which places hold which words, with a radix tree for unfinished and mistyped ones. */
+/** Finds the places that hold a query's words, through a radix tree for unfinished and mistyped ones. */
 export class WordIndex {
-  readonly places: IndexedPlace[];
-  readonly fillerIds: ReadonlySet<number>;
-  private readonly ids = new Map<string, number>();
-  private readonly tree = new SearchableMap<number>();
-  private readonly placesByWord: number[][] = [];
+  private readonly ids: SearchableMap<number>;
 
-  constructor(records: PlaceRecord[]) {
-    // Thousands of places share an address or a kind.
-    const shared = new Map<string, number[]>();
-    const sharedIds = (text: string): number[] => {
-      const ids = shared.get(text) ?? this.idsOf(standardWords(writtenWords(text)));
-      shared.set(text, ids);
-      return ids;
-    };
-    this.fillerIds = new Set(this.idsOf([...FILLERS]));
-    this.places = records.map((record, position) => {
-      const place = {
-        record,
-        names: this.nameForms(record),
-        kind: sharedIds(record.kind),
-        surroundings: sharedIds(record.wards ? `${record.wards} ${record.address}` : record.address),
-      };
-      for (const ids of [...place.names, place.kind, place.surroundings]) {
-        for (const id of ids) {
-          const holders = this.placesByWord[id]!;
-          if (holders.at(-1) !== position) holders.push(position);
-        }
-      }
-      return place;
-    });
+  constructor(private readonly table: WordTable) {
+    this.ids = SearchableMap.from(table.words.map((word, id): [string, number] => [word, id]));
   }
 
-  /** The last word may be unfinished; any word of letters may hold one typo. */
-  terms(words: string[]): Term[] {
+  terms(typed: string[]): Term[] {
+    const words = typed.flatMap((word) => this.parted(word));
     const allFillers = words.every((word) => FILLERS.has(word));
-    return words.map((word, position) => {
-      const term: Term = {
-        quality: new Float32Array(this.ids.size),
-        wordIds: [],
-        optional: !allFillers && FILLERS.has(word),
-      };
-      const accept = (id: number | undefined, quality: number): void => {
-        if (id === undefined || term.quality[id]! > 0) return;
-        term.quality[id] = quality;
-        term.wordIds.push(id);
-      };
-      accept(this.ids.get(word), 1);
-      if (/\d/.test(word)) return term;
-      if (position === words.length - 1) {
-        for (const id of this.tree.atPrefix(word).values()) accept(id, PREFIX_QUALITY);
-      }
-      if (word.length >= 3 && !term.optional) {
-        for (const swapped of neighbourSwaps(word)) accept(this.ids.get(swapped), TYPO_QUALITY + 0.1);
-        for (const [id] of this.tree.fuzzyGet(word, word.length > 7 ? 2 : 1).values()) {
-          accept(id, TYPO_QUALITY);
-        }
-      }
-      return term;
-    });
+    return words.map((word, position) =>
+      this.term(word, position === words.length - 1, !allFillers && FILLERS.has(word)),
+    );
   }
 
   /** The places that answer all the required terms but at most `missing`. */
   candidates(terms: Term[], missing: number): IndexedPlace[] {
+    const { places, holders } = this.table;
     const required = terms.filter((term) => !term.optional);
-    const answered = new Uint8Array(this.places.length);
-    const lastTerm = new Int8Array(this.places.length).fill(-1);
+    const answered = new Uint8Array(places.length);
+    const lastTerm = new Int8Array(places.length).fill(-1);
+    const needed = required.length - missing;
+    const found: IndexedPlace[] = [];
     required.forEach((term, position) => {
       for (const id of term.wordIds) {
-        for (const place of this.placesByWord[id]!) {
+        for (const place of holders[id]!) {
           if (lastTerm[place] === position) continue;
           lastTerm[place] = position;
-          answered[place]!++;
+          if (++answered[place]! === needed) found.push(places[place]!);
         }
       }
     });
-    const needed = Math.max(1, required.length - missing);
-    return this.places.filter((_, position) => answered[position]! >= needed);
+    return found;
   }
 
-  private nameForms({ name, aliases }: PlaceRecord): number[][] {
-    const forms = new Map<string, string[]>();
-    for (const text of [name, ...aliases]) {
-      const written = writtenWords(text);
-      for (const words of [standardWords(written), written]) forms.set(words.join(' '), words);
+  private term(word: string, isLast: boolean, optional: boolean): Term {
+    const term: Term = { quality: new Float32Array(this.table.words.length), wordIds: [], optional };
+    const accept = (id: number | undefined, quality: number): void => {
+      if (id === undefined || term.quality[id]! > 0) return;
+      term.quality[id] = quality;
+      term.wordIds.push(id);
+    };
+    accept(this.ids.get(word), QUALITY.exact);
+    // Another number is another place.
+    if (/\d/.test(word)) return term;
+
+    if (isLast || word.length >= 4) {
+      for (const id of this.ids.atPrefix(word).values())
+        accept(id, isLast ? QUALITY.unfinished : QUALITY.shortened);
     }
-    return [...forms.values()].filter((words) => words.length > 0).map((words) => this.idsOf(words));
+    if (word.length >= 3 && !optional) {
+      for (const swapped of neighbourSwaps(word)) accept(this.ids.get(swapped), QUALITY.swapped);
+      for (const [id] of this.ids.fuzzyGet(word, word.length > 7 ? 2 : 1).values())
+        accept(id, QUALITY.mistyped);
+    }
+    return term;
   }
 
-  private idsOf(words: string[]): number[] {
-    return words.map((word) => {
-      let id = this.ids.get(word);
-      if (id === undefined) {
-        id = this.placesByWord.push([]) - 1;
-        this.ids.set(word, id);
-        this.tree.set(word, id);
-      }
-      return id;
-    });
+  /** "benthanh" as two words, unless it is a word, the start of one, or one with two letters swapped. */
+  private parted(word: string): string[] {
+    if (word.length < 6 || this.isPrefix(word) || neighbourSwaps(word).some((other) => this.ids.has(other))) {
+      return [word];
+    }
+    const holderCount = (part: string): number => this.table.holders[this.ids.get(part) ?? -1]?.length ?? 0;
+    const cuts = Array.from({ length: word.length - 3 }, (_, i) => [word.slice(0, i + 2), word.slice(i + 2)]);
+    const likelihood = (parts: string[]): number => Math.min(...parts.map(holderCount));
+    const [best] = cuts.sort((a, b) => likelihood(b) - likelihood(a));
+    return likelihood(best!) >= COMMON_WORD_HOLDERS ? best! : [word];
+  }
+
+  private isPrefix(word: string): boolean {
+    return !this.ids.atPrefix(word).keys().next().done;
   }
 }
 

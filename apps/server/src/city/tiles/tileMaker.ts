@@ -1,7 +1,9 @@
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import GeoJSONVT from 'geojson-vt';
-import { boundsOf, indexBoxes, type Bbox } from '../geometry';
+import { boundsOf, indexBoxes, pointsOf, type Bbox } from '../geometry';
+import { addTo } from '../lists';
 import type { Shape } from './shape';
+import { lookOf, partsOf, type ShapeTable } from './shapeTable';
 
 export interface TileAddress {
   z: number;
@@ -12,19 +14,18 @@ export interface TileAddress {
 const EXTENT = 4096;
 /** In tile units. Wide roads and labels reach into the next tile. */
 const BUFFER = 128;
+const LINE_NAMES_FROM_ZOOM = 13;
 const AREA_LAYERS = new Set<Shape['layer']>(['water', 'green', 'building']);
 
 /** Cuts Mapbox vector tiles on demand, each from the few shapes that touch it. */
-export function createTileMaker(shapes: Shape[]): (address: TileAddress) => Uint8Array {
-  const index = indexBoxes(shapes.map(({ parts }) => boundsOf(parts)));
+export function createTileMaker(shapes: ShapeTable): (address: TileAddress) => Uint8Array {
+  const index = indexBoxes(shapes.names.map((_, shape) => boundsOf(partsOf(shapes, shape))));
   return (address) => {
     const { z, x, y } = address;
     const features = new Map<string, GeoJSON.Feature[]>();
-    const touching = index.search(...tileBox(address), (position) => shapes[position]!.fromZoom <= z);
-    for (const position of touching.sort((a, b) => a - b)) {
-      const shape = shapes[position]!;
-      if (!features.has(shape.layer)) features.set(shape.layer, []);
-      features.get(shape.layer)!.push(toFeature(shape));
+    const touching = index.search(...tileBox(address), (shape) => lookOf(shapes, shape).fromZoom <= z);
+    for (const shape of touching.sort((a, b) => a - b)) {
+      addTo(features, lookOf(shapes, shape).layer, toFeature(shapes, shape, z));
     }
     const layers = [...features].flatMap(([layer, features]) => {
       // One zoom more than is asked for, because geojson-vt does not simplify its last.
@@ -44,14 +45,14 @@ function tileBox({ z, x, y }: TileAddress): Bbox {
   return [lng(x - margin), lat(y + 1 + margin), lng(x + 1 + margin), lat(y - margin)];
 }
 
-function toFeature({ layer, kind, name, parts }: Shape): GeoJSON.Feature {
-  const rings = parts.map((line) =>
-    Array.from({ length: line.length / 2 }, (_, i) => line.slice(2 * i, 2 * i + 2)),
-  );
+function toFeature(shapes: ShapeTable, shape: number, zoom: number): GeoJSON.Feature {
+  const { layer, kind } = lookOf(shapes, shape);
+  const name = layer === 'label' || zoom >= LINE_NAMES_FROM_ZOOM ? shapes.names[shape] : undefined;
+  const rings = partsOf(shapes, shape).map((line) => pointsOf(line).map(({ lat, lng }) => [lng, lat]));
   const geometry: GeoJSON.Geometry = AREA_LAYERS.has(layer)
     ? { type: 'Polygon', coordinates: rings }
     : layer === 'label'
-      ? { type: 'Point', coordinates: parts[0]! }
+      ? { type: 'Point', coordinates: rings[0]![0]! }
       : { type: 'LineString', coordinates: rings[0]! };
   return { type: 'Feature', geometry, properties: { ...(kind && { kind }), ...(name && { name }) } };
 }

@@ -20,3 +20,10 @@ export function offsetsOf(lengths: number[]): Uint32Array {
   lengths.forEach((length, index) => (offsets[index + 1] = offsets[index]! + length));
   return offsets;
 }
+
+export function laidEndToEnd(lists: number[][]): Float64Array {
+  const offsets = offsetsOf(lists.map((list) => list.length));
+  const all = new Float64Array(offsets.at(-1)!);
+  lists.forEach((list, index) => all.set(list, offsets[index]));
+  return all;
+}
