@@ -5,6 +5,10 @@ import { addressRoutes } from './accounts/addressRoutes';
 import { operatorAccountRoutes } from './accounts/operatorRoutes';
 import { accountRoutes } from './accounts/routes';
 import { areaRoutes } from './areas/routes';
+import { operatorProductRoutes } from './catalogue/operatorRoutes';
+import { catalogueRoutes } from './catalogue/routes';
+import { supplierRoutes } from './catalogue/supplierRoutes';
+import { cityRoutes } from './city/routes';
 import { settleMeta } from './db/meta';
 import { courierRoutes } from './dispatch/courierRoutes';
 import { jobRoutes } from './dispatch/jobRoutes';
@@ -15,6 +19,7 @@ import { answerError, loggable } from './http/errors';
 import { guardRoutes } from './http/guard';
 import { describeRoutes } from './http/openApi';
 import { Refusal } from './http/refusal';
+import { logRequests } from './http/requestLog';
 import { statusRoutes } from './http/statusRoutes';
 import { serveWebApp } from './http/webApp';
 import { linkRoutes } from './orders/linkRoutes';
@@ -32,6 +37,10 @@ const ROUTES: Routes[] = [
   addressRoutes,
   operatorAccountRoutes,
   areaRoutes,
+  catalogueRoutes,
+  supplierRoutes,
+  operatorProductRoutes,
+  cityRoutes,
   orderRoutes,
   linkRoutes,
   jobRoutes,
@@ -44,6 +53,7 @@ const ROUTES: Routes[] = [
 
 export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   rateLimits: boolean;
+  logRequests?: boolean;
   /** The exported web app. Without it, only the API is served. */
   webDir?: string;
   /** Routes that only the demo or the stand-in has. */
@@ -82,6 +92,13 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
     await upkeep;
   });
 
+  // A connection kept alive after its last answer would hold the shutdown up until it timed out.
+  server.addHook('onSend', (_request, reply, payload, done) => {
+    if (closing.signal.aborted) void reply.header('connection', 'close');
+    done(null, payload);
+  });
+
+  if (options.logRequests) logRequests(server);
   readThroughSchemas(server);
   server.setErrorHandler(answerError);
   await server.register(

@@ -6,7 +6,7 @@ import {
   serviceAreaSchema,
 } from '@errand/core';
 import { newestFirst } from '../db/paging';
-import { flag, newId } from '../db/values';
+import { flag, newId, optionalFlag } from '../db/values';
 import { commit } from '../events/change';
 import type { Api } from '../http/api';
 import { commitOnce } from '../http/once';
@@ -67,7 +67,7 @@ export function areaRoutes(api: Api, services: Services): void {
             id,
             name,
             polygon: polygon && JSON.stringify(polygon),
-            active: active === undefined ? undefined : flag(active),
+            active: optionalFlag(active),
           })
           .where('id', '=', id)
           .returningAll()

@@ -62,6 +62,8 @@ export interface Tables {
     tags: Json;
     photos: Json;
     giftable: Flag;
+    /** The catalogue's revision when an operator last wrote this product. */
+    revision: number;
   };
   /** `record` is the order. The other columns repeat what it is looked up by. */
   orders: {

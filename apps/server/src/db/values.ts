@@ -10,6 +10,11 @@ export function flag(value: boolean | undefined): Flag {
   return value ? 1 : 0;
 }
 
+/** For a patch, which leaves alone what it does not name. */
+export function optionalFlag(value: boolean | undefined): Flag | undefined {
+  return value === undefined ? undefined : flag(value);
+}
+
 export function isoTime(millis: number): string {
   return new Date(millis).toISOString();
 }

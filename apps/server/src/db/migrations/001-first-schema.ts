@@ -35,8 +35,9 @@ const statements = (bytes: string): string[] => [
     id text primary key, "supplierId" text not null references suppliers, name text not null, "nameEn" text,
     description text not null, "descriptionEn" text, price bigint not null, stock integer not null,
     reserved integer not null, tags text not null, photos text not null, giftable integer not null,
-    check (reserved >= 0 and stock >= reserved))`,
+    revision bigint not null default 0, check (reserved >= 0 and stock >= reserved))`,
   `create index products_by_supplier on products ("supplierId", id)`,
+  `create index products_by_revision on products (revision, id)`,
 
   `create table orders (
     id text primary key, "customerId" text not null references users, "courierId" text references users,

@@ -1,0 +1,40 @@
+import type { Product } from '@errand/core';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Reader } from '../db/database';
+import type { Tables } from '../db/tables';
+
+type ProductRow = Tables['products'] &
+  Pick<Tables['suppliers'], 'originRegion' | 'placeName' | 'lat' | 'lng'> & { supplierName: string };
+
+export type ProductsQuery = SelectQueryBuilder<Tables, 'products' | 'suppliers', ProductRow>;
+
+export function allProducts(reader: Reader): ProductsQuery {
+  return reader
+    .selectFrom('products')
+    .innerJoin('suppliers', 'suppliers.id', 'supplierId')
+    .selectAll('products')
+    .select(['suppliers.name as supplierName', 'originRegion', 'placeName', 'lat', 'lng']);
+}
+
+export function listedProducts(reader: Reader): ProductsQuery {
+  return allProducts(reader).where('approved', '=', 1).where('suspended', '=', 0);
+}
+
+export function presentProduct(row: ProductRow): Product {
+  const { supplierId, supplierName, originRegion, placeName, lat, lng } = row;
+  return {
+    id: row.id,
+    supplierId,
+    supplier: { id: supplierId, name: supplierName, originRegion, placeName, lat, lng },
+    name: row.name,
+    nameEn: row.nameEn || undefined,
+    description: row.description,
+    descriptionEn: row.descriptionEn || undefined,
+    price: row.price,
+    stock: row.stock,
+    available: row.stock - row.reserved,
+    tags: JSON.parse(row.tags) as string[],
+    photos: JSON.parse(row.photos) as string[],
+    giftable: row.giftable === 1,
+  };
+}

@@ -1,0 +1,109 @@
+import { LRUCache } from 'lru-cache';
+
+/** One bit for each position, 32 to a block. */
+export type Bits = Int32Array;
+
+const CACHED_BYTES = 32_000_000;
+const CACHED_SETS = 20_000;
+
+/** The index of the first item that is not before `wanted`. */
+export function firstFrom(sorted: string[], wanted: string): number {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (sorted[middle]! < wanted) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Which positions hold which terms. It answers with bit sets, which a search intersects 32 at a time. */
+export class TermIndex {
+  private readonly postings = new Map<string, number[]>();
+  private terms: string[] = [];
+  private blocks = 0;
+  private readonly unions = new LRUCache<string, Bits>({
+    max: CACHED_SETS,
+    maxSize: CACHED_BYTES,
+    sizeCalculation: (bits) => bits.byteLength + 1,
+  });
+
+  /** Gives these positions their new terms. `replaced` are those of them that had terms before. */
+  write(entries: Map<number, Set<string>>, replaced: Set<number>): void {
+    if (replaced.size > 0) this.remove(replaced);
+    const termCount = this.terms.length;
+    for (const [position, terms] of entries) {
+      this.blocks = Math.max(this.blocks, (position >>> 5) + 1);
+      for (const term of terms) {
+        const holders = this.postings.get(term);
+        if (holders) holders.push(position);
+        else {
+          this.postings.set(term, [position]);
+          this.terms.push(term);
+        }
+      }
+    }
+    if (this.terms.length > termCount) this.terms.sort();
+    this.unions.clear();
+  }
+
+  /** The positions with any term from `first` to `last`, both included. */
+  between(first: string, last: string): Bits {
+    const key = `${first}\0${last}`;
+    const known = this.unions.get(key);
+    if (known) return known;
+    const [start, end] = [firstFrom(this.terms, first), firstFrom(this.terms, `${last}\0`)];
+    if (start >= end) return new Int32Array(0);
+    const bits = new Int32Array(this.blocks);
+    for (const term of this.terms.slice(start, end)) {
+      for (const position of this.holders(term)) bits[position >>> 5]! |= 1 << position;
+    }
+    this.unions.set(key, bits);
+    return bits;
+  }
+
+  exactly(term: string): Bits {
+    return this.between(term, term);
+  }
+
+  startingWith(prefix: string): Bits {
+    return this.between(prefix, `${prefix}\uffff`);
+  }
+
+  holders(term: string): readonly number[] {
+    return this.postings.get(term) ?? [];
+  }
+
+  private remove(positions: Set<number>): void {
+    const gone = new Uint8Array(this.blocks * 32);
+    for (const position of positions) gone[position] = 1;
+    for (const [term, holders] of this.postings) {
+      if (!holders.some((position) => gone[position])) continue;
+      this.postings.set(
+        term,
+        holders.filter((position) => !gone[position]),
+      );
+    }
+  }
+}
+
+function blockOfAll(sets: Bits[], block: number): number {
+  let bits = -1;
+  for (let index = 0; index < sets.length && bits !== 0; index++) bits &= sets[index]![block]!;
+  return bits;
+}
+
+/** The positions below `end`, highest first, that are in all of `wanted` but not in all of `taken`. */
+export function* matchesBelow(end: number, wanted: Bits[], taken?: Bits[]): Generator<number> {
+  if (wanted.some((set) => set.length === 0)) return;
+  const excluded = taken?.every((set) => set.length > 0) ? taken : undefined;
+  for (let block = (end - 1) >> 5; block >= 0; block--) {
+    let bits = blockOfAll(wanted, block);
+    if (bits !== 0 && excluded) bits &= ~blockOfAll(excluded, block);
+    while (bits !== 0) {
+      const bit = 31 - Math.clz32(bits);
+      bits ^= 1 << bit;
+      if (block * 32 + bit < end) yield block * 32 + bit;
+    }
+  }
+}

@@ -1,0 +1,17 @@
+/** An error's cause on one line. A failed connection to a name with several addresses has only a code. */
+export function causeOf(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return (error.message || (error as NodeJS.ErrnoException).code || error.name).replace(/\s*\n\s*/g, ' ');
+}
+
+/** For `catch`: says what was being done, then why it failed. */
+export function failWith(doing: string): (error: unknown) => never {
+  return (cause) => {
+    throw new Error(`${doing}: ${causeOf(cause)}`, { cause });
+  };
+}
+
+export function exitWith(error: unknown): never {
+  console.error(`errand: ${causeOf(error)}`);
+  process.exit(1);
+}

@@ -1,0 +1,41 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Database } from '../db/database';
+import { settleMeta } from '../db/meta';
+import { openPostgres } from '../db/postgres';
+import { openSqlite } from '../db/sqlite';
+import { failWith } from './failure';
+import type { Settings } from './settings';
+
+export const DATABASE_FILE = 'errand.sqlite';
+
+export type InstallationKind = 'demo' | 'production';
+
+const COMMAND_FOR: Record<InstallationKind, string> = { demo: 'errand demo', production: 'errand serve' };
+
+/** The folder holds sessions and private photos, so a new one is for its owner alone. */
+export async function prepareDataDir(folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true, mode: 0o700 })
+    .then(() => access(folder, constants.W_OK))
+    .catch(failWith(`Cannot write to the data folder ${folder} (DATA_DIR)`));
+}
+
+/** PostgreSQL when DATABASE_URL is set, else the SQLite file in DATA_DIR. Either is migrated. */
+export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
+  if (DATABASE_URL) return openPostgres(DATABASE_URL).catch(failWith('Cannot open DATABASE_URL'));
+  await prepareDataDir(DATA_DIR);
+  const file = join(DATA_DIR, DATABASE_FILE);
+  return openSqlite(file).catch(failWith(`Cannot open ${file}`));
+}
+
+/** The first command to open a database stamps it, so that the demo's fixed code never opens real accounts. */
+export async function openInstallation(settings: Settings, kind: InstallationKind): Promise<Database> {
+  const db = await openDatabase(settings);
+  const stamp = (await settleMeta(db, 'installation', kind)) as InstallationKind;
+  if (stamp === kind) return db;
+  await db.close();
+  const setting = settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
+  throw new Error(
+    `This is a ${stamp} database, which only "${COMMAND_FOR[stamp]}" runs. Set another ${setting}.`,
+  );
+}

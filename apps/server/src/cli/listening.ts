@@ -1,0 +1,45 @@
+import { existsSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import type { App } from '../app';
+import { BUILT_WEB_DIR } from '../programFiles';
+import { exitWith, failWith } from './failure';
+import type { Settings } from './settings';
+
+export const LOOPBACK = '127.0.0.1';
+
+/** How long a request that is still running may hold up a shutdown. */
+const GRACE_MS = 15_000;
+const IDLE_SWEEP_MS = 50;
+
+/** Undefined when the program runs from its source, with no web app beside it. */
+export function findWebApp({ WEB_DIR }: Settings): string | undefined {
+  const folder = WEB_DIR ?? BUILT_WEB_DIR;
+  if (existsSync(join(folder, 'index.html'))) return folder;
+  if (WEB_DIR) throw new Error(`WEB_DIR (${WEB_DIR}) holds no index.html. "npm run build" makes dist/web.`);
+  console.error('There is no web app here, so only the API is served. Run "npm run build", or set WEB_DIR.');
+  return undefined;
+}
+
+async function shutDown({ server, services }: App): Promise<void> {
+  // A held poll is answered on a kept-alive connection, which is idle only after the close has begun.
+  setInterval(() => server.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
+  setTimeout(() => server.server.closeAllConnections(), GRACE_MS).unref();
+  await server.close();
+  await services.db.close();
+}
+
+/** Listens until SIGINT or SIGTERM, then answers held polls, closes the database and exits. Returns the port. */
+export async function listenUntilStopped(app: App, host: string, port: number): Promise<number> {
+  await app.server.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
+    await shutDown(app);
+    if (error.code !== 'EADDRINUSE') failWith(`Cannot listen on ${host}, port ${port}`)(error);
+    throw new Error(`Port ${port} is in use. Stop what uses it, or set PORT to another.`);
+  });
+  // Ctrl+C reaches the program twice under npm: from the terminal, and passed on.
+  let stopping: Promise<never> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => (stopping ??= shutDown(app).then(() => process.exit(0), exitWith)));
+  }
+  return (app.server.server.address() as AddressInfo).port;
+}
