@@ -16,7 +16,12 @@ import { TextField, type TextFieldProps } from './TextField';
 
 const { fieldContext, formContext, useFieldContext, useFormContext } = createFormHookContexts();
 
-function BoundTextField(props: Omit<TextFieldProps, 'value' | 'onChangeText'>): ReactElement {
+interface BoundProps extends Omit<TextFieldProps, 'value' | 'onChangeText'> {
+  /** Rewrites digits as they are typed. Never for words, which a keyboard may still be composing. */
+  format?: (typed: string) => string;
+}
+
+function BoundTextField({ format, ...props }: BoundProps): ReactElement {
   const field = useFieldContext<string>();
   const issues: InputIssue[] = field.state.meta.errors;
   const error = describeIssues(issues, useLang())[0]?.message ?? props.error;
@@ -24,7 +29,7 @@ function BoundTextField(props: Omit<TextFieldProps, 'value' | 'onChangeText'>): 
     <TextField
       {...props}
       value={field.state.value}
-      onChangeText={field.handleChange}
+      onChangeText={(typed) => field.handleChange(format ? format(typed) : typed)}
       onBlur={field.handleBlur}
       error={error}
     />

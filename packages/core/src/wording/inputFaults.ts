@@ -46,6 +46,7 @@ const INPUT_FAULTS = {
   photo_unknown: ['That photo was not found. Add it again.', 'Không tìm thấy ảnh này. Hãy thêm lại.'],
   card_number: ['Check the card number.', 'Hãy kiểm tra lại số thẻ.'],
   card_expiry: ['Enter the expiry as month and year.', 'Hãy nhập tháng và năm hết hạn.'],
+  card_expired: ['This card has expired.', 'Thẻ này đã hết hạn.'],
   card_code: ['Enter the 3 or 4 digits on the card.', 'Hãy nhập 3 hoặc 4 chữ số bảo mật trên thẻ.'],
   card_unknown: ['That saved card was not found.', 'Không tìm thấy thẻ đã lưu này.'],
   json: ['The request is not valid JSON.', 'Yêu cầu không phải JSON hợp lệ.'],

@@ -1,0 +1,90 @@
+import type { CardDesign } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Emoji } from '@/components/ui/Emoji';
+import { Text } from '@/components/ui/Text';
+
+import { DESIGNS } from './designs';
+import { CornerOrnament } from './ornaments';
+
+interface Props {
+  design: CardDesign;
+  /** Shown exactly as typed. */
+  note?: string;
+  /** Left out for an anonymous gift. */
+  from?: string;
+  /** Stands in for the note while it is being written. */
+  placeholder?: string;
+}
+
+const CORNER = 112;
+
+const Decoration = memo(function Decoration({ design }: Pick<Props, 'design'>): ReactElement {
+  const { inks } = DESIGNS[design];
+  return (
+    <>
+      <View style={styles.rule(inks[0])} />
+      {(['top', 'bottom'] as const).flatMap((edge) =>
+        [styles.left, styles.right].map((side, index) => (
+          <View key={`${edge}${index}`} aria-hidden style={[styles.corner, styles[edge], side]}>
+            <Svg width={CORNER} height={CORNER} viewBox="0 0 120 120">
+              <CornerOrnament design={design} edge={edge} inks={inks} />
+            </Svg>
+          </View>
+        )),
+      )}
+      <Emoji name={DESIGNS[design].art} size={64} />
+    </>
+  );
+});
+
+export function GiftCard({ design, note, from, placeholder }: Props): ReactElement {
+  const { t } = useLingui();
+  return (
+    <View role="group" aria-label={t`Gift card`} style={styles.card(design)}>
+      <Decoration design={design} />
+      <Text variant="note" center tone={note ? 'text' : 'muted'} testID="gift-note" style={styles.note}>
+        {note || (placeholder ?? t`A gift for you`)}
+      </Text>
+      <Text variant="small" tone="muted" center style={styles.from}>
+        {from ? t`From ${from}` : t`From someone who thinks of you`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: (design: CardDesign) => ({
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: theme.space.md,
+    paddingTop: theme.space.xl,
+    paddingBottom: theme.space.xxl,
+    paddingHorizontal: theme.space.xxl,
+    borderRadius: theme.radius.box,
+    overflow: 'hidden',
+    backgroundColor: theme.colors.card[DESIGNS[design].paper],
+  }),
+  rule: (ink: string) => ({
+    position: 'absolute',
+    top: theme.space.sm,
+    right: theme.space.sm,
+    bottom: theme.space.sm,
+    left: theme.space.sm,
+    borderWidth: 1,
+    borderColor: ink,
+    borderRadius: theme.radius.box,
+    opacity: 0.35,
+  }),
+  corner: { position: 'absolute', pointerEvents: 'none' },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
+  left: { left: 0 },
+  right: { right: 0, transform: [{ scaleX: -1 }] },
+  note: { alignSelf: 'stretch' },
+  from: { alignSelf: 'stretch', paddingHorizontal: theme.space.sm },
+}));
