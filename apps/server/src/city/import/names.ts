@@ -15,11 +15,13 @@ export function cleanName(name: string): string {
     .slice(0, MAX_NAME_LENGTH);
 }
 
-/** Vietnamese first. A name in another script is no use to a courier, and on a street it is a tourist's note. */
+/** Vietnamese with its accents first. A name in another script is no use to a courier, and on a street it is a tourist's note. */
 export function nameOf(tags: Tags): string | undefined {
   const names = [tags['name:vi'], tags.name, tags['name:en']].filter((name) => name !== undefined);
+  const latin = names.filter((name) => !OTHER_SCRIPT.test(name));
   const name =
-    names.find((text) => !OTHER_SCRIPT.test(text)) ??
+    latin.find((text) => /\P{ASCII}/u.test(text)) ??
+    latin[0] ??
     (tags.highway ? undefined : names.find((text) => /\p{Script=Latin}/u.test(text)));
   return name === undefined ? undefined : cleanName(name) || undefined;
 }
