@@ -63,3 +63,19 @@ test('Welcome follows the device language at 320 px, and remembers another choic
   await visitor.sees('Send code');
   expect(await visitor.page.locator('html').getAttribute('lang')).toBe('en');
 });
+
+test('a 401 on a page deep in the stack comes back to that page, and Back leads Home', async () => {
+  const journey = await startJourney();
+  const account = await journey.api.signIn(PHONES.customer);
+  const { id } = await account.api.order();
+  const customer = await journey.open({ as: account, path: '/orders' });
+  const path = () => new URL(customer.page.url()).pathname;
+  await customer.tap(/Tân Định|Mẹ/);
+  await expect.poll(path, { timeout: 10_000 }).toContain(id);
+
+  await account.api.post('/auth/sign-out');
+  await customer.tap(/^Customer/);
+  await expect.poll(path, { timeout: 10_000 }).toContain(id);
+  await customer.tap('Back');
+  await customer.sees('What do you need?');
+});

@@ -12,6 +12,8 @@ interface SessionState {
   user: User | null;
   /** Why the last session ended, if one did since the app started. */
   ended: Ending | null;
+  /** Where to go once signed in. */
+  wantedPage?: string;
 }
 
 const STORE_NAME = 'session';

@@ -24,7 +24,7 @@ queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcT
 
 afterEach(() => {
   cleanup();
-  useSession.setState(useSession.getInitialState());
+  useSession.setState(useSession.getInitialState(), true);
   useLocation.setState(useLocation.getInitialState());
   queryClient.clear();
   resetDevice();

@@ -6,15 +6,13 @@ import { useSession, useSignedIn } from '@/stores/session';
 const WELCOME = 'welcome';
 const PUBLIC_ROUTES = /^(track\/|\+not-found$)/;
 
-let wantedPage: Href | undefined;
-
 function ToWelcome(): null {
   const href = useUnstableGlobalHref();
   useFocusEffect(
     useCallback(() => {
       // Whoever signs in after a sign-out starts from Home.
-      if (useSession.getState().ended !== 'signed_out' && !href.startsWith(`/${WELCOME}`))
-        wantedPage ??= href as Href;
+      const { ended, wantedPage = href } = useSession.getState();
+      if (ended !== 'signed_out' && !href.startsWith(`/${WELCOME}`)) useSession.setState({ wantedPage });
       if (router.canDismiss()) router.dismissAll();
       else router.replace('/welcome');
     }, [href]),
@@ -25,8 +23,8 @@ function ToWelcome(): null {
 function ToWantedPage(): null {
   useFocusEffect(
     useCallback(() => {
-      router.replace(wantedPage ?? '/');
-      wantedPage = undefined;
+      router.replace((useSession.getState().wantedPage ?? '/') as Href);
+      useSession.setState({ wantedPage: undefined });
     }, []),
   );
   return null;
