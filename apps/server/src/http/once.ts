@@ -1,9 +1,29 @@
 import type { FastifyRequest } from 'fastify';
+import type { Reader } from '../db/database';
 import { commit } from '../events/change';
 import type { Change } from '../events/change';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { Refusal } from './refusal';
+
+function storedKey(callerId: string, route: string | undefined, params: unknown, given: unknown): string {
+  return digest(JSON.stringify([callerId, route, params, given]));
+}
+
+/** What the caller's earlier request to a route without parameters gave, if it was committed. */
+export async function committedResult<Result>(
+  reader: Reader,
+  callerId: string,
+  route: string,
+  given: string,
+): Promise<Result | undefined> {
+  const first = await reader
+    .selectFrom('idempotencyKeys')
+    .select('result')
+    .where('key', '=', storedKey(callerId, route, {}, given))
+    .executeTakeFirst();
+  return first && (JSON.parse(first.result) as [Result])[0];
+}
 
 /**
  * Commits a request's work together with its Idempotency-Key. A repeat does nothing and gets the first result,
@@ -17,7 +37,7 @@ export function commitOnce<Result>(
 ): Promise<Result> {
   const given = request.headers['idempotency-key'];
   if (!given) return commit(services, work);
-  const key = digest(JSON.stringify([request.caller.id, request.routeOptions.url, request.params, given]));
+  const key = storedKey(request.caller.id, request.routeOptions.url, request.params, given);
   const bodyHash = digest(JSON.stringify(body ?? {}));
 
   return commit(services, async (change) => {

@@ -13,9 +13,10 @@ import {
   reviewRequestSchema,
   reviewSchema,
 } from '@errand/core';
+import * as z from 'zod';
 import { isoTime, newId } from '../db/values';
 import type { Api } from '../http/api';
-import { commitOnce } from '../http/once';
+import { commitOnce, committedResult } from '../http/once';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { actOnOrder } from './acting';
@@ -101,6 +102,28 @@ export function orderRoutes(api: Api, services: Services): void {
         reportProblem(change, order, request.caller, request.body),
       );
       return showOrder(services, request, request.params.id);
+    },
+  );
+
+  api.get(
+    '/me/placed-order',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'The order that an Idempotency-Key placed, if it did',
+        querystring: z.object({ key: z.string().max(200) }),
+        response: { ...response, 204: z.void() },
+      },
+    },
+    async (request, reply) => {
+      const { caller, query } = request;
+      const id = await committedResult<string>(
+        services.db.read,
+        caller.id,
+        `${api.prefix}/orders`,
+        query.key,
+      );
+      return id ? showOrder(services, request, id) : reply.code(204).send();
     },
   );
 
