@@ -1,4 +1,6 @@
 // Themes and the language must be ready before the router loads any screen.
 import './styles/unistyles';
 import './lib/i18n';
+// The system can wake the app for a position without showing any screen.
+import './lib/background-positions';
 import 'expo-router/entry';

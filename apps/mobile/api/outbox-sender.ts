@@ -1,8 +1,9 @@
-import { TIMINGS, type Order } from '@errand/core';
+import { hasEnded, TIMINGS, type Order } from '@errand/core';
 
 import { changeEntry, findEntry, rememberPlaced, removeEntry, useOutbox, type Entry } from '@/stores/outbox';
 
 import { api } from './client';
+import { refreshCourier } from './couriers';
 import { errorText, isRefusal, type ApiError } from './errors';
 import { refreshOrder, storeOrder } from './orders';
 import { uploadPhoto } from './photos';
@@ -60,6 +61,7 @@ async function attempt(entry: Entry): Promise<Outcome> {
     if (findEntry(key)) {
       storeOrder(order);
       if (entry.kind === 'order') rememberPlaced(key, order.id);
+      else if (hasEnded(order.status)) void refreshCourier();
       removeEntry(key);
     }
     return { status: 'sent', order };
@@ -70,7 +72,7 @@ async function attempt(entry: Entry): Promise<Outcome> {
     }
     const refusal = { code: error.code, message: errorText(error), details: error.details };
     changeEntry(key, (kept) => ({ ...kept, refusal }));
-    if (entry.kind !== 'order') void refreshOrder(entry.orderId);
+    if (entry.kind !== 'order') void Promise.all([refreshOrder(entry.orderId), refreshCourier()]);
     return { status: 'refused', error };
   }
 }

@@ -73,8 +73,18 @@ export function requeueOrder({ key, body, photo }: QueuedOrder, agreedTotal: num
   return send(entry);
 }
 
-/** Saves a courier's step, which the job screen shows at once, then tries to send it. */
+/** Saves a courier's step, which the job screen shows at once, then tries to send it. A double tap saves one. */
 export function queueStep(orderId: string, step: Step, photoUri?: string): Promise<Outcome> {
+  const twin = useOutbox
+    .getState()
+    .entries.find(
+      (queued) =>
+        !queued.refusal &&
+        queued.kind !== 'order' &&
+        queued.orderId === orderId &&
+        JSON.stringify(queued.body) === JSON.stringify(step.body),
+    );
+  if (twin) return send(twin);
   const entry: QueuedStep = { ...envelope(newId(), photoUri), ...step, orderId };
   addEntry(entry);
   return send(entry);

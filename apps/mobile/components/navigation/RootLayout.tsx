@@ -11,6 +11,7 @@ import { useMe } from '@/api/me';
 import { persistOptions, queryClient } from '@/api/query-client';
 import { LiveServices } from '@/components/live/LiveServices';
 import { Toasts } from '@/components/ui/Toasts';
+import { keepAppOffline } from '@/lib/offline-app';
 import { useSignedIn, useUser } from '@/stores/session';
 
 import { GestureRoot } from './GestureRoot';
@@ -20,6 +21,7 @@ import { SignInGate } from './SignInGate';
 function SignedInServices(): ReactElement {
   useMe();
   useEffect(preloadPages, []);
+  useEffect(keepAppOffline, []);
   return <LiveServices />;
 }
 

@@ -3,19 +3,26 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { requeueOrder } from '@/api/outbox';
+import { orderTitle, SERVICE_ART, serviceName } from '@/components/tracking/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Emoji } from '@/components/ui/Emoji';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { removeEntry, useQueuedOrders, type QueuedOrder } from '@/stores/outbox';
 
 function totalToAgree({ body, refusal }: QueuedOrder): number {
-  const quoted = refusal?.code === 'price_changed' ? refusal.details?.total : undefined;
+  const quoted = refusal?.code === 'price_changed' ? refusal.details?.amount : undefined;
   return typeof quoted === 'number' ? quoted : body.agreedTotal;
+}
+
+/** The server adds a supplier's stop, so its name is not known yet. */
+function titleOf({ body }: QueuedOrder): string {
+  return body.type === 'shop' ? serviceName(body.type) : orderTitle(body);
 }
 
 function QueuedOrderRow({ entry }: { entry: QueuedOrder }): ReactElement {
@@ -35,8 +42,9 @@ function QueuedOrderRow({ entry }: { entry: QueuedOrder }): ReactElement {
   return (
     <Box>
       <Row gap="md">
+        <Emoji name={SERVICE_ART[body.type]} size={36} />
         <Column grow gap="xxs">
-          <Text variant="strong">{dropoff?.contactName}</Text>
+          <Text variant="strong">{titleOf(entry)}</Text>
           <Text variant="small" tone="muted">
             {dropoff?.placeName} · {format.time(entry.queuedAt)}
           </Text>

@@ -1,4 +1,4 @@
-import { nameIn, type Order, type OrderStatus, type OrderType } from '@errand/core';
+import { nameIn, type Order, type OrderRequest, type OrderStatus, type OrderType } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
 import type { EmojiName } from '@/components/ui/Emoji';
@@ -28,7 +28,7 @@ export function shortCode(id: string): string {
   return `#${id.slice(-6).toUpperCase()}`;
 }
 
-export function orderTitle({ type, stops }: Pick<Order, 'type' | 'stops'>): string {
+export function orderTitle({ type, stops }: Pick<OrderRequest, 'type' | 'stops'>): string {
   const dropoff = stops.at(-1);
   const receiver = dropoff?.contactName || dropoff?.placeName || '';
   const shop = stops.find((stop) => stop.kind === 'buy');
@@ -67,6 +67,9 @@ export function statusLabel(status: OrderStatus, type?: OrderType): string {
   }[status];
 }
 
+/** Closer than this, a number of minutes would only be wrong. */
+export const ARRIVING_S = 30;
+
 export function etaMinutes(etaS: number): number {
   return Math.max(1, Math.round(etaS / 60));
 }
@@ -75,4 +78,9 @@ export function etaMinutes(etaS: number): number {
 export function countdown(leftMs: number): string {
   const seconds = Math.max(0, Math.ceil(leftMs / 1000));
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export function ageWords(seconds: number): string {
+  const minutes = Math.floor(seconds / 60);
+  return seconds < 120 ? t`${seconds} s ago` : t`${minutes} min ago`;
 }

@@ -1,0 +1,98 @@
+import type {
+  CourierAccount,
+  CourierEntry,
+  CourierState,
+  LatLng,
+  OnlineRequest,
+  OpenJob,
+  Order,
+} from '@errand/core';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+
+import { api } from './client';
+import { isRefusal } from './errors';
+import { keys } from './keys';
+import { storeOrder } from './orders';
+import { usePagedQuery, type PagedQuery } from './paging';
+import { queryClient } from './query-client';
+
+const JOBS_REFRESH_MS = 5000;
+const STATE_REFRESH_MS = 30_000;
+
+export function refreshCourier(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: keys.courier });
+}
+
+/** Drops a read that is under way, which would bring back the state from before the write. */
+async function storeCourierState(state: CourierState): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: keys.courierState });
+  queryClient.setQueryData(keys.courierState, state);
+}
+
+export function fetchCourierState(): Promise<CourierState> {
+  return api.get('/couriers/me');
+}
+
+export function useCourierState(): UseQueryResult<CourierState> {
+  return useQuery({
+    queryKey: keys.courierState,
+    queryFn: fetchCourierState,
+    refetchInterval: STATE_REFRESH_MS,
+  });
+}
+
+export async function setCourierOnline(request: OnlineRequest): Promise<void> {
+  await storeCourierState(await api.post('/couriers/online', request));
+}
+
+/** Nearest first. The position is rounded to about 100 m, so that every small move is not a new list. */
+export function useOpenJobs(position: LatLng | null, watched: boolean): PagedQuery<OpenJob> {
+  const near = position ? `${position.lat.toFixed(3)},${position.lng.toFixed(3)}` : '';
+  return usePagedQuery(
+    keys.openJobs(near),
+    '/couriers/jobs',
+    { near },
+    {
+      enabled: position !== null && watched,
+      keepPrevious: position !== null,
+      persist: false,
+      refetchInterval: JOBS_REFRESH_MS,
+    },
+  );
+}
+
+export function useAcceptJob(): UseMutationResult<Order, Error, string> {
+  return useMutation({
+    mutationFn: (id: string) => api.post<Order>(`/orders/${id}/status`, { status: 'accepted' }),
+    onSuccess: (order) => {
+      storeOrder(order);
+      return storeCourierState({ online: true, jobId: order.id });
+    },
+    onError: () => void refreshCourier(),
+  });
+}
+
+export async function releaseJob(id: string, reason: string): Promise<void> {
+  try {
+    await api.post(`/orders/${id}/release`, { reason });
+  } catch (error) {
+    // A released job is hidden from its courier, so this is the answer when the first reply was lost.
+    if (!isRefusal(error, 'not_found')) throw error;
+  }
+  await Promise.all([refreshCourier(), queryClient.invalidateQueries({ queryKey: keys.orderLists })]);
+}
+
+export async function requestPrice(id: string, amount: number): Promise<void> {
+  storeOrder(await api.post(`/orders/${id}/price-request`, { amount }));
+}
+
+export function useCourierNet(): UseQueryResult<number> {
+  return useQuery({
+    queryKey: keys.courierNet,
+    queryFn: async () => (await api.get<CourierAccount>('/couriers/account', { params: { limit: 1 } })).net,
+  });
+}
+
+export function useCourierEntries(): PagedQuery<CourierEntry> {
+  return usePagedQuery(keys.courierEntries, '/couriers/account');
+}

@@ -1,0 +1,1 @@
+export { CourierAccountScreen as default } from '@/components/courier/CourierAccountScreen';

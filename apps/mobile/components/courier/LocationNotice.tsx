@@ -1,0 +1,53 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { Linking, Platform } from 'react-native';
+
+import { useConfig } from '@/api/config';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Stack';
+import { locate, useOutsideArea } from '@/lib/location';
+import { standInCentre, useLocation } from '@/stores/location';
+
+async function askAgain(): Promise<void> {
+  if (await locate({ ask: true })) return;
+  if (Platform.OS !== 'web') await Linking.openSettings();
+}
+
+/** Says why the courier's position is of no use, and how to mend it. `needed` is whether one is wanted now. */
+export function LocationNotice({ needed }: { needed: boolean }): ReactElement | null {
+  const { t } = useLingui();
+  const demo = useConfig().data?.demo;
+  const { fix, standsInCentre } = useLocation();
+  const outside = useOutsideArea();
+  const missing = needed && !fix;
+  if (standsInCentre || !(outside || missing)) return null;
+
+  return (
+    <Column>
+      {outside ? (
+        <Banner
+          mood="warning"
+          title={t`Delivery not yet available here`}
+          message={t`Jobs appear only inside the served area.`}
+        />
+      ) : (
+        <Banner
+          mood="warning"
+          icon="location-outline"
+          title={t`Errand needs your location`}
+          message={t`Couriers cannot work without it. Allow location for Errand, and check that it is switched on.`}
+          action={{ label: t`Allow location`, onPress: () => void askAgain() }}
+        />
+      )}
+      {demo && (
+        <Button
+          variant="outline"
+          icon="sparkles-outline"
+          label={t`Demo: stand in the city centre`}
+          onPress={() => standInCentre(true)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,55 @@
+import { highestTotal, type OpenJob } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+
+import { SERVICE_ART, serviceName } from '@/components/tracking/wording';
+import { Badge } from '@/components/ui/Badge';
+import { Box } from '@/components/ui/Box';
+import { Button } from '@/components/ui/Button';
+import { Emoji } from '@/components/ui/Emoji';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/lib/format';
+
+import { StopLine } from './StopLine';
+import { packageLabel } from './wording';
+
+interface Props {
+  job: OpenJob;
+  onAccept: () => void;
+  busy: boolean;
+  disabled: boolean;
+}
+
+export function OpenJobCard({ job, onAccept, busy, disabled }: Props): ReactElement {
+  const { t } = useLingui();
+  const { money, distance } = useFormat();
+  const service = serviceName(job.type);
+  const away = distance(job.awayM);
+  const trip = distance(job.distanceM);
+  const outlay = money(highestTotal(job.type, job) - job.fee);
+  const toCollect = money(job.collectAmount ?? 0);
+
+  return (
+    <Box role="group" aria-label={service}>
+      <Row gap="md">
+        <Emoji name={SERVICE_ART[job.type]} size={40} />
+        <Column grow gap="xxs">
+          <Text variant="strong">{service}</Text>
+          <Text variant="small" tone="muted">{t`${away} away · ${trip} trip`}</Text>
+        </Column>
+        <Text variant="heading">{money(job.fee)}</Text>
+      </Row>
+      {job.stops.map((stop) => (
+        <StopLine key={stop.seq} seq={stop.seq} title={stop.placeName} />
+      ))}
+      <Row wrap gap="xs">
+        <Badge label={job.paymentMethod === 'cash' ? t`Paid in cash` : t`Prepaid`} />
+        {job.package && <Badge label={packageLabel(job.package)} />}
+        {job.type === 'purchase' && <Badge mood="warning" label={t`Bring up to ${outlay}`} />}
+        {job.type === 'collect' && <Badge mood="warning" label={t`Collect ${toCollect}`} />}
+      </Row>
+      <Button label={t`Accept`} busy={busy} disabled={disabled} onPress={onAccept} />
+    </Box>
+  );
+}

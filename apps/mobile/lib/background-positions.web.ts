@@ -1,0 +1,3 @@
+// A browser gives no positions to a page that is not open.
+export async function startBackgroundPositions(): Promise<void> {}
+export async function stopBackgroundPositions(): Promise<void> {}

@@ -1,0 +1,2 @@
+/** A phone has the app installed. Only a browser must be told to keep it. */
+export function keepAppOffline(): void {}
