@@ -1,6 +1,6 @@
 import type { Route } from './schemas/city';
 import type { OrderType, PackageSize } from './schemas/orderRequest';
-import type { Quote } from './schemas/orders';
+import type { Order, Quote } from './schemas/orders';
 
 const BASE_FEE = 15_000;
 const BASE_DISTANCE_M = 2_000;
@@ -49,4 +49,9 @@ export function quoteFor(legs: Route[], goodsEstimate: number, size?: PackageSiz
   const fee = deliveryFee(distanceM, size);
   const approximate = legs.some((leg) => leg.approximate);
   return { distanceM, fee, goodsEstimate, total: fee + goodsEstimate, approximate, legs };
+}
+
+/** What was paid, less what was refunded. */
+export function netPaid({ receipt }: Pick<Order, 'receipt'>): number {
+  return receipt.reduce((sum, line) => sum + line.amount, 0);
 }

@@ -1,10 +1,9 @@
-import { customerMayCancel, isCarrying, isFetching } from '@errand/core';
+import { customerMayCancel, isCarrying, isFetching, netPaid } from '@errand/core';
 import type { CancelRequest } from '@errand/core';
 import { commit } from '../events/change';
 import type { Change } from '../events/change';
 import type { Caller } from '../http/api';
 import { Refusal, invalidField } from '../http/refusal';
-import { netPaid } from '../payments/orderMoney';
 import type { Services } from '../services';
 import { moveOrder, requireMove } from './moves';
 import { partyOf } from './parties';

@@ -1,10 +1,10 @@
-import { TIMINGS, canMove, isOnTheRoad } from '@errand/core';
+import { TIMINGS, canMove, isOnTheRoad, netPaid } from '@errand/core';
 import type { EndCause, OrderStatus } from '@errand/core';
 import { isoTime, newId } from '../db/values';
 import { announceJob, freeCourier } from '../dispatch/presence';
 import type { Change } from '../events/change';
 import { Refusal } from '../http/refusal';
-import { netPaid, refundOrder } from '../payments/orderMoney';
+import { refundOrder } from '../payments/orderMoney';
 import { holdStock } from './goods';
 import { tell } from './parties';
 import type { OrderRecord, StockHold } from './store';

@@ -1,3 +1,4 @@
+import { netPaid } from '@errand/core';
 import type { PaymentMethod, ReceiptLine } from '@errand/core';
 import { readUser } from '../accounts/users';
 import { isoTime } from '../db/values';
@@ -6,11 +7,6 @@ import type { OrderRecord } from '../orders/store';
 import { changeWallet } from './wallet';
 
 type Cause = ReceiptLine['cause'];
-
-/** What was paid, less what was refunded. */
-export function netPaid(order: OrderRecord): number {
-  return order.receipt.reduce((sum, line) => sum + line.amount, 0);
-}
 
 /** Puts an amount on the order's receipt. For the wallet, it also moves the money. */
 export async function recordPayment(
