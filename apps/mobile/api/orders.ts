@@ -61,6 +61,11 @@ export function storeOrder(order: Order): void {
   void queryClient.invalidateQueries({ queryKey: keys.orderLists });
 }
 
+/** The freshest copy on this device, without asking the server. */
+export function knownOrder(id: string): Order | undefined {
+  return queryClient.getQueryData<Order>(keys.order(id)) ?? listedOrder(id);
+}
+
 export async function refreshOrder(id: string): Promise<void> {
   await Promise.all(
     [keys.order(id), keys.orderLists].map((queryKey) => queryClient.invalidateQueries({ queryKey })),

@@ -25,14 +25,19 @@ export async function allowNotices(): Promise<boolean> {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
-/** `inApp` is the same news as a toast, for when the device will not show it. */
-export async function showNotice({ topic, title, body, path }: Notice, inApp: () => void): Promise<void> {
-  if (!(await Notifications.getPermissionsAsync()).granted) return inApp();
-  await Notifications.scheduleNotificationAsync({
-    identifier: topic,
-    content: { title, body, data: { path } },
-    trigger: { channelId: ANDROID_CHANNEL },
-  });
+/**
+ * `inApp` shows the same news as a toast, for when the device will not. Permission is asked with the first
+ * notice, when the reason for it is plain.
+ */
+export async function showNotices(notices: Notice[], inApp: () => void): Promise<void> {
+  if (!(await allowNotices())) return inApp();
+  for (const { topic, title, body, path } of notices) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: topic,
+      content: { title, body, data: { path } },
+      trigger: { channelId: ANDROID_CHANNEL },
+    });
+  }
 }
 
 /** Also reports the tap that started the app. */

@@ -9,15 +9,17 @@ export async function allowNotices(): Promise<boolean> {
 }
 
 /** `inApp` is the same news as a toast. The browser's own notification is for a window that is not in front. */
-export async function showNotice({ topic, title, body, path }: Notice, inApp: () => void): Promise<void> {
+export async function showNotices(notices: Notice[], inApp: () => void): Promise<void> {
   inApp();
   if (document.hasFocus() || !('Notification' in window) || Notification.permission !== 'granted') return;
-  const shown = new Notification(title, { body, tag: topic });
-  shown.onclick = () => {
-    window.focus();
-    shown.close();
-    openPage?.(path);
-  };
+  for (const { topic, title, body, path } of notices) {
+    const shown = new Notification(title, { body, tag: topic });
+    shown.onclick = () => {
+      window.focus();
+      shown.close();
+      openPage?.(path);
+    };
+  }
 }
 
 export function onNoticeTap(open: (path: string) => void): () => void {

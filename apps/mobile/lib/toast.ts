@@ -4,15 +4,25 @@ import Toast from 'react-native-toast-message';
 interface Options {
   detail?: string;
   onPress?: () => void;
+  /** News that nobody asked for comes from the top, like a notification, and leaves the main action free. */
+  news?: boolean;
 }
 
 /** A sheet draws its own toasts, so one that is just closing would take the toast with it. */
 const SHEET_CLOSE_MS = 60;
 
-function show(type: 'success' | 'error', text: string, { detail, onPress }: Options): void {
+function show(type: 'success' | 'error', text: string, { detail, onPress, news }: Options): void {
   const visibilityTime = type === 'error' || onPress ? 6000 : 3500;
   setTimeout(
-    () => Toast.show({ type, text1: text, text2: detail, visibilityTime, props: { onPress } }),
+    () =>
+      Toast.show({
+        type,
+        text1: text,
+        text2: detail,
+        visibilityTime,
+        props: { onPress, news },
+        ...(news && { position: 'top' }),
+      }),
     SHEET_CLOSE_MS,
   );
   AccessibilityInfo.announceForAccessibility(text);

@@ -20,14 +20,17 @@ function Message({
   isVisible,
   hide,
   props,
-}: ToastConfigParams<{ onPress?: () => void }>): ReactElement {
+}: ToastConfigParams<{ onPress?: () => void; news?: boolean }>): ReactElement {
   function open(): void {
     hide();
     props.onPress?.();
   }
   const content = (
     <View style={styles.toast}>
-      <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} tone="inverse" />
+      <Icon
+        name={type === 'error' ? 'alert-circle' : props.news ? 'notifications' : 'checkmark-circle'}
+        tone="inverse"
+      />
       <Column grow gap="xxs">
         <Text variant="label" tone="inverse">
           {text1}

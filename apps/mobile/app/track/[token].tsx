@@ -1,0 +1,1 @@
+export { ReceiverScreen as default } from '@/components/receiver/ReceiverScreen';

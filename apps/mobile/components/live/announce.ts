@@ -1,0 +1,64 @@
+import { t } from '@lingui/core/macro';
+
+import { knownOrder } from '@/api/orders';
+import { claimAmongTabs } from '@/lib/claim';
+import type { Notice } from '@/lib/notice';
+import { showNotices } from '@/lib/notices';
+import { toast } from '@/lib/toast';
+import { noteArrival, useAnnounced } from '@/stores/announced';
+import { storeLiveNews } from '@/stores/live';
+import { usePreferences } from '@/stores/preferences';
+import { useSession } from '@/stores/session';
+
+import { arrivalNotice, eventNotices, isNearlyThere } from './notices';
+import type { PushMessage } from './push-channel';
+import { refreshAfter, refreshEverything } from './refresh';
+
+export interface Pages {
+  isShown: (path: string) => boolean;
+  open: (path: string) => void;
+}
+
+let refreshed = Promise.resolve();
+
+async function claimed<Item>(items: Item[], nameOf: (item: Item) => string): Promise<Item[]> {
+  const won = await Promise.all(items.map((item) => claimAmongTabs(nameOf(item))));
+  return items.filter((_, index) => won[index]);
+}
+
+/** There is room for one toast, so it carries the freshest notice and counts the rest. */
+function showToast(notices: Notice[], pages: Pages): void {
+  const { title, body, path } = notices.at(-1)!;
+  const count = notices.length - 1;
+  const detail = [body, count > 0 && t`+${count} more`].filter(Boolean).join(' · ');
+  toast.show(title, {
+    detail,
+    news: true,
+    onPress: pages.isShown(path) ? undefined : () => pages.open(path),
+  });
+}
+
+/** Brings the app's data up to date with a message, then tells the user what is new to them. */
+export async function receiveMessage(message: PushMessage, userId: string, pages: Pages): Promise<void> {
+  storeLiveNews(message);
+  if (message.gap) refreshEverything();
+  const { arrivals } = useAnnounced.getState();
+  const arriving = message.positions.filter((at) => isNearlyThere(at) && !arrivals.includes(at.orderId));
+  for (const { orderId } of arriving) noteArrival(orderId);
+
+  // Waiting for earlier messages too keeps a slow refresh from putting old news after new.
+  refreshed = Promise.allSettled([refreshed, refreshAfter(message.events)]).then(() => undefined);
+  const [events, positions] = await Promise.all([
+    claimed(message.unseen, ({ seq }) => `event.${userId}.${seq}`),
+    claimed(arriving, ({ orderId }) => `arrival.${orderId}`),
+    refreshed,
+  ]);
+
+  const { user } = useSession.getState();
+  if (user?.id !== userId || !usePreferences.getState().notifications) return;
+  const reader = { user, now: Date.parse(message.now), orderOf: knownOrder };
+  const notices = [...eventNotices(events, reader), ...positions.map((at) => arrivalNotice(at, reader))];
+  if (notices.length === 0) return;
+  const inApp = (): void => showToast(notices, pages);
+  await showNotices(notices, inApp).catch(inApp);
+}

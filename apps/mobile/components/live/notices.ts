@@ -1,0 +1,81 @@
+import {
+  isSignalLost,
+  TIMINGS,
+  type Order,
+  type OrderPosition,
+  type User,
+  type UserEvent,
+} from '@errand/core';
+import { t } from '@lingui/core/macro';
+
+import { orderPath } from '@/components/tracking/order-path';
+import { etaMinutes, orderTitle, serviceName } from '@/components/tracking/wording';
+import type { Notice } from '@/lib/notice';
+
+import { eventWords, walletWords } from './event-wording';
+
+const NEARLY_THERE_S = 120;
+
+export interface Reader {
+  user: Pick<User, 'id' | 'role'>;
+  /** The server's time in milliseconds. */
+  now: number;
+  orderOf: (id: string) => Order | undefined;
+}
+
+function topicOf({ kind, orderId, seq }: UserEvent): string {
+  if (kind === 'job') return 'jobs';
+  return orderId ?? `${kind}.${seq}`;
+}
+
+function pathOf({ kind, orderId }: UserEvent, { user }: Reader, order: Order | undefined): string {
+  // An open job has no page until it is accepted, from the list on Home.
+  if (kind === 'job' || kind === 'role') return '/';
+  return orderId ? orderPath(orderId, user, order) : '/wallet';
+}
+
+/** One notice for a topic's events: the latest news, and beneath it any money that moved. */
+function noticeFor(topic: string, events: UserEvent[], reader: Reader): Notice[] {
+  const { orderId, orderType } = events.at(-1)!;
+  const order = orderId ? reader.orderOf(orderId) : undefined;
+  const asCourier = reader.user.role === 'courier' && order?.customerId !== reader.user.id;
+  const news = events.filter((event) => eventWords(event, order, asCourier));
+  const lead = news.findLast(({ kind }) => kind !== 'wallet') ?? news.at(-1);
+  const title = lead && eventWords(lead, order, asCourier);
+  if (!title) return [];
+
+  const subject = order ? orderTitle(order) : orderType && serviceName(orderType);
+  const moved = news.filter((event) => event !== lead).map(walletWords);
+  const body = [subject, ...moved].filter(Boolean).join(' · ') || undefined;
+  return [{ topic, title, body, path: pathOf(lead, reader, order) }];
+}
+
+/** After time away, what has been overtaken by later news is left unsaid. */
+export function eventNotices(events: UserEvent[], reader: Reader): Notice[] {
+  const topics = new Map<string, UserEvent[]>();
+  for (const event of events) {
+    if (event.kind === 'job' && reader.now - Date.parse(event.at) >= TIMINGS.searchMs) continue;
+    const topic = topicOf(event);
+    const earlier = topics.get(topic) ?? [];
+    // Added anew, so that the topics end with the freshest.
+    topics.delete(topic);
+    topics.set(topic, [...earlier, event]);
+  }
+  return [...topics].flatMap(([topic, its]) => noticeFor(topic, its, reader));
+}
+
+/** The time to the drop-off counts two minutes for each stop ahead, so under that the goods are on board. */
+export function isNearlyThere({ etaS, ageS }: OrderPosition): boolean {
+  return etaS < NEARLY_THERE_S && !isSignalLost(ageS);
+}
+
+export function arrivalNotice({ orderId, etaS }: OrderPosition, { orderOf }: Reader): Notice {
+  const order = orderOf(orderId);
+  const minutes = etaMinutes(etaS);
+  return {
+    topic: `arrival.${orderId}`,
+    title: t`Your courier is about ${minutes} min from the drop-off`,
+    body: order && orderTitle(order),
+    path: `/order/${orderId}`,
+  };
+}

@@ -1,0 +1,33 @@
+import { router, usePathname, type Href } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { onNoticeTap } from '@/lib/notices';
+import { useUser } from '@/stores/session';
+
+import { receiveMessage, type Pages } from './announce';
+import { PollChannel } from './poll-channel';
+import type { PushChannel } from './push-channel';
+
+/** Keeps the signed-in user's data live, and turns their events into notifications. */
+export function usePush(): void {
+  const userId = useUser()?.id;
+  const pathname = usePathname();
+  const isShown = useEffectEvent((path: string) => path === pathname);
+
+  useEffect(() => {
+    if (!userId) return;
+    const pages: Pages = {
+      isShown: (path) => isShown(path),
+      open: (path) => {
+        if (!isShown(path)) router.push(path as Href);
+      },
+    };
+    const channel: PushChannel = new PollChannel(userId);
+    void channel.register();
+    const stops = [
+      channel.onMessage((message) => void receiveMessage(message, userId, pages)),
+      onNoticeTap(pages.open),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [userId]);
+}

@@ -1,0 +1,23 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Picture } from '@/components/ui/Picture';
+import { Sheet } from '@/components/ui/Sheet';
+import { Tappable } from '@/components/ui/Tappable';
+
+/** A small photo that opens large enough to read a receipt. */
+export function PhotoThumb({ source, label }: { source: string; label: string }): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Tappable aria-label={label} onPress={() => setOpen(true)} style={styles.thumb}>
+        <Picture source={source} size={56} />
+      </Tappable>
+      <Sheet open={open} onClose={() => setOpen(false)} title={label}>
+        <Picture source={source} label={label} aspectRatio={3 / 4} fit="contain" />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ thumb: { alignSelf: 'flex-start' } });

@@ -1,0 +1,60 @@
+import type { Order } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Box } from '@/components/ui/Box';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/lib/format';
+import type { Tone } from '@/styles/tones';
+
+import { PhotoThumb } from './PhotoThumb';
+import { timelineRows, type TimelineRow } from './timeline-rows';
+
+const MARKS: Record<TimelineRow['state'], { name: IconName; tone: Tone }> = {
+  done: { name: 'checkmark-circle', tone: 'tint' },
+  current: { name: 'radio-button-on', tone: 'tint' },
+  ahead: { name: 'ellipse-outline', tone: 'muted' },
+  setback: { name: 'close-circle', tone: 'warning' },
+};
+
+export function Timeline({ order }: { order: Order }): ReactElement {
+  const { t } = useLingui();
+  return (
+    <Box role="list" aria-label={t`Timeline`}>
+      {timelineRows(order).map((row) => (
+        <Step key={row.key} row={row} />
+      ))}
+    </Box>
+  );
+}
+
+function Step({ row: { label, state, at, detail, photo } }: { row: TimelineRow }): ReactElement {
+  const { t } = useLingui();
+  const { time } = useFormat();
+  return (
+    <Row role="listitem" aria-current={state === 'current' ? 'step' : undefined} gap="md" style={styles.step}>
+      <Icon {...MARKS[state]} size={20} />
+      <Column grow gap="xs">
+        <Text variant={state === 'current' ? 'label' : 'small'} tone={state === 'ahead' ? 'muted' : 'text'}>
+          {label}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        )}
+        {photo !== undefined && <PhotoThumb source={photo} label={t`Photo: ${label}`} />}
+      </Column>
+      {at !== undefined && (
+        <Text variant="small" tone="muted">
+          {time(at)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ step: { alignItems: 'flex-start' } });

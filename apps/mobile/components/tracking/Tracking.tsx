@@ -1,0 +1,90 @@
+import { currentStopIndex, hasEnded, isOnTheRoad, type Order } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { RouteMap } from '@/components/map/RouteMap';
+import { CheckingPayment } from '@/components/payment/CheckingPayment';
+import { PaySheet } from '@/components/payment/PaySheet';
+import { Banner } from '@/components/ui/Banner';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Column } from '@/components/ui/Stack';
+import { Heading } from '@/components/ui/Text';
+import { useCourierPosition } from '@/stores/live';
+
+import { openPriceRequest } from './attention';
+import { CancelSheet } from './CancelSheet';
+import { CostBox } from './CostBox';
+import { CourierRow } from './CourierRow';
+import { LinkSheet } from './LinkSheet';
+import { MapPage } from './MapPage';
+import { orderBanners } from './order-banners';
+import { MainAction, OtherActions, type OrderSheetName } from './OrderActions';
+import { OrderContents } from './OrderContents';
+import { PriceRequest } from './PriceRequest';
+import { ProblemSheet } from './ProblemSheet';
+import { Receipt } from './Receipt';
+import { Thanks } from './Thanks';
+import { Timeline } from './Timeline';
+import { TrackingHead } from './TrackingHead';
+
+const RESTING_SHARE = { moving: 0.5, still: 0.68 };
+
+function OrderMap({ order, bottomInset }: { order: Order; bottomInset: number }): ReactElement {
+  const position = useCourierPosition(order.id);
+  return (
+    <RouteMap
+      interactive
+      stops={order.stops.map(({ lat, lng, placeName }) => ({ lat, lng, label: placeName }))}
+      legs={order.legs}
+      courier={isOnTheRoad(order.status) ? position : undefined}
+      ridingLeg={currentStopIndex(order) - 1}
+      bottomInset={bottomInset}
+      style={styles.map}
+    />
+  );
+}
+
+export function Tracking({ order }: { order: Order }): ReactElement {
+  const { t } = useLingui();
+  const [sheet, setSheet] = useState<OrderSheetName>();
+  const close = (): void => setSheet(undefined);
+  const priceRequest = openPriceRequest(order);
+  const draft = order.status === 'draft';
+
+  return (
+    <>
+      <MapPage
+        map={(bottomInset) => <OrderMap order={order} bottomInset={bottomInset} />}
+        restingShare={draft || hasEnded(order.status) ? RESTING_SHARE.still : RESTING_SHARE.moving}
+        head={<TrackingHead order={order} />}
+        footer={<MainAction order={order} onOpen={setSheet} />}
+      >
+        <OfflineNotice />
+        {order.pendingPayment && <CheckingPayment confirmUrl={order.pendingPayment.confirmUrl} />}
+        {priceRequest && <PriceRequest order={order} request={priceRequest} />}
+        {orderBanners(order).map((banner) => (
+          <Banner key={banner.title} {...banner} />
+        ))}
+        {order.thanks !== undefined && (
+          <Thanks text={order.thanks} receiver={order.stops.at(-1)?.contactName} />
+        )}
+        {order.courier && <CourierRow courier={order.courier} />}
+        {!draft && <Timeline order={order} />}
+        <OtherActions order={order} onOpen={setSheet} />
+        <OrderContents order={order} />
+        <Column>
+          <Heading>{t`Cost and payment`}</Heading>
+          <CostBox order={order} />
+          <Receipt order={order} />
+        </Column>
+      </MapPage>
+      <PaySheet order={order} open={sheet === 'pay'} onClose={close} />
+      <ProblemSheet orderId={order.id} open={sheet === 'problem'} onClose={close} />
+      {sheet === 'link' && <LinkSheet order={order} onClose={close} />}
+      {sheet === 'cancel' && <CancelSheet order={order} onClose={close} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flex: 1 } });

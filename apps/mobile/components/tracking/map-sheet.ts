@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+
+export interface MapSheetProps {
+  /** The heights at which the sheet rests, lowest first. */
+  heights: [number, number, number];
+  index: number;
+  onIndexChange: (index: number) => void;
+  /** Stays in sight at every height. */
+  head: ReactNode;
+  children: ReactNode;
+}
