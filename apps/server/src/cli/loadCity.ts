@@ -1,8 +1,10 @@
 import type { ServiceArea } from '@errand/core';
 import type { City } from '../city/city';
 import { bboxOfAreas } from '../city/coverage';
-import { importCity, isImported } from '../city/import/importCity';
+import { isImported } from '../city/import/importCity';
+import { readMapSummary } from '../city/mapFile';
 import { openCity } from '../city/openCity';
+import { describeMap, importWithBar } from './cityCommand';
 import { prepareDataDir } from './installation';
 import type { Settings } from './settings';
 
@@ -11,15 +13,12 @@ export async function loadCity(
   { CITY_OSM_FILE: source, DATA_DIR: dataDir }: Settings,
   areas: Pick<ServiceArea, 'name' | 'polygon'>[],
 ): Promise<City> {
-  if (source && areas.length === 0) {
-    console.error('CITY_OSM_FILE is not loaded until there is a service area. Add one, then start again.');
-  } else if (source) {
+  if (source) {
     const request = { source, dataDir, bbox: bboxOfAreas(areas) };
     await prepareDataDir(dataDir);
-    if (!(await isImported(request))) {
-      console.error('Compiling the map in CITY_OSM_FILE…');
-      await importCity(request);
-    }
+    if (!(await isImported(request))) await importWithBar(request);
   }
-  return openCity(dataDir);
+  const city = await openCity(dataDir);
+  console.error(describeMap(await readMapSummary(dataDir), areas));
+  return city;
 }
