@@ -1,51 +1,66 @@
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { MAP_FILE } from '../city/mapFile';
 import { sampleTown } from '../city/testing/sampleTown';
 import { at } from '../city/testing/tinyExtract';
-import { cityAtStart, loadCity } from './cityCommand';
+import { runCity } from './cityCommand';
+import { loadCity } from './loadCity';
+import { readSettings } from './settings';
 
 function area(name: string, eastM: number) {
   const corners = [at(0, 0), at(eastM, 0), at(eastM, 1000)];
   return { name, polygon: corners.map(({ lat, lng }): [number, number] => [lat, lng]) };
 }
 
-test('a start without a map gives the command that adds streets', async () => {
-  const { dataDir } = await sampleTown().save();
-  const { city, notes } = await cityAtStart(undefined, { dataDir, areas: [] });
-  expect(city.hasStreets).toBe(false);
-  expect(notes.join('\n')).toMatch(/errand city https:\S+\.osm\.pbf/);
+let printed: string[];
+beforeEach(() => {
+  printed = [];
+  for (const stream of ['log', 'error'] as const)
+    vi.spyOn(console, stream).mockImplementation((line) => printed.push(line));
+  vi.spyOn(process.stderr, 'write').mockImplementation((text) => printed.push(String(text)) > 0);
+  return () => vi.restoreAllMocks();
 });
 
-test('CITY_OSM_FILE is compiled at the first start only', async () => {
+/** A data folder with a town's extract in it. */
+async function installation() {
   const { source, dataDir } = await sampleTown().save();
+  vi.stubEnv('DATA_DIR', dataDir);
+  for (const name of ['DATABASE_URL', 'CITY_OSM_FILE']) vi.stubEnv(name, undefined);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  return { source, dataDir, settings: readSettings() };
+}
+
+test('a start without a map gives the command that adds streets', async () => {
+  const { settings } = await installation();
+  expect((await loadCity(settings, [])).hasStreets).toBe(false);
+  expect(printed.join()).toMatch(/errand city https:\S+\.osm\.pbf/);
+});
+
+test('CITY_OSM_FILE is compiled at the first start only, with a progress bar', async () => {
+  const { source, dataDir, settings } = await installation();
   const start = async () => {
-    expect((await cityAtStart(source, { dataDir, areas: [area('Centre', 1000)] })).city.hasStreets).toBe(
+    expect((await loadCity({ ...settings, CITY_OSM_FILE: source }, [area('Centre', 1000)])).hasStreets).toBe(
       true,
     );
     return (await stat(join(dataDir, MAP_FILE))).ino;
   };
   expect(await start()).toBe(await start());
+  expect(printed.join()).toMatch(/Loading the map .* 100%/);
 });
 
-test('an area that has outgrown the map is named', async () => {
-  const { source, dataDir } = await sampleTown().save();
-  expect(
-    (await loadCity(source, undefined, { dataDir, areas: [area('Centre', 1000)] })).join(),
-  ).not.toContain('outgrown');
-  const { notes } = await cityAtStart(undefined, {
-    dataDir,
-    areas: [area('Centre', 1000), area('East', 9000)],
-  });
-  expect(notes.filter((note) => note.includes('outgrown'))).toEqual([expect.stringContaining('"East"')]);
+test('errand city loads a box, and a start names the area that has outgrown it', async () => {
+  const { source, settings } = await installation();
+  await runCity(source, { bbox: '107.4, 11.4, 107.6, 11.6' });
+  expect(printed.join()).toContain('Map: 5 km of roads');
+  await loadCity(settings, [area('Centre', 1000), area('East', 9000)]);
+  expect(printed.join().match(/"\w+" has outgrown/g)).toEqual(['"East" has outgrown']);
 });
 
-test('--bbox replaces the areas, and a wrong one is explained', async () => {
-  const { source, dataDir } = await sampleTown().save();
-  const load = (bbox: string) => loadCity(source, bbox, { dataDir, areas: [] });
-  expect((await load('107.4, 11.4, 107.6, 11.6'))[0]).toMatch(/^Map: 5 km of roads/);
-  for (const bbox of ['11.4,107.4,11.6,107.6', '107.6,11.4,107.4,11.6', '1,2,3', 'saigon', '']) {
-    await expect(load(bbox)).rejects.toThrow('west,south,east,north in degrees');
-  }
-});
+test.each(['11.4,107.4,11.6,107.6', '107.6,11.4,107.4,11.6', '1,2,3', 'saigon', ''])(
+  '--bbox "%s" is explained',
+  async (bbox) => {
+    const { source } = await installation();
+    await expect(runCity(source, { bbox })).rejects.toThrow('west,south,east,north in degrees');
+  },
+);

@@ -1,51 +1,36 @@
 import type { ServiceArea } from '@errand/core';
 import cliProgress from 'cli-progress';
-import type { City } from '../city/city';
+import { activeAreas } from '../areas/areas';
 import { areasOffMap, bboxOfAreas, parseBbox } from '../city/coverage';
-import { importCity, isImported, type ImportRequest } from '../city/import/importCity';
-import { readMapSummary, type MapSummary } from '../city/mapFile';
-import { openCity } from '../city/openCity';
+import { importCity, type ImportRequest } from '../city/import/importCity';
+import type { MapSummary } from '../city/mapFile';
+import { openDatabase, prepareDataDir } from './installation';
+import { readSettings } from './settings';
 
 const ADD_STREETS = 'npx errand city https://download.geofabrik.de/asia/vietnam-latest.osm.pbf';
 
-interface Installation {
-  dataDir: string;
-  areas: Pick<ServiceArea, 'name' | 'polygon'>[];
-}
-
-/** `errand city <source> [--bbox]`. Gives the lines to print; a fault in the source or the box is a `CityError`. */
-export async function loadCity(
-  source: string,
-  bbox: string | undefined,
-  { dataDir, areas }: Installation,
-): Promise<string[]> {
+export async function runCity(source: string, options: { bbox?: string }): Promise<void> {
+  const settings = readSettings();
+  const askedFor = options.bbox === undefined ? undefined : parseBbox(options.bbox);
+  await prepareDataDir(settings.DATA_DIR);
+  const db = await openDatabase(settings);
+  const areas = await activeAreas(db.read).finally(() => db.close());
   const summary = await importWithBar({
     source,
-    dataDir,
-    bbox: bbox === undefined ? bboxOfAreas(areas) : parseBbox(bbox),
+    dataDir: settings.DATA_DIR,
+    bbox: askedFor ?? bboxOfAreas(areas),
   });
-  return [...describeMap(summary, areas), 'A server that is running uses the new map once it restarts.'];
+  console.log(describeMap(summary, areas));
+  console.log('A server that is running uses the new map once it restarts.');
 }
 
-/** Opens the city at a server's start, first compiling CITY_OSM_FILE unless that is done. `notes` are for the start-up text. */
-export async function cityAtStart(
-  osmFile: string | undefined,
-  { dataDir, areas }: Installation,
-): Promise<{ city: City; notes: string[] }> {
-  if (osmFile) {
-    const request = { source: osmFile, dataDir, bbox: bboxOfAreas(areas) };
-    if (!(await isImported(request))) await importWithBar(request);
-  }
-  const city = await openCity(dataDir);
-  const summary = await readMapSummary(dataDir);
-  const noStreets = [
-    'No street map yet, so distances are straight lines × 1.3. To add streets:',
-    `  ${ADD_STREETS}`,
-  ];
-  return { city, notes: summary ? describeMap(summary, areas) : noStreets };
-}
-
-function describeMap(summary: MapSummary, areas: Installation['areas']): string[] {
+/** What the map holds and which areas have outgrown it, or how to get one. */
+export function describeMap(
+  summary: MapSummary | undefined,
+  areas: Pick<ServiceArea, 'name' | 'polygon'>[],
+): string {
+  if (!summary)
+    return `No street map yet, so distances are straight lines × 1.3. To add streets:\n  ${ADD_STREETS}`;
   const [roadKm, places] = [summary.roadKm, summary.places].map((count) => count.toLocaleString('en'));
   return [
     `Map: ${roadKm} km of roads and ${places} places. © OpenStreetMap contributors`,
@@ -53,10 +38,10 @@ function describeMap(summary: MapSummary, areas: Installation['areas']): string[
       ({ name }) =>
         `The area "${name}" has outgrown the map, and distances beyond the map's edge are straight lines × 1.3. Run "errand city" with an extract that covers it.`,
     ),
-  ];
+  ].join('\n');
 }
 
-async function importWithBar(request: ImportRequest): Promise<MapSummary> {
+export async function importWithBar(request: ImportRequest): Promise<MapSummary> {
   const bar = new cliProgress.SingleBar(
     { format: 'Loading the map {bar} {percentage}%  {stage}', barsize: 24, noTTYOutput: true },
     cliProgress.Presets.shades_classic,
