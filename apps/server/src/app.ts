@@ -1,5 +1,5 @@
 import compress from '@fastify/compress';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { addressRoutes } from './accounts/addressRoutes';
 import { operatorAccountRoutes } from './accounts/operatorRoutes';
@@ -13,6 +13,7 @@ import { settleMeta } from './db/meta';
 import { courierRoutes } from './dispatch/courierRoutes';
 import { jobRoutes } from './dispatch/jobRoutes';
 import { eventRoutes } from './events/routes';
+import { isHttps } from './http/api';
 import type { Api, Routes } from './http/api';
 import { BODY_BYTES, readThroughSchemas } from './http/bodies';
 import { answerError, loggable } from './http/errors';
@@ -71,7 +72,7 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
     logger: options.logger,
     trustProxy: options.trustProxy,
     // The default lines hold the URL, and with it link tokens and photo signatures.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_BYTES,
     requestTimeout: 120_000,
     frameworkErrors: answerError,
@@ -92,12 +93,6 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
     await upkeep;
   });
 
-  // A connection kept alive after its last answer would hold the shutdown up until it timed out.
-  server.addHook('onSend', (_request, reply, payload, done) => {
-    if (closing.signal.aborted) void reply.header('connection', 'close');
-    done(null, payload);
-  });
-
   if (options.logRequests) logRequests(server);
   readThroughSchemas(server);
   server.setErrorHandler(answerError);
@@ -112,8 +107,7 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
   );
 
   const { webDir } = options;
-  const https = parts.publicUrl?.startsWith('https:') ?? false;
-  if (webDir) await server.register((scope) => serveWebApp(scope, webDir, https));
+  if (webDir) await server.register((scope) => serveWebApp(scope, webDir, isHttps(services)));
   else server.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
   return { server, services };
 }

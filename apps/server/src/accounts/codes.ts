@@ -61,8 +61,16 @@ export async function issueCode(
     if (!(await allowAttempt(change, `codes from ${address}`, SENDS_PER_ADDRESS)))
       throw new Refusal('rate_limited');
   });
-  await send(account.value, code, lang).catch((error: unknown) => {
+  await send(account.value, code, lang).catch(async (error: unknown) => {
     services.reportError(error, 'sending a sign-in code');
+    // A code that never left must not make the person wait for the next. It still counts towards the day's.
+    await commit(services, ({ sql }) =>
+      sql
+        .deleteFrom('signInCodes')
+        .where('account', '=', account.value)
+        .where('codeHash', '=', codeHash)
+        .execute(),
+    );
     throw new Refusal('code_not_sent');
   });
 }

@@ -11,6 +11,7 @@ import { goOffline } from '../dispatch/presence';
 import { commit } from '../events/change';
 import { OK, langOf } from '../http/api';
 import type { Api } from '../http/api';
+import { networkOf } from '../http/network';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { issueCode, spendCode } from './codes';
@@ -26,7 +27,7 @@ export function accountRoutes(api: Api, services: Services): void {
       schema: { summary: 'Send a sign-in code', body: codeRequestSchema, response: { 200: okSchema } },
     },
     async (request) => {
-      await issueCode(services, accountOf(request.body), langOf(request), request.ip);
+      await issueCode(services, accountOf(request.body), langOf(request), networkOf(request));
       return OK;
     },
   );

@@ -8,7 +8,7 @@ export const postgresUrlSetting = z.url({
   error: 'must look like postgres://user:password@host:5432/database',
 });
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65_535).default(3000),
   HOST: z.string().optional(),
   PUBLIC_URL: z

@@ -4,9 +4,17 @@ import type { Database } from './database';
 import { firstSchema } from './migrations/001-first-schema';
 import type { Tables } from './tables';
 
-export async function migrate(sql: Kysely<Tables>, dialect: Database['dialect']): Promise<void> {
+export async function migrate(
+  sql: Kysely<Tables>,
+  dialect: Database['dialect'],
+  { inTransaction = false } = {},
+): Promise<void> {
   const migrations: Record<string, Migration> = { '001-first-schema': firstSchema(dialect) };
-  const migrator = new Migrator({ db: sql, provider: { getMigrations: async () => migrations } });
+  const migrator = new Migrator({
+    db: sql,
+    disableTransactions: inTransaction,
+    provider: { getMigrations: async () => migrations },
+  });
   const { error } = await migrator.migrateToLatest();
   if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
     throw new Error(

@@ -46,18 +46,21 @@ async function relaySignals(connection: pg.ClientConfig, signals: Signals): Prom
   };
 }
 
-export async function openPostgres(url: string): Promise<Database> {
-  const connection = { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };
-  const pool = new pg.Pool(connection)
+export function connectionPool(url: string): pg.Pool {
+  return new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
+}
+
+export async function openPostgres(url: string): Promise<Database> {
+  const pool = connectionPool(url);
   const kysely = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   await migrate(kysely, 'postgres').catch(async (error: unknown) => {
     await kysely.destroy();
     throw error;
   });
   const signals = new Signals();
-  const stopRelay = await relaySignals(connection, signals);
+  const stopRelay = await relaySignals(pool.options, signals);
 
   function transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     return kysely.transaction().execute(async (inner) => {

@@ -46,6 +46,10 @@ export function langOf(request: FastifyRequest): Lang {
   return named?.toLowerCase() === 'en' ? 'en' : 'vi';
 }
 
+export function isHttps({ publicUrl }: Services): boolean {
+  return publicUrl?.startsWith('https:') ?? false;
+}
+
 export function originOf(services: Services, request: FastifyRequest): string {
   return services.publicUrl ?? `${request.protocol}://${request.host}`;
 }

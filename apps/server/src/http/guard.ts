@@ -2,7 +2,9 @@ import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import { identify } from '../accounts/sessions';
 import type { Services } from '../services';
+import { isHttps } from './api';
 import type { Api, Caller } from './api';
+import { networkOf } from './network';
 import { Refusal } from './refusal';
 
 const REQUESTS_PER_MINUTE = { user: 1200, address: 6000 };
@@ -20,6 +22,9 @@ function knownCaller(request: FastifyRequest): Caller | undefined {
 
 /** Identifies the caller, counts the request, and then holds it to the route's access rule. */
 export async function guardRoutes(api: Api, services: Services, rateLimits: boolean): Promise<void> {
+  const headers = isHttps(services)
+    ? { ...API_HEADERS, 'strict-transport-security': 'max-age=31536000' }
+    : API_HEADERS;
   api.decorateRequest('caller');
 
   api.addHook('onRoute', ({ method, url, config }) => {
@@ -27,7 +32,7 @@ export async function guardRoutes(api: Api, services: Services, rateLimits: bool
   });
 
   api.addHook('onRequest', async (request, reply) => {
-    void reply.headers(API_HEADERS);
+    void reply.headers(headers);
     if (request.routeOptions.config.access === 'public') return;
     const caller = await identify(services, request.headers.authorization);
     if (caller) request.caller = caller;
@@ -38,7 +43,7 @@ export async function guardRoutes(api: Api, services: Services, rateLimits: bool
       timeWindow: 60_000,
       cache: 50_000,
       max: (request) => REQUESTS_PER_MINUTE[knownCaller(request) ? 'user' : 'address'],
-      keyGenerator: (request) => knownCaller(request)?.id ?? request.ip,
+      keyGenerator: (request) => knownCaller(request)?.id ?? networkOf(request),
       errorResponseBuilder: () => new Refusal('rate_limited'),
     });
   }

@@ -1,0 +1,44 @@
+import type { CodePolicy } from '../accounts/codePolicy';
+import { SEND_TIMEOUT_MS, mailSender, smsSender } from '../accounts/codeSenders';
+import { buildApp } from '../app';
+import { activeAreas } from '../areas/areas';
+import { GATEWAY_TIMEOUT_MS } from '../payments/gateway';
+import type { CardGateway } from '../payments/gateway';
+import { httpGateway } from '../payments/httpGateway';
+import { openInstallation } from './installation';
+import { LOOPBACK, findWebApp, listenUntilStopped } from './listening';
+import { loadCity } from './loadCity';
+import { serveSettingsSchema } from './serveSettings';
+import type { ServeSettings } from './serveSettings';
+import { readEnvironment } from './settings';
+
+function codesOf({ SMTP_URL, MAIL_FROM, SMS_URL, SMS_SECRET }: ServeSettings): CodePolicy {
+  const email = SMTP_URL && MAIL_FROM ? mailSender(SMTP_URL, MAIL_FROM) : undefined;
+  const phone = SMS_URL
+    ? smsSender({ url: SMS_URL, secret: SMS_SECRET, timeoutMs: SEND_TIMEOUT_MS })
+    : undefined;
+  return { kind: 'sent', senders: { email, phone } };
+}
+
+function gatewayOf({ GATEWAY_URL: url, GATEWAY_SECRET: secret }: ServeSettings): CardGateway | undefined {
+  return url ? httpGateway({ url, secret, timeoutMs: GATEWAY_TIMEOUT_MS }) : undefined;
+}
+
+export async function runServe(): Promise<void> {
+  const settings = readEnvironment(serveSettingsSchema);
+  const webDir = findWebApp(settings);
+  const db = await openInstallation(settings, 'production');
+  const city = await loadCity(settings, await activeAreas(db.read));
+  const app = await buildApp(
+    {
+      db,
+      city,
+      clock: Date,
+      codes: codesOf(settings),
+      gateway: gatewayOf(settings),
+      publicUrl: settings.PUBLIC_URL,
+    },
+    { rateLimits: true, webDir, logger: true, logRequests: true, trustProxy: settings.TRUST_PROXY },
+  );
+  await listenUntilStopped(app, settings.HOST ?? LOOPBACK, settings.PORT);
+}

@@ -1,0 +1,91 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import { migrate } from './migrate';
+import { connectionPool } from './postgres';
+import type { Tables } from './tables';
+
+const BATCH = 500;
+
+/** Each table after those that it refers to. The compiler refuses a list that lacks one. */
+const ROWS_PER_INSERT: Record<keyof Tables, number> = {
+  meta: BATCH,
+  users: BATCH,
+  sessions: BATCH,
+  signInCodes: BATCH,
+  attempts: BATCH,
+  addresses: BATCH,
+  areas: BATCH,
+  suppliers: BATCH,
+  products: BATCH,
+  orders: BATCH,
+  couriers: BATCH,
+  courierEntries: BATCH,
+  charges: BATCH,
+  savedCards: BATCH,
+  walletTxns: BATCH,
+  eventCursors: BATCH,
+  events: BATCH,
+  idempotencyKeys: BATCH,
+  photos: 20,
+  orderPhotos: BATCH,
+};
+
+/** Holds the file against every other process, whose later writes the copy would lack. */
+function openAlone(path: string): Sqlite.Database {
+  const file = new Sqlite(path, { fileMustExist: true, timeout: 1000 });
+  try {
+    file.pragma('locking_mode = EXCLUSIVE');
+    return file.exec('BEGIN EXCLUSIVE');
+  } catch (error) {
+    file.close();
+    if ((error as Sqlite.SqliteError).code !== 'SQLITE_BUSY') throw error;
+    throw new Error(
+      'The installation is in use. Stop its server first, or the copy would miss later orders.',
+    );
+  }
+}
+
+async function copyTable(
+  source: Sqlite.Database,
+  target: Kysely<Tables>,
+  table: keyof Tables,
+): Promise<number> {
+  const next = source.prepare<[number], Tables[typeof table] & { position: number }>(
+    `select rowid as position, * from "${table}" where rowid > ? order by rowid limit ${ROWS_PER_INSERT[table]}`,
+  );
+  let copied = 0;
+  for (let rows = next.all(0); rows.length > 0; rows = next.all(rows.at(-1)!.position)) {
+    const values = rows.map(({ position: _position, ...row }) => row);
+    await target.insertInto(table).values(values).execute();
+    copied += rows.length;
+  }
+  return copied;
+}
+
+/** The schema and the rows share one transaction, which a closed connection rolls back. */
+async function fill(source: Sqlite.Database, target: Kysely<Tables>): Promise<number> {
+  await sql`begin`.execute(target);
+  const tables = await target.introspection.getTables({ withInternalKyselyTables: true });
+  if (tables.length > 0)
+    throw new Error('That PostgreSQL database is not empty. Create a new one for Errand.');
+  await migrate(target, 'postgres', { inTransaction: true });
+  let copied = 0;
+  for (const table of Object.keys(ROWS_PER_INSERT) as (keyof Tables)[]) {
+    copied += await copyTable(source, target, table);
+  }
+  await sql`analyze`.execute(target);
+  await sql`commit`.execute(target);
+  return copied;
+}
+
+/** Copies a fully migrated SQLite file into an empty database, all or nothing. Returns the number of rows. */
+export async function copyToPostgres(path: string, url: string): Promise<number> {
+  const source = openAlone(path);
+  const target = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: connectionPool(url) }) });
+  try {
+    return await target.connection().execute((connection) => fill(source, connection));
+  } finally {
+    source.close();
+    await target.destroy();
+  }
+}
