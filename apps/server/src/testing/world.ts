@@ -94,6 +94,7 @@ export async function startWorld(parts: Partial<Parts> = {}, options: Partial<Ap
     stranger,
     operator,
     signIn,
+    person,
     supplier,
     now: () => now,
     /** Moves the clock without running what falls due. */
