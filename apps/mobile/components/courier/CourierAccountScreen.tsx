@@ -1,20 +1,17 @@
-import type { CourierEntry } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCourierEntries, useCourierNet } from '@/api/couriers';
-import { shortCode } from '@/components/tracking/wording';
-import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
+
+import { EntryRow } from './EntryRow';
 
 function Net({ net }: { net: number }): ReactElement {
   const { t } = useLingui();
@@ -31,34 +28,6 @@ function Net({ net }: { net: number }): ReactElement {
   );
 }
 
-function EntryRow({ entry }: { entry: CourierEntry }): ReactElement {
-  const { t } = useLingui();
-  const { money, dateTime } = useFormat();
-  const titles = {
-    cash_taken: t`Cash taken`,
-    goods_paid: t`Goods paid for`,
-    fee_earned: t`Fee earned`,
-    collection_kept: t`Collected cash kept`,
-  };
-  // The server counts from Errand's side, and the courier reads from their own.
-  const inFavour = entry.amount < 0;
-  return (
-    <ListRow
-      title={titles[entry.kind]}
-      subtitle={`${dateTime(entry.at)} · ${shortCode(entry.orderId)}`}
-      onPress={() => router.push(`/job/${entry.orderId}`)}
-      right={
-        <Column gap="xxs" center>
-          <Text variant="strong" tone={inFavour ? 'success' : 'text'}>
-            {`${inFavour ? '+' : '−'}${money(Math.abs(entry.amount))}`}
-          </Text>
-          {entry.settledAt && <Badge label={t`Settled`} />}
-        </Column>
-      }
-    />
-  );
-}
-
 export function CourierAccountScreen(): ReactElement {
   const { t } = useLingui();
   const net = useCourierNet();
@@ -70,7 +39,9 @@ export function CourierAccountScreen(): ReactElement {
         header={net.data !== undefined && <Net net={net.data} />}
         onRefresh={net.refetch}
         keyOf={(entry) => entry.id}
-        renderItem={(entry) => <EntryRow entry={entry} />}
+        renderItem={(entry) => (
+          <EntryRow entry={entry} onPress={() => router.push(`/job/${entry.orderId}`)} />
+        )}
         empty={
           <EmptyState
             art="receipt"

@@ -1,9 +1,59 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
+import { openSearch } from '@/components/catalogue/search-route';
+import { TagChips } from '@/components/catalogue/TagChips';
 import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Column } from '@/components/ui/Stack';
+
+import { ActiveOrders } from './ActiveOrders';
+import { AreaNotice } from './AreaNotice';
+import { FeaturedStrip } from './FeaturedStrip';
+import { ServiceTiles } from './ServiceTiles';
+import { Suggestions } from './Suggestions';
 
 export function HomeScreen(): ReactElement {
   const { t } = useLingui();
-  return <Screen title={t`Home`}>{null}</Screen>;
+  const [typed, setTyped] = useState('');
+
+  function search(q: string, tags: string[] = []): void {
+    openSearch({ q, tags });
+    setTyped('');
+  }
+
+  const searchBar = (
+    <Column style={styles.bar}>
+      <SearchField
+        label={t`Search gifts and goods`}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() => search(typed)}
+      />
+    </Column>
+  );
+
+  return (
+    <Screen top={searchBar}>
+      {typed.trim() ? (
+        <Suggestions typed={typed} onSearch={search} />
+      ) : (
+        <>
+          <Column gap="md" style={styles.lead}>
+            <TagChips onPress={(tag) => search('', [tag])} />
+            <AreaNotice />
+            <ActiveOrders />
+          </Column>
+          <ServiceTiles />
+          <FeaturedStrip />
+        </>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  bar: { paddingTop: theme.space.lg },
+  lead: { marginTop: -theme.space.sm },
+}));

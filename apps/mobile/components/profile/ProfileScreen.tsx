@@ -1,9 +1,26 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
+import { SavedCards } from '@/components/payment/SavedCards';
 import { Screen } from '@/components/ui/Screen';
+import { useUser } from '@/stores/session';
 
-export function ProfileScreen(): ReactElement {
+import { AccountActions } from './AccountActions';
+import { PersonalDetails } from './PersonalDetails';
+import { Preferences } from './Preferences';
+import { SavedAddresses } from './SavedAddresses';
+
+export function ProfileScreen(): ReactElement | null {
   const { t } = useLingui();
-  return <Screen title={t`Profile`}>{null}</Screen>;
+  const user = useUser();
+  if (!user) return null;
+  return (
+    <Screen title={t`Profile`}>
+      <PersonalDetails user={user} />
+      <SavedAddresses />
+      <SavedCards />
+      <Preferences />
+      <AccountActions user={user} />
+    </Screen>
+  );
 }

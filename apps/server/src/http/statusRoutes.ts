@@ -2,10 +2,12 @@ import { PAYMENT_METHODS, configSchema, okSchema } from '@errand/core';
 import { signInMethods } from '../accounts/codePolicy';
 import { activeAreas } from '../areas/areas';
 import type { Services } from '../services';
-import { OK } from './api';
+import { OK, originOf } from './api';
 import type { Api } from './api';
 
-export function statusRoutes(api: Api, { db, city, codes, gateway, sample }: Services): void {
+export function statusRoutes(api: Api, services: Services): void {
+  const { db, city, codes, gateway, sample } = services;
+
   api.get(
     '/health',
     {
@@ -24,12 +26,13 @@ export function statusRoutes(api: Api, { db, city, codes, gateway, sample }: Ser
       config: { access: 'public' },
       schema: { summary: 'What this installation offers', response: { 200: configSchema } },
     },
-    async () => ({
+    async (request) => ({
       demo: sample !== undefined,
       paymentMethods: PAYMENT_METHODS.filter((method) => method !== 'card' || gateway),
       signInMethods: signInMethods(codes),
       areas: await activeAreas(db.read),
       hasStreets: city.hasStreets,
+      publicUrl: originOf(services, request),
       ...sample,
     }),
   );

@@ -28,7 +28,6 @@ const INPUT_FAULTS = {
     `Hãy nhập khối lượng trên 0 và tối đa ${LIMITS.weightKg} kg.`,
   ],
   count: ['Enter a whole number, such as 20.', 'Hãy nhập số nguyên, ví dụ 20.'],
-  place: ['Choose a place.', 'Hãy chọn một địa điểm.'],
   quantity: [`Quantity is 1 to ${LIMITS.quantity}.`, `Số lượng từ 1 đến ${LIMITS.quantity}.`],
   note_too_long: [
     `A note has at most ${LIMITS.noteCharacters} characters.`,

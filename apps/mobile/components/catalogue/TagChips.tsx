@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { useTags } from '@/api/products';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+
+import { useTagLabel } from './tags';
+
+interface Props {
+  onPress: (tag: string) => void;
+  /** Without it, the chips lead somewhere and have no state. */
+  selected?: string[];
+  /** Shown first, so that they are in sight. */
+  leading?: string[];
+}
+
+export function TagChips({ onPress, selected, leading = [] }: Props): ReactElement {
+  const tagLabel = useTagLabel();
+  const tags = new Set([...leading, ...(useTags().data ?? [])]);
+  return (
+    <ChipRow>
+      {[...tags].map((tag) => (
+        <Chip
+          key={tag}
+          label={tagLabel(tag)}
+          selected={selected?.includes(tag)}
+          onPress={() => onPress(tag)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

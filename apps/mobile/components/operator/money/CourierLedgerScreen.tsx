@@ -1,0 +1,72 @@
+import { formatPhone } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { settleCourier, useCourierBalances, useCourierLedger } from '@/api/operator';
+import { EntryRow } from '@/components/courier/EntryRow';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Box } from '@/components/ui/Box';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { SummaryBox } from '@/components/ui/SummaryBox';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/lib/format';
+import { goBack } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
+
+import { whoOwes } from './net-wording';
+
+export function CourierLedgerScreen(): ReactElement {
+  const { t } = useLingui();
+  const { money } = useFormat();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { entries, net } = useCourierLedger(id);
+  const courier = useCourierBalances().data?.find(({ courierId }) => courierId === id);
+  // Held still while the operator counts the money. The server refuses it if the account moves meanwhile.
+  const [seen, setSeen] = useState<{ net: number; newestId?: string }>();
+
+  const header = net !== undefined && (
+    <Box>
+      <Text tone="muted">{whoOwes(net)}</Text>
+      <Text variant="display">{money(Math.abs(net))}</Text>
+      {courier?.phone !== undefined && <Text selectable>{formatPhone(courier.phone)}</Text>}
+      <Text variant="small" tone="muted">{t`Below, + is owed to the courier and − is owed to Errand.`}</Text>
+    </Box>
+  );
+  const unsettled = Boolean(net) || entries.data?.some((entry) => !entry.settledAt);
+  const footer = net !== undefined && unsettled && (
+    <Button label={t`Mark settled`} onPress={() => setSeen({ net, newestId: entries.data?.[0]?.id })} />
+  );
+
+  return (
+    <Screen scroll={false} title={courier?.name || t`Courier`} footer={footer}>
+      <PagedList
+        query={entries}
+        header={header}
+        keyOf={(entry) => entry.id}
+        renderItem={(entry) => (
+          <EntryRow entry={entry} onPress={() => router.push(`/operator/orders/${entry.orderId}`)} />
+        )}
+        empty={<EmptyState art="receipt" title={t`No jobs done yet`} />}
+      />
+      {seen && (
+        <ActionSheet
+          title={t`Has this money changed hands?`}
+          confirmLabel={t`Yes, it is settled`}
+          action={() => settleCourier(id, seen.net, seen.newestId)}
+          onClose={() => setSeen(undefined)}
+          onDone={() => {
+            setSeen(undefined);
+            toast.show(t`Account settled`);
+            goBack();
+          }}
+        >
+          <SummaryBox lines={[]} total={{ label: whoOwes(seen.net), value: money(Math.abs(seen.net)) }} />
+        </ActionSheet>
+      )}
+    </Screen>
+  );
+}

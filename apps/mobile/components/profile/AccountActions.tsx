@@ -1,0 +1,82 @@
+import type { User } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+
+import { signOut } from '@/api/auth';
+import { applyAsCourier, deleteAccount } from '@/api/me';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Box } from '@/components/ui/Box';
+import { ListRow } from '@/components/ui/ListRow';
+import { toast } from '@/lib/toast';
+import { useUnsentCount } from '@/stores/outbox';
+
+import { VehicleSheet } from './VehicleSheet';
+
+export function AccountActions({ user }: { user: User }): ReactElement {
+  const { t } = useLingui();
+  const unsent = useUnsentCount();
+  const [step, setStep] = useState<'apply' | 'signOut' | 'delete'>();
+  const close = (): void => setStep(undefined);
+  const applied = user.courierAppliedAt !== undefined;
+
+  return (
+    <Box rows>
+      {user.role === 'courier' && (
+        <ListRow icon="bicycle-outline" title={t`Vehicle`} subtitle={user.vehicle} />
+      )}
+      {user.role === 'customer' && (
+        <ListRow
+          icon="bicycle-outline"
+          title={applied ? t`Courier application sent` : t`Apply as a courier`}
+          subtitle={applied ? t`An operator will look at it.` : undefined}
+          onPress={() => setStep('apply')}
+        />
+      )}
+      <ListRow icon="log-out-outline" title={t`Sign out`} onPress={() => setStep('signOut')} />
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        title={t`Delete account`}
+        onPress={() => setStep('delete')}
+      />
+      {step === 'apply' && (
+        <VehicleSheet
+          title={t`Apply as a courier`}
+          message={t`Once an operator approves you, Home shows jobs in place of the shop.`}
+          submitLabel={t`Send application`}
+          vehicle={user.vehicle}
+          onClose={close}
+          onSubmit={async (vehicle) => {
+            await applyAsCourier(vehicle);
+            close();
+          }}
+        />
+      )}
+      {step === 'signOut' && (
+        <ActionSheet
+          title={t`Sign out?`}
+          message={
+            unsent > 0
+              ? t`Some of your work has not been sent yet. It stays on this device, and goes when you sign in here again.`
+              : t`You will need a new code to sign in again.`
+          }
+          confirmLabel={t`Sign out`}
+          action={signOut}
+          onDone={close}
+          onClose={close}
+        />
+      )}
+      {step === 'delete' && (
+        <ActionSheet
+          danger
+          title={t`Delete your account?`}
+          message={t`Your name, contacts, addresses, cards and photos are removed for good. First finish your orders, and spend your balance or have an operator pay it out.`}
+          confirmLabel={t`Delete for good`}
+          action={deleteAccount}
+          onDone={() => toast.show(t`Your account has been deleted.`)}
+          onClose={close}
+        />
+      )}
+    </Box>
+  );
+}

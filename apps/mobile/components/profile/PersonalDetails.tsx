@@ -1,0 +1,69 @@
+import { formatPhone, personNameField, phoneField, type User } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+import * as z from 'zod';
+
+import { updateProfile } from '@/api/me';
+import { Box } from '@/components/ui/Box';
+import { useSchemaForm } from '@/components/ui/form';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+
+import { contactOf } from './identity';
+
+function contactNumber(user: User): string {
+  return formatPhone(user.contactPhone ?? user.phone ?? '');
+}
+
+function DetailsSheet({ user, onClose }: { user: User; onClose: () => void }): ReactElement {
+  const { t } = useLingui();
+  const known = contactNumber(user);
+  const { form, error } = useSchemaForm({
+    schema: z.object({
+      name: personNameField,
+      // Someone who signed in by e-mail need not give a number until they order.
+      contactPhone: z.preprocess((typed) => (typed === known ? undefined : typed), phoneField.optional()),
+    }),
+    defaultValues: { name: user.name, contactPhone: known },
+    onSubmit: async (patch) => {
+      await updateProfile(patch);
+      onClose();
+    },
+  });
+  return (
+    <FormSheet form={form} error={error} title={t`Your details`} submitLabel={t`Save`} onClose={onClose}>
+      <form.AppField name="name">
+        {(field) => <field.TextField label={t`Your name`} autoComplete="name" autoCapitalize="words" />}
+      </form.AppField>
+      <form.AppField name="contactPhone">
+        {(field) => (
+          <field.TextField
+            label={t`Contact number`}
+            hint={t`For calls about an order. It does not change how you sign in.`}
+            inputMode="tel"
+            autoComplete="tel"
+          />
+        )}
+      </form.AppField>
+    </FormSheet>
+  );
+}
+
+export function PersonalDetails({ user }: { user: User }): ReactElement {
+  const { t } = useLingui();
+  const [editing, setEditing] = useState(false);
+  const edit = { right: <Icon name="pencil" size={18} tone="muted" />, onPress: () => setEditing(true) };
+  return (
+    <Box rows>
+      <ListRow {...edit} strong icon="person-outline" title={user.name} subtitle={contactOf(user)} />
+      <ListRow
+        {...edit}
+        icon="call-outline"
+        title={t`Contact number`}
+        subtitle={contactNumber(user) || t`Not given yet`}
+      />
+      {editing && <DetailsSheet user={user} onClose={() => setEditing(false)} />}
+    </Box>
+  );
+}

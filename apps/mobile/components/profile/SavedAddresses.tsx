@@ -1,0 +1,100 @@
+import { addressInputSchema, stopSchema, type Address } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+
+import { useAddresses, useRemoveAddress, useSaveAddress } from '@/api/addresses';
+import type { ChosenPlace } from '@/components/places/chosen-place';
+import { PlaceField } from '@/components/places/PlaceField';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Box } from '@/components/ui/Box';
+import { useSchemaForm } from '@/components/ui/form';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
+import { Heading } from '@/components/ui/Text';
+
+const schema = addressInputSchema
+  .pick({ label: true })
+  .extend({ place: stopSchema.pick({ placeName: true, lat: true, lng: true }) });
+
+function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useLingui();
+  const save = useSaveAddress();
+  const { form, error } = useSchemaForm({
+    schema,
+    defaultValues: { label: '', place: null as ChosenPlace | null },
+    onSubmit: async ({ label, place: { placeName, lat, lng } }) => {
+      await save.mutateAsync({ label, text: placeName, lat, lng });
+      onClose();
+    },
+  });
+  return (
+    <FormSheet form={form} error={error} title={t`Add an address`} submitLabel={t`Save`} onClose={onClose}>
+      <form.AppField name="label">
+        {(field) => <field.TextField label={t`Name it`} placeholder={t`Home, Office, Mum's`} />}
+      </form.AppField>
+      <form.AppField name="place">
+        {({ state, handleChange }) => (
+          <PlaceField
+            label={t`Address`}
+            value={state.value}
+            onChange={handleChange}
+            missing={!state.meta.isValid}
+          />
+        )}
+      </form.AppField>
+    </FormSheet>
+  );
+}
+
+export function SavedAddresses(): ReactElement {
+  const { t } = useLingui();
+  const addresses = useAddresses();
+  const removal = useRemoveAddress();
+  const [adding, setAdding] = useState(false);
+  const [leaving, setLeaving] = useState<Address>();
+  const close = (): void => setLeaving(undefined);
+
+  function renderAddress(address: Address): ReactElement {
+    const name = address.label;
+    const remove = (
+      <IconButton icon="trash-outline" label={t`Remove ${name}`} onPress={() => setLeaving(address)} />
+    );
+    return (
+      <ListRow key={address.id} icon="bookmark-outline" title={name} subtitle={address.text} right={remove} />
+    );
+  }
+
+  return (
+    <Column>
+      <Heading>{t`Saved addresses`}</Heading>
+      <Box rows>
+        <QueryView query={addresses} skeleton={<SkeletonRows count={1} />}>
+          {(saved) => saved.map(renderAddress)}
+        </QueryView>
+        <ListRow
+          icon="add"
+          tone="tint"
+          title={t`Add an address`}
+          right={null}
+          onPress={() => setAdding(true)}
+        />
+      </Box>
+      {adding && <AddressSheet onClose={() => setAdding(false)} />}
+      {leaving && (
+        <ActionSheet
+          danger
+          title={t`Remove this address?`}
+          message={leaving.text}
+          confirmLabel={t`Remove address`}
+          action={() => removal.mutateAsync(leaving.id)}
+          onDone={close}
+          onClose={close}
+        />
+      )}
+    </Column>
+  );
+}
