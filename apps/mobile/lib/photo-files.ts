@@ -22,3 +22,10 @@ export function photoForm(uri: string): FormData {
   form.append('file', { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
   return form;
 }
+
+/** A second file, for an owner who will discard it in their own time. */
+export function copyPhoto(uri: string): string {
+  const copy = new File(Paths.document, `photo-${newId()}.jpg`);
+  new File(uri).copy(copy);
+  return copy.uri;
+}

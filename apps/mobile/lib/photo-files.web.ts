@@ -14,3 +14,7 @@ export function photoForm(uri: string): FormData {
   form.append('file', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
   return form;
 }
+
+export function copyPhoto(uri: string): string {
+  return uri;
+}

@@ -1,5 +1,7 @@
 import type { CardDesign, LatLng, OrderType, PackageSize, StopKind } from '@errand/core';
 
+import { discardPhoto } from '@/lib/photo-files';
+
 import { createUserStore } from './user-store';
 
 export interface NamedPoint extends LatLng {
@@ -28,6 +30,8 @@ export interface Draft {
   supplier: (NamedPoint & { name: string }) | null;
   list: { text: string; qty: number }[];
   estimate: string;
+  /** Only a collection may go without a package. */
+  withPackage: boolean;
   size: PackageSize;
   weight: string;
   photo: string | null;
@@ -64,6 +68,7 @@ export const BLANK_DRAFT: Draft = {
   supplier: null,
   list: [{ text: '', qty: 1 }],
   estimate: '',
+  withPackage: false,
   size: 'S',
   weight: '',
   photo: null,
@@ -110,6 +115,8 @@ export function noteAttempt(type: OrderType, attempt: Attempt | undefined): void
 }
 
 export function clearDraft(type: OrderType): void {
+  const { photo } = readDraft(type);
+  if (photo) discardPhoto(photo);
   useDrafts.setState(({ drafts, attempts }) => ({
     drafts: { ...drafts, [type]: undefined },
     attempts: { ...attempts, [type]: undefined },

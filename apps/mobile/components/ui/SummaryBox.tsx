@@ -8,6 +8,8 @@ import { Text } from './Text';
 export interface SummaryLine {
   label: string;
   value: string;
+  /** What the value is made of, in small print under the label. */
+  detail?: string;
 }
 
 export function SummaryBox({ lines, total }: { lines: SummaryLine[]; total?: SummaryLine }): ReactElement {
@@ -22,12 +24,13 @@ export function SummaryBox({ lines, total }: { lines: SummaryLine[]; total?: Sum
   );
 }
 
-function Line({ label, value, strong }: SummaryLine & { strong?: boolean }): ReactElement {
+function Line({ label, value, detail, strong }: SummaryLine & { strong?: boolean }): ReactElement {
   const variant = strong ? 'strong' : 'body';
   return (
     <View accessible style={styles.line}>
       <Text variant={variant} tone={strong ? 'text' : 'muted'} style={styles.label}>
         {label}
+        {detail !== undefined && <Text variant="caption" tone="muted">{`\n${detail}`}</Text>}
       </Text>
       <Text variant={variant} style={styles.value}>
         {value}

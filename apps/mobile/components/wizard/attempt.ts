@@ -9,6 +9,10 @@ import { contentsOf } from './request';
 /** The services whose order this run of the app is sending right now. */
 export const sending = new Set<OrderType>();
 
+export function wentAhead({ events }: Order): boolean {
+  return events.some(({ status }) => status === 'searching');
+}
+
 /**
  * Catches up with what became of a draft that was sent: paid later or elsewhere, discarded, or left with the
  * outbox when the app was killed. Gives the page that shows the order, if the draft has turned into one.
@@ -20,8 +24,7 @@ export function settleAttempt(type: OrderType): `/order/${string}` | '/orders' |
   const order = orderId ? queryClient.getQueryData<Order>(keys.order(orderId)) : undefined;
   if (orderId && (!order || order.status === 'draft')) return undefined;
 
-  const wentAhead = !order || order.events.some(({ status }) => status === 'searching');
-  if (!wentAhead || contents !== contentsOf(type, readDraft(type))) {
+  if ((order && !wentAhead(order)) || contents !== contentsOf(type, readDraft(type))) {
     noteAttempt(type, undefined);
     return undefined;
   }

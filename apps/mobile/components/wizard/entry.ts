@@ -1,9 +1,10 @@
-import { formatPhone, type Order, type OrderType, type Product } from '@errand/core';
+import { formatPhone, stopsToAskFor, type Order, type OrderType, type Product } from '@errand/core';
 
 import {
   BLANK_DRAFT,
   choosePayWith,
   editDraft,
+  editStop,
   noteAttempt,
   readDraft,
   useDrafts,
@@ -27,10 +28,19 @@ function freshDraft(type: OrderType): Draft {
 }
 
 /** Returns to the service's draft if there is one. */
-export function chooseService(type: OrderType): void {
+function chooseService(type: OrderType): void {
   settleAttempt(type);
   if (!useDrafts.getState().drafts[type]) editDraft(type, freshDraft(type));
   useDrafts.setState({ type });
+}
+
+/** Places go along to a service that has none yet. Goods, amounts and notes never do. */
+export function switchService(type: OrderType): void {
+  const { stops } = readDraft(useDrafts.getState().type);
+  chooseService(type);
+  for (const kind of stopsToAskFor(type, 'wallet'))
+    if (stops[kind].place && !readDraft(type).stops[kind].place) editStop(type, kind, stops[kind]);
+  openStep('items');
 }
 
 export function startOrder({

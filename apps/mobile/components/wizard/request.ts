@@ -1,5 +1,6 @@
 import {
   formatPhone,
+  LIMITS,
   sellsCatalogueGoods,
   stopsToAskFor,
   type Order,
@@ -30,12 +31,20 @@ function stopsOf(draft: Draft, kinds: StopKind[]): QuoteRequest['stops'] {
   });
 }
 
+export function signatureOf({ anonymous, from }: Draft): string | undefined {
+  return anonymous ? undefined : filled(from);
+}
+
+export function carriesPackage(type: OrderType, { withPackage }: Pick<Draft, 'withPackage'>): boolean {
+  return type === 'delivery' || (type === 'collect' && withPackage);
+}
+
 function partsOf(type: OrderType, draft: Draft): Partial<QuoteRequest> {
   const products = draft.basket.map(({ productId, qty }) => ({ productId, qty }));
+  const parcel = carriesPackage(type, draft) ? { size: draft.size, weightKg: draft.weight } : undefined;
   switch (type) {
     case 'gift': {
-      const from = draft.anonymous ? undefined : filled(draft.from);
-      const gift = { design: draft.design, from, surprise: draft.surprise };
+      const gift = { design: draft.design, from: signatureOf(draft), surprise: draft.surprise };
       return { items: products, note: draft.note || undefined, gift };
     }
     case 'shop':
@@ -43,9 +52,9 @@ function partsOf(type: OrderType, draft: Draft): Partial<QuoteRequest> {
     case 'purchase':
       return { items: draft.list.filter(({ text }) => filled(text)), goodsEstimate: draft.estimate };
     case 'delivery':
-      return { package: { size: draft.size, weightKg: draft.weight } };
+      return { package: parcel };
     case 'collect':
-      return { collectAmount: draft.collectAmount };
+      return { package: parcel, collectAmount: draft.collectAmount };
   }
 }
 
@@ -57,7 +66,12 @@ export function requestOf(type: OrderType, draft: Draft, paymentMethod: PaymentM
 
 /** Only what the price depends on, so that typing a name or a note asks for no new quote. */
 export function priceable({ note: _note, gift: _gift, stops, ...request }: QuoteRequest): QuoteRequest {
-  return { ...request, stops: stops.map(({ kind, placeName, lat, lng }) => ({ kind, placeName, lat, lng })) };
+  return {
+    ...request,
+    stops: stops.map(({ kind, placeName, lat, lng }) => ({ kind, placeName, lat, lng })),
+    // A quote needs an amount to collect, and costs the same for any.
+    collectAmount: request.type === 'collect' ? LIMITS.collect.min : undefined,
+  };
 }
 
 /** Equal for two drafts that differ at most in how they are paid. */
@@ -87,6 +101,7 @@ export function draftOf(order: Order): Draft {
     draft.estimate = String(order.goodsEstimate);
   }
   if (order.package) {
+    draft.withPackage = true;
     draft.size = order.package.size;
     draft.weight = String(order.package.weightKg);
   }

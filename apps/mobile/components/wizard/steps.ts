@@ -1,9 +1,51 @@
-import { router } from 'expo-router';
+import { useNavigation } from '@react-navigation/native';
+import { router, type Href } from 'expo-router';
 
 export const STEPS = ['service', 'items', 'stops', 'review'] as const;
 export type Step = (typeof STEPS)[number];
 
+export function stepNamed(name: unknown): Step {
+  return STEPS.find((step) => step === name) ?? 'service';
+}
+
 /** Each step is a page of its own, so the browser's and the phone's back lead to the one before. */
-export function openStep(step: Step, how: 'push' | 'replace' = 'push'): void {
-  router[how](`/order/new?step=${step}`);
+export function openStep(step: Step): void {
+  router.push(`/order/new?step=${step}`);
+}
+
+interface Exits {
+  /** Returns to an earlier step, also when the wizard was entered past it. */
+  backTo: (step: Step) => void;
+  /** Takes every step off the stack, then shows the given page or whatever lay underneath. */
+  leave: (to?: Href) => void;
+}
+
+export function useExits(): Exits {
+  const navigation = useNavigation();
+
+  function stackedSteps(): Step[] {
+    const routes = navigation.getState()?.routes ?? [];
+    const first = routes.findLastIndex(({ name }) => name !== 'order/new') + 1;
+    return routes.slice(first).map(({ params }) => stepNamed(params && 'step' in params && params.step));
+  }
+
+  function replaceTop(count: number, to: Href): void {
+    if (count > 1) router.dismiss(count - 1);
+    router.replace(to);
+  }
+
+  return {
+    backTo(step) {
+      const stacked = stackedSteps();
+      const later = stacked.filter((other) => STEPS.indexOf(other) > STEPS.indexOf(step)).length;
+      if (stacked.includes(step)) router.dismiss(later);
+      else replaceTop(later, `/order/new?step=${step}`);
+    },
+    leave(to) {
+      const count = stackedSteps().length;
+      if (to === '/orders') router.dismissTo(to);
+      else if (!to && count < (navigation.getState()?.routes.length ?? 0)) router.dismiss(count);
+      else replaceTop(count, to ?? '/');
+    },
+  };
 }

@@ -35,6 +35,7 @@ const INPUT_FAULTS = {
   ],
   coordinates: ['Give a place as latitude,longitude.', 'Hãy nhập vị trí dạng vĩ độ,kinh độ.'],
   stops: ['These are not the stops that this service needs.', 'Các điểm dừng không đúng với dịch vụ này.'],
+  no_place: ['Choose a place.', 'Hãy chọn địa điểm.'],
   receiver_name: ["Enter the receiver's name.", 'Hãy nhập tên người nhận.'],
   receiver_phone: ["Enter the receiver's phone number.", 'Hãy nhập số điện thoại người nhận.'],
   no_products: ['Choose at least one product.', 'Hãy chọn ít nhất một sản phẩm.'],

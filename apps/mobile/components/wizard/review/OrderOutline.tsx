@@ -1,0 +1,111 @@
+import { parseAmount, parseWeight, type OrderType, type PaymentMethod, type Route } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { DESIGNS } from '@/components/gift/designs';
+import { RouteMap } from '@/components/map/RouteMap';
+import { contactLine } from '@/components/places/chosen-place';
+import { SERVICE_ART } from '@/components/tracking/wording';
+import { Box } from '@/components/ui/Box';
+import { Emoji } from '@/components/ui/Emoji';
+import { ListRow } from '@/components/ui/ListRow';
+import { Column } from '@/components/ui/Stack';
+import { useFormat } from '@/lib/format';
+import type { Draft } from '@/stores/draft';
+
+import { carriesPackage, requestOf, signatureOf } from '../request';
+import { useExits } from '../steps';
+import { StopNumber } from '../stops/StopNumber';
+import { routeStops } from '../use-price';
+
+interface Props {
+  type: OrderType;
+  draft: Draft;
+  method: PaymentMethod;
+  legs: Route[] | undefined;
+}
+
+const NO_LEGS: Route[] = [];
+
+function Contents({ type, draft }: Pick<Props, 'type' | 'draft'>): ReactElement {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { backTo } = useExits();
+  const { size } = draft;
+  const from = signatureOf(draft);
+  const weight = format.decimal(parseWeight(draft.weight) ?? 0);
+  const amount = format.money(parseAmount(draft.collectAmount) ?? 0);
+  const list = draft.list.flatMap(({ text, qty }) => (text.trim() ? `${text.trim()} × ${qty}` : []));
+  const signature = from ? t`From ${from}` : t`Anonymous`;
+  const art = <Emoji name={type === 'gift' ? DESIGNS[draft.design].art : SERVICE_ART[type]} size={24} />;
+
+  return (
+    <>
+      {type === 'gift' && (
+        <ListRow
+          left={art}
+          title={draft.note || t`A card without a note`}
+          subtitle={draft.surprise ? `${signature} · ${t`A surprise`}` : signature}
+          onPress={() => backTo('stops')}
+        />
+      )}
+      {type === 'purchase' && list.length > 0 && (
+        <ListRow left={art} title={list.join('\n')} onPress={() => backTo('items')} />
+      )}
+      {type === 'collect' && (
+        <ListRow left={art} title={t`Collect ${amount}`} onPress={() => backTo('stops')} />
+      )}
+      {carriesPackage(type, draft) && (
+        <ListRow
+          left={<Emoji name="package" size={24} />}
+          title={t`Size ${size} · ${weight} kg`}
+          onPress={() => backTo('items')}
+        />
+      )}
+    </>
+  );
+}
+
+/** The route on a map, then each stop and what travels. A row leads back to where it is edited. */
+export const OrderOutline = memo(function OrderOutline({
+  type,
+  draft,
+  method,
+  legs = NO_LEGS,
+}: Props): ReactElement {
+  const { backTo } = useExits();
+  const stops = useMemo(
+    () =>
+      routeStops(requestOf(type, draft, method), draft.supplier).map((stop) => ({
+        ...stop,
+        label: stop.placeName,
+      })),
+    [type, draft, method],
+  );
+
+  return (
+    <Column>
+      {stops.length > 1 && <RouteMap stops={stops} legs={legs} style={styles.map} />}
+      <Box rows>
+        {stops.map((stop, index) => {
+          const supplier = 'kind' in stop ? undefined : draft.supplier?.name;
+          return (
+            <ListRow
+              key={index}
+              left={<StopNumber number={index + 1} />}
+              title={supplier ?? stop.placeName}
+              subtitle={supplier ? stop.placeName : contactLine(stop)}
+              onPress={() => backTo(supplier ? 'items' : 'stops')}
+            />
+          );
+        })}
+        <Contents type={type} draft={draft} />
+      </Box>
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  map: { height: { xs: 150, md: 260 }, borderRadius: theme.radius.box },
+}));

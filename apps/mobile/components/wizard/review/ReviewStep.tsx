@@ -1,0 +1,145 @@
+import type { Order, OrderType } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { errorText } from '@/api/errors';
+import { whoPaysCash } from '@/components/payment/cash-wording';
+import { CheckingPayment } from '@/components/payment/CheckingPayment';
+import { PaymentChoices } from '@/components/payment/PaymentChoices';
+import { PaySheet } from '@/components/payment/PaySheet';
+import { SenderPlace } from '@/components/payment/SenderPlace';
+import { TopUpSheet } from '@/components/payment/TopUpSheet';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Heading, Text } from '@/components/ui/Text';
+import { useFormat } from '@/lib/format';
+import { locate } from '@/lib/location';
+import { useSingleFlight } from '@/lib/use-single-flight';
+import { choosePayWith, type PayWith } from '@/stores/draft';
+import { standInCentre } from '@/stores/location';
+
+import { useExits } from '../steps';
+import { StepScreen } from '../StepScreen';
+import { pickStop } from '../stops/pick-stop';
+import { ContactSheet } from './ContactSheet';
+import type { Fix } from './obstacles';
+import { OrderOutline } from './OrderOutline';
+import { discardUnpaid } from './place-order';
+import { PriceSummary } from './PriceSummary';
+import { useCheckout } from './use-checkout';
+
+/** Giving up keeps the draft. Should the bank still pay, the server refunds it to the wallet. */
+function PendingFooter({ order }: { order: Order }): ReactElement {
+  const { t } = useLingui();
+  const confirmUrl = order.pendingPayment?.confirmUrl;
+  const givingUp = useSingleFlight(() => discardUnpaid(order.id));
+  return (
+    <>
+      <CheckingPayment confirmUrl={confirmUrl} />
+      <FieldError message={givingUp.error ? errorText(givingUp.error) : undefined} />
+      {confirmUrl !== undefined && (
+        <Button variant="outline" label={t`Pay another way`} busy={givingUp.busy} onPress={givingUp.run} />
+      )}
+    </>
+  );
+}
+
+export function ReviewStep({ type }: { type: OrderType }): ReactElement {
+  const { t } = useLingui();
+  const { money } = useFormat();
+  const { backTo, leave } = useExits();
+  const scroller = useRef<ScrollView>(null);
+  const [sheet, setSheet] = useState<Fix>();
+  const [cardFormsOpened, setCardFormsOpened] = useState(0);
+  const showCardForm = (): void => setCardFormsOpened((count) => count + 1);
+  const checkout = useCheckout(type, showCardForm);
+  const { draft, payer, quote, unpaid, owing, obstacle, busy } = checkout;
+  const close = (): void => setSheet(undefined);
+
+  // Where the device is decides whether it may order, and Home may not have been opened yet.
+  useEffect(() => void locate({ ask: false }), []);
+  useEffect(() => {
+    if (cardFormsOpened > 0) scroller.current?.scrollToEnd();
+  }, [cardFormsOpened]);
+
+  function applyFix(fix: Fix): void {
+    if (fix === 'items' || fix === 'stops') backTo(fix);
+    else if (fix === 'centre') standInCentre(true);
+    else if (fix === 'locate') void locate({ ask: true });
+    else if (fix === 'queue') checkout.place('pay-later');
+    else if (fix === 'orders') leave('/orders');
+    else setSheet(fix);
+  }
+
+  function choose(payWith: PayWith): void {
+    choosePayWith(type, payWith);
+    checkout.forgetFailure();
+    if (payWith === 'card') showCardForm();
+    if (payWith === 'cash' && type === 'gift' && !draft.stops.pickup.place) setSheet('sender');
+  }
+
+  const notice = obstacle ?? checkout.failure;
+  const fix = notice?.fix;
+  const total = quote && money(quote.total);
+  const footer = unpaid?.pendingPayment ? (
+    <PendingFooter order={unpaid} />
+  ) : (
+    <>
+      {notice && (
+        <Banner
+          mood={obstacle ? 'warning' : 'danger'}
+          title={notice.title}
+          message={notice.message}
+          action={fix && { label: fix.label, onPress: () => applyFix(fix.kind) }}
+        />
+      )}
+      <Button
+        label={total ? t`Find courier · ${total}` : t`Find courier`}
+        disabled={obstacle !== undefined}
+        busy={busy || (!obstacle && !quote)}
+        onPress={() => checkout.place('now')}
+      />
+    </>
+  );
+
+  return (
+    <StepScreen
+      step="review"
+      title={t({ message: 'Review', context: 'order step' })}
+      scrollRef={scroller}
+      footer={footer}
+    >
+      <OrderOutline type={type} draft={draft} method={payer.method} legs={quote?.legs} />
+      {quote ? (
+        <PriceSummary type={type} draft={draft} quote={quote} />
+      ) : (
+        !obstacle && <SkeletonRows count={2} />
+      )}
+      <Heading>{t`Pay with`}</Heading>
+      <PaymentChoices
+        payer={payer}
+        onChange={choose}
+        cashHint={whoPaysCash(type)}
+        disabled={busy || unpaid?.pendingPayment !== undefined}
+      />
+      {type === 'gift' && payer.method === 'cash' && (
+        <SenderPlace
+          place={draft.stops.pickup.place}
+          onPick={(place) => pickStop(type, 'pickup', place)}
+          asking={sheet === 'sender'}
+          onAsk={(asking) => setSheet(asking ? 'sender' : undefined)}
+        />
+      )}
+      <Text variant="small" tone="muted">
+        {type === 'gift' && `${t`The receiver pays nothing and sees no price.`} `}
+        {t`Cancel free until pickup; refunds go to your wallet.`}
+      </Text>
+      <TopUpSheet open={sheet === 'top-up'} onClose={close} short={checkout.walletShort} />
+      {owing && <PaySheet order={owing} open={sheet === 'due'} onClose={close} />}
+      {sheet === 'contact' && <ContactSheet onClose={close} />}
+    </StepScreen>
+  );
+}

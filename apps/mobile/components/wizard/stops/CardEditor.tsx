@@ -1,0 +1,118 @@
+import { cardDesignSchema, countCharacters, LIMITS } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+
+import { DESIGNS } from '@/components/gift/designs';
+import { GiftCard } from '@/components/gift/GiftCard';
+import { WishSheet } from '@/components/gift/WishSheet';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Stack';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Heading } from '@/components/ui/Text';
+import { useDraft } from '@/stores/draft';
+
+import { signatureOf } from '../request';
+import type { DraftForm } from '../use-draft-form';
+
+function Preview(): ReactElement {
+  const { t } = useLingui();
+  const design = useDraft('gift', (draft) => draft.design);
+  const note = useDraft('gift', (draft) => draft.note);
+  const from = useDraft('gift', signatureOf);
+  return <GiftCard design={design} note={note} from={from} placeholder={t`Your words will appear here`} />;
+}
+
+function Wishes({ form }: { form: DraftForm }): ReactElement {
+  const { t } = useLingui();
+  const [open, setOpen] = useState(false);
+  const design = useDraft('gift', (draft) => draft.design);
+  return (
+    <>
+      <Button
+        compact
+        variant="outline"
+        icon="sparkles-outline"
+        label={t`Suggest a wish`}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <WishSheet
+          design={design}
+          onClose={() => setOpen(false)}
+          onPick={(wish) => form.setFieldValue('note', (note) => (note.trim() ? `${note}\n${wish}` : wish))}
+        />
+      )}
+    </>
+  );
+}
+
+export function CardEditor({ form }: { form: DraftForm }): ReactElement {
+  const { t } = useLingui();
+  return (
+    <>
+      <Column>
+        <Row between wrap>
+          <Heading>{t`Your card`}</Heading>
+          <Wishes form={form} />
+        </Row>
+        <form.AppField name="design">
+          {(field) => (
+            <ChipRow>
+              {cardDesignSchema.options.map((design) => (
+                <Chip
+                  key={design}
+                  label={t(DESIGNS[design].name)}
+                  selected={field.state.value === design}
+                  onPress={() => field.handleChange(design)}
+                />
+              ))}
+            </ChipRow>
+          )}
+        </form.AppField>
+        <Preview />
+      </Column>
+      <form.AppField name="note">
+        {(field) => (
+          <field.TextField
+            multiline
+            label={t`Note (optional)`}
+            counter={{ count: countCharacters(field.state.value), limit: LIMITS.noteCharacters }}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="anonymous">
+        {(anonymous) => (
+          <>
+            {!anonymous.state.value && (
+              <form.AppField name="from">
+                {(field) => (
+                  <field.TextField
+                    label={t({ message: 'From', context: 'signature on a card' })}
+                    autoCapitalize="words"
+                  />
+                )}
+              </form.AppField>
+            )}
+            <SwitchRow
+              label={t`Send anonymously`}
+              hint={t`The card carries no name`}
+              value={anonymous.state.value}
+              onChange={anonymous.handleChange}
+            />
+          </>
+        )}
+      </form.AppField>
+      <form.AppField name="surprise">
+        {(field) => (
+          <SwitchRow
+            label={t`Keep it a surprise`}
+            hint={t`The courier calls you, not the receiver`}
+            value={field.state.value}
+            onChange={field.handleChange}
+          />
+        )}
+      </form.AppField>
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { isServed, refusalText, type OrderType, type StopKind } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useConfig } from '@/api/config';
+import { contactLine, type ChosenPlace } from '@/components/places/chosen-place';
+import { KnownPlaces } from '@/components/places/KnownPlaces';
+import { PlaceSheet } from '@/components/places/PlaceSheet';
+import { FieldError } from '@/components/ui/FieldError';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Column, Row } from '@/components/ui/Stack';
+import { useLang } from '@/lib/i18n';
+import { readDraft, useDraft } from '@/stores/draft';
+
+import { stopSchema } from '../step-schemas';
+import type { DraftForm } from '../use-draft-form';
+import { pickStop } from './pick-stop';
+import { stopWording } from './stop-wording';
+import { StopNumber } from './StopNumber';
+
+interface Props {
+  form: DraftForm;
+  type: OrderType;
+  kind: StopKind;
+}
+
+const SUGGESTIONS = 3;
+
+function ContactFields({ form, type, kind }: Props): ReactElement {
+  const { t } = useLingui();
+  const words = stopWording(type, kind);
+  return (
+    <Column gap="md" style={styles.fields}>
+      <form.AppField name={`stops.${kind}.contactName`}>
+        {(field) => <field.TextField label={words.name} autoCapitalize="words" autoComplete="off" />}
+      </form.AppField>
+      <form.AppField name={`stops.${kind}.contactPhone`}>
+        {(field) => <field.TextField label={words.phone} inputMode="tel" autoComplete="off" />}
+      </form.AppField>
+      <form.AppField name={`stops.${kind}.directions`}>
+        {(field) => <field.TextField label={words.directions} placeholder={t`Alley, floor, landmark`} />}
+      </form.AppField>
+    </Column>
+  );
+}
+
+function lacksDetails(type: OrderType, kind: StopKind): boolean {
+  const stop = readDraft(type).stops[kind];
+  return stop.place !== null && !stopSchema(kind).safeParse(stop).success;
+}
+
+/** One stop: its place, and under it the contact, which stays folded away while it needs no attention. */
+export function StopEditor({ number, ...props }: Props & { number: number }): ReactElement {
+  const { form, type, kind } = props;
+  const { t } = useLingui();
+  const lang = useLang();
+  const areas = useConfig().data?.areas;
+  const [searching, setSearching] = useState(false);
+  const [unfolded, setUnfolded] = useState(() => lacksDetails(type, kind));
+  const place = useDraft(type, (draft) => draft.stops[kind].place);
+  const details = useDraft(type, ({ stops }) =>
+    unfolded ? '' : [contactLine(stops[kind]), stops[kind].directions].filter(Boolean).join('\n'),
+  );
+  const { question } = stopWording(type, kind);
+
+  function pick(chosen: ChosenPlace): void {
+    pickStop(type, kind, chosen);
+    if (lacksDetails(type, kind)) setUnfolded(true);
+  }
+
+  return (
+    <Column gap="xxs">
+      <Row gap="xxs">
+        <Column grow>
+          <ListRow
+            left={<StopNumber number={number} />}
+            strong={!place}
+            tone={place ? 'text' : 'tint'}
+            title={place?.placeName ?? question}
+            subtitle={place ? details : undefined}
+            aria-label={place ? `${question} ${place.placeName}` : question}
+            right={place ? null : <Icon name="search" size={20} tone="tint" />}
+            onPress={() => setSearching(true)}
+          />
+        </Column>
+        {place && !unfolded && (
+          <IconButton
+            icon="create-outline"
+            label={t`Contact and directions for stop ${number}`}
+            onPress={() => setUnfolded(true)}
+          />
+        )}
+      </Row>
+      {place && areas && !isServed([place], areas) && (
+        <FieldError message={refusalText('outside_area', lang)} />
+      )}
+      {!place && (
+        <>
+          <form.Subscribe selector={(state) => state.submissionAttempts > 0}>
+            {(tried) => tried && <FieldError message={t`Choose this place to go on.`} />}
+          </form.Subscribe>
+          <KnownPlaces kind={kind} limit={SUGGESTIONS} onPick={pick} />
+        </>
+      )}
+      {place && unfolded && <ContactFields {...props} />}
+      <PlaceSheet
+        open={searching}
+        onClose={() => setSearching(false)}
+        title={question}
+        kind={kind}
+        near={place}
+        onPick={pick}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({ fields: { paddingBottom: theme.space.md } }));

@@ -1,0 +1,41 @@
+import type { OrderType } from '@errand/core';
+import { useEffect, useState } from 'react';
+import type { ZodType } from 'zod';
+
+import { useSchemaForm } from '@/components/ui/form';
+import { editDraft, readDraft, useDrafts, type Draft } from '@/stores/draft';
+
+import { openStep, type Step } from './steps';
+
+export type DraftForm = ReturnType<typeof useSchemaForm<Draft, unknown>>['form'];
+
+function changedKeys(before: Draft, after: Draft): (keyof Draft)[] {
+  return (Object.keys(after) as (keyof Draft)[]).filter((key) => before[key] !== after[key]);
+}
+
+/** Saves each change as it is typed, and takes in what another step or browser tab changes. */
+function mirror(form: DraftForm, type: OrderType): () => void {
+  let seen = form.state.values;
+  const typing = form.store.subscribe(() => {
+    const { values } = form.state;
+    const edited = changedKeys(seen, values).filter((key) => values[key] !== readDraft(type)[key]);
+    seen = values;
+    if (edited.length > 0) editDraft(type, Object.fromEntries(edited.map((key) => [key, values[key]])));
+  });
+  const stopFollowing = useDrafts.subscribe(() => {
+    const saved = readDraft(type);
+    for (const key of changedKeys(form.state.values, saved)) form.setFieldValue(key, saved[key]);
+  });
+  return () => {
+    typing.unsubscribe();
+    stopFollowing();
+  };
+}
+
+/** A step's form over the saved draft. Submitting it opens the next step. */
+export function useDraftForm(type: OrderType, schema: ZodType, next: Step): DraftForm {
+  const [defaultValues] = useState(() => readDraft(type));
+  const { form } = useSchemaForm({ schema, defaultValues, onSubmit: () => openStep(next) });
+  useEffect(() => mirror(form, type), [form, type]);
+  return form;
+}
