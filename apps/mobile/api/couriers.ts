@@ -14,6 +14,7 @@ import { isRefusal } from './errors';
 import { keys } from './keys';
 import { storeOrder } from './orders';
 import { usePagedQuery, type PagedQuery } from './paging';
+import { postOnce } from './post-once';
 import { queryClient } from './query-client';
 
 const JOBS_REFRESH_MS = 5000;
@@ -63,7 +64,7 @@ export function useOpenJobs(position: LatLng | null, watched: boolean): PagedQue
 
 export function useAcceptJob(): UseMutationResult<Order, Error, string> {
   return useMutation({
-    mutationFn: (id: string) => api.post<Order>(`/orders/${id}/status`, { status: 'accepted' }),
+    mutationFn: (id: string) => postOnce<Order>(`/orders/${id}/status`, { status: 'accepted' }),
     onSuccess: (order) => {
       storeOrder(order);
       return storeCourierState({ online: true, jobId: order.id });
@@ -74,7 +75,7 @@ export function useAcceptJob(): UseMutationResult<Order, Error, string> {
 
 export async function releaseJob(id: string, reason: string): Promise<void> {
   try {
-    await api.post(`/orders/${id}/release`, { reason });
+    await postOnce(`/orders/${id}/release`, { reason });
   } catch (error) {
     // A released job is hidden from its courier, so this is the answer when the first reply was lost.
     if (!isRefusal(error, 'not_found')) throw error;
@@ -83,7 +84,7 @@ export async function releaseJob(id: string, reason: string): Promise<void> {
 }
 
 export async function requestPrice(id: string, amount: number): Promise<void> {
-  storeOrder(await api.post(`/orders/${id}/price-request`, { amount }));
+  storeOrder(await postOnce(`/orders/${id}/price-request`, { amount }));
 }
 
 export function useCourierNet(): UseQueryResult<number> {

@@ -33,7 +33,7 @@ export function CourierAccountScreen(): ReactElement {
   const net = useCourierNet();
   const entries = useCourierEntries();
   return (
-    <Screen title={t`My account`} scroll={false}>
+    <Screen title={t`Earnings`} scroll={false}>
       <PagedList
         query={entries}
         header={net.data !== undefined && <Net net={net.data} />}

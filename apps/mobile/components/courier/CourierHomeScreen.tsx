@@ -92,7 +92,7 @@ export function CourierHomeScreen(): ReactElement {
           compact
           variant="quiet"
           icon="cash-outline"
-          label={t`My account`}
+          label={t`Earnings`}
           onPress={() => router.push('/courier/account')}
         />
       }

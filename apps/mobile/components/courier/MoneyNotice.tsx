@@ -34,7 +34,7 @@ export function MoneyNotice({ job, stop }: { job: Order; stop: Stop }): ReactEle
       <Banner
         icon="receipt-outline"
         title={t`Spend up to ${ceiling}`}
-        message={t`Pay yourself and keep the receipt. If it costs more, enter the price before you buy, and the customer is asked.`}
+        message={t`Pay with your own money and keep the receipt. If it costs more, enter the price before you buy, and the customer is asked.`}
       />
     );
   }

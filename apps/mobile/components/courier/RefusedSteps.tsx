@@ -36,7 +36,7 @@ export function RefusedSteps({
     const amount = money(claimed);
     return job?.problems.some((problem) => problem.amount === claimed)
       ? t`The operator has your record of ${amount} and will settle it with you.`
-      : t`Check the ${amount} in My account, and tell the operator if it is missing.`;
+      : t`Check the ${amount} under Earnings, and tell the operator if it is missing.`;
   });
 
   return (
