@@ -9,6 +9,7 @@ import {
   LineLabelSymbolizer,
   LineSymbolizer,
   OffsetTextSymbolizer,
+  Padding,
   PolygonSymbolizer,
   TextPlacements,
   type Filter,
@@ -25,6 +26,7 @@ type MapColors = Theme['colors']['map'];
 
 const FAMILY = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 const LABEL_GAP = 4;
+const LABEL_SPACING = 6;
 /** Tiles shrink by up to a third between two zooms, and markers do not. */
 const STOP_RADIUS = (MARKER_SIZE.stop / 2) * 1.2;
 
@@ -76,7 +78,7 @@ export function labelRules(colors: MapColors, stops: LatLng[]): LabelRule[] {
         placements: [TextPlacements.E],
       });
     const dot = new CircleSymbolizer({ radius, fill: colors.travelled, stroke: colors.land, width: 1 });
-    const withDot = new GroupSymbolizer([dot, beside(radius)]);
+    const withDot = new Padding(LABEL_SPACING, new GroupSymbolizer([dot, beside(radius)]));
     return {
       dataLayer: 'label',
       filter: ofKind(kind),

@@ -2,13 +2,13 @@ import { CITY_CENTRE, flatDistanceM, foldText, type LatLng, type Place } from '@
 import type { City } from '../city';
 import { locateHouse, splitHouseNumber } from './houseNumbers';
 import type { PlaceRecord } from './placeRecord';
-import { textMatch } from './textMatch';
-import { standardWords, writtenWords } from './vocabulary';
+import { BEST_MATCH, textMatch } from './textMatch';
+import { FILLERS, standardWords, writtenWords } from './vocabulary';
 import { WordIndex } from './wordIndex';
 import type { WordTable } from './wordTable';
 
 const RESULTS = 8;
-const SHORTLIST = 40;
+const SHORTLIST = 30;
 const MAX_WORDS = 16;
 /** Nearness counts half at this distance. */
 const NEAR_M = 3000;
@@ -36,17 +36,23 @@ export function createPlaceSearch(table: WordTable): City['searchPlaces'] {
   const index = new WordIndex(table);
 
   function shortlist(text: string, near: LatLng, role?: PlaceRecord['role']): Scored<PlaceRecord>[] {
-    const terms = index.terms(standardWords(writtenWords(text)).slice(0, MAX_WORDS));
-    const forgiven = Math.floor(terms.filter((term) => !term.optional).length / WORDS_PER_FORGIVEN);
-    const scored: Scored<PlaceRecord>[] = [];
+    const words = standardWords(writtenWords(text)).slice(0, MAX_WORDS);
+    const terms = index.terms(words);
+    const telling = words.filter((word) => !FILLERS.has(word) && !/^\D$/.test(word));
+    const forgiven = Math.floor(telling.length / WORDS_PER_FORGIVEN);
+    let scored: Scored<PlaceRecord>[] = [];
+    let floor = -Infinity;
     for (const candidate of index.candidates(terms, forgiven)) {
       const place = candidate.record;
       if (role && place.role !== role) continue;
+      const standing = standingOf(place, near);
+      if (standing + BEST_MATCH <= floor) continue;
       const match = textMatch(candidate, terms);
-      if (match < LEAST_MATCH) continue;
-      const nearness = NEAR_M / (NEAR_M + flatDistanceM(near, place));
-      const standing = place.role === 'stop' ? WEIGHT.busStop : WEIGHT.prominence * place.prominence;
-      scored.push({ place, score: match + standing + WEIGHT.nearness * nearness });
+      if (match < LEAST_MATCH || standing + match <= floor) continue;
+      // One letter matches thousands of places, so the list is trimmed as it grows.
+      if (scored.push({ place, score: standing + match }) < 2 * SHORTLIST) continue;
+      scored = bestFirst(scored).slice(0, SHORTLIST);
+      floor = scored.at(-1)!.score;
     }
     const accented = accentedWords(text);
     return bestFirst(scored)
@@ -77,6 +83,15 @@ export function createPlaceSearch(table: WordTable): City['searchPlaces'] {
     }
     return [...results.values()];
   };
+}
+
+/** What a place scores whatever was typed. */
+function standingOf(place: PlaceRecord, near: LatLng): number {
+  const nearness = NEAR_M / (NEAR_M + flatDistanceM(near, place));
+  return (
+    WEIGHT.nearness * nearness +
+    (place.role === 'stop' ? WEIGHT.busStop : WEIGHT.prominence * place.prominence)
+  );
 }
 
 function bestFirst<T>(scored: Scored<T>[]): Scored<T>[] {

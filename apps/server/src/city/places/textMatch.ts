@@ -10,6 +10,10 @@ const GENERIC_WORD = 0.3;
 
 const WEIGHT = { answered: 4, covered: 1.2, inOrder: 1, kindAsked: 0.5, unanswered: -0.8, otherName: -0.15 };
 
+const NOWHERE = -2;
+
+export const BEST_MATCH = WEIGHT.answered + WEIGHT.covered + WEIGHT.inOrder + WEIGHT.kindAsked;
+
 /** How well a place's best name answers the query. 0 when neither its name nor its kind has any of the words. */
 export function textMatch(place: IndexedPlace, terms: Term[]): number {
   let best = 0;
@@ -27,11 +31,13 @@ function nameMatch(name: number[], place: IndexedPlace, terms: Term[]): number {
   let pairsInOrder = 0;
   let kindAsked = false;
   let relevant = false;
-  let previous = { inName: -2, around: -2 };
+  /** Where the phrase would go on, in the name and in the address. */
+  let nextInName = NOWHERE;
+  let nextAround = NOWHERE;
 
   for (const term of terms) {
-    const position = bestPosition(name, term, taken, previous.inName + 1);
-    const around = bestPosition(place.surroundings, term, 0, previous.around + 1);
+    const position = bestPosition(name, term, taken, nextInName);
+    const around = bestPosition(place.surroundings, term, 0, nextAround);
     const inName = qualityAt(name, position, term);
     const inKind = qualityAt(place.kind, bestPosition(place.kind, term, 0, 0), term);
     const elsewhere = Math.max(
@@ -47,11 +53,10 @@ function nameMatch(name: number[], place: IndexedPlace, terms: Term[]): number {
     relevant ||= !term.optional && (takesName || inKind === 1);
 
     if (takesName) taken |= 1 << position;
-    if (takesName && position === previous.inName + 1) pairsInOrder++;
-    else if (!takesName && around === previous.around + 1) pairsInOrder += 0.7;
-    previous = takesName
-      ? { inName: position, around: -2 }
-      : { inName: -2, around: around < 0 ? -2 : around };
+    if (takesName && position === nextInName) pairsInOrder++;
+    else if (!takesName && around === nextAround) pairsInOrder += 0.7;
+    nextInName = takesName ? position + 1 : NOWHERE;
+    nextAround = takesName || around < 0 ? NOWHERE : around + 1;
   }
   if (!relevant) return 0;
 
