@@ -1,0 +1,90 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { Linking, Share } from 'react-native';
+
+import { useAnnounced } from '@/stores/announced';
+import { openApp, PHONES, standIn, tap, type } from '@/testing/app';
+
+import { DROPOFF, oneGift, paidByWallet } from '../../../../e2e/support/courier';
+import { rideTo } from '../../../../e2e/support/rides';
+
+const scheduled = jest.mocked(Notifications.scheduleNotificationAsync);
+const shared = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+async function signInBoth() {
+  return {
+    customer: await standIn.api.signIn(PHONES.customer),
+    courier: await standIn.api.signIn(PHONES.courier),
+  };
+}
+
+const listening = () => waitFor(() => expect(useAnnounced.getState().cursor).not.toBeNull());
+
+beforeEach(() => jest.clearAllMocks());
+
+test('an acceptance raises one notification, whose tap opens live tracking', async () => {
+  const { customer, courier } = await signInBoth();
+  const order = await customer.api.order();
+  const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  openApp({ as: customer, path: '/wallet' });
+  await listening();
+
+  await courier.api.accept(order);
+  await waitFor(() => expect(scheduled).toHaveBeenCalledTimes(1));
+  const [request] = scheduled.mock.calls[0]!;
+  expect(request.content).toMatchObject({
+    title: `${courier.user.name} accepted your order`,
+    body: 'Parcel for Mẹ',
+  });
+
+  const [onTap] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall!;
+  act(() => onTap({ notification: { request } } as never));
+  await tap('Call courier');
+  expect(dial).toHaveBeenCalledWith('tel:+84900000002');
+  expect(screen.getByTestId('courier-marker')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Cancel order' })).toBeOnTheScreen();
+
+  await rideTo(courier, order, 'picked_up');
+  await screen.findByRole('button', { name: 'Photo: Picked up' });
+  expect(screen.queryByRole('button', { name: 'Cancel order' })).toBeNull();
+  await rideTo(courier, order, 'delivered');
+  await screen.findByRole('button', { name: 'Rate this order' });
+});
+
+test('where the phone forbids notifications, the news is a toast', async () => {
+  jest.spyOn(Notifications, 'requestPermissionsAsync').mockResolvedValueOnce({ granted: false } as never);
+  const customer = await standIn.api.signIn('0911000001');
+  openApp({ as: customer, path: '/wallet' });
+  await listening();
+  await customer.api.order();
+  await screen.findByText('We are finding you a courier');
+  expect(scheduled).not.toHaveBeenCalled();
+});
+
+test("the share sheet gets a gift's link, and a review that gives nothing private away", async () => {
+  const { customer, courier } = await signInBoth();
+  const gift = {
+    type: 'gift',
+    paymentMethod: 'wallet',
+    stops: [DROPOFF],
+    items: await oneGift(customer),
+    note: 'Con thương mẹ',
+  };
+  const order = await paidByWallet(customer, await customer.api.order(gift as object));
+  await rideTo(courier, await courier.api.accept(order), 'delivered');
+  openApp({ as: customer, path: `/order/${order.id}` });
+
+  await tap('Send the receiver a link');
+  await tap('Share the link');
+  expect(shared).toHaveBeenLastCalledWith({ message: expect.stringContaining(`${standIn.url}/track/`) });
+  await tap('Close');
+
+  await tap('Rate this order');
+  await tap('5 stars', 'radio');
+  await type('Comment (optional)', ' Lovely ');
+  await tap('Submit review');
+  await tap('Share');
+  expect(shared).toHaveBeenLastCalledWith({
+    message: `★★★★★ 5/5 for ${order.items[0]?.nameEn} on Errand\nLovely`,
+  });
+});

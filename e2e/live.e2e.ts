@@ -1,0 +1,131 @@
+import type { Order } from '@errand/core';
+import type { Page, Request } from 'playwright-core';
+import { expect, test } from 'vitest';
+
+import { signInBoth } from './support/courier';
+import { startJourney } from './support/journey';
+import { rideTo } from './support/rides';
+
+function isPoll(request: Request) {
+  return new URL(request.url()).pathname === '/api/events';
+}
+
+function heldPoll(page: Page) {
+  return page.waitForRequest((request) => isPoll(request) && request.url().includes('wait=5'));
+}
+
+function countPolls(page: Page) {
+  const polls = { started: 0, open: 0, mostOpen: 0 };
+  page.on('request', (request) => {
+    if (!isPoll(request)) return;
+    polls.started++;
+    polls.mostOpen = Math.max(polls.mostOpen, ++polls.open);
+  });
+  const end = (request: Request) => void (isPoll(request) && polls.open--);
+  page.on('response', (response) => end(response.request())).on('requestfailed', end);
+  return polls;
+}
+
+// Headless Chromium keeps every tab visible.
+function setVisibility(page: Page, state: 'visible' | 'hidden') {
+  return page.evaluate(`
+    Object.defineProperty(document, 'visibilityState', { value: '${state}', configurable: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  `);
+}
+
+/** Records whether the words are ever on the page, however briefly. */
+async function watchFor(page: Page, words: string) {
+  await page.evaluate(`{
+    const look = () => { window.sawWords ||= document.body.innerText.includes(${JSON.stringify(words)}) };
+    new MutationObserver(look).observe(document.body, { childList: true, subtree: true, characterData: true });
+    look();
+  }`);
+  return () => page.evaluate<boolean>('window.sawWords');
+}
+
+test('ten active orders stay live over one poll', async () => {
+  const journey = await startJourney();
+  const { customer, courier } = await signInBoth(journey);
+  const orders: Order[] = [];
+  for (let count = 0; count < 10; count++) orders.push(await customer.api.order());
+  const person = await journey.open({ as: customer, path: 'about:blank' });
+  const polls = countPolls(person.page);
+  await Promise.all([heldPoll(person.page), person.page.goto('/orders')]);
+  const rows = (status: string) =>
+    person.page.getByRole('button', { name: /^Parcel for/ }).filter({ hasText: status });
+  await expect.poll(() => rows('Finding a courier').count(), { timeout: 15_000 }).toBe(10);
+
+  for (const [index, order] of orders.entries()) {
+    const row = person.page.getByRole('button', { name: order.id.slice(-6).toUpperCase() });
+    await courier.api.accept(order);
+    await row.getByText('Courier accepted').waitFor();
+    await rideTo(courier, order, 'delivered');
+    await expect.poll(() => rows('Courier accepted').count(), { timeout: 15_000 }).toBe(0);
+    expect(await rows('Finding a courier').count()).toBe(9 - index);
+  }
+  expect(polls.mostOpen).toBe(1);
+});
+
+test('the poll pauses in the background, and catches up on return with one notice that opens the order', async () => {
+  const journey = await startJourney();
+  const { customer, courier } = await signInBoth(journey);
+  const order = await customer.api.order();
+  const person = await journey.open({ as: customer, path: 'about:blank' });
+  const { page } = person;
+  const polls = countPolls(page);
+  await Promise.all([heldPoll(page), page.goto('/')]);
+  await person.sees('Finding a courier');
+  const sawOvertakenNews = await watchFor(page, 'accepted your order');
+
+  await setVisibility(page, 'hidden');
+  await expect.poll(() => polls.open).toBe(0);
+  const before = polls.started;
+  await rideTo(courier, await courier.api.accept(order), 'delivering');
+  await page.waitForTimeout(6000);
+  expect(polls.started).toBe(before);
+
+  await setVisibility(page, 'visible');
+  await person.sees(/On the way · Arrives in about \d+ min/);
+  await person.screenshot('live-notice');
+  await person.tap(/Your order is on its way/);
+  await page.waitForURL(`**/order/${order.id}`);
+  expect(await sawOvertakenNews()).toBe(false);
+});
+
+test('an event is announced once among tabs and reloads, and not at all with the switch off', async () => {
+  const journey = await startJourney();
+  const { customer, courier } = await signInBoth(journey);
+  const order = await customer.api.order();
+  const person = await journey.open({ as: customer, path: 'about:blank' });
+  const { page } = person;
+  const tabs = [page, await page.context().newPage()];
+  const reached = (tab: Page, words: string) =>
+    tab.locator('[aria-current=step]', { hasText: words }).waitFor();
+  const announced = [];
+  for (const tab of tabs) {
+    await Promise.all([heldPoll(tab), tab.goto(`/order/${order.id}`)]);
+    announced.push(await watchFor(tab, 'accepted your order'));
+  }
+
+  await courier.api.accept(order);
+  for (const tab of tabs) await reached(tab, 'Courier accepted');
+  await page.waitForTimeout(1000);
+  expect((await Promise.all(announced.map((saw) => saw()))).sort()).toEqual([false, true]);
+
+  await tabs[1]!.close();
+  await page.reload();
+  const repeated = await watchFor(page, 'accepted your order');
+  await reached(page, 'Courier accepted');
+  await page.waitForTimeout(1000);
+  expect(await repeated()).toBe(false);
+
+  await page.goto('/profile');
+  await page.getByRole('switch', { name: 'Notifications' }).click();
+  await page.goto(`/order/${order.id}`);
+  const despiteSwitch = await watchFor(page, 'has reached');
+  await rideTo(courier, order, 'at_pickup');
+  await reached(page, 'At the pick-up');
+  await page.waitForTimeout(1000);
+  expect(await despiteSwitch()).toBe(false);
+});
