@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { createServer } from 'node:net';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import type { App } from '../app';
@@ -21,6 +23,18 @@ export function findWebApp({ WEB_DIR }: Settings): string | undefined {
   return undefined;
 }
 
+function refuseAddress(error: NodeJS.ErrnoException, host: string, port: number): never {
+  if (error.code !== 'EADDRINUSE') failWith(`Cannot listen on ${host}, port ${port}`)(error);
+  throw new Error(`Port ${port} is in use. Stop what uses it, or set PORT to another.`);
+}
+
+/** Fails at once, before the data is touched or a map is compiled. */
+export async function checkPort(host: string, port: number): Promise<void> {
+  const probe = createServer((socket) => socket.destroy()).listen(port, host);
+  await once(probe, 'listening').catch((error: NodeJS.ErrnoException) => refuseAddress(error, host, port));
+  await once(probe.close(), 'close');
+}
+
 async function shutDown({ server, services }: App): Promise<void> {
   // A held poll is answered on a kept-alive connection, which is idle only after the close has begun.
   setInterval(() => server.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
@@ -33,8 +47,7 @@ async function shutDown({ server, services }: App): Promise<void> {
 export async function listenUntilStopped(app: App, host: string, port: number): Promise<number> {
   await app.server.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
     await shutDown(app);
-    if (error.code !== 'EADDRINUSE') failWith(`Cannot listen on ${host}, port ${port}`)(error);
-    throw new Error(`Port ${port} is in use. Stop what uses it, or set PORT to another.`);
+    refuseAddress(error, host, port);
   });
   // Ctrl+C reaches the program twice under npm: from the terminal, and passed on.
   let stopping: Promise<never> | undefined;
