@@ -51,11 +51,12 @@ export function ScreenHeader({ title, back, right }: ScreenHeaderProps): ReactEl
 
 const styles = StyleSheet.create((theme) => ({
   header: {
-    minHeight: theme.size.control + theme.space.sm,
+    minHeight: theme.size.touch + theme.space.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.space.xs,
     paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.sm,
   },
   back: { marginLeft: -theme.space.md },
   title: { flex: 1 },
