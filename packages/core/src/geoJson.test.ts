@@ -77,16 +77,18 @@ describe('the cause is named for', () => {
     ['two corners', polygon([ring[0], ring[1], ring[0]]), 'geojson'],
     ['an empty collection', collection(), 'geojson'],
     ['an empty polygon', polygon(), 'geojson'],
-    ['a missing number', polygon([...ring, [106.7]]), 'geojson'],
+    ['a missing number', polygon([...ring, [106.7]]), 'geojson_numbers'],
+    ['numbers in quotes', polygon(ring.map((position) => position.map(String))), 'geojson_numbers'],
     ['other JSON', [1, 2], 'geojson'],
   ])('%s', (_name, document, fault) => {
     expect(read(document)).toEqual({ fault });
   });
 
-  test.each(['', '<kml></kml>', '{"type": "Polygon", "coordinates": [[[106.6'])(
-    'text that is not JSON: %j',
-    (text) => {
-      expect(readGeoJson(text)).toEqual({ fault: 'geojson' });
-    },
-  );
+  test.each([
+    ['  ', 'required'],
+    ['<kml></kml>', 'geojson_syntax'],
+    ['{"type": "Polygon", "coordinates": [[[106.6', 'geojson_syntax'],
+  ])('text that is not JSON: %j', (text, fault) => {
+    expect(readGeoJson(text)).toEqual({ fault });
+  });
 });

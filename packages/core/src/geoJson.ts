@@ -42,7 +42,9 @@ function isOnEarth(lat: number, lng: number): boolean {
 }
 
 function readShape({ rings, name }: Shape): GeoJsonReading {
-  const [outline, ...holes] = ringsSchema.safeParse(rings).data ?? [];
+  const { data } = ringsSchema.safeParse(rings);
+  if (!data) return { fault: 'geojson_numbers' };
+  const [outline, ...holes] = data;
   if (!outline) return { fault: 'geojson' };
   if (!outline.every(([lng, lat]) => isOnEarth(lat, lng)))
     return {
@@ -68,7 +70,7 @@ export function readGeoJson(text: string): GeoJsonReading {
     document = JSON.parse(text.trim());
     shapes = polygonsIn(document);
   } catch {
-    return { fault: 'geojson' };
+    return { fault: text.trim() ? 'geojson_syntax' : 'required' };
   }
   const [shape, ...others] = shapes;
   if (!shape) return { fault: 'geojson' };

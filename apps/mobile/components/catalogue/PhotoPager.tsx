@@ -7,7 +7,9 @@ import { Picture } from '@/components/ui/Picture';
 import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 
-const THUMB_SIZE = 48;
+const THUMB_SIZE = 44;
+/** Wider than square, so that the name and price show without scrolling. */
+const SHAPE = 4 / 3;
 
 /** Swipes from photo to photo. The thumbnails do the same for a mouse or a keyboard. */
 export function PhotoPager({ photos, name }: { photos: string[]; name: string }): ReactElement {
@@ -15,7 +17,7 @@ export function PhotoPager({ photos, name }: { photos: string[]; name: string })
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [shown, setShown] = useState(0);
-  if (photos.length < 2) return <Picture source={photos[0]} label={name} />;
+  if (photos.length < 2) return <Picture source={photos[0]} label={name} aspectRatio={SHAPE} fit="contain" />;
 
   return (
     <Column>
@@ -33,7 +35,7 @@ export function PhotoPager({ photos, name }: { photos: string[]; name: string })
           onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
         >
           {photos.map((photo) => (
-            <Picture key={photo} source={photo} label={name} size={width} />
+            <Picture key={photo} source={photo} label={name} size={width} aspectRatio={SHAPE} fit="contain" />
           ))}
         </ScrollView>
       </View>
@@ -57,7 +59,7 @@ export function PhotoPager({ photos, name }: { photos: string[]; name: string })
 }
 
 const styles = StyleSheet.create((theme) => ({
-  stage: { width: '100%', aspectRatio: 1 },
+  stage: { width: '100%', aspectRatio: SHAPE },
   thumb: {
     padding: theme.space.xxs,
     borderWidth: 1,

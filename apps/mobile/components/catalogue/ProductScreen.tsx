@@ -90,7 +90,7 @@ export function ProductScreen(): ReactElement {
     );
   return (
     <Screen
-      title={product?.supplier.name ?? t`Product`}
+      title={t`Product`}
       right={product && <ShareButton product={product} />}
       footer={product && mayOrder && <OrderBar product={product} />}
     >

@@ -18,6 +18,7 @@ interface Props {
   product: Product;
   /** Replaces opening the product's page. */
   onPress?: () => void;
+  nameLines?: number;
   /** A button or a stepper, drawn under the price. */
   children?: ReactNode;
 }
@@ -26,7 +27,7 @@ export function openProduct({ id }: Product): void {
   router.push(`/product/${id}`);
 }
 
-export function ProductTile({ product, onPress, children }: Props): ReactElement {
+export function ProductTile({ product, onPress, nameLines = 2, children }: Props): ReactElement {
   const { t } = useLingui();
   const { money } = useFormat();
   const lang = useLang();
@@ -35,7 +36,7 @@ export function ProductTile({ product, onPress, children }: Props): ReactElement
       <Tappable role="link" onPress={onPress ?? (() => openProduct(product))} style={styles.face}>
         <Picture source={product.photos[0]} />
         <Column gap="xxs">
-          <Text numberOfLines={2}>{nameIn(lang, product)}</Text>
+          <Text numberOfLines={nameLines}>{nameIn(lang, product)}</Text>
           <Text variant="small" tone="muted" numberOfLines={1}>
             {product.supplier.name}
           </Text>

@@ -11,21 +11,24 @@ interface Props {
   selected?: string[];
   /** Shown first, so that they are in sight. */
   leading?: string[];
+  without?: readonly string[];
 }
 
-export function TagChips({ onPress, selected, leading = [] }: Props): ReactElement {
+export function TagChips({ onPress, selected, leading = [], without }: Props): ReactElement {
   const tagLabel = useTagLabel();
   const tags = new Set([...leading, ...(useTags().data ?? [])]);
   return (
     <ChipRow>
-      {[...tags].map((tag) => (
-        <Chip
-          key={tag}
-          label={tagLabel(tag)}
-          selected={selected?.includes(tag)}
-          onPress={() => onPress(tag)}
-        />
-      ))}
+      {[...tags]
+        .filter((tag) => !without?.includes(tag))
+        .map((tag) => (
+          <Chip
+            key={tag}
+            label={tagLabel(tag)}
+            selected={selected?.includes(tag)}
+            onPress={() => onPress(tag)}
+          />
+        ))}
     </ChipRow>
   );
 }

@@ -1,3 +1,4 @@
+import { OCCASIONS } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -11,6 +12,7 @@ import { Column } from '@/components/ui/Stack';
 import { ActiveOrders } from './ActiveOrders';
 import { AreaNotice } from './AreaNotice';
 import { FeaturedStrip } from './FeaturedStrip';
+import { Occasions } from './Occasions';
 import { ServiceTiles } from './ServiceTiles';
 import { Suggestions } from './Suggestions';
 
@@ -35,18 +37,19 @@ export function HomeScreen(): ReactElement {
   );
 
   return (
-    <Screen top={searchBar}>
+    <Screen wide top={searchBar}>
       {typed.trim() ? (
         <Suggestions typed={typed} onSearch={search} />
       ) : (
         <>
           <Column gap="md" style={styles.lead}>
-            <TagChips onPress={(tag) => search('', [tag])} />
+            <TagChips without={OCCASIONS} onPress={(tag) => search('', [tag])} />
             <AreaNotice />
             <ActiveOrders />
           </Column>
           <ServiceTiles />
           <FeaturedStrip />
+          <Occasions />
         </>
       )}
     </Screen>

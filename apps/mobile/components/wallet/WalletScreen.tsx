@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useConfig } from '@/api/config';
+import { useTakesCards } from '@/api/payments';
 import { useBalance, useWalletTransactions } from '@/api/wallet';
 import { TopUpSheet } from '@/components/payment/TopUpSheet';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +21,7 @@ export function WalletScreen(): ReactElement {
   const { t } = useLingui();
   const { money } = useFormat();
   const balance = useBalance();
-  const takesCards = useConfig().data?.paymentMethods.includes('card');
+  const takesCards = useTakesCards();
   const [toppingUp, setToppingUp] = useState(false);
 
   const header = (

@@ -51,6 +51,14 @@ const INPUT_FAULTS = {
   card_unknown: ['That saved card was not found.', 'Không tìm thấy thẻ đã lưu này.'],
   json: ['The request is not valid JSON.', 'Yêu cầu không phải JSON hợp lệ.'],
   geojson: ['This is not GeoJSON with a polygon.', 'Đây không phải GeoJSON có đa giác.'],
+  geojson_syntax: [
+    'This is not valid JSON: it is cut short, or has stray text or commas. Save or copy it again.',
+    'Nội dung không phải JSON hợp lệ: bị thiếu, hoặc thừa chữ hay dấu phẩy. Hãy lưu hoặc sao chép lại.',
+  ],
+  geojson_numbers: [
+    'Each corner needs two numbers, without quotes: longitude, then latitude.',
+    'Mỗi đỉnh cần hai con số, không có dấu nháy: kinh độ rồi vĩ độ.',
+  ],
   geojson_swapped: [
     'Latitude and longitude are swapped: GeoJSON puts longitude first.',
     'Vĩ độ và kinh độ bị đảo: GeoJSON ghi kinh độ trước.',

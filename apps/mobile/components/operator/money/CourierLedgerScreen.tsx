@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { isRefusal } from '@/api/errors';
 import { settleCourier, useCourierBalances, useCourierLedger } from '@/api/operator';
 import { EntryRow } from '@/components/courier/EntryRow';
 import { ActionSheet } from '@/components/ui/ActionSheet';
@@ -27,6 +28,14 @@ export function CourierLedgerScreen(): ReactElement {
   const courier = useCourierBalances().data?.find(({ courierId }) => courierId === id);
   // Held still while the operator counts the money. The server refuses it if the account moves meanwhile.
   const [seen, setSeen] = useState<{ net: number; newestId?: string }>();
+
+  function closeIfMoved(error: unknown): never {
+    if (isRefusal(error, 'wrong_amount')) {
+      setSeen(undefined);
+      toast.error(t`The account has changed. Check the new amount.`);
+    }
+    throw error;
+  }
 
   const header = net !== undefined && (
     <Box>
@@ -56,7 +65,7 @@ export function CourierLedgerScreen(): ReactElement {
         <ActionSheet
           title={t`Has this money changed hands?`}
           confirmLabel={t`Yes, it is settled`}
-          action={() => settleCourier(id, seen.net, seen.newestId)}
+          action={() => settleCourier(id, seen.net, seen.newestId).catch(closeIfMoved)}
           onClose={() => setSeen(undefined)}
           onDone={() => {
             setSeen(undefined);
