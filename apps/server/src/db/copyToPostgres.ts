@@ -38,7 +38,7 @@ function openAlone(path: string): Sqlite.Database {
     return file.exec('BEGIN EXCLUSIVE');
   } catch (error) {
     file.close();
-    if ((error as Sqlite.SqliteError).code !== 'SQLITE_BUSY') throw error;
+    if ((error as { code?: string }).code !== 'SQLITE_BUSY') throw error;
     throw new Error(
       'The installation is in use. Stop its server first, or the copy would miss later orders.',
     );

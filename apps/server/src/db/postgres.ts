@@ -47,7 +47,13 @@ async function relaySignals(connection: pg.ClientConfig, signals: Signals): Prom
 }
 
 export function connectionPool(url: string): pg.Pool {
-  return new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true })
+  return new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // A server that vanishes in mid-transaction must not keep its customers' rows locked.
+    idle_in_transaction_session_timeout: 60_000,
+  })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
 }

@@ -1,9 +1,9 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LIMITS } from '@errand/core';
 import sharp from 'sharp';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { emptyFolder } from '../testing/folders';
 import { startWorld } from '../testing/world';
 import { BODY_BYTES } from './bodies';
 
@@ -63,6 +63,17 @@ describe('rates', () => {
     expect((await customer.call('GET', '/events?wait=5')).status).toBe(200);
   });
 
+  it('answers held polls on closing, without their time running out', async () => {
+    const world = await startWorld();
+    const customer = await world.customer();
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const polls = Array.from({ length: 21 }, () => customer.call('GET', '/events?wait=5'));
+    await Promise.race(polls);
+    await world.server.close();
+    expect((await Promise.all(polls)).filter(({ status }) => status === 200)).toHaveLength(20);
+  });
+
   it.each([
     ['GET', '/me', 1200],
     ['POST', '/photos', 60],
@@ -100,8 +111,7 @@ describe('rates', () => {
 
 describe('security headers', () => {
   async function headersOf(publicUrl: string, urls: string[]) {
-    const webDir = mkdtempSync(join(tmpdir(), 'errand-web-'));
-    onTestFinished(() => rmSync(webDir, { recursive: true }));
+    const webDir = emptyFolder();
     writeFileSync(join(webDir, 'index.html'), '<!doctype html>');
     const { server } = await startWorld({ publicUrl }, { webDir });
     return Promise.all(urls.map(async (url) => (await server.inject({ url })).headers));

@@ -1,5 +1,12 @@
 export const SHOP = { lat: 10.7725, lng: 106.698 };
 
+export const AREA = [
+  [10.7, 106.6],
+  [10.7, 106.8],
+  [10.9, 106.8],
+  [10.9, 106.6],
+];
+
 /** A place due north of the shop, at this route distance: a straight line × 1.3. */
 export function northOfShop(routeM: number) {
   return { lat: SHOP.lat + routeM / 1.3 / 111_319.5, lng: SHOP.lng };

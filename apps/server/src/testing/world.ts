@@ -13,17 +13,10 @@ import { runDueWork } from '../upkeep/timers';
 import { auditBooks } from './books';
 import { testDatabase } from './databases';
 import { CARD, Person } from './person';
-import { SHOP } from './requests';
+import { AREA, SHOP } from './requests';
 import { TestBank } from './testBank';
 
 const landmarkCity = openCity(undefined);
-
-const AREA = [
-  [10.7, 106.6],
-  [10.7, 106.8],
-  [10.9, 106.8],
-  [10.9, 106.6],
-];
 
 /** The real server on a fresh database, with one service area, a clock that stands still and a bank to script. */
 export async function startWorld(parts: Partial<Parts> = {}, options: Partial<AppOptions> = {}) {

@@ -1,0 +1,256 @@
+import { writeFileSync } from 'node:fs';
+import { request as httpRequest } from 'node:http';
+import { join } from 'node:path';
+import { TIMINGS } from '@errand/core';
+import sharp from 'sharp';
+import { expect, it } from 'vitest';
+import {
+  BAD_BODIES,
+  BAD_HEADERS,
+  BAD_JSON_VALUES,
+  BAD_URL_VALUES,
+  fitting,
+  placesIn,
+  spoil,
+} from '../testing/badInput';
+import { Dice } from '../testing/dice';
+import { emptyFolder } from '../testing/folders';
+import { makeHistory } from '../testing/history';
+import { CARD } from '../testing/person';
+import { AREA, DROPOFF, PICKUP, SHOP, collect, delivery, gift, purchase } from '../testing/requests';
+import { startWorld } from '../testing/world';
+import type { World } from '../testing/world';
+
+/** A delivery's total, and so also the right amount of cash. */
+const AMOUNT = 35_000;
+const sendsNothing = async () => undefined;
+const codes = { kind: 'sent', senders: { phone: sendsNothing, email: sendsNothing } } as const;
+
+/** Fresh people and records, so that bad input gets past "not found" and what one route broke spoils no other. */
+async function setScene(world: World) {
+  world.skip(TIMINGS.dayMs);
+  await world.operator.post('/operator/areas', { name: 'Sample area', polygon: AREA });
+  const { operator, customer, courier, productId, orders } = await makeHistory(world);
+  const parties = new Map(orders.map(({ id }) => [id, { customer, courier }]));
+  for (const [request, last] of [
+    [purchase({ paymentMethod: 'cash' }), 'at_pickup'],
+    [delivery(), 'accepted'],
+    [delivery({ paymentMethod: 'card' })],
+    [collect(), 'delivered'],
+    [gift(productId, { paymentMethod: 'cash', stops: [PICKUP, DROPOFF] }), 'delivered'],
+  ]) {
+    const pair = { customer: await world.customer(), courier: await world.courier() };
+    const order = await pair.customer.place(request);
+    if (last) await pair.courier.ride(order, last, { collectedAmount: 200_000 });
+    if (last === 'at_pickup')
+      await pair.courier.post(`/orders/${order.id}/price-request`, { amount: AMOUNT });
+    parties.set(order.id, pair);
+    orders.push(order);
+  }
+  const { supplierId } = await customer.get(`/products/${productId}`);
+  const idsAt = async (person, path) => (await person.get(path)).items.slice(0, 1).map(({ id }) => id);
+  const orderIds = [...parties.keys()];
+  const ids = {
+    orders: orderIds,
+    settlements: orderIds,
+    users: [customer.id, courier.id],
+    couriers: [courier.id],
+    products: [productId],
+    suppliers: [supplierId],
+    payments: [orders.find((order) => order.pendingPayment).pendingPayment.id],
+    photos: [await customer.photo()],
+    areas: await idsAt(operator, '/operator/areas'),
+    addresses: await idsAt(customer, '/me/addresses'),
+    cards: await idsAt(customer, '/me/cards'),
+    track: [orders.at(-1).linkUrl.split('/').at(-1)],
+  };
+  const place = `${SHOP.lat},${SHOP.lng}`;
+  const known = {
+    ...{ orderId: orderIds, supplierId: ids.suppliers, photoId: [undefined], photos: [[]], card: [CARD] },
+    ...{
+      lat: [SHOP.lat],
+      lng: [SHOP.lng],
+      near: [place],
+      at: [place],
+      from: [place],
+      to: [place],
+      wait: [0],
+    },
+    ...{ phone: ['0905550142'], contactPhone: ['0905550142'], email: [undefined], code: ['123456'] },
+    ...{
+      amount: [AMOUNT],
+      price: [AMOUNT],
+      goodsActual: [AMOUNT],
+      agreedTotal: [1_000_000],
+      refundAmount: [undefined],
+    },
+    net: [(await courier.get('/couriers/account')).net],
+    ...{
+      polygon: [AREA],
+      stops: [[PICKUP, DROPOFF]],
+      applied: ['true'],
+      flagged: ['true'],
+      cursor: ['f'],
+      z: [1],
+    },
+  };
+  const present = gift(productId, { note: 'Hi', gift: { design: 'tet', from: 'An', surprise: true } });
+  const orderBodies = [delivery(), collect(), purchase(), present].map((body) => ({
+    ...body,
+    agreedTotal: 1_000_000,
+  }));
+  const newcomer = await world.customer();
+  const callerOf = (access: string, sent: string) => {
+    const pair = parties.get(orderIds.find((id) => sent.includes(id))) ?? { customer, courier };
+    return { operator, courier: pair.courier, customer: newcomer }[access] ?? pair.customer;
+  };
+  return { ids, known, orderBodies, callerOf };
+}
+
+/** Every field, parameter and header of one route, spoilt in every way, one at a time. */
+function* badRequests(path: string, operation, scene, dice: Dice) {
+  const parameters = operation.parameters ?? [];
+  const url = (spoilt?: string, bad?: string) => {
+    const valueOf = ({ name, schema }, ids?) =>
+      name === spoilt ? bad : ids ? dice.pick(ids) : fitting(schema, name, scene.known, dice);
+    const query = parameters.filter(
+      (one) => one.in === 'query' && (one.required || one.name === spoilt || dice.percent(30)),
+    );
+    const filled = path.replace(
+      /(\w*)\/\{(\w+)\}/g,
+      (_match, kind, name) =>
+        `${kind}/${valueOf(
+          parameters.find((one) => one.name === name),
+          scene.ids[kind],
+        )}`,
+    );
+    return `${filled}?${query.map((one) => `${one.name}=${valueOf(one)}`).join('&')}`;
+  };
+  const schema = operation.requestBody?.content['application/json']?.schema;
+  const { at: _place, ...known } = scene.known;
+  const bodies = schema?.properties?.paymentMethod ? scene.orderBodies : schema ? [undefined] : [];
+  const good = (example = bodies[0]) => example ?? (schema && fitting(schema, '', known, dice));
+
+  for (const example of bodies) {
+    for (const place of placesIn(good(example))) {
+      // The four kinds of order share most of their fields, and so share the work.
+      const values = BAD_JSON_VALUES.filter(() => dice.percent(100 / bodies.length));
+      for (const json of values) yield { url: url(), payload: spoil(good(example), place, json) };
+    }
+  }
+  for (const { name } of parameters) {
+    for (const bad of [...BAD_URL_VALUES, `1&${name}=2`])
+      yield { url: url(name, bad), payload: JSON.stringify(good()) };
+  }
+  for (const payload of BAD_BODIES) yield { url: url(), payload };
+  for (const headers of BAD_HEADERS) yield { url: url(), payload: JSON.stringify(good()), headers };
+  for (let unspoilt = 0; unspoilt < 60; unspoilt += 1) yield { url: url(), payload: JSON.stringify(good()) };
+}
+
+async function watchedWorld(options = {}) {
+  const errors: string[] = [];
+  const logger = {
+    level: 'error',
+    stream: { write: (line: string) => void errors.push(line.slice(0, 400)) },
+  };
+  return { errors, world: await startWorld({ codes }, { logger, trustProxy: 'loopback', ...options }) };
+}
+
+it('answers bad input on every route without a 5xx', { timeout: 600_000 }, async () => {
+  const { world, errors } = await watchedWorld();
+  const { paths } = await world.stranger.get('/openapi.json');
+  const failures: string[] = [];
+  const neverReached: string[] = [];
+  let scene = await setScene(world);
+
+  for (const [path, operations] of Object.entries<object>(paths)) {
+    for (const [method, operation] of Object.entries(operations)) {
+      const dice = new Dice(`${method} ${path}`);
+      const access = /Access: (\w+)/.exec(operation.description)![1];
+      let reached = false;
+      for (const { url, payload, headers } of badRequests(path, operation, scene, dice)) {
+        const authorization = `Bearer ${scene.callerOf(access, url + payload).token}`;
+        const { statusCode, body } = await world.server.inject({
+          ...{ method, url, payload },
+          headers: { authorization, 'content-type': 'application/json', ...headers },
+        });
+        reached ||= statusCode < 300;
+        if (statusCode >= 500)
+          failures.push(`${method} ${url.slice(0, 200)} ${payload?.slice(0, 300)} ${body}`);
+      }
+      if (!reached) neverReached.push(`${method} ${path}`);
+      if (method !== 'get') scene = await setScene(world);
+    }
+  }
+  expect({ failures: failures.slice(0, 10), errors: errors.slice(0, 10) }).toEqual({
+    failures: [],
+    errors: [],
+  });
+  // Elsewhere the requests were near enough to right to succeed. These need a code, an empty wallet and a file.
+  expect(neverReached.sort()).toEqual(['delete /api/me', 'post /api/auth/verify', 'post /api/photos']);
+});
+
+it('answers broken images and uploads without a 5xx', async () => {
+  const { world, errors } = await watchedWorld();
+  const customer = await world.customer();
+  const dice = new Dice('images');
+  const statuses = new Set<number>();
+  const raw = Buffer.from(Array.from({ length: 24 * 24 * 3 }, () => dice.between(0, 255)));
+  for (const format of ['jpeg', 'png', 'webp', 'avif', 'gif', 'tiff'] as const) {
+    const whole = await sharp(raw, { raw: { width: 24, height: 24, channels: 3 } })
+      .withMetadata()
+      .toFormat(format)
+      .toBuffer();
+    for (let round = 0; round < 30; round += 1) {
+      const broken = Buffer.from(dice.percent(30) ? whole.subarray(0, dice.between(0, whole.length)) : whole);
+      for (let flip = 0; flip < 3; flip += 1)
+        broken[dice.between(0, dice.pick([40, whole.length]))] = dice.between(0, 255);
+      statuses.add((await customer.upload(broken)).status);
+    }
+  }
+  const part = (disposition: string) =>
+    `--x\r\nContent-Disposition: form-data; ${disposition}\r\n\r\nbytes\r\n`;
+  const file = part('name="file"; filename="a.jpg"');
+  const endings = ['', '--x--\r\n'];
+  for (const parts of [
+    '',
+    file,
+    file + file,
+    part('name="__proto__"') + file,
+    part('name="a"').repeat(50),
+    part(''),
+  ]) {
+    for (const ending of endings) {
+      const headers = { 'content-type': 'multipart/form-data; boundary=x' };
+      statuses.add((await customer.call('POST', '/photos', Buffer.from(parts + ending), headers)).status);
+    }
+  }
+  expect({ statuses: [...statuses].sort(), errors }).toEqual({ statuses: [200, 400, 413], errors: [] });
+});
+
+it("answers odd paths, methods and headers for the web app's files without a 5xx", async () => {
+  const webDir = emptyFolder();
+  writeFileSync(join(webDir, 'index.html'), '<!doctype html>');
+  const { world, errors } = await watchedWorld({ webDir });
+  // Over a socket, since `inject` would tidy the path.
+  const origin = await world.server.listen({ host: '127.0.0.1', port: 0 });
+  const statusOf = (options: object) =>
+    new Promise<number>((resolve, reject) => {
+      httpRequest(origin, options, (reply) => resolve(reply.resume().statusCode!))
+        .on('error', reject)
+        .end();
+    });
+  const paths = [...BAD_URL_VALUES, '/', '..', '../..', '\\', 'index.html/x', 'x/'.repeat(3000), '?%'];
+  const requests = [
+    ...['/', '//', '/assets/', '/api/'].flatMap((start) => paths.map((path) => ({ path: start + path }))),
+    ...['/', '/screen', '/api/health'].flatMap((path) => [
+      ...BAD_HEADERS.map((headers) => ({ path, headers })),
+      ...['HEAD', 'POST', 'PUT', 'OPTIONS', 'TRACE', 'PROPFIND'].map((method) => ({ path, method })),
+    ]),
+  ];
+  const failures = [];
+  for (const options of requests) {
+    if ((await statusOf(options)) >= 500) failures.push(JSON.stringify(options).slice(0, 80));
+  }
+  expect({ failures, errors }).toEqual({ failures: [], errors: [] });
+});
