@@ -10,6 +10,11 @@ export interface Leg {
   dashed: boolean;
 }
 
+export interface Trip {
+  stops: LatLng[];
+  legs: Leg[];
+}
+
 export interface RouteLine extends Leg {
   ridden: boolean;
 }

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { pointAlong, routeLines, wayBetween, type Leg, type RouteLine } from './route-lines';
+import { pointAlong, routeLines, wayBetween, type Leg, type RouteLine, type Trip } from './route-lines';
 import type { RouteMapProps } from './types';
 
 /** A motorbike crosses only a few pixels a second, so this is smooth. */
@@ -14,11 +14,11 @@ const JUMP_M = 1000;
 const PADDING = { still: 28, interactive: 48, underButtons: 72 };
 
 interface RouteScene {
-  stopPoints: LatLng[];
+  trip: Trip;
   lines: RouteLine[];
   /** Where to draw the courier now. */
   rider: LatLng | undefined;
-  /** What the view should hold. It and `stopPoints` keep their identity until the stops or legs change. */
+  /** What the view should hold. It and `trip` keep their identity until the stops or legs change. */
   extent: LatLng[];
   padding: { top: number; right: number; bottom: number; left: number };
   description: string;
@@ -31,18 +31,18 @@ export function useRouteScene(props: RouteMapProps): RouteScene {
 
   // Callers build these arrays as they render, so it is their content that tells a change.
   const content = JSON.stringify([stops, props.legs]);
-  const { stopPoints, legs, extent } = useMemo(() => {
+  const { trip, extent } = useMemo(() => {
     const [stopPoints, routes] = JSON.parse(content) as [LatLng[], RouteMapProps['legs']];
     const legs = routes.map((route) => ({
       points: decodePolyline(route.polyline),
       dashed: route.approximate,
     }));
     const extent = [...stopPoints, ...legs.flatMap(({ points }) => points)];
-    return { stopPoints, legs, extent: extent.length > 0 ? extent : [CITY_CENTRE] };
+    return { trip: { stops: stopPoints, legs }, extent: extent.length > 0 ? extent : [CITY_CENTRE] };
   }, [content]);
 
-  const rider = useGlide(courier, legs);
-  const lines = useMemo(() => routeLines(legs, rider, ridingLeg), [legs, rider, ridingLeg]);
+  const rider = useGlide(courier, trip.legs);
+  const lines = useMemo(() => routeLines(trip.legs, rider, ridingLeg), [trip, rider, ridingLeg]);
   const padding = useMemo(() => {
     const side = interactive ? PADDING.interactive : PADDING.still;
     return {
@@ -57,7 +57,7 @@ export function useRouteScene(props: RouteMapProps): RouteScene {
   const description = courier
     ? t`Map of the route and the courier: ${places}`
     : t`Map of the route: ${places}`;
-  return { stopPoints, lines, rider, extent, padding, description };
+  return { trip, lines, rider, extent, padding, description };
 }
 
 /** Moves to each new position over the time since the one before, so a steady rider never seems to stop. */

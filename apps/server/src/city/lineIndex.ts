@@ -9,7 +9,7 @@ export interface LinePosition {
   point: LatLng;
 }
 
-export type NearestLine = (at: LatLng, reachM: number) => LinePosition | undefined;
+type NearestLine = (at: LatLng, reachM: number) => LinePosition | undefined;
 
 /** Most pins are beside a road, and a small box holds few lines to measure. */
 const FIRST_LOOK_M = 40;

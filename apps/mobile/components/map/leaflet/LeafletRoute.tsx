@@ -25,7 +25,7 @@ const STILL = {
 
 export function LeafletRoute(props: RouteMapProps): ReactElement {
   const { stops, courier, interactive, bottomInset } = props;
-  const { stopPoints, lines, rider, extent, padding, description } = useRouteScene(props);
+  const { trip, lines, rider, extent, padding, description } = useRouteScene(props);
   const [map, ref] = useLeaflet({ zoomSnap: 0.25, ...(!interactive && STILL) });
   const [movedByHand, setMovedByHand] = useState(false);
   const fitting = useRef(false);
@@ -53,7 +53,7 @@ export function LeafletRoute(props: RouteMapProps): ReactElement {
     return () => void map.off(handlers);
   }, [map, movedByHand, extent, lat, lng, padding]);
 
-  useGround(map, stopPoints);
+  useGround(map, trip);
   useLines(map, lines);
 
   return (

@@ -1,5 +1,3 @@
-import type { LatLng } from '@errand/core';
-import { CRS, latLng } from 'leaflet';
 import {
   CenteredTextSymbolizer,
   CircleSymbolizer,
@@ -20,15 +18,14 @@ import {
 
 import type { Theme } from '@/styles/theme';
 
-import { MARKER_SIZE } from '../Markers';
+import type { Trip } from '../route-lines';
+import { clearOfRoute, clearOfStops, STOP_RADIUS } from './label-clearance';
 
 type MapColors = Theme['colors']['map'];
 
 const FAMILY = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 const LABEL_GAP = 4;
 const LABEL_SPACING = 6;
-/** Tiles shrink by up to a third between two zooms, and markers do not. */
-const STOP_RADIUS = (MARKER_SIZE.stop / 2) * 1.2;
 
 /** Narrowest first, so wider roads are drawn over them. Widths are [zoom, pixels]. */
 // prettier-ignore
@@ -66,7 +63,7 @@ export function paintRules(colors: MapColors): PaintRule[] {
 }
 
 /** Earlier rules claim space first. Names are drawn on a canvas, so none is ever read as HTML. */
-export function labelRules(colors: MapColors, stops: LatLng[]): LabelRule[] {
+export function labelRules(colors: MapColors, { stops, legs }: Trip): LabelRule[] {
   const text = { fill: colors.label, stroke: colors.land, width: 1.5, lineHeight: 1.2 };
   const dotted = (kind: string, radius: number, font: string): LabelRule => {
     const beside = (gap: number): LabelSymbolizer =>
@@ -98,7 +95,7 @@ export function labelRules(colors: MapColors, stops: LatLng[]): LabelRule[] {
     dataLayer: 'road',
     filter: ofKind(kind),
     minzoom: namedFrom,
-    symbolizer: alongLine(`400 11px ${FAMILY}`, colors.road),
+    symbolizer: clearOfRoute(legs, alongLine(`400 11px ${FAMILY}`, colors.road)),
   }));
   return [
     dotted('landmark', 3.5, `500 11px ${FAMILY}`),
@@ -118,19 +115,4 @@ export function labelRules(colors: MapColors, stops: LatLng[]): LabelRule[] {
     ...minor,
     { dataLayer: 'stream', minzoom: 14, symbolizer: alongLine(`italic 400 11px ${FAMILY}`, colors.water) },
   ];
-}
-
-/** A place that is a stop has its name beside the stop's marker, not under it. */
-function clearOfStops(stops: LatLng[], usual: LabelSymbolizer, besideStop: LabelSymbolizer): LabelSymbolizer {
-  return {
-    place(layout, geometry, feature) {
-      const anchor = geometry[0]![0]!;
-      const isStop = stops.some(
-        (stop) =>
-          CRS.EPSG3857.latLngToPoint(latLng(stop), layout.zoom).distanceTo([anchor.x, anchor.y]) <
-          STOP_RADIUS / 2,
-      );
-      return (isStop ? besideStop : usual).place(layout, geometry, feature);
-    },
-  };
 }

@@ -1,4 +1,4 @@
-import type { LatLng, ServiceArea } from '@errand/core';
+import type { ServiceArea } from '@errand/core';
 import { GridLayer, layerGroup, polygon, type Layer, type Map as LeafletMap } from 'leaflet';
 import { leafletLayer } from 'protomaps-leaflet';
 import { useEffect } from 'react';
@@ -8,6 +8,7 @@ import { useConfig } from '@/api/config';
 import { absoluteUrl } from '@/lib/server';
 import type { Theme } from '@/styles/theme';
 
+import type { Trip } from '../route-lines';
 import { labelRules, paintRules } from './street-style';
 
 /** The deepest tiles that hold more detail; closer views enlarge them. */
@@ -16,7 +17,7 @@ const DEEPEST_TILES = 16;
 const WORLD: [number, number][] = [[-85, -180], [-85, 180], [85, 180], [85, -180]];
 
 /** Draws the city under a map: its streets or, without them, a grid and landmarks; and the edge of the served area. */
-export function useGround(map: LeafletMap | undefined, stops?: LatLng[]): void {
+export function useGround(map: LeafletMap | undefined, trip?: Trip): void {
   const { theme } = useUnistyles();
   const { hasStreets, areas } = useConfig().data ?? {};
   const colors = theme.colors.map;
@@ -28,16 +29,16 @@ export function useGround(map: LeafletMap | undefined, stops?: LatLng[]): void {
       url: absoluteUrl(`/api/map/{z}/{x}/{y}?${hasStreets ? 'streets' : 'landmarks'}`),
       maxDataZoom: DEEPEST_TILES,
       paintRules: paintRules(colors),
-      labelRules: labelRules(colors, stops ?? []),
+      labelRules: labelRules(colors, trip ?? { stops: [], legs: [] }),
       devicePixelRatio: Math.max(2, Math.ceil(window.devicePixelRatio)),
       zIndex: 2,
     }) as unknown as Layer;
     const ground = layerGroup(hasStreets ? [tiles] : [graphPaper(colors.road), tiles]).addTo(map);
     return () => void ground.remove();
-  }, [map, hasStreets, colors, stops]);
+  }, [map, hasStreets, colors, trip]);
 
   // A route along streets needs no other frame of reference.
-  const outlined = !stops || !hasStreets;
+  const outlined = !trip || !hasStreets;
   useEffect(() => {
     if (!map || !outlined || !areas?.length) return;
     const outline = servedOutline(areas, theme).addTo(map).bringToBack();

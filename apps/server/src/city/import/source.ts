@@ -4,7 +4,7 @@ import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { CityError } from '../cityError';
 
-export interface Source {
+interface Source {
   /** Unknown when a server does not say. */
   totalBytes: number | undefined;
   bytes: AsyncIterable<Uint8Array>;

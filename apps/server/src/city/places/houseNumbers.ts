@@ -10,7 +10,7 @@ const CLOSE_NUMBERS = 40;
 const LEADING_NUMBER =
   /^\s*(?:(?<alley>h[eẻ]m)|s[oố](?: nh[aà])?)?\s*(?<number>\d{1,4}(?:bis|[a-z]\d?)?(?:\s*[/-]\s*\d{1,4}[a-z]?)*)[\s,]+(?<street>(?!th[aá]ng \d)\S.*)$/iu;
 
-export interface TypedAddress {
+interface TypedAddress {
   number: string;
   isAlley: boolean;
   street: string;

@@ -9,7 +9,7 @@ const WIDEST_RADIUS_M = 80;
 const NEARBY_M = 2000;
 const NEIGHBOURS = 24;
 
-export interface Surroundings {
+interface Surroundings {
   streetAt(at: LatLng): string | undefined;
   /** "Phường Bến Nghé, Quận 1", or nothing where no boundary is known. */
   districtAt(at: LatLng): string;

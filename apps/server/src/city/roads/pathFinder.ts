@@ -1,7 +1,7 @@
 import type { Graph, Link, Node } from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
 
-export interface SearchGraph {
+interface SearchGraph {
   size: number;
   forEachStep(from: number, step: (to: number, lengthM: number) => void): void;
   /** Never more than the true distance from the node to the goal. */

@@ -14,7 +14,7 @@ type Spot = [eastM: number, northM: number];
 
 /** Open country, far from the built-in landmarks. */
 const ORIGIN = { lat: 11.5, lng: 107.5 };
-export const TINY_BBOX = boxAround(ORIGIN, 10_000);
+const TINY_BBOX = boxAround(ORIGIN, 10_000);
 
 /** The place that many metres east and north of the origin. */
 export function at(eastM: number, northM: number) {
