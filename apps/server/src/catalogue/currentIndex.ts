@@ -8,6 +8,11 @@ const PRODUCTS_AT_ONCE = 500;
 /** More changes than this are quicker to index afresh, and in steps that hold up no other request. */
 const MOST_CHANGES = 500;
 
+interface IndexAtRevision {
+  index: ProductIndex;
+  revision: number;
+}
+
 async function indexAll(reader: Reader): Promise<ProductIndex> {
   const index = new ProductIndex();
   const products = reader
@@ -24,9 +29,9 @@ async function indexAll(reader: Reader): Promise<ProductIndex> {
 }
 
 /** Returns a function that gives this process's index, holding every change that any process has committed. */
-export function followCatalogue(reader: Reader): () => Promise<ProductIndex> {
+export function followCatalogue(reader: Reader): () => Promise<IndexAtRevision> {
   const readRevision = revisionReader(reader);
-  let known: { index: ProductIndex; revision: number } | undefined;
+  let known: IndexAtRevision | undefined;
   let catchingUp: Promise<void> | undefined;
 
   async function catchUp(revision: number): Promise<void> {
@@ -55,6 +60,6 @@ export function followCatalogue(reader: Reader): () => Promise<ProductIndex> {
     while (!known || known.revision < revision) {
       await (catchingUp ??= catchUp(revision).finally(() => (catchingUp = undefined)));
     }
-    return known.index;
+    return known;
   };
 }

@@ -1,8 +1,9 @@
 import { GIFT_TAG, LIMITS } from '@errand/core';
 import type { Page, ProductQuery } from '@errand/core';
 import { invalidField } from '../http/refusal';
-import { TermIndex, firstFrom, matchesBelow } from './termIndex';
-import type { Bits } from './termIndex';
+import { NO_BITS, addBit, hasBit, highestBelow, intersection } from './bits';
+import type { Bits } from './bits';
+import { TermIndex, firstFrom } from './termIndex';
 import { TERM, termsOf, wordsOf } from './terms';
 import type { IndexedProduct } from './terms';
 
@@ -22,7 +23,7 @@ export class ProductIndex {
   private readonly prices: number[] = [];
   private readonly terms = new TermIndex();
   private readonly tagSpellings = new Map<string, string>();
-  private listed: Bits = new Int32Array(0);
+  private listed: Bits = NO_BITS;
   private commonTags?: string[];
 
   /** False when a new product is older than the newest one here, and so has no position. */
@@ -50,9 +51,7 @@ export class ProductIndex {
   list(supplierIds: string[]): void {
     this.listed = new Int32Array(Math.ceil(this.ids.length / 32));
     for (const id of supplierIds) {
-      for (const position of this.terms.holders(TERM.supplier(id))) {
-        this.listed[position >>> 5]! |= 1 << position;
-      }
+      for (const position of this.terms.holders(TERM.supplier(id))) addBit(this.listed, position);
     }
     this.commonTags = undefined;
   }
@@ -61,18 +60,20 @@ export class ProductIndex {
   search(query: ProductQuery): Page<string> {
     const { minPrice = 0, maxPrice = LIMITS.price.max, limit } = query;
     const from = readCursor(query.cursor);
-    const filters = this.filters(query);
     const ranks = this.ranks(query.q);
+    const matches = intersection([...this.filters(query), ...(ranks.at(-1) ?? [NO_BITS])]);
     const items: string[] = [];
-    let cursor = '';
+    let lastRank = 0;
     for (let rank = from.rank; rank < ranks.length; rank++) {
-      const end = rank === from.rank && from.id ? firstFrom(this.ids, from.id) : this.ids.length;
-      for (const position of matchesBelow(end, [...ranks[rank]!, ...filters], ranks[rank - 1])) {
+      const wanted = rank === ranks.length - 1 ? matches : intersection([matches, ...ranks[rank]!]);
+      const better = ranks[rank - 1];
+      let position = rank === from.rank && from.id ? firstFrom(this.ids, from.id) : this.ids.length;
+      while ((position = highestBelow(wanted, position)) >= 0) {
         const price = this.prices[position]!;
-        if (price < minPrice || price > maxPrice) continue;
-        if (items.length === limit) return { items, nextCursor: cursor };
+        if (price < minPrice || price > maxPrice || better?.every((set) => hasBit(set, position))) continue;
+        if (items.length === limit) return { items, nextCursor: `${lastRank}.${items.at(-1)}` };
         items.push(this.ids[position]!);
-        cursor = `${rank}.${this.ids[position]}`;
+        lastRank = rank;
       }
     }
     return { items, nextCursor: null };
@@ -81,7 +82,7 @@ export class ProductIndex {
   /** The tags of listed products: `gift` first, then the most used. */
   tags(): string[] {
     const uses = (term: string): number =>
-      this.terms.holders(term).filter((position) => this.listed[position >>> 5]! & (1 << position)).length;
+      this.terms.holders(term).filter((position) => hasBit(this.listed, position)).length;
     return (this.commonTags ??= [...new Map([...this.tagSpellings, [TERM.tag(GIFT_TAG), GIFT_TAG]])]
       .map(([term, tag]) => ({ tag, uses: uses(term), first: Number(tag === GIFT_TAG) }))
       .filter(({ uses }) => uses > 0)

@@ -1,15 +1,25 @@
 import { idParamsSchema, pageSchema, productQuerySchema, productSchema } from '@errand/core';
+import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import type { Api } from '../http/api';
 import { found } from '../http/refusal';
 import type { Services } from '../services';
 import { followCatalogue } from './currentIndex';
+import { productPages } from './pages';
 import { listedProducts, presentProduct } from './products';
 
 export function catalogueRoutes(api: Api, services: Services): void {
   const config = { access: 'user' } as const;
   const listed = listedProducts(services.db.read);
   const currentIndex = followCatalogue(services.db.read);
+  const pageOf = productPages(services.db.read);
+
+  // A large catalogue takes seconds to index, so that starts before the first search.
+  api.addHook('onListen', async () => {
+    currentIndex().catch((error: unknown) => {
+      if (!services.closing.aborted) services.reportError(error, 'indexing the catalogue');
+    });
+  });
 
   api.get(
     '/products',
@@ -21,11 +31,12 @@ export function catalogueRoutes(api: Api, services: Services): void {
         response: { 200: pageSchema(productSchema) },
       },
     },
-    async ({ query }) => {
-      const { items: ids, nextCursor } = (await currentIndex()).search(query);
-      const rows = ids.length > 0 ? await listed.where('products.id', 'in', ids).execute() : [];
-      rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-      return { items: rows.map(presentProduct), nextCursor };
+    async ({ query }, reply) => {
+      const { index, revision } = await currentIndex();
+      // Fastify sends a buffer as it is, which the reply's type does not allow for.
+      return (reply as FastifyReply)
+        .type('application/json; charset=utf-8')
+        .send(await pageOf(index.search(query), revision));
     },
   );
 
@@ -48,6 +59,6 @@ export function catalogueRoutes(api: Api, services: Services): void {
         response: { 200: z.object({ items: z.array(z.string()) }) },
       },
     },
-    async () => ({ items: (await currentIndex()).tags() }),
+    async () => ({ items: (await currentIndex()).index.tags() }),
   );
 }

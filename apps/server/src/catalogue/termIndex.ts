@@ -1,7 +1,6 @@
 import { LRUCache } from 'lru-cache';
-
-/** One bit for each position, 32 to a block. */
-export type Bits = Int32Array;
+import { NO_BITS, addBit } from './bits';
+import type { Bits } from './bits';
 
 const CACHED_BYTES = 32_000_000;
 const CACHED_SETS = 20_000;
@@ -53,10 +52,10 @@ export class TermIndex {
     const known = this.unions.get(key);
     if (known) return known;
     const [start, end] = [firstFrom(this.terms, first), firstFrom(this.terms, `${last}\0`)];
-    if (start >= end) return new Int32Array(0);
+    if (start >= end) return NO_BITS;
     const bits = new Int32Array(this.blocks);
     for (const term of this.terms.slice(start, end)) {
-      for (const position of this.holders(term)) bits[position >>> 5]! |= 1 << position;
+      for (const position of this.holders(term)) addBit(bits, position);
     }
     this.unions.set(key, bits);
     return bits;
@@ -83,27 +82,6 @@ export class TermIndex {
         term,
         holders.filter((position) => !gone[position]),
       );
-    }
-  }
-}
-
-function blockOfAll(sets: Bits[], block: number): number {
-  let bits = -1;
-  for (let index = 0; index < sets.length && bits !== 0; index++) bits &= sets[index]![block]!;
-  return bits;
-}
-
-/** The positions below `end`, highest first, that are in all of `wanted` but not in all of `taken`. */
-export function* matchesBelow(end: number, wanted: Bits[], taken?: Bits[]): Generator<number> {
-  if (wanted.some((set) => set.length === 0)) return;
-  const excluded = taken?.every((set) => set.length > 0) ? taken : undefined;
-  for (let block = (end - 1) >> 5; block >= 0; block--) {
-    let bits = blockOfAll(wanted, block);
-    if (bits !== 0 && excluded) bits &= ~blockOfAll(excluded, block);
-    while (bits !== 0) {
-      const bit = 31 - Math.clz32(bits);
-      bits ^= 1 << bit;
-      if (block * 32 + bit < end) yield block * 32 + bit;
     }
   }
 }

@@ -14,7 +14,7 @@ export const INDEXED_COLUMNS = [
 ] as const;
 export type IndexedProduct = Pick<Tables['products'], (typeof INDEXED_COLUMNS)[number]>;
 
-const PRICE_BANDS_PER_DOUBLING = 4;
+const PRICE_BANDS_PER_DOUBLING = 8;
 
 /** Each kind of term has its own first letter, so that they can share one index. */
 export const TERM = {
