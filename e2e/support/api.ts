@@ -52,11 +52,15 @@ export class Api {
     return this.send('POST', path, body);
   }
 
+  withToken(token: string): Api {
+    return new Api(this.url, this.projectRoot, token);
+  }
+
   /** A new number becomes a customer with the given name. */
   async signIn(phone: string, name = 'Linh'): Promise<Account> {
     await this.post('/auth/code', { phone });
     const { token, user } = await this.post<Session>('/auth/verify', { phone, code: '000000' });
-    const api = new Api(this.url, this.projectRoot, token);
+    const api = this.withToken(token);
     return { api, token, user: user.name ? user : await api.send<User>('PATCH', '/me', { name }) };
   }
 

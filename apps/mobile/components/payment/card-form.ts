@@ -49,5 +49,5 @@ export function useCardForm(): CardForm {
 /** The card, or undefined with each fault shown beside its field. */
 export async function readCard(form: CardForm): Promise<NewCard | undefined> {
   await form.handleSubmit();
-  return cardFormSchema.safeParse(form.state.values).data;
+  return cardFormSchema.safeParse(form.store.state.values).data;
 }

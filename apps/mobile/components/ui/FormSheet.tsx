@@ -41,7 +41,7 @@ export function FormSheet<Values>({
       open
       title={title}
       footer={footer}
-      onClose={() => (form.state.isDefaultValue ? onClose() : setAsking(true))}
+      onClose={() => (form.store.state.isDefaultValue ? onClose() : setAsking(true))}
     >
       {children}
       <ConfirmSheet

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationState } from '@react-navigation/native';
 import { router, type Href } from 'expo-router';
+import { useMemo } from 'react';
 
 export const STEPS = ['service', 'items', 'stops', 'review'] as const;
 export type Step = (typeof STEPS)[number];
@@ -20,9 +21,7 @@ interface Exits {
   leave: (to?: Href) => void;
 }
 
-export function useExits(): Exits {
-  const navigation = useNavigation();
-
+function exitsOf(navigation: { getState: () => NavigationState | undefined }): Exits {
   function stackedSteps(): Step[] {
     const routes = navigation.getState()?.routes ?? [];
     const first = routes.findLastIndex(({ name }) => name !== 'order/new') + 1;
@@ -48,4 +47,9 @@ export function useExits(): Exits {
       else replaceTop(count, to ?? '/');
     },
   };
+}
+
+export function useExits(): Exits {
+  const navigation = useNavigation();
+  return useMemo(() => exitsOf(navigation), [navigation]);
 }

@@ -15,16 +15,17 @@ function changedKeys(before: Draft, after: Draft): (keyof Draft)[] {
 
 /** Saves each change as it is typed, and takes in what another step or browser tab changes. */
 function mirror(form: DraftForm, type: OrderType): () => void {
-  let seen = form.state.values;
+  // Not `form.state`: Babel's object spread turns that getter into a snapshot.
+  let seen = form.store.state.values;
   const typing = form.store.subscribe(() => {
-    const { values } = form.state;
+    const { values } = form.store.state;
     const edited = changedKeys(seen, values).filter((key) => values[key] !== readDraft(type)[key]);
     seen = values;
     if (edited.length > 0) editDraft(type, Object.fromEntries(edited.map((key) => [key, values[key]])));
   });
   const stopFollowing = useDrafts.subscribe(() => {
     const saved = readDraft(type);
-    for (const key of changedKeys(form.state.values, saved)) form.setFieldValue(key, saved[key]);
+    for (const key of changedKeys(form.store.state.values, saved)) form.setFieldValue(key, saved[key]);
   });
   return () => {
     typing.unsubscribe();

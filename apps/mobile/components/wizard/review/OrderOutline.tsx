@@ -11,6 +11,7 @@ import { Box } from '@/components/ui/Box';
 import { Emoji } from '@/components/ui/Emoji';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
+import { Heading } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import type { Draft } from '@/stores/draft';
 
@@ -23,7 +24,6 @@ interface Props {
   type: OrderType;
   draft: Draft;
   method: PaymentMethod;
-  legs: Route[] | undefined;
 }
 
 const NO_LEGS: Route[] = [];
@@ -67,36 +67,53 @@ function Contents({ type, draft }: Pick<Props, 'type' | 'draft'>): ReactElement 
   );
 }
 
-/** The route on a map, then each stop and what travels. A row leads back to where it is edited. */
-export const OrderOutline = memo(function OrderOutline({
+export const OrderMap = memo(function OrderMap({
   type,
   draft,
   method,
   legs = NO_LEGS,
-}: Props): ReactElement {
-  const { backTo } = useExits();
+}: Props & { legs?: Route[] }): ReactElement {
   const stops = useMemo(
     () =>
-      routeStops(requestOf(type, draft, method), draft.supplier).map((stop) => ({
-        ...stop,
-        label: stop.placeName,
+      routeStops(requestOf(type, draft, method), draft.supplier).map(({ lat, lng, placeName }) => ({
+        lat,
+        lng,
+        label: placeName,
       })),
     [type, draft, method],
   );
+  return <RouteMap stops={stops} legs={legs} style={styles.map} />;
+});
+
+/** Each stop, and what travels. A row leads back to where it is edited. */
+export const OrderOutline = memo(function OrderOutline({
+  type,
+  draft,
+  method,
+  onEditSender,
+}: Props & { onEditSender: () => void }): ReactElement {
+  const { t } = useLingui();
+  const { backTo } = useExits();
+  const stops = routeStops(requestOf(type, draft, method), draft.supplier);
 
   return (
     <Column>
-      {stops.length > 1 && <RouteMap stops={stops} legs={legs} style={styles.map} />}
+      <Heading>{t`Your order`}</Heading>
       <Box rows>
         {stops.map((stop, index) => {
-          const supplier = 'kind' in stop ? undefined : draft.supplier?.name;
+          const kind = 'kind' in stop ? stop.kind : undefined;
+          const supplier = kind ? undefined : draft.supplier?.name;
           return (
             <ListRow
               key={index}
               left={<StopNumber number={index + 1} />}
               title={supplier ?? stop.placeName}
               subtitle={supplier ? stop.placeName : contactLine(stop)}
-              onPress={() => backTo(supplier ? 'items' : 'stops')}
+              onPress={
+                type === 'gift' && kind === 'pickup'
+                  ? onEditSender
+                  : () => backTo(supplier ? 'items' : 'stops')
+              }
             />
           );
         })}
@@ -107,5 +124,5 @@ export const OrderOutline = memo(function OrderOutline({
 });
 
 const styles = StyleSheet.create((theme) => ({
-  map: { height: { xs: 150, md: 260 }, borderRadius: theme.radius.box },
+  map: { height: { xs: 168, md: 260 }, borderRadius: theme.radius.box },
 }));

@@ -1,6 +1,6 @@
 import type { Order, OrderType } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { errorText } from '@/api/errors';
@@ -14,6 +14,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { locate } from '@/lib/location';
@@ -26,7 +27,7 @@ import { StepScreen } from '../StepScreen';
 import { pickStop } from '../stops/pick-stop';
 import { ContactSheet } from './ContactSheet';
 import type { Fix } from './obstacles';
-import { OrderOutline } from './OrderOutline';
+import { OrderMap, OrderOutline } from './OrderOutline';
 import { discardUnpaid } from './place-order';
 import { PriceSummary } from './PriceSummary';
 import { useCheckout } from './use-checkout';
@@ -52,17 +53,19 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
   const { money } = useFormat();
   const { backTo, leave } = useExits();
   const scroller = useRef<ScrollView>(null);
+  const paymentTop = useRef(0);
   const [sheet, setSheet] = useState<Fix>();
   const [cardFormsOpened, setCardFormsOpened] = useState(0);
   const showCardForm = (): void => setCardFormsOpened((count) => count + 1);
   const checkout = useCheckout(type, showCardForm);
   const { draft, payer, quote, unpaid, owing, obstacle, busy } = checkout;
+  const askSender = useCallback(() => setSheet('sender'), []);
   const close = (): void => setSheet(undefined);
 
   // Where the device is decides whether it may order, and Home may not have been opened yet.
   useEffect(() => void locate({ ask: false }), []);
   useEffect(() => {
-    if (cardFormsOpened > 0) scroller.current?.scrollToEnd();
+    if (cardFormsOpened > 0) scroller.current?.scrollTo({ y: paymentTop.current });
   }, [cardFormsOpened]);
 
   function applyFix(fix: Fix): void {
@@ -112,31 +115,34 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
       scrollRef={scroller}
       footer={footer}
     >
-      <OrderOutline type={type} draft={draft} method={payer.method} legs={quote?.legs} />
-      {quote ? (
-        <PriceSummary type={type} draft={draft} quote={quote} />
-      ) : (
-        !obstacle && <SkeletonRows count={2} />
+      {(quote ?? !obstacle) && (
+        <>
+          <OrderMap type={type} draft={draft} method={payer.method} legs={quote?.legs} />
+          {quote ? <PriceSummary type={type} draft={draft} quote={quote} /> : <SkeletonRows count={2} />}
+        </>
       )}
-      <Heading>{t`Pay with`}</Heading>
-      <PaymentChoices
-        payer={payer}
-        onChange={choose}
-        cashHint={whoPaysCash(type)}
-        disabled={busy || unpaid?.pendingPayment !== undefined}
-      />
-      {type === 'gift' && payer.method === 'cash' && (
-        <SenderPlace
-          place={draft.stops.pickup.place}
-          onPick={(place) => pickStop(type, 'pickup', place)}
-          asking={sheet === 'sender'}
-          onAsk={(asking) => setSheet(asking ? 'sender' : undefined)}
+      <Column gap="md" onLayout={({ nativeEvent }) => (paymentTop.current = nativeEvent.layout.y)}>
+        <Heading>{t`Pay with`}</Heading>
+        <PaymentChoices
+          payer={payer}
+          onChange={choose}
+          cashHint={whoPaysCash(type)}
+          disabled={busy || unpaid?.pendingPayment !== undefined}
         />
-      )}
-      <Text variant="small" tone="muted">
-        {type === 'gift' && `${t`The receiver pays nothing and sees no price.`} `}
-        {t`Cancel free until pickup; refunds go to your wallet.`}
-      </Text>
+        {type === 'gift' && payer.method === 'cash' && (
+          <SenderPlace
+            place={draft.stops.pickup.place}
+            onPick={(place) => pickStop(type, 'pickup', place)}
+            asking={sheet === 'sender'}
+            onAsk={(asking) => setSheet(asking ? 'sender' : undefined)}
+          />
+        )}
+        <Text variant="small" tone="muted">
+          {type === 'gift' && `${t`The receiver pays nothing and sees no price.`} `}
+          {t`Cancel free until pickup; refunds go to your wallet.`}
+        </Text>
+      </Column>
+      <OrderOutline type={type} draft={draft} method={payer.method} onEditSender={askSender} />
       <TopUpSheet open={sheet === 'top-up'} onClose={close} short={checkout.walletShort} />
       {owing && <PaySheet order={owing} open={sheet === 'due'} onClose={close} />}
       {sheet === 'contact' && <ContactSheet onClose={close} />}

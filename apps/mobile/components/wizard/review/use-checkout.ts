@@ -8,7 +8,7 @@ import {
   type Product,
 } from '@errand/core';
 import { t } from '@lingui/core/macro';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { api } from '@/api/client';
 import { useConfig } from '@/api/config';
@@ -108,15 +108,14 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
     });
   });
 
-  const follow = useEffectEvent(() => {
+  useEffect(() => {
     const page = settleAttempt(type);
     if (!page) return;
     setLeaving(true);
     if (page === '/orders') toast.show(t`Your order is saved, and will be sent as soon as it can be`);
     else haptics.success();
     leave(page);
-  });
-  useEffect(() => follow(), [earlier?.status, placing.busy]);
+  }, [type, leave, earlier?.status, placing.busy]);
 
   // Its own goods are reserved while a payment is under way, so a fresh quote could call them sold out.
   const underWay = placing.busy || leaving || unpaid?.pendingPayment !== undefined;
