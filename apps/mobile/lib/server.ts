@@ -1,5 +1,5 @@
 /** Empty on web by default, where the server that sent the page also serves the API. */
-export const SERVER_URL = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
+const SERVER_URL = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
 
 export function absoluteUrl(pathOrUri: string): string {
   return pathOrUri.startsWith('/') ? SERVER_URL + pathOrUri : pathOrUri;

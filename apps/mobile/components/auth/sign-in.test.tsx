@@ -6,7 +6,7 @@ import { keys } from '@/api/keys';
 import { queryClient } from '@/api/query-client';
 import { storage } from '@/lib/storage';
 import { useSession } from '@/stores/session';
-import { openApp, PHONES, standIn, tap, type } from '@/testing/app';
+import { openApp, openTab, PHONES, standIn, tap, type } from '@/testing/app';
 import { setOnline } from '@/testing/device';
 
 const selectedTab = (name) =>
@@ -90,7 +90,8 @@ test('a 401 returns to Welcome, and signing in again returns to the page', async
 
 test('signing out revokes the token and clears the cache, and the next person starts at Home', async () => {
   const customer = await standIn.api.signIn(PHONES.customer);
-  openApp({ as: customer, path: '/profile' });
+  openApp({ as: customer });
+  await openTab('Profile');
   await selectedTab('Profile');
   queryClient.setQueryData(keys.order('private'), { id: 'private' });
 
