@@ -49,22 +49,19 @@ export async function courierAccount(
 export function courierBalances(reader: Reader, query: PageQuery): Promise<Page<CourierBalance>> {
   const owing = reader
     .selectFrom('courierEntries')
-    .select(['courierId as id', (eb) => eb.fn.sum<number>('amount').as('net')])
+    .select((eb) => {
+      const courier = eb.selectFrom('users').whereRef('users.id', '=', 'courierId');
+      const net = eb.fn.sum<number>('amount').as('net');
+      return ['courierId as id', net, courier.select('name').as('name'), courier.select('phone').as('phone')];
+    })
     .where('settledAt', 'is', null)
     .groupBy('courierId');
-  const named = reader
-    .selectFrom(owing.as('owing'))
-    .select(['id', 'net'])
-    .select((eb) => [
-      eb.selectFrom('users').select('name').whereRef('users.id', '=', 'owing.id').as('name'),
-      eb.selectFrom('users').select('phone').whereRef('users.id', '=', 'owing.id').as('phone'),
-    ]);
-  return newestFirst(named, query, ({ id, name, phone, net }) => ({
-    courierId: id,
-    name: name ?? '',
-    phone: phone ?? undefined,
-    net,
-  }));
+  return newestFirst(
+    owing,
+    query,
+    ({ id, name, phone, net }) => ({ courierId: id, name: name ?? '', phone: phone ?? undefined, net }),
+    'courierId',
+  );
 }
 
 /** Refuses if the account has moved since the operator saw it, so that no entry is settled unseen. */

@@ -1,3 +1,4 @@
+import { hasEnded } from '@errand/core';
 import type { OperatorOrderQuery, Order, Page } from '@errand/core';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
@@ -17,13 +18,15 @@ export function listOrders(
 ): Promise<Page<Order>> {
   const { scope, status, type, flagged } = query;
   let orders = services.db.read.selectFrom('orders').select(['id', 'record']);
-  if (owner?.role === 'customer') orders = orders.where('customerId', '=', owner.id);
-  // A courier keeps the orders placed while still a customer.
-  else if (owner)
-    orders = orders.where((eb) => eb.or([eb('courierId', '=', owner.id), eb('customerId', '=', owner.id)]));
   if (scope) orders = orders.where('active', '=', sql.lit(flag(scope === 'active')));
   if (flagged !== undefined) orders = orders.where('flagged', '=', sql.lit(flag(flagged)));
   if (status) orders = orders.where('status', '=', status);
-  if (type) orders = orders.where('type', '=', type);
-  return newestFirst(orders, query, (row) => presentOrder(services, request, parseOrder(row)));
+  // Open and flagged orders are few. The expression keeps SQLite on their index, and off the one of every order's type.
+  const few = scope === 'active' || flagged || (status && !hasEnded(status));
+  if (type) orders = orders.where(few ? sql<string>`type || ''` : 'type', '=', type);
+  // A courier keeps the orders placed while still a customer.
+  const columns =
+    owner?.role === 'customer' ? (['customerId'] as const) : (['customerId', 'courierId'] as const);
+  const queries = owner ? columns.map((column) => orders.where(column, '=', owner.id)) : orders;
+  return newestFirst(queries, query, (row) => presentOrder(services, request, parseOrder(row)));
 }

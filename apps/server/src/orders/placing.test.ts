@@ -199,6 +199,27 @@ describe('lists', () => {
     expect((await customer.get('/orders?scope=past')).items.map((order) => order.id)).toEqual([ids[1]]);
   });
 
+  test("an operator's filters combine, and a courier's list holds jobs and earlier orders together", async () => {
+    const world = await startWorld();
+    const [customer, promoted] = [await world.customer(), await world.customer()];
+    const [older, job, newer] = [
+      await promoted.place(collect()),
+      await customer.place(delivery()),
+      await promoted.place(collect()),
+    ];
+    await promoted.post(`/orders/${older.id}/cancel`);
+    await world.operator.patch(`/operator/users/${promoted.id}`, { role: 'courier' });
+    await promoted.post('/couriers/online', { online: true, lat: PICKUP.lat, lng: PICKUP.lng });
+    await promoted.step(job, 'accepted');
+    const ids = async (person: typeof customer, path: string) =>
+      (await person.get(path)).items.map((order) => order.id);
+
+    expect(await ids(promoted, '/orders?limit=2')).toEqual([newer.id, job.id]);
+    expect(await ids(promoted, `/orders?limit=2&cursor=${job.id}`)).toEqual([older.id]);
+    expect(await ids(world.operator, '/operator/orders?type=collect')).toEqual([newer.id, older.id]);
+    expect(await ids(world.operator, '/operator/orders?type=collect&scope=active')).toEqual([newer.id]);
+  });
+
   test('recent stops hold each receiver once, newest first, and no supplier', async () => {
     const world = await startWorld();
     const customer = await world.customer();

@@ -24,7 +24,7 @@ async function requireRoomForOrder(change: Change, customerId: string): Promise<
 
 /** A cash order starts its search at once. Any other waits as a draft for its payment. */
 export async function placeOrder(
-  { city, gateway }: Services,
+  { city, gateway }: Pick<Services, 'city' | 'gateway'>,
   change: Change,
   customerId: string,
   request: ParsedOrderRequest,

@@ -49,10 +49,12 @@ const statements = (bytes: string): string[] => [
   `create index orders_due on orders ("customerId") where "amountDue" > 0`,
   `create index orders_by_courier on orders ("courierId", id) where "courierId" is not null`,
   `create index orders_by_status on orders (status, id)`,
+  `create index orders_by_type on orders (type, id)`,
   `create index orders_open on orders (id) where active = 1`,
   `create index orders_flagged on orders (id) where flagged = 1`,
   `create index orders_by_deadline on orders ("deadlineAt") where "deadlineAt" is not null`,
   `create index orders_by_settlement on orders ("settlementStatus", id) where "settlementStatus" is not null`,
+  `create index orders_collected on orders (id) where "settlementStatus" is not null`,
   `create unique index orders_by_link on orders ("linkToken") where "linkToken" is not null`,
 
   `create table couriers (
@@ -66,7 +68,7 @@ const statements = (bytes: string): string[] => [
     id text primary key, "courierId" text not null references users, "orderId" text not null references orders,
     kind text not null, amount bigint not null, at bigint not null, "settledAt" bigint, unique ("orderId", kind))`,
   `create index entries_by_courier on "courierEntries" ("courierId", id)`,
-  `create index entries_unsettled on "courierEntries" ("courierId", amount) where "settledAt" is null`,
+  `create index entries_unsettled on "courierEntries" ("courierId", amount, "settledAt") where "settledAt" is null`,
 
   `create table charges (
     id text primary key, "userId" text not null references users, "orderId" text references orders,
