@@ -11,14 +11,16 @@ export function hasBit(bits: Bits, position: number): boolean {
   return ((bits[position >>> 5] ?? 0) & (1 << position)) !== 0;
 }
 
-export function intersection(sets: Bits[]): Bits {
+/** Works in `space`, because making a new set costs more than filling one. */
+export function intersection(sets: Bits[], space: Bits): Bits {
   const [first = NO_BITS, ...others] = sets;
   if (sets.includes(NO_BITS)) return NO_BITS;
-  const common = others.length > 0 ? first.slice() : first;
+  let common = first;
   for (const set of others) {
     let any = 0;
-    for (let block = 0; block < common.length; block++) any |= common[block]! &= set[block]!;
+    for (let block = 0; block < space.length; block++) any |= space[block] = common[block]! & set[block]!;
     if (any === 0) return NO_BITS;
+    common = space;
   }
   return common;
 }

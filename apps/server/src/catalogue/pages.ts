@@ -1,10 +1,16 @@
 import type { Page } from '@errand/core';
 import { LRUCache } from 'lru-cache';
 import type { Reader } from '../db/database';
-import type { Tables } from '../db/tables';
 import { listedProducts, presentProduct } from './products';
 
 const CACHED_BYTES = 12_000_000;
+
+interface Encoded {
+  revision: number;
+  stock: number;
+  reserved: number;
+  json: Uint8Array;
+}
 
 const utf8 = new TextEncoder();
 const [OPENING, COMMA] = [utf8.encode('{"items":['), utf8.encode(',')];
@@ -16,21 +22,26 @@ const [OPENING, COMMA] = [utf8.encode('{"items":['), utf8.encode(',')];
 export function productPages(reader: Reader): (page: Page<string>, revision: number) => Promise<Buffer> {
   const stocks = reader.selectFrom('products').select(['id', 'stock', 'reserved']);
   const listed = listedProducts(reader);
-  const encoded = new LRUCache<string, Uint8Array>({
+  const kept = new LRUCache<string, Encoded>({
     maxSize: CACHED_BYTES,
-    sizeCalculation: ({ length }) => length,
+    sizeCalculation: ({ json }) => json.length,
   });
 
   return async ({ items: ids, nextCursor }, revision) => {
-    const keyOf = ({ id, stock, reserved }: Pick<Tables['products'], 'id' | 'stock' | 'reserved'>): string =>
-      `${revision} ${id} ${stock} ${reserved}`;
-    const current = ids.length > 0 ? await stocks.where('id', 'in', ids).execute() : [];
-    const products = new Map(current.map((row) => [row.id, encoded.get(keyOf(row))]));
+    const products = new Map<string, Uint8Array>();
+    const known = ids.filter((id) => kept.peek(id)?.revision === revision);
+    for (const { id, stock, reserved } of known.length > 0
+      ? await stocks.where('id', 'in', known).execute()
+      : []) {
+      const last = kept.get(id);
+      if (last?.revision === revision && last.stock === stock && last.reserved === reserved)
+        products.set(id, last.json);
+    }
 
-    const missing = ids.filter((id) => !products.get(id));
+    const missing = ids.filter((id) => !products.has(id));
     for (const row of missing.length > 0 ? await listed.where('products.id', 'in', missing).execute() : []) {
       const json = utf8.encode(JSON.stringify(presentProduct(row)));
-      encoded.set(keyOf(row), json);
+      kept.set(row.id, { revision, stock: row.stock, reserved: row.reserved, json });
       products.set(row.id, json);
     }
 

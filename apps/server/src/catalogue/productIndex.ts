@@ -24,6 +24,7 @@ export class ProductIndex {
   private readonly terms = new TermIndex();
   private readonly tagSpellings = new Map<string, string>();
   private listed: Bits = NO_BITS;
+  private spaces = { matches: NO_BITS, rank: NO_BITS };
   private commonTags?: string[];
 
   /** False when a new product is older than the newest one here, and so has no position. */
@@ -50,6 +51,7 @@ export class ProductIndex {
   /** Sets whose products can be found. */
   list(supplierIds: string[]): void {
     this.listed = new Int32Array(Math.ceil(this.ids.length / 32));
+    this.spaces = { matches: this.listed.slice(), rank: this.listed.slice() };
     for (const id of supplierIds) {
       for (const position of this.terms.holders(TERM.supplier(id))) addBit(this.listed, position);
     }
@@ -61,11 +63,15 @@ export class ProductIndex {
     const { minPrice = 0, maxPrice = LIMITS.price.max, limit } = query;
     const from = readCursor(query.cursor);
     const ranks = this.ranks(query.q);
-    const matches = intersection([...this.filters(query), ...(ranks.at(-1) ?? [NO_BITS])]);
+    const matches = intersection(
+      [...this.filters(query), ...(ranks.at(-1) ?? [NO_BITS])],
+      this.spaces.matches,
+    );
     const items: string[] = [];
     let lastRank = 0;
     for (let rank = from.rank; rank < ranks.length; rank++) {
-      const wanted = rank === ranks.length - 1 ? matches : intersection([matches, ...ranks[rank]!]);
+      const wanted =
+        rank === ranks.length - 1 ? matches : intersection([matches, ...ranks[rank]!], this.spaces.rank);
       const better = ranks[rank - 1];
       let position = rank === from.rank && from.id ? firstFrom(this.ids, from.id) : this.ids.length;
       while ((position = highestBelow(wanted, position)) >= 0) {
