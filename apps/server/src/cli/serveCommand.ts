@@ -6,7 +6,7 @@ import { GATEWAY_TIMEOUT_MS } from '../payments/gateway';
 import type { CardGateway } from '../payments/gateway';
 import { httpGateway } from '../payments/httpGateway';
 import { openInstallation } from './installation';
-import { LOOPBACK, findWebApp, listenUntilStopped } from './listening';
+import { LOOPBACK, checkPort, findWebApp, listenUntilStopped } from './listening';
 import { loadCity } from './loadCity';
 import { serveSettingsSchema } from './serveSettings';
 import type { ServeSettings } from './serveSettings';
@@ -26,6 +26,8 @@ function gatewayOf({ GATEWAY_URL: url, GATEWAY_SECRET: secret }: ServeSettings):
 
 export async function runServe(): Promise<void> {
   const settings = readEnvironment(serveSettingsSchema);
+  const host = settings.HOST ?? LOOPBACK;
+  await checkPort(host, settings.PORT);
   const webDir = findWebApp(settings);
   const db = await openInstallation(settings, 'production');
   const city = await loadCity(settings, await activeAreas(db.read));
@@ -40,5 +42,5 @@ export async function runServe(): Promise<void> {
     },
     { rateLimits: true, webDir, logger: true, logRequests: true, trustProxy: settings.TRUST_PROXY },
   );
-  await listenUntilStopped(app, settings.HOST ?? LOOPBACK, settings.PORT);
+  await listenUntilStopped(app, host, settings.PORT);
 }
