@@ -46,28 +46,24 @@ export async function setCourierOnline(request: OnlineRequest): Promise<void> {
   await storeCourierState(await api.post('/couriers/online', request));
 }
 
-/** Nearest first. The position is rounded to about 100 m, so that every small move is not a new list. */
-export function useOpenJobs(position: LatLng | null, watched: boolean): PagedQuery<OpenJob> {
-  const near = position ? `${position.lat.toFixed(3)},${position.lng.toFixed(3)}` : '';
+/** Nearest first. Each refresh asks from the latest position; without one, the list rests. */
+export function useOpenJobs(position: LatLng | null): PagedQuery<OpenJob> {
   return usePagedQuery(
-    keys.openJobs(near),
+    keys.openJobs,
     '/couriers/jobs',
-    { near },
-    {
-      enabled: position !== null && watched,
-      keepPrevious: position !== null,
-      persist: false,
-      refetchInterval: JOBS_REFRESH_MS,
-    },
+    { near: position && `${position.lat},${position.lng}` },
+    { enabled: position !== null, persist: false, refetchInterval: JOBS_REFRESH_MS },
   );
 }
 
 export function useAcceptJob(): UseMutationResult<Order, Error, string> {
   return useMutation({
     mutationFn: (id: string) => postOnce<Order>(`/orders/${id}/status`, { status: 'accepted' }),
-    onSuccess: (order) => {
+    onSuccess: async (order) => {
       storeOrder(order);
-      return storeCourierState({ online: true, jobId: order.id });
+      await storeCourierState({ online: true, jobId: order.id });
+      // By the end of this job, the list would offer it and others that are long gone.
+      queryClient.removeQueries({ queryKey: keys.openJobs });
     },
     onError: () => void refreshCourier(),
   });

@@ -17,7 +17,7 @@ export const keys = {
   receiverView: (token: string) => ['track', token],
   courier: ['courier'],
   courierState: ['courier', 'state'],
-  openJobs: (near: string) => ['courier', 'jobs', near],
+  openJobs: ['courier', 'jobs'],
   courierNet: ['courier', 'net'],
   courierEntries: ['courier', 'entries'],
   operator: ['operator'],

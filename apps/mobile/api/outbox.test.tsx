@@ -167,6 +167,16 @@ test('an order that waited over 10 minutes asks first, unless it had already arr
   expect(await ordersOf(customer)).toHaveLength(2);
 });
 
+test('submitting a draft again after its order waited over 10 minutes sends it', async () => {
+  const customer = await newCustomer();
+  setOnline(false);
+  await queueOrder(delivery(), { draftId: 'draft' });
+  waitElevenMinutes();
+  setOnline(true);
+  expect((await queueOrder(delivery(), { draftId: 'draft' })).status).toBe('sent');
+  expect(await ordersOf(customer)).toHaveLength(1);
+});
+
 test('a step is saved once on a double tap, and money behind a refused step reaches the operator', async () => {
   const customer = await newCustomer();
   const courier = await standIn.api.signIn(PHONES.courier);

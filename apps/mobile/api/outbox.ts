@@ -35,6 +35,11 @@ function envelope(key: string, photoUri?: string): Pick<Entry, 'key' | 'queuedAt
   return { key, queuedAt: Date.now(), photo: photoUri ? { uri: photoUri, key: newId() } : undefined };
 }
 
+function hasStopped(key: string): boolean {
+  const entry = findEntry(key);
+  return entry?.kind === 'order' && Boolean(entry.refusal ?? entry.asking);
+}
+
 async function place(key: string, request: OrderRequest, photoUri?: string): Promise<Outcome> {
   const placed = useOutbox.getState().placed.find((earlier) => earlier.key === key);
   if (placed) {
@@ -48,13 +53,13 @@ async function place(key: string, request: OrderRequest, photoUri?: string): Pro
   }
 
   // The server is known not to hold a refused or an asking entry, so this request takes its place.
-  const earlier = findEntry(key);
-  if (earlier?.kind === 'order' && (earlier.refusal || earlier.asking)) withdrawEntry(key);
+  if (hasStopped(key)) withdrawEntry(key);
   const entry: Entry = { ...envelope(key, photoUri), kind: 'order', body: request };
   if (!findEntry(key)) addEntry(entry);
   const outcome = await send(entry);
   if (outcome.status === 'refused') withdrawEntry(key);
-  return outcome;
+  // An old entry stops to ask, and submitting its draft again is the answer.
+  return hasStopped(key) ? place(key, request, photoUri) : outcome;
 }
 
 /**

@@ -61,7 +61,8 @@ export function CourierHomeScreen(): ReactElement {
   const state = stateQuery.data;
   const position = useOwnPosition();
   const looking = state?.online === true && !state.jobId && position !== null;
-  const jobs = useOpenJobs(looking ? position : null, useIsFocused());
+  const focused = useIsFocused();
+  const jobs = useOpenJobs(looking && focused ? position : null);
   const accept = useAcceptJob();
 
   function take(id: string): void {

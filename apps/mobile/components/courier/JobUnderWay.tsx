@@ -1,4 +1,4 @@
-import { currentStopIndex, isCarrying, isFetching, type Order } from '@errand/core';
+import { currentStopIndex, isFetching, type Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -33,7 +33,7 @@ export function JobUnderWay({ job }: { job: Order }): ReactElement {
   const stopIndex = currentStopIndex(job);
   const stop = job.stops[takingBack ? stopIndex - 1 : stopIndex];
   const status = statusLabel(job.status, job.type);
-  const gift = job.gift && <JobGift job={job} gift={job.gift} />;
+  const atTheGoods = job.status === 'at_pickup';
 
   return (
     <>
@@ -54,6 +54,7 @@ export function JobUnderWay({ job }: { job: Order }): ReactElement {
       ) : (
         stop && <MoneyNotice job={job} stop={stop} />
       )}
+      {atTheGoods && <JobGoods job={job} />}
       <RouteMap
         stops={job.stops.map((place) => ({ ...place, label: place.placeName }))}
         legs={job.legs}
@@ -62,9 +63,8 @@ export function JobUnderWay({ job }: { job: Order }): ReactElement {
         style={styles.map}
       />
       {stop && <CurrentStop job={job} stop={stop} />}
-      {isCarrying(job.status) && gift}
-      <JobGoods job={job} />
-      {isFetching(job.status) && gift}
+      {job.gift && <JobGift job={job} gift={job.gift} />}
+      {!atTheGoods && <JobGoods job={job} />}
       <Column>
         <Heading>{t`All stops`}</Heading>
         <Box>

@@ -49,7 +49,7 @@ export function OnlineSwitch({ state }: { state: CourierState }): ReactElement {
         <Banner
           mood="neutral"
           icon="sparkles-outline"
-          title={t`Demo: you stand in the city centre`}
+          title={t`Demo: you are standing in the city centre`}
           action={{ label: t`Use my real location`, onPress: leaveCentre }}
         />
       )}
