@@ -46,6 +46,7 @@ test('check 5: a courier accepts, and the customer sees accepted, a push and the
     customer.page.locator('[aria-current=step]', { hasText: 'Courier accepted' }).waitFor({ timeout: 5000 }),
     customer.page.getByTestId('courier-marker').waitFor({ timeout: 5000 }),
   ]);
+  await step(customer, 'Cash due to the courier').waitFor();
   await customer.sees('Honda Wave');
   await customer.button('Call courier').waitFor();
   await customer.checkScreen('tracking-accepted');

@@ -1,4 +1,4 @@
-import type { EventsReply, Position } from '@errand/core';
+import type { EventsReply, Position, UserEvent } from '@errand/core';
 import { create } from 'zustand';
 
 import { useNow } from '@/lib/use-now';
@@ -19,12 +19,21 @@ export const useLive = create<LiveState>(() => ({ positions: {}, clockOffsetMs: 
 
 onUserChange(() => useLive.setState({ positions: {} }));
 
-export function storeLiveNews({ positions, now }: Pick<EventsReply, 'positions' | 'now'>): void {
-  const known = useLive.getState().clockOffsetMs;
+/** An order that has just changed keeps its position until the next news, so that its screen changes in one step. */
+export function storeLiveNews(
+  { positions, now }: Pick<EventsReply, 'positions' | 'now'>,
+  events: UserEvent[],
+): void {
+  const known = useLive.getState();
+  const kept = Object.entries(known.positions).filter(([id]) => events.some(({ orderId }) => orderId === id));
   const measured = Date.parse(now) - Date.now();
   useLive.setState({
-    positions: Object.fromEntries(positions.map((position) => [position.orderId, position])),
-    clockOffsetMs: Math.abs(measured - known) > CLOCK_JITTER_MS ? measured : known,
+    positions: Object.fromEntries([
+      ...kept,
+      ...positions.map((position) => [position.orderId, position] as const),
+    ]),
+    clockOffsetMs:
+      Math.abs(measured - known.clockOffsetMs) > CLOCK_JITTER_MS ? measured : known.clockOffsetMs,
   });
 }
 

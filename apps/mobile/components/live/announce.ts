@@ -40,7 +40,7 @@ function showToast(notices: Notice[], pages: Pages): void {
 
 /** Brings the app's data up to date with a message, then tells the user what is new to them. */
 export async function receiveMessage(message: PushMessage, userId: string, pages: Pages): Promise<void> {
-  storeLiveNews(message);
+  storeLiveNews(message, message.events);
   if (message.gap) refreshEverything();
   const { arrivals } = useAnnounced.getState();
   const arriving = message.positions.filter((at) => isNearlyThere(at) && !arrivals.includes(at.orderId));

@@ -5,7 +5,9 @@ import { Emoji } from '@/components/ui/Emoji';
 
 const SIZE = 200;
 /** Where the lid meets the box in the picture. */
-const SEAM = SIZE * 0.47;
+const SEAM = SIZE * 0.495;
+/** Keeps a hairline from showing between the two while they tilt. */
+const OVERLAP = 2;
 const OPENING_MS = 1100;
 
 export const useNativeDriver = Platform.OS !== 'web';
@@ -64,7 +66,14 @@ export function WrappedGift({ opening, still, onOpened }: Props): ReactElement {
       <Animated.View style={[{ height: SEAM, overflow: 'hidden' }, lid]}>
         <Emoji name="gift" size={SIZE} />
       </Animated.View>
-      <View style={{ height: SIZE - SEAM, overflow: 'hidden', justifyContent: 'flex-end' }}>
+      <View
+        style={{
+          height: SIZE - SEAM + OVERLAP,
+          marginTop: -OVERLAP,
+          overflow: 'hidden',
+          justifyContent: 'flex-end',
+        }}
+      >
         <Emoji name="gift" size={SIZE} />
       </View>
     </Animated.View>

@@ -31,7 +31,8 @@ export function CourierRow({
         <Column grow gap="xxs">
           <Text>{name}</Text>
           <Text variant="small" tone="muted">
-            {vehicle}
+            {/* The plate is what people look for, so it must not break beside the button. */}
+            {phone === undefined ? vehicle : vehicle.replace(' · ', '\n')}
           </Text>
         </Column>
       </Row>
@@ -49,7 +50,7 @@ export function CourierRow({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  who: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: 176 },
   initial: {
     width: theme.size.touch,
     height: theme.size.touch,

@@ -1,17 +1,23 @@
 import { useLingui } from '@lingui/react/macro';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { goBack } from '@/lib/navigation';
 
-import type { MapSheetProps } from './map-sheet';
+import type { MapSheetProps, Scroller } from './map-sheet';
 import { MapSheet } from './MapSheet';
 
 interface Props extends Pick<MapSheetProps, 'head' | 'children'> {
   map: (bottomInset: number) => ReactNode;
+  /** Lies over the map, beside the back button. */
+  title: string;
+  /** Names what stands at the top of the content. When it changes, that is brought into sight. */
+  news: string;
   footer: ReactNode;
   /** The share of the page that the sheet covers at first. */
   restingShare: number;
@@ -24,12 +30,19 @@ const PEEK_PX = 104;
 const CLEAR_TOP_PX = 68;
 
 /** A full-bleed map under a sheet, or beside a panel where there is room. */
-export function MapPage({ map, head, footer, restingShare, children }: Props): ReactElement {
+export function MapPage({ map, title, news, head, footer, restingShare, children }: Props): ReactElement {
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<number>();
   const [index, setIndex] = useState(1);
+  const [scroller, setScroller] = useState<Scroller | null>(null);
+  useEffect(() => {
+    if (!news) return;
+    scroller?.scrollTo({ y: 0, animated: false });
+    setIndex((resting) => Math.max(resting, 1));
+  }, [news, scroller]);
+
   const room = measured ?? window.height;
   const heights = useMemo(
     (): MapSheetProps['heights'] => [
@@ -39,15 +52,25 @@ export function MapPage({ map, head, footer, restingShare, children }: Props): R
     ],
     [room, restingShare, insets.top],
   );
+  const name = (
+    <Text variant="label" numberOfLines={1} style={styles.title}>
+      {title}
+    </Text>
+  );
   const body = <View style={styles.body}>{children}</View>;
 
   if (window.width >= SIDE_BY_SIDE_PX) {
     return (
       <View role="main" style={[styles.page, styles.sideBySide]}>
         <View style={styles.panel(insets.top, insets.bottom, insets.left)}>
-          <IconButton icon="chevron-back" label={t`Back`} onPress={goBack} style={styles.panelBack} />
+          <Row gap="xs" style={styles.panelBar}>
+            <IconButton icon="chevron-back" label={t`Back`} onPress={goBack} />
+            {name}
+          </Row>
           <View style={styles.panelHead}>{head}</View>
-          <ScrollView tabIndex={0}>{body}</ScrollView>
+          <ScrollView ref={setScroller} tabIndex={0}>
+            {body}
+          </ScrollView>
           {footer}
         </View>
         <View style={styles.fill}>{map(0)}</View>
@@ -61,15 +84,18 @@ export function MapPage({ map, head, footer, restingShare, children }: Props): R
         style={styles.fill}
         onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.height || undefined)}
       >
-        <IconButton
-          floating
-          icon="chevron-back"
-          label={t`Back`}
-          onPress={goBack}
-          style={styles.back(insets.top)}
-        />
+        <Row pointerEvents="box-none" style={styles.bar(insets.top)}>
+          <IconButton floating icon="chevron-back" label={t`Back`} onPress={goBack} />
+          <View style={styles.titlePill}>{name}</View>
+        </Row>
         {map(heights[Math.min(index, 1)]!)}
-        <MapSheet heights={heights} index={index} onIndexChange={setIndex} head={head}>
+        <MapSheet
+          heights={heights}
+          index={index}
+          onIndexChange={setIndex}
+          head={head}
+          scrollRef={setScroller}
+        >
           {body}
         </MapSheet>
       </View>
@@ -82,11 +108,12 @@ const styles = StyleSheet.create((theme) => ({
   page: { flex: 1, backgroundColor: theme.colors.background },
   aboveHomeBar: (bottom: number) => ({ paddingBottom: bottom }),
   fill: { flex: 1, overflow: 'hidden' },
-  back: (top: number) => ({
+  bar: (top: number) => ({
     position: 'absolute',
     zIndex: 1,
     top: top + theme.space.md,
     left: theme.space.lg,
+    right: theme.space.lg,
   }),
   body: { paddingHorizontal: theme.space.lg, paddingBottom: theme.space.lg, gap: theme.space.lg },
   sideBySide: { flexDirection: 'row' },
@@ -98,6 +125,16 @@ const styles = StyleSheet.create((theme) => ({
     borderRightWidth: 1,
     borderRightColor: theme.colors.border,
   }),
-  panelBack: { margin: theme.space.xs },
+  panelBar: { padding: theme.space.xs, paddingRight: theme.space.lg },
+  title: { flexShrink: 1 },
+  titlePill: {
+    flexShrink: 1,
+    paddingHorizontal: theme.space.md,
+    paddingVertical: theme.space.sm,
+    borderRadius: theme.radius.pill,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.background,
+  },
   panelHead: { paddingHorizontal: theme.space.lg, paddingBottom: theme.space.lg },
 }));

@@ -5,7 +5,14 @@ import { useUnistyles } from 'react-native-unistyles';
 import type { MapSheetProps } from './map-sheet';
 import { SheetGrip } from './SheetGrip';
 
-export function MapSheet({ heights, index, onIndexChange, head, children }: MapSheetProps): ReactElement {
+export function MapSheet({
+  heights,
+  index,
+  onIndexChange,
+  head,
+  children,
+  scrollRef,
+}: MapSheetProps): ReactElement {
   const { colors, radius } = useUnistyles().theme;
   const expanded = index === 2;
   return (
@@ -22,7 +29,7 @@ export function MapSheet({ heights, index, onIndexChange, head, children }: MapS
       <SheetGrip expanded={expanded} onToggle={() => onIndexChange(expanded ? 1 : 2)}>
         {head}
       </SheetGrip>
-      <BottomSheetScrollView>{children}</BottomSheetScrollView>
+      <BottomSheetScrollView ref={scrollRef}>{children}</BottomSheetScrollView>
     </BottomSheet>
   );
 }

@@ -20,7 +20,14 @@ function restingIndex(heights: number[], from: number, liftedPx: number): number
 }
 
 /** Pointer events and a CSS transition, which spare a browser the gesture libraries. */
-export function MapSheet({ heights, index, onIndexChange, head, children }: MapSheetProps): ReactElement {
+export function MapSheet({
+  heights,
+  index,
+  onIndexChange,
+  head,
+  children,
+  scrollRef,
+}: MapSheetProps): ReactElement {
   const { colors, radius } = useUnistyles().theme;
   const still = useReducedMotion();
   const grabbedAt = useRef<number>(undefined);
@@ -66,7 +73,9 @@ export function MapSheet({ heights, index, onIndexChange, head, children }: MapS
           {head}
         </SheetGrip>
       </div>
-      <ScrollView tabIndex={0}>{children}</ScrollView>
+      <ScrollView ref={scrollRef} tabIndex={0}>
+        {children}
+      </ScrollView>
     </div>
   );
 }

@@ -63,7 +63,6 @@ function useActions({ order, onOpen }: Props): { main?: Action; others: Action[]
       label: t`Send the receiver a link`,
       onPress: () => onOpen('link'),
     },
-    { main: false, icon: 'flag-outline', label: t`Report a problem`, onPress: () => onOpen('problem') },
     customerMayCancel(status) && {
       main: false,
       danger: true,
@@ -71,6 +70,7 @@ function useActions({ order, onOpen }: Props): { main?: Action; others: Action[]
       label: draft ? t`Discard draft` : t`Cancel order`,
       onPress: () => onOpen('cancel'),
     },
+    { main: false, icon: 'flag-outline', label: t`Report a problem`, onPress: () => onOpen('problem') },
   ];
   const actions = offered.filter((action) => action !== false);
   const main = actions.find((action) => action.main);

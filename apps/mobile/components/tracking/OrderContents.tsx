@@ -11,7 +11,7 @@ import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 
 import { PhotoThumb } from './PhotoThumb';
-import { itemLabel, orderTitle, shortCode } from './wording';
+import { itemLabel, shortCode } from './wording';
 
 function contactOf({ contactName, contactPhone, directions }: Stop): string {
   const contact = [contactName, contactPhone && formatPhone(contactPhone)].filter(Boolean).join(' · ');
@@ -28,7 +28,7 @@ export function OrderContents({ order }: { order: Order }): ReactElement {
   return (
     <Column>
       <Column gap="xxs">
-        <Heading>{orderTitle(order)}</Heading>
+        <Heading>{t`Order details`}</Heading>
         <Text variant="small" tone="muted" selectable>
           {`${shortCode(order.id)} · ${format.dateTime(order.createdAt)}`}
         </Text>

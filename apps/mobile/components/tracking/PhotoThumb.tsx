@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
+import { useUnistyles } from 'react-native-unistyles';
 
 import { Picture } from '@/components/ui/Picture';
 import { Sheet } from '@/components/ui/Sheet';
@@ -7,11 +7,12 @@ import { Tappable } from '@/components/ui/Tappable';
 
 /** A small photo that opens large enough to read a receipt. */
 export function PhotoThumb({ source, label }: { source: string; label: string }): ReactElement {
+  const { theme } = useUnistyles();
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Tappable aria-label={label} onPress={() => setOpen(true)} style={styles.thumb}>
-        <Picture source={source} size={56} />
+      <Tappable aria-label={label} onPress={() => setOpen(true)}>
+        <Picture source={source} size={theme.size.touch} />
       </Tappable>
       <Sheet open={open} onClose={() => setOpen(false)} title={label}>
         <Picture source={source} label={label} aspectRatio={3 / 4} fit="contain" />
@@ -19,5 +20,3 @@ export function PhotoThumb({ source, label }: { source: string; label: string })
     </>
   );
 }
-
-const styles = StyleSheet.create({ thumb: { alignSelf: 'flex-start' } });

@@ -1,7 +1,6 @@
 import type { Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { Box } from '@/components/ui/Box';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -35,7 +34,7 @@ function Step({ row: { label, state, at, detail, photo } }: { row: TimelineRow }
   const { t } = useLingui();
   const { time } = useFormat();
   return (
-    <Row role="listitem" aria-current={state === 'current' ? 'step' : undefined} gap="md" style={styles.step}>
+    <Row role="listitem" aria-current={state === 'current' ? 'step' : undefined} gap="md">
       <Icon {...MARKS[state]} size={20} />
       <Column grow gap="xs">
         <Text variant={state === 'current' ? 'label' : 'small'} tone={state === 'ahead' ? 'muted' : 'text'}>
@@ -46,8 +45,8 @@ function Step({ row: { label, state, at, detail, photo } }: { row: TimelineRow }
             {detail}
           </Text>
         )}
-        {photo !== undefined && <PhotoThumb source={photo} label={t`Photo: ${label}`} />}
       </Column>
+      {photo !== undefined && <PhotoThumb source={photo} label={t`Photo: ${label}`} />}
       {at !== undefined && (
         <Text variant="small" tone="muted">
           {time(at)}
@@ -56,5 +55,3 @@ function Step({ row: { label, state, at, detail, photo } }: { row: TimelineRow }
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ step: { alignItems: 'flex-start' } });

@@ -27,6 +27,7 @@ import { Receipt } from './Receipt';
 import { Thanks } from './Thanks';
 import { Timeline } from './Timeline';
 import { TrackingHead } from './TrackingHead';
+import { orderTitle } from './wording';
 
 const RESTING_SHARE = { moving: 0.5, still: 0.68 };
 
@@ -50,12 +51,16 @@ export function Tracking({ order }: { order: Order }): ReactElement {
   const [sheet, setSheet] = useState<OrderSheetName>();
   const close = (): void => setSheet(undefined);
   const priceRequest = openPriceRequest(order);
+  const banners = orderBanners(order);
+  const news = [priceRequest?.mayEndAt, order.thanks, ...banners.map(({ title }) => title)];
   const draft = order.status === 'draft';
 
   return (
     <>
       <MapPage
         map={(bottomInset) => <OrderMap order={order} bottomInset={bottomInset} />}
+        title={orderTitle(order)}
+        news={news.filter(Boolean).join()}
         restingShare={draft || hasEnded(order.status) ? RESTING_SHARE.still : RESTING_SHARE.moving}
         head={<TrackingHead order={order} />}
         footer={<MainAction order={order} onOpen={setSheet} />}
@@ -63,7 +68,7 @@ export function Tracking({ order }: { order: Order }): ReactElement {
         <OfflineNotice />
         {order.pendingPayment && <CheckingPayment confirmUrl={order.pendingPayment.confirmUrl} />}
         {priceRequest && <PriceRequest order={order} request={priceRequest} />}
-        {orderBanners(order).map((banner) => (
+        {banners.map((banner) => (
           <Banner key={banner.title} {...banner} />
         ))}
         {order.thanks !== undefined && (

@@ -37,7 +37,7 @@ export function TrackingHead({ order }: { order: Order }): ReactElement {
         <Text variant="small" tone="muted" style={styles.words}>
           {detail}
         </Text>
-        {typeof arrival === 'string' && <Text variant="small" tone="muted">{t`Arrives ${arrival}`}</Text>}
+        {typeof arrival === 'string' && <Text variant="small" tone="muted">{t`Drop-off ${arrival}`}</Text>}
       </Row>
       {order.status === 'searching' && (
         <View aria-hidden style={styles.track}>

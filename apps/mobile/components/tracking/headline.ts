@@ -1,4 +1,4 @@
-import { currentStopIndex, isCarrying, straightRoute, type Order, type Position } from '@errand/core';
+import { currentStopIndex, etaSeconds, isCarrying, type Order, type Position } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
 import { formatsFor } from '@/lib/format';
@@ -16,7 +16,7 @@ interface Headline {
 function whileFetching(order: Order, position: Position): string {
   if (order.status === 'at_pickup') return statusLabel(order.status, order.type);
   const stop = order.stops[currentStopIndex(order)]!;
-  const minutes = etaMinutes(straightRoute(position, stop).durationS);
+  const minutes = etaMinutes(position.etaS - etaSeconds(order, stop));
   return stop.kind === 'buy' ? t`${minutes} min from the shop` : t`${minutes} min from the pick-up`;
 }
 

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
 
+export interface Scroller {
+  scrollTo: (to: { y: number; animated: boolean }) => void;
+}
+
 export interface MapSheetProps {
   /** The heights at which the sheet rests, lowest first. */
   heights: [number, number, number];
@@ -8,4 +12,5 @@ export interface MapSheetProps {
   /** Stays in sight at every height. */
   head: ReactNode;
   children: ReactNode;
+  scrollRef: (scroller: Scroller | null) => void;
 }

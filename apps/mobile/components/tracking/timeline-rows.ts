@@ -1,4 +1,4 @@
-import { COURIER_STATUSES, hasEnded, type Order, type StatusEvent } from '@errand/core';
+import { COURIER_STATUSES, hasEnded, nextCourierStep, type Order, type StatusEvent } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
 import { statusLabel } from './wording';
@@ -23,13 +23,25 @@ function rowsOf({ id, status, at, reason, photo }: StatusEvent, order: Order): T
   ];
 }
 
+function rowsAhead(order: Order): TimelineRow[] {
+  const reached = COURIER_STATUSES.findIndex((status) => status === order.status);
+  return COURIER_STATUSES.flatMap((status, index) => {
+    const rows: TimelineRow[] = [];
+    if (index > reached) rows.push({ key: status, label: statusLabel(status, order.type), state: 'ahead' });
+    if (index >= reached && nextCourierStep({ ...order, status }) === 'cash')
+      rows.push({ key: 'cash', label: t`Cash due to the courier`, state: 'ahead' });
+    return rows;
+  });
+}
+
 /** What has happened, in order, and then the steps still to come. */
 export function timelineRows(order: Order): TimelineRow[] {
-  const { events, status, type, cashTakenAt } = order;
+  const { events, status, cashTakenAt } = order;
   const wasPaid = events.some((event) => event.status === 'searching');
   const rows = events
     .filter((event) => event.status !== 'draft' || !wasPaid)
     .flatMap((event) => rowsOf(event, order));
+  if (wasPaid && rows.length > 1) rows[0]!.label = t`Order placed`;
   const latest = rows.at(-1);
   if (latest && !hasEnded(status)) latest.state = 'current';
 
@@ -43,10 +55,5 @@ export function timelineRows(order: Order): TimelineRow[] {
     };
     rows.splice(later < 0 ? rows.length : later, 0, cash);
   }
-  if (hasEnded(status)) return rows;
-  const ahead = COURIER_STATUSES.slice(COURIER_STATUSES.findIndex((step) => step === status) + 1);
-  return [
-    ...rows,
-    ...ahead.map((step): TimelineRow => ({ key: step, label: statusLabel(step, type), state: 'ahead' })),
-  ];
+  return hasEnded(status) ? rows : [...rows, ...rowsAhead(order)];
 }

@@ -81,6 +81,7 @@ export function countdown(leftMs: number): string {
 }
 
 export function ageWords(seconds: number): string {
+  if (seconds < 2) return t`just now`;
   const minutes = Math.floor(seconds / 60);
   return seconds < 120 ? t`${seconds} s ago` : t`${minutes} min ago`;
 }
