@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native-unistyles';
 
+import { followScheme } from './scheme';
 import { themes, type Theme } from './theme';
 
 const breakpoints = { xs: 0, sm: 360, md: 700, lg: 1000 };
@@ -17,4 +18,4 @@ declare module 'react-native-unistyles' {
   }
 }
 
-StyleSheet.configure({ themes, breakpoints, settings: { adaptiveThemes: true } });
+StyleSheet.configure({ themes, breakpoints, settings: followScheme() });
