@@ -200,9 +200,8 @@ test("a shop order goes from Home to delivered on a tablet, and another supplier
   await p.checkScreen('wizard-basket');
   await p.tap('Close');
   await p.tap('Continue');
-  await p.tap('Deliver where?');
   await p.tap(/Use my current location$/);
-  await p.page.getByRole('dialog').waitFor({ state: 'detached' });
+  await p.button(/^Deliver where\? Chợ Bến Thành/).waitFor();
   await p.tap('Review');
   await radio(p, /Cash/).click();
   await p.sees('Goods total');

@@ -15,8 +15,9 @@ export function radio({ page }: Person, name: RegExp): Locator {
 export async function searchPlace(person: Person, name: string): Promise<void> {
   await person.field('Search for a place or address').fill(name);
   // Recent places give way to the results.
-  await person.button(/Use my current location$/).waitFor({ state: 'detached' });
-  await person.page.getByRole('dialog').last().getByRole('button', { name }).first().click();
+  const sheet = person.page.getByRole('dialog').last();
+  await sheet.getByText(/Use my current location|Location is off/).waitFor({ state: 'detached' });
+  await sheet.getByRole('button', { name }).first().click();
 }
 
 export async function choosePlace(person: Person, question: string, name: string): Promise<void> {

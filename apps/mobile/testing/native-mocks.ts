@@ -120,6 +120,7 @@ jest.mock('expo-image-manipulator', () => ({
 // There is no phone file system here, so every photo uploads as the sample one.
 jest.mock('@/lib/photo-files', () => ({
   keepPhoto: async () => 'file:///kept.jpg',
+  copyPhoto: () => 'file:///copy.jpg',
   discardPhoto: jest.fn(),
   photoForm: () =>
     require('axios').toFormData({

@@ -83,7 +83,6 @@ export function CardFields({ form }: { form: CardForm }): ReactElement {
                 inputMode="numeric"
                 autoComplete="cc-csc"
                 maxLength={4}
-                secureTextEntry
               />
             )}
           </form.AppField>

@@ -7,7 +7,9 @@ import type { PayWith } from '@/stores/draft';
 
 import { cardName } from './card-name';
 import { CardFields } from './CardFields';
-import type { Payer } from './use-payer';
+import { methodOf, type Payer } from './use-payer';
+
+export const METHOD_ICONS = { wallet: 'wallet-outline', card: 'card-outline', cash: 'cash-outline' } as const;
 
 interface Props {
   payer: Payer;
@@ -23,13 +25,11 @@ export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): 
   const balance = payer.balance === undefined ? undefined : money(payer.balance);
 
   function describe(value: PayWith): Omit<Choice<PayWith>, 'value'> {
-    if (value === 'wallet')
-      return { icon: 'wallet-outline', label: t`Wallet`, hint: balance && t`Balance ${balance}` };
-    if (value === 'cash') return { icon: 'cash-outline', label: t`Cash`, hint: cashHint };
+    if (value === 'wallet') return { label: t`Wallet`, hint: balance && t`Balance ${balance}` };
+    if (value === 'cash') return { label: t`Cash`, hint: cashHint };
     const saved = payer.savedCards.find(({ id }) => value === `saved:${id}`);
-    if (saved) return { icon: 'card-outline', label: cardName(saved), hint: t`Saved card` };
+    if (saved) return { label: cardName(saved), hint: t`Saved card` };
     return {
-      icon: 'card-outline',
       label: payer.savedCards.length > 0 ? t`Another card` : t`Card`,
       hint: t`Credit or debit`,
     };
@@ -42,7 +42,12 @@ export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): 
           label={t`Pay with`}
           value={payer.payWith}
           onChange={onChange}
-          choices={payer.offered.map((value) => ({ value, disabled, ...describe(value) }))}
+          choices={payer.offered.map((value) => ({
+            value,
+            disabled,
+            icon: METHOD_ICONS[methodOf(value)],
+            ...describe(value),
+          }))}
         />
       )}
       {payer.payWith === 'card' && <CardFields form={payer.cardForm} />}

@@ -1,11 +1,10 @@
-import { formatCount, LIMITS, refusalText, topUpField } from '@errand/core';
+import { formatCount, LIMITS, topUpField } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import * as z from 'zod';
 
 import { isRefusal } from '@/api/errors';
-import { topUp, useCharge } from '@/api/payments';
-import { Button } from '@/components/ui/Button';
+import { topUp } from '@/api/payments';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
 import { useSchemaForm } from '@/components/ui/form';
@@ -17,10 +16,10 @@ import { useLang } from '@/lib/i18n';
 import { newId } from '@/lib/ids';
 import { toast } from '@/lib/toast';
 import type { PayWith } from '@/stores/draft';
-import { createUserStore } from '@/stores/user-store';
 
-import { CheckingPayment, openBankPage } from './CheckingPayment';
+import { openBankPage } from './CheckingPayment';
 import { PaymentChoices } from './PaymentChoices';
+import { UnsettledCharge, useUnsettled } from './UnsettledCharge';
 import { usePayer } from './use-payer';
 
 interface Props {
@@ -33,43 +32,6 @@ interface Props {
 const USUAL_AMOUNTS = [100_000, 200_000, 500_000, 1_000_000];
 const schema = z.object({ amount: topUpField });
 
-/** A charge whose outcome is unknown is remembered, so that a restart does not invite a second one. */
-const useUnsettled = createUserStore<{ chargeId?: string }>({
-  name: 'top-up',
-  version: 1,
-  initial: { chargeId: undefined },
-});
-
-function forgetCharge(): void {
-  useUnsettled.setState({ chargeId: undefined });
-}
-
-interface WatchProps {
-  chargeId: string;
-  onDone: () => void;
-  onFailed: (message: string) => void;
-}
-
-function UnsettledCharge({ chargeId, onDone, onFailed }: WatchProps): ReactElement {
-  const { t } = useLingui();
-  const lang = useLang();
-  const charge = useCharge(chargeId).data;
-
-  useEffect(() => {
-    if (!charge || charge.status === 'pending') return;
-    forgetCharge();
-    if (charge.status === 'done') onDone();
-    else onFailed(refusalText(charge.error ?? 'payment_failed', lang));
-  }, [charge, lang, onDone, onFailed]);
-
-  return (
-    <>
-      <CheckingPayment confirmUrl={charge?.confirmUrl} />
-      <Button variant="quiet" label={t`Start another top-up`} onPress={forgetCharge} />
-    </>
-  );
-}
-
 function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
   const { t } = useLingui();
   const lang = useLang();
@@ -78,8 +40,7 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
   const [lateError, setLateError] = useState<string>();
   const payer = usePayer(wanted, ['card']);
   const { chargeId } = useUnsettled();
-  // A charge from an earlier visit may have settled long ago. That must not close the sheet on a new top-up.
-  const [earlierChargeId] = useState(chargeId);
+  const [startedId, setStartedId] = useState<string>();
   const key = useRef(newId());
   const needed = short && Math.min(LIMITS.topUp.max, Math.max(LIMITS.topUp.min, short));
 
@@ -99,10 +60,13 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
       // The key is kept until the server has answered, so a retry after a lost reply charges once.
       const result = await topUp({ amount, card }, key.current).catch((failure: unknown) => {
         if (isRefusal(failure)) key.current = newId();
-        throw failure;
+        if (!isRefusal(failure, 'key_reused')) throw failure;
       });
       key.current = newId();
+      if (!result)
+        return setLateError(t`Your earlier top-up did reach us. Check your wallet before you top up again.`);
       if (result.status === 'done') return finish();
+      setStartedId(result.id);
       useUnsettled.setState({ chargeId: result.id });
       openBankPage(result.confirmUrl);
     },
@@ -127,7 +91,8 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
       {chargeId ? (
         <UnsettledCharge
           chargeId={chargeId}
-          onDone={chargeId === earlierChargeId ? forgetCharge : finish}
+          startedHere={chargeId === startedId}
+          onDone={finish}
           onFailed={setLateError}
         />
       ) : (

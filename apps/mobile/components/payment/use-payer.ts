@@ -25,7 +25,11 @@ export function methodOf(payWith: PayWith): PaymentMethod {
 }
 
 /** Keeps to the wanted way to pay while it is on offer, and otherwise takes the first that can work. */
-export function usePayer(wanted: PayWith | undefined, methods: readonly PaymentMethod[]): Payer {
+export function usePayer(
+  wanted: PayWith | undefined,
+  methods: readonly PaymentMethod[],
+  fallback: 'card' | 'cash' = 'card',
+): Payer {
   const takesCards = useTakesCards();
   const balance = useBalance().data;
   const savedCards = useSavedCards().data ?? [];
@@ -38,8 +42,8 @@ export function usePayer(wanted: PayWith | undefined, methods: readonly PaymentM
     wanted,
     balance === 0 ? undefined : 'wallet',
     saved[0],
+    fallback,
     'cash',
-    'card',
   ];
   const payWith = preferred.find((choice) => choice && offered.includes(choice)) ?? 'wallet';
   const method = methodOf(payWith);

@@ -3,21 +3,19 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { fetchPlaceAt, usePlaceSearch } from '@/api/places';
+import { usePlaceSearch } from '@/api/places';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { Spinner } from '@/components/ui/Spinner';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { locate, useOutsideArea, usePosition } from '@/lib/location';
+import { useOutsideArea, usePosition } from '@/lib/location';
 import { useDebounced } from '@/lib/use-debounced';
-import { useLocation } from '@/stores/location';
 
-import { chosenPlace, pinnedPlace, type ChosenPlace } from './chosen-place';
+import { chosenPlace, type ChosenPlace } from './chosen-place';
+import { CurrentLocationRow, useLocationDenied } from './CurrentLocationRow';
 import { KnownPlaces } from './KnownPlaces';
 import { PinPicker } from './PinPicker';
 
@@ -34,41 +32,13 @@ interface Props {
 
 const SEARCH_PAUSE_MS = 150;
 
-function CurrentLocationRow({ onPick }: Pick<Props, 'onPick'>): ReactElement {
-  const { t } = useLingui();
-  const [status, setStatus] = useState<'locating' | 'failed'>();
-
-  async function pickHere(): Promise<void> {
-    setStatus('locating');
-    const here = await locate({ ask: true });
-    if (here) onPick(pinnedPlace(here, await fetchPlaceAt(here).catch(() => undefined)));
-    else setStatus('failed');
-  }
-
-  return (
-    <>
-      <ListRow
-        icon="locate-outline"
-        tone="tint"
-        title={t`Use my current location`}
-        disabled={status === 'locating'}
-        right={status === 'locating' ? <Spinner /> : null}
-        onPress={() => void pickHere()}
-      />
-      {status === 'failed' && (
-        <FieldError message={t`Your location could not be found. Search for the place.`} />
-      )}
-    </>
-  );
-}
-
 function PlaceFinder({ onPick, kind, near }: Pick<Props, 'onPick' | 'kind' | 'near'>): ReactElement {
   const { t } = useLingui();
   const [typed, setTyped] = useState('');
   const [pinning, setPinning] = useState(false);
   const position = usePosition();
   const outside = useOutsideArea();
-  const denied = useLocation(({ permission }) => permission === 'denied') && !position;
+  const denied = useLocationDenied();
   const origin = near ?? (outside ? null : position);
   const words = useDebounced(typed.trim(), SEARCH_PAUSE_MS);
   const search = usePlaceSearch(words, origin);

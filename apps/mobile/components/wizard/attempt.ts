@@ -1,4 +1,5 @@
 import type { Order, OrderType } from '@errand/core';
+import { create } from 'zustand';
 
 import { keys } from '@/api/keys';
 import { queryClient } from '@/api/query-client';
@@ -7,7 +8,7 @@ import { clearDraft, noteAttempt, readDraft, useDrafts } from '@/stores/draft';
 import { contentsOf } from './request';
 
 /** The services whose order this run of the app is sending right now. */
-export const sending = new Set<OrderType>();
+export const useSending = create<Partial<Record<OrderType, boolean>>>(() => ({}));
 
 export function wentAhead({ events }: Order): boolean {
   return events.some(({ status }) => status === 'searching');
@@ -15,19 +16,19 @@ export function wentAhead({ events }: Order): boolean {
 
 /**
  * Catches up with what became of a draft that was sent: paid later or elsewhere, discarded, or left with the
- * outbox when the app was killed. Gives the page that shows the order, if the draft has turned into one.
+ * outbox when the app was killed. Gives the page that shows the order, if it went ahead.
  */
 export function settleAttempt(type: OrderType): `/order/${string}` | '/orders' | undefined {
   const attempt = useDrafts.getState().attempts[type];
-  if (!attempt || sending.has(type)) return undefined;
+  if (!attempt || useSending.getState()[type]) return undefined;
   const { orderId, contents } = attempt;
   const order = orderId ? queryClient.getQueryData<Order>(keys.order(orderId)) : undefined;
   if (orderId && (!order || order.status === 'draft')) return undefined;
 
-  if ((order && !wentAhead(order)) || contents !== contentsOf(type, readDraft(type))) {
-    noteAttempt(type, undefined);
-    return undefined;
-  }
-  clearDraft(type);
+  const placed = !order || wentAhead(order);
+  // What was typed since it was sent is not thrown away.
+  if (placed && contents === contentsOf(type, readDraft(type))) clearDraft(type);
+  else noteAttempt(type, undefined);
+  if (!placed) return undefined;
   return order ? `/order/${order.id}` : '/orders';
 }

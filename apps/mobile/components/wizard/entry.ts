@@ -13,7 +13,7 @@ import {
 import { useSession } from '@/stores/session';
 
 import { settleAttempt } from './attempt';
-import { mostOf, putInBasket, quantityIn, suggestDesign } from './basket';
+import { dropOffer, mostOf, putInBasket, quantityIn, suggestDesign } from './basket';
 import { draftOf } from './request';
 import { openStep } from './steps';
 
@@ -29,6 +29,7 @@ function freshDraft(type: OrderType): Draft {
 
 /** Returns to the service's draft if there is one. */
 function chooseService(type: OrderType): void {
+  dropOffer();
   settleAttempt(type);
   if (!useDrafts.getState().drafts[type]) editDraft(type, freshDraft(type));
   useDrafts.setState({ type });

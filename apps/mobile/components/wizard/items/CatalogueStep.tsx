@@ -16,6 +16,7 @@ import { StepScreen } from '../StepScreen';
 import { BasketBar } from './BasketBar';
 import { AddToBasket, ProductSheet, StartOverSheet } from './basket-controls';
 
+const GIFTING_TAGS: string[] = [GIFT_TAG, ...OCCASIONS];
 const MODEST = 200_000;
 const GENEROUS = 400_000;
 const PRICE_BANDS = {
@@ -41,7 +42,7 @@ const Shelves = memo(function Shelves({ type, words }: { type: OrderType; words:
   const [band, setBand] = useState<Band>();
   const [viewed, setViewed] = useState<Product>();
   const isGift = type === 'gift';
-  const shopTags = useTags().data?.filter((name) => name !== GIFT_TAG) ?? [];
+  const shopTags = useTags().data?.filter((name) => !GIFTING_TAGS.includes(name)) ?? [];
   const tags = [...(isGift ? [GIFT_TAG] : []), ...(tag ? [tag] : [])];
   const products = useProducts({ q: words, tags, ...(band && PRICE_BANDS[band]) });
 

@@ -53,6 +53,7 @@ function PackageFields({ form }: { form: DraftForm }): ReactElement {
         {(field) => (
           <field.TextField
             label={t`Weight`}
+            testID="weight"
             suffix="kg"
             inputMode="decimal"
             hint={t`A guess is fine. Up to ${limit} kg.`}

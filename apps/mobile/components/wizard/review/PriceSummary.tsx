@@ -62,10 +62,7 @@ export function PriceSummary({ type, draft, quote }: Props): ReactElement {
         >{t`Up to ${ceiling} without asking you. The total follows the receipt.`}</Text>
       )}
       {quote.approximate && (
-        <Text
-          variant="small"
-          tone="muted"
-        >{t`The distance is estimated from a straight line. You never pay more than this without being asked.`}</Text>
+        <Text variant="small" tone="muted">{t`The distance is estimated from a straight line.`}</Text>
       )}
     </Column>
   );

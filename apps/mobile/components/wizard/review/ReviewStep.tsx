@@ -6,7 +6,7 @@ import type { ScrollView } from 'react-native';
 import { errorText } from '@/api/errors';
 import { whoPaysCash } from '@/components/payment/cash-wording';
 import { CheckingPayment } from '@/components/payment/CheckingPayment';
-import { PaymentChoices } from '@/components/payment/PaymentChoices';
+import { METHOD_ICONS, PaymentChoices } from '@/components/payment/PaymentChoices';
 import { PaySheet } from '@/components/payment/PaySheet';
 import { SenderPlace } from '@/components/payment/SenderPlace';
 import { TopUpSheet } from '@/components/payment/TopUpSheet';
@@ -31,6 +31,18 @@ import { OrderMap, OrderOutline } from './OrderOutline';
 import { discardUnpaid } from './place-order';
 import { PriceSummary } from './PriceSummary';
 import { useCheckout } from './use-checkout';
+
+const DOUBLE_TAP_MS = 350;
+
+/** Find courier lies where Review was, so the second half of a double tap must not place the order unseen. */
+function useJustOpened(): boolean {
+  const [justOpened, setJustOpened] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return justOpened;
+}
 
 /** Giving up keeps the draft. Should the bank still pay, the server refunds it to the wallet. */
 function PendingFooter({ order }: { order: Order }): ReactElement {
@@ -60,6 +72,7 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
   const checkout = useCheckout(type, showCardForm);
   const { draft, payer, quote, unpaid, owing, obstacle, busy } = checkout;
   const askSender = useCallback(() => setSheet('sender'), []);
+  const justOpened = useJustOpened();
   const close = (): void => setSheet(undefined);
 
   // Where the device is decides whether it may order, and Home may not have been opened yet.
@@ -101,8 +114,9 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
       )}
       <Button
         label={total ? t`Find courier · ${total}` : t`Find courier`}
+        icon={METHOD_ICONS[payer.method]}
         disabled={obstacle !== undefined}
-        busy={busy || (!obstacle && !quote)}
+        busy={busy || (!obstacle && (!quote || justOpened))}
         onPress={() => checkout.place('now')}
       />
     </>

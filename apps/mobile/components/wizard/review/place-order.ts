@@ -7,9 +7,9 @@ import { fetchOrder, payOrder } from '@/api/payments';
 import { openBankPage } from '@/components/payment/CheckingPayment';
 import { newId } from '@/lib/ids';
 import { copyPhoto, discardPhoto } from '@/lib/photo-files';
-import { noteAttempt, readDraft, useDrafts } from '@/stores/draft';
+import { noteAttempt, readDraft, useDrafts, type Attempt } from '@/stores/draft';
 
-import { sending, wentAhead } from '../attempt';
+import { useSending, wentAhead } from '../attempt';
 import { carriesPackage, contentsOf, requestOf } from '../request';
 
 interface Terms {
@@ -24,15 +24,13 @@ export async function discardUnpaid(orderId: string): Promise<void> {
   storeOrder(await api.post<Order>(`/orders/${orderId}/cancel`));
 }
 
-/** The order that an earlier try made, if it still stands for this draft. An unpaid one that does not is discarded. */
-async function earlierOrder(type: OrderType, contents: string): Promise<Order | undefined> {
-  const attempt = useDrafts.getState().attempts[type];
+/** The order that an earlier try made, unless it came to nothing. An unpaid one that has been edited since is discarded. */
+async function earlierOrder(attempt: Attempt | undefined, contents: string): Promise<Order | undefined> {
   if (!attempt?.orderId) return undefined;
   const order = await fetchOrder(attempt.orderId);
-  const unpaid = order.status === 'draft';
-  const stands = attempt.contents === contents && (unpaid || wentAhead(order));
-  if (stands || (unpaid && order.pendingPayment)) return order;
-  if (unpaid) await discardUnpaid(order.id);
+  if (order.status !== 'draft') return wentAhead(order) ? order : undefined;
+  if (attempt.contents === contents || order.pendingPayment) return order;
+  await discardUnpaid(order.id);
   return undefined;
 }
 
@@ -60,14 +58,17 @@ export async function placeOrder(type: OrderType, terms: Terms): Promise<void> {
   const { method, card, agreedTotal, payLater } = terms;
   const draft = readDraft(type);
   const contents = contentsOf(type, draft);
-  sending.add(type);
+  const attempt = useDrafts.getState().attempts[type];
+  // Another browser tab has just handed this draft to the outbox.
+  if (attempt && !attempt.orderId) return;
+  useSending.setState({ [type]: true });
   try {
-    const order = (await earlierOrder(type, contents)) ?? (await newOrder(type, contents, terms));
+    const order = (await earlierOrder(attempt, contents)) ?? (await newOrder(type, contents, terms));
     if (order?.status !== 'draft' || order.pendingPayment || payLater) return;
     const stops = method === 'cash' ? requestOf(type, draft, method).stops : undefined;
     const { confirmUrl } = await payOrder({ orderId: order.id, method, card, stops, agreedTotal });
     openBankPage(confirmUrl);
   } finally {
-    sending.delete(type);
+    useSending.setState({ [type]: false });
   }
 }

@@ -26,7 +26,7 @@ import { useSingleFlight } from '@/lib/use-single-flight';
 import { BLANK_DRAFT, choosePayWith, editDraft, readDraft, useDrafts, type Draft } from '@/stores/draft';
 import { useUser } from '@/stores/session';
 
-import { settleAttempt } from '../attempt';
+import { settleAttempt, useSending } from '../attempt';
 import { lineOf } from '../basket';
 import { useExits } from '../steps';
 import { usePrice, type Price } from '../use-price';
@@ -52,11 +52,11 @@ export interface Checkout {
 }
 
 /** Holds on to the draft once it has become an order, while the page slides away. */
-function useLastDraft(type: OrderType): Draft {
+function useShownDraft(type: OrderType, leaving: boolean): Draft {
   const live = useDrafts(({ drafts }) => drafts[type]);
   const [last, setLast] = useState(live ?? BLANK_DRAFT);
   if (live && live !== last) setLast(live);
-  return live ?? last;
+  return live ?? (leaving ? last : BLANK_DRAFT);
 }
 
 /** A saved basket can be days old. When the quote disagrees with it, its lines take today's prices. */
@@ -82,14 +82,19 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
   const lang = useLang();
   const user = useUser();
   const { leave } = useExits();
-  const draft = useLastDraft(type);
+  const [leaving, setLeaving] = useState(false);
+  const draft = useShownDraft(type, leaving);
+  // Outlives this page, which may be left and opened again while its order is on the way.
+  const sending = useSending((services) => services[type] === true);
   const payer = usePayer(
     useDrafts(({ payWith }) => payWith[type]),
     PAYMENT_METHODS,
+    type === 'gift' ? 'card' : 'cash',
   );
   const earlier = useOrderBeingPaid(useDrafts(({ attempts }) => attempts[type]?.orderId));
-  const [leaving, setLeaving] = useState(false);
-  const price = usePrice(type, payer.method);
+  // Until a cash gift's sender names a place, its price is shown without that leg.
+  const lacksSender = type === 'gift' && !draft.stops.pickup.place;
+  const price = usePrice(type, lacksSender ? 'wallet' : payer.method);
   const unpaid = earlier?.status === 'draft' ? earlier : undefined;
   const [agreed, setAgreed] = useState<Price['quote']>();
 
@@ -112,13 +117,16 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
     const page = settleAttempt(type);
     if (!page) return;
     setLeaving(true);
-    if (page === '/orders') toast.show(t`Your order is saved, and will be sent as soon as it can be`);
+    const edited = useDrafts.getState().drafts[type] !== undefined;
+    if (edited) toast.show(t`This order was placed before your last changes`);
+    else if (page === '/orders') toast.show(t`Your order is saved, and will be sent as soon as it can be`);
     else haptics.success();
     leave(page);
-  }, [type, leave, earlier?.status, placing.busy]);
+  }, [type, leave, earlier?.status, placing.busy, sending]);
 
   // Its own goods are reserved while a payment is under way, so a fresh quote could call them sold out.
-  const underWay = placing.busy || leaving || unpaid?.pendingPayment !== undefined;
+  const busy = placing.busy || sending || leaving;
+  const underWay = busy || unpaid?.pendingPayment !== undefined;
   const quote = underWay ? (agreed ?? unpaid ?? price.quote) : price.quote;
   const outdated =
     draft.basket.length > 0 &&
@@ -161,7 +169,7 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
     walletShort,
     obstacle: underWay ? undefined : obstacle,
     failure: underWay ? undefined : failure(),
-    busy: placing.busy || leaving,
+    busy,
     place: placing.run,
     forgetFailure: placing.reset,
   };

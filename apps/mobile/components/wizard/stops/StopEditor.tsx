@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useConfig } from '@/api/config';
 import { contactLine, type ChosenPlace } from '@/components/places/chosen-place';
+import { CurrentLocationRow, useLocationDenied } from '@/components/places/CurrentLocationRow';
 import { KnownPlaces } from '@/components/places/KnownPlaces';
 import { PlaceSheet } from '@/components/places/PlaceSheet';
 import { FieldError } from '@/components/ui/FieldError';
@@ -35,10 +36,19 @@ function ContactFields({ form, type, kind }: Props): ReactElement {
   return (
     <Column gap="md" style={styles.fields}>
       <form.AppField name={`stops.${kind}.contactName`}>
-        {(field) => <field.TextField label={words.name} autoCapitalize="words" autoComplete="off" />}
+        {(field) => (
+          <field.TextField
+            label={words.name}
+            testID={`${kind}-name`}
+            autoCapitalize="words"
+            autoComplete="off"
+          />
+        )}
       </form.AppField>
       <form.AppField name={`stops.${kind}.contactPhone`}>
-        {(field) => <field.TextField label={words.phone} inputMode="tel" autoComplete="off" />}
+        {(field) => (
+          <field.TextField label={words.phone} testID={`${kind}-phone`} inputMode="tel" autoComplete="off" />
+        )}
       </form.AppField>
       <form.AppField name={`stops.${kind}.directions`}>
         {(field) => <field.TextField label={words.directions} placeholder={t`Alley, floor, landmark`} />}
@@ -64,6 +74,8 @@ export function StopEditor({ number, ...props }: Props & { number: number }): Re
   const details = useDraft(type, ({ stops }) =>
     unfolded ? '' : [contactLine(stops[kind]), stops[kind].directions].filter(Boolean).join('\n'),
   );
+  const denied = useLocationDenied();
+  const likelyHere = kind === 'pickup' || (kind === 'dropoff' && (type === 'shop' || type === 'purchase'));
   const { question } = stopWording(type, kind);
 
   function pick(chosen: ChosenPlace): void {
@@ -102,6 +114,7 @@ export function StopEditor({ number, ...props }: Props & { number: number }): Re
           <form.Subscribe selector={(state) => state.submissionAttempts > 0}>
             {(tried) => tried && <FieldError message={t`Choose this place to go on.`} />}
           </form.Subscribe>
+          {likelyHere && !denied && <CurrentLocationRow onPick={pick} />}
           <KnownPlaces kind={kind} limit={SUGGESTIONS} onPick={pick} />
         </>
       )}
