@@ -11,5 +11,4 @@ export default defineConfig({
   // The private workspaces go in. Any other library must be one of the package's dependencies.
   deps: { onlyBundle: [] },
   outputOptions: { chunkFileNames: 'server/[name].js' },
-  logLevel: 'warn',
 });

@@ -77,7 +77,7 @@ export function ensureServer() {
     name: 'server',
     output: 'dist/errand.js',
     sources: ['apps/server', 'package.json', 'tsdown.config.ts'],
-    build: async () => (await import('tsdown')).build({ cwd: ROOT }),
+    build: async () => (await import('tsdown')).build({ cwd: ROOT, logLevel: 'warn' }),
   });
 }
 

@@ -7,7 +7,7 @@ import { Refusal, found, invalidField } from '../http/refusal';
 import { photoPath } from '../photos/paths';
 import { nextRevision } from './revision';
 
-export type ProductFields = z.output<typeof productInputSchema>;
+type ProductFields = z.output<typeof productInputSchema>;
 
 /** A comma separates tags in a search, so it does here too. */
 function tidyTags(typed: string[]): string {

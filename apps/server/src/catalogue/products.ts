@@ -6,7 +6,7 @@ import type { Tables } from '../db/tables';
 type ProductRow = Tables['products'] &
   Pick<Tables['suppliers'], 'originRegion' | 'placeName' | 'lat' | 'lng'> & { supplierName: string };
 
-export type ProductsQuery = SelectQueryBuilder<Tables, 'products' | 'suppliers', ProductRow>;
+type ProductsQuery = SelectQueryBuilder<Tables, 'products' | 'suppliers', ProductRow>;
 
 export function allProducts(reader: Reader): ProductsQuery {
   return reader

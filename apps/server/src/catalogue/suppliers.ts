@@ -6,7 +6,7 @@ import { flag, newId, optionalFlag } from '../db/values';
 import { found } from '../http/refusal';
 import { nextRevision } from './revision';
 
-export type SupplierFields = z.output<typeof supplierInputSchema>;
+type SupplierFields = z.output<typeof supplierInputSchema>;
 
 export function presentSupplier(row: Tables['suppliers']): Supplier {
   return { ...row, approved: row.approved === 1, suspended: row.suspended === 1 };

@@ -1,7 +1,7 @@
 const UNBUILT_SQLITE = /locate the bindings file|NODE_MODULE_VERSION/;
 
 /** An error's cause on one line. A failed connection to a name with several addresses has only a code. */
-export function causeOf(error: unknown): string {
+function causeOf(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   if (UNBUILT_SQLITE.test(error.message)) {
     return 'SQLite is not compiled for this Node. Run "npm rebuild better-sqlite3".';

@@ -9,7 +9,7 @@ import type { Settings } from './settings';
 
 export const DATABASE_FILE = 'errand.sqlite';
 
-export type InstallationKind = 'demo' | 'production';
+type InstallationKind = 'demo' | 'production';
 
 const COMMAND_FOR: Record<InstallationKind, string> = { demo: 'errand demo', production: 'errand serve' };
 

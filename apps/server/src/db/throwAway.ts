@@ -10,10 +10,11 @@ async function runOn(url: string, statement: string): Promise<void> {
   await client.query(statement).finally(() => client.end());
 }
 
-/** A new, empty database on that PostgreSQL server. */
+/** A new, empty database on that PostgreSQL server. Its commits do not wait for the disk. */
 export async function createThrowAway(serverUrl: string): Promise<{ url: string; drop(): Promise<void> }> {
   const name = `errand_throwaway_${randomBytes(8).toString('hex')}`;
   await runOn(serverUrl, `create database ${name}`);
+  await runOn(serverUrl, `alter database ${name} set synchronous_commit = off`);
   const url = new URL(serverUrl);
   url.pathname = name;
   return { url: url.href, drop: () => runOn(serverUrl, `drop database ${name} with (force)`) };
