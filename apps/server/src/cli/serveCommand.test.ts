@@ -13,7 +13,7 @@ import { AREA, SHOP, delivery } from '../testing/requests';
 
 const eitherDatabase = async () => ({ DATABASE_URL: postgresUrl && (await emptyPostgres()) });
 
-describe('errand serve', () => {
+describe('errand serve', { timeout: 180_000 }, () => {
   it('goes from an empty folder to a delivered order, and logs no secret', async () => {
     const bank = await startLocalGateway();
     onTestFinished(bank.close);

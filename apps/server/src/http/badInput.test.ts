@@ -253,4 +253,5 @@ it("answers odd paths, methods and headers for the web app's files without a 5xx
     if ((await statusOf(options)) >= 500) failures.push(JSON.stringify(options).slice(0, 80));
   }
   expect({ failures, errors }).toEqual({ failures: [], errors: [] });
+  expect(await statusOf({ path: `/${'x'.repeat(16 * 1024)}` })).toBe(431);
 });
