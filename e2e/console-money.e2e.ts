@@ -78,7 +78,7 @@ test('an operator finds a flagged order, cancels it after pickup with a lower re
   await customer.api.order({ type: 'collect', collectAmount: 50_000 });
 
   const p = await journey.open({ as: operator });
-  await p.tap(/^All orders/);
+  await p.openTab('Orders');
   await p.sees('Cash from Mẹ');
   await p.checkScreen('console-orders');
   await p.tap('Filter');

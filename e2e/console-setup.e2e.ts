@@ -34,6 +34,7 @@ test('a new operator adds a supplier, a product and a courier, and a customer or
   await operator.checkScreen('console-supplier-form');
   await operator.tap('Save');
   await operator.sees('No products yet');
+  await operator.sees('028 3822 1234');
   await operator.tap('Approve');
   await operator.checkScreen('console-approve');
   await sheet(operator, 'Kẹo Cô Ba').getByRole('button', { name: 'Approve' }).click();
@@ -70,6 +71,7 @@ test('a new operator adds a supplier, a product and a courier, and a customer or
   await operator.tap(/^Tuấn/);
   await operator.checkScreen('console-person');
   await operator.tap('Make a courier');
+  await operator.checkScreen('console-grant');
   await operator.tap('Grant the role');
   await operator.sees('Tuấn is now a courier');
   await courier.page.getByRole('switch', { name: 'Online' }).click();
@@ -219,6 +221,7 @@ test('an operator declines an application and revokes a role, and nobody else ge
     await other.page.goto(`/operator/${page}`);
     await other.sees('This page is for operators');
   }
+  await other.checkScreen('console-refused');
 });
 
 test.each([

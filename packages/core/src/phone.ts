@@ -11,5 +11,5 @@ export function parsePhone(typed: string): string | undefined {
 
 /** `+84905550142` as people write it: `090 555 0142`. */
 export function formatPhone(e164: string): string {
-  return e164.replace(/^\+84/, '0').replace(/^(\d{3})(\d{3})(\d+)$/, '$1 $2 $3');
+  return e164.replace(/^\+84/, '0').replace(/^(\d{3})(\d{4}(?=\d{4})|\d{3})(\d+)$/, '$1 $2 $3');
 }

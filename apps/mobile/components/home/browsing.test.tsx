@@ -16,7 +16,8 @@ test('a search from Home narrows by tag and leads to a product that can be share
 
   await screen.findByRole('link', { name: /Bubble milk tea/ });
   await tap('Gift');
-  await waitFor(() => expect(screen.queryByRole('link', { name: /Bubble milk tea/ })).toBeNull());
+  await screen.findByRole('button', { name: 'Gift', selected: true });
+  await waitFor(() => expect(screen.queryAllByText('Bubble milk tea').length).toBe(0));
   await tap(/West Lake lotus tea/, 'link');
   await screen.findByText('18 in stock');
   await tap('One more West Lake lotus tea');

@@ -1,7 +1,7 @@
 import { hasEnded, LIMITS, type Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { lazy, Suspense, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useOrders } from '@/api/orders';
@@ -19,6 +19,10 @@ import { Heading, Text } from '@/components/ui/Text';
 import { orderAgain } from '@/components/wizard/entry';
 import { useQueuedOrders } from '@/stores/outbox';
 import { useUser } from '@/stores/session';
+
+const AllOrders = lazy(async () => ({
+  default: (await import('@/components/operator/orders/AllOrdersScreen')).AllOrdersScreen,
+}));
 
 function Entry({ order }: { order: Order }): ReactElement {
   const { t } = useLingui();
@@ -90,7 +94,7 @@ function NoOrders(): ReactElement {
   );
 }
 
-export function OrdersScreen(): ReactElement {
+function OwnOrders(): ReactElement {
   const { t } = useLingui();
   const active = useOrders('active');
   const past = useOrders('past');
@@ -125,6 +129,15 @@ export function OrdersScreen(): ReactElement {
         empty={active.data?.length === 0 && queued === 0 && <NoOrders />}
       />
     </Screen>
+  );
+}
+
+export function OrdersScreen(): ReactElement {
+  if (useUser()?.role !== 'operator') return <OwnOrders />;
+  return (
+    <Suspense>
+      <AllOrders />
+    </Suspense>
   );
 }
 

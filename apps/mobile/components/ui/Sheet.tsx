@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -17,10 +17,20 @@ interface Props {
   footer?: ReactNode;
 }
 
+/** Tells a sheet that another lies over it. */
+const Cover = createContext<((covered: boolean) => void) | undefined>(undefined);
+
 /** Its content is mounted only while it is open. */
 export function Sheet({ open, onClose, title, children, footer }: Props): ReactElement | null {
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
+  const [covered, setCovered] = useState(false);
+  const coverOuter = use(Cover);
+  useEffect(() => {
+    if (!open) return;
+    coverOuter?.(true);
+    return () => coverOuter?.(false);
+  }, [open, coverOuter]);
   if (!open) return null;
 
   const handle = (
@@ -38,6 +48,8 @@ export function Sheet({ open, onClose, title, children, footer }: Props): ReactE
       // On web, focus is trapped only once an animation has ended.
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
+      // On web a covered sheet stops being a dialog, but stays in the page.
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
     >
       <View
@@ -51,7 +63,9 @@ export function Sheet({ open, onClose, title, children, footer }: Props): ReactE
           <SheetDrag handle={handle} onDismiss={onClose}>
             <View style={styles.body(insets.bottom)}>
               <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-                <View style={styles.content}>{children}</View>
+                <View style={styles.content}>
+                  <Cover value={setCovered}>{children}</Cover>
+                </View>
               </ScrollView>
               {footer && <View style={styles.footer}>{footer}</View>}
             </View>

@@ -17,7 +17,7 @@ import { AreaSheet } from './AreaSheet';
 
 function AreaSwitch({ area }: { area: ServiceArea }): ReactElement {
   const { t } = useLingui();
-  const { mutate, isPending } = useMutation({
+  const { mutate } = useMutation({
     mutationFn: (active: boolean) => switchArea(area.id, active),
     onError: (error) => toast.error(errorText(error)),
   });
@@ -27,7 +27,7 @@ function AreaSwitch({ area }: { area: ServiceArea }): ReactElement {
         label={area.name}
         hint={area.active ? t`On: taking orders` : t`Off: no new orders`}
         value={area.active}
-        disabled={isPending}
+
         onChange={mutate}
       />
     </Box>

@@ -71,7 +71,7 @@ function Case({ order }: { order: Order }): ReactElement {
         />
       )}
       {step === 'return' && settlement && <ReturnCashSheet settlement={settlement} onClose={close} />}
-      {step === 'cancel' && <CancelAndRefundSheet order={order} onClose={close} />}
+      {step === 'cancel' && !hasEnded(order.status) && <CancelAndRefundSheet order={order} onClose={close} />}
     </>
   );
 }
