@@ -21,8 +21,7 @@ beforeEach(async () => {
   customer = await standIn.api.signIn(PHONES.customer);
 });
 
-const goOnline = async () =>
-  fireEvent(await screen.findByRole('switch', { name: 'Online' }), 'valueChange', true);
+const goOnline = async () => fireEvent(await screen.findByLabelText('Online'), 'valueChange', true);
 const read = ({ id }) => customer.api.get(`/orders/${id}`);
 const synced = () => waitFor(() => expect(useOutbox.getState().entries).toEqual([]));
 

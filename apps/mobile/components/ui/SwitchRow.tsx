@@ -31,7 +31,8 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Props): Re
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        // Unlike View, Switch does not turn `aria-label` into a name on a phone.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
