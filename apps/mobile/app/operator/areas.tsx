@@ -1,4 +1,3 @@
-import { AreasScreen } from '@/components/operator/areas/AreasScreen';
-import { operatorOnly } from '@/components/operator/operator-only';
+import { operatorPage } from '@/components/operator/operator-page';
 
-export default operatorOnly(AreasScreen);
+export default operatorPage('areas');

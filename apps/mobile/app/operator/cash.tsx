@@ -1,4 +1,3 @@
-import { CashScreen } from '@/components/operator/money/CashScreen';
-import { operatorOnly } from '@/components/operator/operator-only';
+import { operatorPage } from '@/components/operator/operator-page';
 
-export default operatorOnly(CashScreen);
+export default operatorPage('cash');

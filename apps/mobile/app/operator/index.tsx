@@ -1,4 +1,3 @@
-import { OperatorHomeScreen } from '@/components/operator/OperatorHomeScreen';
-import { operatorOnly } from '@/components/operator/operator-only';
+import { operatorPage } from '@/components/operator/operator-page';
 
-export default operatorOnly(OperatorHomeScreen);
+export default operatorPage('overview');

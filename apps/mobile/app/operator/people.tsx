@@ -1,4 +1,3 @@
-import { PeopleScreen } from '@/components/operator/people/PeopleScreen';
-import { operatorOnly } from '@/components/operator/operator-only';
+import { operatorPage } from '@/components/operator/operator-page';
 
-export default operatorOnly(PeopleScreen);
+export default operatorPage('people');

@@ -1,6 +1,7 @@
 import { lazy, Suspense, type ReactElement } from 'react';
 
 import { HomeScreen } from '@/components/home/HomeScreen';
+import { operatorPage } from '@/components/operator/operator-page';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useUser } from '@/stores/session';
@@ -10,9 +11,7 @@ const homes = {
   courier: lazy(async () => ({
     default: (await import('@/components/courier/CourierHomeScreen')).CourierHomeScreen,
   })),
-  operator: lazy(async () => ({
-    default: (await import('@/components/operator/OperatorHomeScreen')).OperatorHomeScreen,
-  })),
+  operator: operatorPage('overview'),
 };
 
 export function RoleHome(): ReactElement {

@@ -1,10 +1,11 @@
 import { hasEnded, LIMITS, type Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useOrders } from '@/api/orders';
+import { operatorPage } from '@/components/operator/operator-page';
 import { QueuedOrders } from '@/components/outbox/QueuedOrders';
 import { orderPath } from '@/components/tracking/order-path';
 import { OrderRow } from '@/components/tracking/OrderRow';
@@ -20,9 +21,7 @@ import { orderAgain } from '@/components/wizard/entry';
 import { useQueuedOrders } from '@/stores/outbox';
 import { useUser } from '@/stores/session';
 
-const AllOrders = lazy(async () => ({
-  default: (await import('@/components/operator/orders/AllOrdersScreen')).AllOrdersScreen,
-}));
+const AllOrders = operatorPage('orders');
 
 function Entry({ order }: { order: Order }): ReactElement {
   const { t } = useLingui();
@@ -133,12 +132,7 @@ function OwnOrders(): ReactElement {
 }
 
 export function OrdersScreen(): ReactElement {
-  if (useUser()?.role !== 'operator') return <OwnOrders />;
-  return (
-    <Suspense>
-      <AllOrders />
-    </Suspense>
-  );
+  return useUser()?.role === 'operator' ? <AllOrders /> : <OwnOrders />;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -1,4 +1,3 @@
-import { CourierLedgerScreen } from '@/components/operator/money/CourierLedgerScreen';
-import { operatorOnly } from '@/components/operator/operator-only';
+import { operatorPage } from '@/components/operator/operator-page';
 
-export default operatorOnly(CourierLedgerScreen);
+export default operatorPage('courier');

@@ -1,4 +1,3 @@
-import { CourierBalancesScreen } from '@/components/operator/money/CourierBalancesScreen';
-import { operatorOnly } from '@/components/operator/operator-only';
+import { operatorPage } from '@/components/operator/operator-page';
 
-export default operatorOnly(CourierBalancesScreen);
+export default operatorPage('couriers');

@@ -1,4 +1,3 @@
-import { OrderCaseScreen } from '@/components/operator/orders/OrderCaseScreen';
-import { operatorOnly } from '@/components/operator/operator-only';
+import { operatorPage } from '@/components/operator/operator-page';
 
-export default operatorOnly(OrderCaseScreen);
+export default operatorPage('order');

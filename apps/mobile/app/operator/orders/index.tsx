@@ -1,4 +1,3 @@
-import { AllOrdersScreen } from '@/components/operator/orders/AllOrdersScreen';
-import { operatorOnly } from '@/components/operator/operator-only';
+import { operatorPage } from '@/components/operator/operator-page';
 
-export default operatorOnly(AllOrdersScreen);
+export default operatorPage('orders');

@@ -1,4 +1,3 @@
-import { SupplierScreen } from '@/components/operator/suppliers/SupplierScreen';
-import { operatorOnly } from '@/components/operator/operator-only';
+import { operatorPage } from '@/components/operator/operator-page';
 
-export default operatorOnly(SupplierScreen);
+export default operatorPage('supplier');

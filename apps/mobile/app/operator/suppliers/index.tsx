@@ -1,4 +1,3 @@
-import { SuppliersScreen } from '@/components/operator/suppliers/SuppliersScreen';
-import { operatorOnly } from '@/components/operator/operator-only';
+import { operatorPage } from '@/components/operator/operator-page';
 
-export default operatorOnly(SuppliersScreen);
+export default operatorPage('suppliers');
