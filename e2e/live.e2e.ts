@@ -2,6 +2,7 @@ import type { Order } from '@errand/core';
 import type { Page, Request } from 'playwright-core';
 import { expect, test } from 'vitest';
 
+import { PHONES } from './support/api';
 import { signInBoth } from './support/courier';
 import { startJourney } from './support/journey';
 import { rideTo } from './support/rides';
@@ -128,4 +129,48 @@ test('an event is announced once among tabs and reloads, and not at all with the
   await reached(page, 'At the pick-up');
   await page.waitForTimeout(1000);
   expect(await despiteSwitch()).toBe(false);
+});
+
+test("a window that is not in front raises the browser's own notification, whose click opens the order", async () => {
+  const journey = await startJourney();
+  const { customer, courier } = await signInBoth(journey);
+  const order = await customer.api.order();
+  const { page } = await journey.open({ as: customer, path: 'about:blank' });
+  // Headless Chromium always has the focus and shows no notifications.
+  await page.addInitScript(`
+    document.hasFocus = () => false;
+    window.Notification = class {
+      static permission = 'granted';
+      constructor(title, options) { window.raised = Object.assign(this, { title }, options) }
+      close() {}
+    };
+  `);
+  await Promise.all([heldPoll(page), page.goto('/wallet')]);
+  await courier.api.accept(order);
+  await page.waitForFunction('window.raised');
+  expect(await page.evaluate('[raised.title, raised.body]')).toEqual([
+    `${courier.user.name} accepted your order`,
+    'Parcel for Mẹ',
+  ]);
+  await page.evaluate('raised.onclick()');
+  await page.waitForURL(`**/order/${order.id}`);
+});
+
+test('a customer who is made a courier gets the courier screens, then news of a job, without a reload', async () => {
+  const journey = await startJourney();
+  const operator = await journey.api.signIn(PHONES.operator);
+  const applicant = await journey.api.signIn('0912345678', 'Tuấn');
+  const person = await journey.open({ as: applicant, path: 'about:blank' });
+  await Promise.all([heldPoll(person.page), person.page.goto('/')]);
+
+  await operator.api.send('PATCH', `/operator/users/${applicant.user.id}`, {
+    role: 'courier',
+    vehicle: 'Honda Wave',
+  });
+  await person.sees('You can now take jobs as a courier');
+  await person.page.getByRole('switch', { name: 'Online' }).click();
+  await person.sees('You get jobs within 5 km.');
+  await (await journey.api.signIn(PHONES.customer)).api.order();
+  await person.sees(/New job nearby for 20,000/);
+  await person.button('Accept').waitFor();
 });

@@ -1,5 +1,5 @@
 import { router, usePathname, type Href } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { onNoticeTap } from '@/lib/notices';
 import { useUser } from '@/stores/session';
@@ -12,14 +12,17 @@ import type { PushChannel } from './push-channel';
 export function usePush(): void {
   const userId = useUser()?.id;
   const pathname = usePathname();
-  const isShown = useEffectEvent((path: string) => path === pathname);
+  const shownPath = useRef(pathname);
+  useEffect(() => {
+    shownPath.current = pathname;
+  }, [pathname]);
 
   useEffect(() => {
     if (!userId) return;
     const pages: Pages = {
-      isShown: (path) => isShown(path),
+      isShown: (path) => path === shownPath.current,
       open: (path) => {
-        if (!isShown(path)) router.push(path as Href);
+        if (path !== shownPath.current) router.push(path as Href);
       },
     };
     const channel: PushChannel = new PollChannel(userId);
