@@ -7,8 +7,7 @@ const GIVE_UP_MS = 120_000;
 const RETRY_MS = 100;
 const REPLIES_IGNORED_PERCENT = 10;
 
-export type Answer<Body> =
-  { ok: true; body: Body } | { ok: false; code: string; details?: { orderId?: string } };
+type Answer<Body> = { ok: true; body: Body } | { ok: false; code: string; details?: { orderId?: string } };
 
 export interface Traffic {
   urls: string[];

@@ -6,8 +6,8 @@ import {
   SANDBOX_CARDS,
   sellsCatalogueGoods,
   stopsToAskFor,
-} from '@errand/core';
-import type { NewCard, Order, OrderRequest, PaymentMethod, PaymentResult } from '@errand/core';
+} from '../packages/core/src';
+import type { NewCard, Order, OrderRequest, PaymentMethod, PaymentResult } from '../packages/core/src';
 import type { Client } from './client';
 import type { Dice } from '../apps/server/src/testing/dice';
 import { SHOP } from '../apps/server/src/testing/requests';

@@ -25,7 +25,7 @@ const MISHAPS: Mishap[] = ['lose_request', 'refuse', 'lose_reply', 'error'];
 const KILLS_PER_DATABASE_CRASH = 10;
 const PATIENCE_MS = 90_000;
 
-export interface Plan {
+interface Plan {
   dialect: Database['dialect'];
   kills: number;
   dice: Dice;

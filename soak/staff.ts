@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { mayRelease, needsPhoto, nextCourierStep } from '@errand/core';
+import { mayRelease, needsPhoto, nextCourierStep } from '../packages/core/src';
 import type {
   CourierState,
   CourierStep,
@@ -8,7 +8,7 @@ import type {
   OpenJob,
   Order,
   Page,
-} from '@errand/core';
+} from '../packages/core/src';
 import sharp from 'sharp';
 import { accepted } from './client';
 import type { Client } from './client';

@@ -1,4 +1,4 @@
-import type { OrderStatus, PaymentMethod, Product, Session, Supplier } from '@errand/core';
+import type { OrderStatus, PaymentMethod, Product, Session, Supplier } from '../packages/core/src';
 import { AREA, SHOP } from '../apps/server/src/testing/requests';
 import { Client, accepted } from './client';
 import type { Traffic } from './client';
