@@ -39,7 +39,7 @@ test('a 301-character note jams no other service, leaks into none, and is kept',
   await p.field('Weight').fill('1.5');
   await p.tap('Continue');
   await choosePlace(p, 'Pick up where?', 'Chợ Bến Thành');
-  await p.sees('Mẹ · 0905550142');
+  await p.sees('Mẹ · 090 555 0142');
   await p.tap('Review');
   await p.tap(FIND_COURIER);
   const order = await trackedOrder(p, customer);

@@ -32,13 +32,15 @@ export function useOrders(scope: 'active' | 'past'): PagedQuery<Order> {
   return usePagedQuery(keys.orderList(scope), '/orders', { scope });
 }
 
+export async function loadOrder(id: string): Promise<Order> {
+  const order = await api.get<Order>(`/orders/${encodeURIComponent(id)}`);
+  return newer(queryClient.getQueryData(keys.order(id)), order);
+}
+
 export function useOrder(id: string): UseQueryResult<Order> {
   return useQuery({
     queryKey: keys.order(id),
-    queryFn: async () => {
-      const order = await api.get<Order>(`/orders/${encodeURIComponent(id)}`);
-      return newer(queryClient.getQueryData(keys.order(id)), order);
-    },
+    queryFn: () => loadOrder(id),
     initialData: () => listedOrder(id),
     initialDataUpdatedAt: 0,
   });

@@ -18,7 +18,7 @@ import {
 import { api } from './client';
 import { useConfig } from './config';
 import { keys } from './keys';
-import { storeOrder } from './orders';
+import { loadOrder, storeOrder } from './orders';
 import { queryClient } from './query-client';
 import { refreshWallet } from './wallet';
 
@@ -47,7 +47,7 @@ export function useRemoveCard(): UseMutationResult<unknown, Error, string> {
 }
 
 export async function fetchOrder(id: string): Promise<Order> {
-  const order = await api.get<Order>(`/orders/${id}`);
+  const order = await loadOrder(id);
   storeOrder(order);
   return order;
 }
@@ -68,7 +68,7 @@ export async function payOrder(request: PaymentRequest): Promise<PaymentResult> 
 export function useOrderBeingPaid(id: string | undefined): Order | undefined {
   return useQuery({
     queryKey: keys.order(id ?? ''),
-    queryFn: id ? () => api.get<Order>(`/orders/${id}`) : skipToken,
+    queryFn: id ? () => loadOrder(id) : skipToken,
     refetchInterval: ({ state }) => (state.data?.pendingPayment || state.error ? RECHECK_MS : false),
   }).data;
 }

@@ -1,5 +1,6 @@
 import type { CardDesign, LatLng, OrderType, PackageSize, StopKind } from '@errand/core';
 
+import { newId } from '@/lib/ids';
 import { discardPhoto } from '@/lib/photo-files';
 
 import { createUserStore } from './user-store';
@@ -26,6 +27,8 @@ export interface BasketLine {
 
 /** An order as it is being typed. Each service has its own, and reads only the fields that it asks for. */
 export interface Draft {
+  /** The outbox makes one order of one id. Left empty, it is given anew with the next edit. */
+  id: string;
   basket: BasketLine[];
   supplier: (NamedPoint & { name: string }) | null;
   list: { text: string; qty: number }[];
@@ -64,6 +67,7 @@ interface DraftState {
 const BLANK_STOP: DraftStop = { place: null, contactName: '', contactPhone: '', directions: '' };
 
 export const BLANK_DRAFT: Draft = {
+  id: '',
   basket: [],
   supplier: null,
   list: [{ text: '', qty: 1 }],
@@ -97,7 +101,9 @@ export function useDraft<Part>(type: OrderType, pick: (draft: Draft) => Part): P
 }
 
 export function editDraft(type: OrderType, changes: Partial<Draft>): void {
-  useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [type]: { ...readDraft(type), ...changes } } }));
+  const draft = { ...readDraft(type), ...changes };
+  draft.id ||= newId();
+  useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [type]: draft } }));
 }
 
 export function editStop(type: OrderType, kind: StopKind, changes: Partial<DraftStop>): void {
@@ -117,8 +123,5 @@ export function noteAttempt(type: OrderType, attempt: Attempt | undefined): void
 export function clearDraft(type: OrderType): void {
   const { photo } = readDraft(type);
   if (photo) discardPhoto(photo);
-  useDrafts.setState(({ drafts, attempts }) => ({
-    drafts: { ...drafts, [type]: undefined },
-    attempts: { ...attempts, [type]: undefined },
-  }));
+  useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [type]: undefined } }));
 }

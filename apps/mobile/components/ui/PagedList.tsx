@@ -51,6 +51,8 @@ export function PagedList<Item>({
       key={columns}
       data={query.data}
       numColumns={columns}
+      // Counted in rows, and a grid's rows are tall.
+      initialNumToRender={columns > 1 ? 3 : 10}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
         <View style={columns > 1 ? styles.cell(columns, index % columns) : styles.line}>

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { keys } from '@/api/keys';
 import { queryClient } from '@/api/query-client';
-import { clearDraft, noteAttempt, readDraft, useDrafts } from '@/stores/draft';
+import { clearDraft, editDraft, noteAttempt, readDraft, useDrafts } from '@/stores/draft';
 
 import { contentsOf } from './request';
 
@@ -25,10 +25,10 @@ export function settleAttempt(type: OrderType): `/order/${string}` | '/orders' |
   const order = orderId ? queryClient.getQueryData<Order>(keys.order(orderId)) : undefined;
   if (orderId && (!order || order.status === 'draft')) return undefined;
 
-  const placed = !order || wentAhead(order);
-  // What was typed since it was sent is not thrown away.
-  if (placed && contents === contentsOf(type, readDraft(type))) clearDraft(type);
-  else noteAttempt(type, undefined);
-  if (!placed) return undefined;
+  noteAttempt(type, undefined);
+  if (order && !wentAhead(order)) return undefined;
+  // What was typed since it was sent is kept, as the start of another order.
+  if (contents === contentsOf(type, readDraft(type))) clearDraft(type);
+  else editDraft(type, { id: '' });
   return order ? `/order/${order.id}` : '/orders';
 }

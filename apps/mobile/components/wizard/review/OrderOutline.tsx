@@ -1,6 +1,7 @@
 import { parseAmount, parseWeight, type OrderType, type PaymentMethod, type Route } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { memo, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { DESIGNS } from '@/components/gift/designs';
@@ -15,6 +16,7 @@ import { Heading } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import type { Draft } from '@/stores/draft';
 
+import { AfterFirstPaint } from '../AfterFirstPaint';
 import { carriesPackage, requestOf, signatureOf } from '../request';
 import { useExits } from '../steps';
 import { StopNumber } from '../stops/StopNumber';
@@ -82,7 +84,11 @@ export const OrderMap = memo(function OrderMap({
       })),
     [type, draft, method],
   );
-  return <RouteMap stops={stops} legs={legs} style={styles.map} />;
+  return (
+    <AfterFirstPaint placeholder={<View style={styles.map} />}>
+      <RouteMap stops={stops} legs={legs} style={styles.map} />
+    </AfterFirstPaint>
+  );
 });
 
 /** Each stop, and what travels. A row leads back to where it is edited. */

@@ -22,6 +22,7 @@ import { useSingleFlight } from '@/lib/use-single-flight';
 import { choosePayWith, type PayWith } from '@/stores/draft';
 import { standInCentre } from '@/stores/location';
 
+import { AfterFirstPaint } from '../AfterFirstPaint';
 import { useExits } from '../steps';
 import { StepScreen } from '../StepScreen';
 import { pickStop } from '../stops/pick-stop';
@@ -156,7 +157,9 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
           {t`Cancel free until pickup; refunds go to your wallet.`}
         </Text>
       </Column>
-      <OrderOutline type={type} draft={draft} method={payer.method} onEditSender={askSender} />
+      <AfterFirstPaint>
+        <OrderOutline type={type} draft={draft} method={payer.method} onEditSender={askSender} />
+      </AfterFirstPaint>
       <TopUpSheet open={sheet === 'top-up'} onClose={close} short={checkout.walletShort} />
       {owing && <PaySheet order={owing} open={sheet === 'due'} onClose={close} />}
       {sheet === 'contact' && <ContactSheet onClose={close} />}

@@ -5,7 +5,6 @@ import { storeOrder } from '@/api/orders';
 import { queueOrder } from '@/api/outbox';
 import { fetchOrder, payOrder } from '@/api/payments';
 import { openBankPage } from '@/components/payment/CheckingPayment';
-import { newId } from '@/lib/ids';
 import { copyPhoto, discardPhoto } from '@/lib/photo-files';
 import { noteAttempt, readDraft, useDrafts, type Attempt } from '@/stores/draft';
 
@@ -42,7 +41,7 @@ async function newOrder(type: OrderType, contents: string, terms: Terms): Promis
   const photoUri = draft.photo && carriesPackage(type, draft) ? copyPhoto(draft.photo) : undefined;
   // Saved in the same tick as the outbox's entry, so that after a kill the draft is known to have been sent.
   noteAttempt(type, { contents });
-  const outcome = await queueOrder(request, { draftId: newId(), photoUri });
+  const outcome = await queueOrder(request, { draftId: draft.id, photoUri });
   if (outcome.status === 'waiting') return undefined;
   if (outcome.status === 'refused') {
     noteAttempt(type, undefined);

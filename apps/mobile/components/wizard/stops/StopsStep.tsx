@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { useDraft } from '@/stores/draft';
 
+import { AfterFirstPaint } from '../AfterFirstPaint';
 import { stopsSchema } from '../step-schemas';
 import { StepFooter } from '../StepFooter';
 import { StepScreen } from '../StepScreen';
@@ -74,7 +75,11 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
           )}
         </form.AppField>
       )}
-      {type === 'gift' && <CardEditor form={form} />}
+      {type === 'gift' && (
+        <AfterFirstPaint>
+          <CardEditor form={form} />
+        </AfterFirstPaint>
+      )}
     </StepScreen>
   );
 }

@@ -1,0 +1,176 @@
+import { SANDBOX_CARDS } from '@errand/core';
+import { expect, test } from 'vitest';
+
+import { signInBoth } from './support/courier';
+import { startJourney } from './support/journey';
+import type { Person } from './support/person';
+import {
+  balanceOf,
+  enterReceiver,
+  FIND_COURIER,
+  ordersOf,
+  productNamed,
+  radio,
+  searchPlace,
+  startGift,
+  TEA,
+  trackedOrder,
+} from './support/wizard';
+
+async function bankPageAfter(person: Person, button: string | RegExp) {
+  const [page] = await Promise.all([person.page.context().waitForEvent('page'), person.tap(button)]);
+  return page;
+}
+
+test('editing a gift after a declined card discards its draft, and a saved card pays the new one and can be removed', async () => {
+  const journey = await startJourney();
+  const { customer } = await signInBoth(journey);
+  const card = { number: SANDBOX_CARDS.succeeds, expMonth: 12, expYear: 2099, cvc: '123', save: true };
+  await customer.api.post('/wallet/topup', { amount: 10_000, card });
+  const p = await journey.open({ as: customer });
+  await startGift(p);
+  await p.tap('Review');
+  await radio(p, /Another card/).click();
+  await p.tap('Declined');
+  await p.tap(FIND_COURIER);
+  await p.sees('Your card was declined');
+  await p.tap('Back');
+  await p.field('Note (optional)').fill('Suýt quên lời chúc');
+  await p.tap('Review');
+  await radio(p, /Visa ending 4242/).click();
+  await p.tap(FIND_COURIER);
+  await trackedOrder(p, customer);
+  expect(await ordersOf(customer)).toMatchObject([
+    { status: 'searching', note: 'Suýt quên lời chúc' },
+    { status: 'cancelled' },
+  ]);
+
+  await p.page.goto('/profile');
+  await p.tap('Remove Visa ending 4242');
+  await p.tap('Remove card');
+  await p.stopsSeeing('Saved cards');
+  expect(await customer.api.get('/me/cards')).toMatchObject({ items: [] });
+});
+
+test('a charge whose reply is lost is checked, settles by itself, and is made once for three taps', async () => {
+  const journey = await startJourney();
+  const { customer } = await signInBoth(journey);
+  const p = await journey.open({ as: customer });
+  await startGift(p);
+  await p.tap('Review');
+  await radio(p, /Card/).click();
+  await p.tap('Reply lost');
+  await p.button(FIND_COURIER).evaluate((button) => [button.click(), button.click(), button.click()]);
+  await p.sees('Checking payment');
+  expect((await trackedOrder(p, customer)).receipt).toMatchObject([{ method: 'card', amount: 270_000 }]);
+  expect(await ordersOf(customer)).toHaveLength(1);
+});
+
+test("the bank's page declines once, then confirms a payment that was pending across a reload", async () => {
+  const journey = await startJourney();
+  const { customer } = await signInBoth(journey);
+  const p = await journey.open({ as: customer });
+  await startGift(p);
+  await p.tap('Review');
+  await radio(p, /Card/).click();
+  await p.tap('Bank confirms');
+  const first = await bankPageAfter(p, FIND_COURIER);
+  await first.getByRole('button', { name: /Decline/ }).click();
+  await first.getByText('Payment not made').waitFor();
+  await first.close();
+  await p.sees('Your bank did not confirm the payment');
+
+  await (await bankPageAfter(p, FIND_COURIER)).close();
+  await p.page.reload();
+  await p.sees('Checking payment');
+  await p.checkScreen('gift-checking');
+  await (await bankPageAfter(p, "Open the bank's page")).getByRole('button', { name: /Approve/ }).click();
+  expect((await trackedOrder(p, customer)).receipt).toHaveLength(1);
+  expect(await ordersOf(customer)).toHaveLength(1);
+});
+
+test('a wallet payment and a top-up whose replies are lost each move the money once', async () => {
+  const journey = await startJourney();
+  const customer = await journey.api.signIn('0912345678', 'Linh');
+  const p = await journey.open({ as: customer, path: `/product/${(await productNamed(customer, TEA)).id}` });
+  for (const path of ['**/api/wallet/topup', '**/api/payments'])
+    await p.page.route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await p.tap('Gift this');
+  await enterReceiver(p);
+  await p.tap('Review');
+  await radio(p, /Wallet/).click();
+  await p.tap('Top up and carry on');
+  await p.tap(/^500,000/);
+  await p.tap('Succeeds');
+  await p.tap(/^Top up 500,000/);
+  await p.sees('Errand cannot be reached');
+  await p.tap(/^Top up 500,000/);
+  await p.tap(FIND_COURIER);
+  await trackedOrder(p, customer);
+  expect(await balanceOf(customer)).toBe(230_000);
+});
+
+test('a server that takes no cards offers neither card nor top-up', async () => {
+  const journey = await startJourney();
+  const customer = await journey.api.signIn('0912345678', 'Linh');
+  const config = { ...(await journey.api.get<object>('/config')), paymentMethods: ['wallet', 'cash'] };
+  const p = await journey.open({ as: customer, path: 'about:blank' });
+  await p.page.route('**/api/config', (route) => route.fulfill({ json: config }));
+  await p.page.goto('/');
+  await startGift(p);
+  await p.tap('Review');
+  await radio(p, /Wallet/).click();
+  await p.sees('Choose cash for this order.');
+  expect(await p.page.getByRole('radio').count()).toBe(2);
+  expect(await p.button(/Top up/).count()).toBe(0);
+});
+
+test('an unpaid gift is turned to cash from its own page, and the wizard then starts afresh', async () => {
+  const journey = await startJourney();
+  const { customer } = await signInBoth(journey);
+  const p = await journey.open({ as: customer });
+  await startGift(p);
+  await p.tap('Review');
+  await radio(p, /Card/).click();
+  await p.tap('Declined');
+  await p.tap(FIND_COURIER);
+  await p.sees('Your card was declined');
+  await p.page.goto(`/order/${(await ordersOf(customer))[0]?.id}`);
+  await p.tap(/^Pay 270,000/);
+  await radio(p, /Cash/).click();
+  await p.tap('Choose where you pay');
+  await searchPlace(p, 'Ga Sài Gòn');
+  await p.tap(/^Find courier · 285,000/);
+  expect(await trackedOrder(p, customer)).toMatchObject({ paymentMethod: 'cash', total: 285_000 });
+
+  await p.tap('Back');
+  await p.tap('Send a gift');
+  await p.button(`Add ${TEA}`).waitFor();
+  expect(await p.button('Continue').isDisabled()).toBe(true);
+});
+
+test('a top-up that waits for the bank outlives a reload, and a payment that waits can be given up for another', async () => {
+  const journey = await startJourney();
+  const customer = await journey.api.signIn('0912345678', 'Linh');
+  const p = await journey.open({ as: customer });
+  await startGift(p);
+  await p.tap('Review');
+  await p.tap('Bank confirms');
+  await (await bankPageAfter(p, FIND_COURIER)).close();
+  await p.tap('Pay another way');
+  await radio(p, /Wallet/).click();
+  await p.tap('Top up and carry on');
+  await p.tap('Bank confirms');
+  await (await bankPageAfter(p, /^Top up 270,000/)).close();
+
+  await p.page.reload();
+  await p.tap('Top up and carry on');
+  await (await bankPageAfter(p, "Open the bank's page")).getByRole('button', { name: /Approve/ }).click();
+  await p.tap(FIND_COURIER);
+  await trackedOrder(p, customer);
+  expect(await ordersOf(customer)).toMatchObject([
+    { status: 'searching', paymentMethod: 'wallet' },
+    { status: 'cancelled' },
+  ]);
+  expect(await balanceOf(customer)).toBe(0);
+});
