@@ -147,7 +147,7 @@ test("a window that is not in front raises the browser's own notification, whose
   `);
   await Promise.all([heldPoll(page), page.goto('/wallet')]);
   await courier.api.accept(order);
-  await page.waitForFunction('window.raised');
+  await expect.poll(() => page.evaluate('Boolean(window.raised)'), { timeout: 15_000 }).toBe(true);
   expect(await page.evaluate('[raised.title, raised.body]')).toEqual([
     `${courier.user.name} accepted your order`,
     'Parcel for Mẹ',

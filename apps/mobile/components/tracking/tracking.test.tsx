@@ -1,11 +1,11 @@
+import type { Page, Product } from '@errand/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Linking, Share } from 'react-native';
 
 import { useAnnounced } from '@/stores/announced';
-import { openApp, PHONES, standIn, tap, type } from '@/testing/app';
+import { openApp, PHONES, PLACES, RECEIVER, standIn, tap, type } from '@/testing/app';
 
-import { DROPOFF, oneGift, paidByWallet } from '../../../../e2e/support/courier';
 import { rideTo } from '../../../../e2e/support/rides';
 
 const scheduled = jest.mocked(Notifications.scheduleNotificationAsync);
@@ -63,14 +63,15 @@ test('where the phone forbids notifications, the news is a toast', async () => {
 
 test("the share sheet gets a gift's link, and a review that gives nothing private away", async () => {
   const { customer, courier } = await signInBoth();
-  const gift = {
+  const { items } = await customer.api.get<Page<Product>>('/products?tags=gift');
+  const order = await customer.api.order({
     type: 'gift',
     paymentMethod: 'wallet',
-    stops: [DROPOFF],
-    items: await oneGift(customer),
+    stops: [{ kind: 'dropoff', ...PLACES.tanDinh, ...RECEIVER }],
+    items: [{ productId: items[0]!.id, qty: 1 }],
     note: 'Con thương mẹ',
-  };
-  const order = await paidByWallet(customer, await customer.api.order(gift as object));
+  });
+  await customer.api.post('/payments', { orderId: order.id, method: 'wallet' });
   await rideTo(courier, await courier.api.accept(order), 'delivered');
   openApp({ as: customer, path: `/order/${order.id}` });
 

@@ -1,4 +1,4 @@
-import { nameIn, type Order, type OrderRequest, type OrderStatus, type OrderType } from '@errand/core';
+import { nameIn, type OrderRequest, type OrderStatus, type OrderType } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
 import type { EmojiName } from '@/components/ui/Emoji';
