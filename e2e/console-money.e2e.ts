@@ -129,6 +129,13 @@ test("a courier's refused step reaches the operator as a dispute, with its photo
   await expect
     .poll(() => photo.evaluate((image) => image.naturalWidth), { timeout: 15_000 })
     .toBeGreaterThan(0);
+
+  await p.page.keyboard.press('Escape');
+  await p.tap('Book this amount');
+  await p.checkScreen('console-book');
+  await p.tap('Book it');
+  await p.button('Return the cash').waitFor();
+  expect((await customer.api.get<Order>(`/orders/${order.id}`)).settlement?.amount).toBe(200_000);
 });
 
 test("a courier's account is settled only at the figure that the operator saw", async () => {

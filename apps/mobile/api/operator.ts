@@ -70,6 +70,10 @@ export function resolveProblems(orderId: string): Promise<Order> {
   return refreshing(api.post(`/operator/orders/${orderId}/resolve`));
 }
 
+export function upholdClaim(orderId: string, problemId: string): Promise<Order> {
+  return refreshing(postOnce(`/operator/orders/${orderId}/uphold`, { problemId }));
+}
+
 export function cancelAsOperator(orderId: string, request: CancelRequest): Promise<Order> {
   return refreshing(postOnce(`/orders/${orderId}/cancel`, request));
 }

@@ -3,6 +3,7 @@ import { TIMINGS } from './limits';
 import { unaskedCeiling } from './pricing';
 import type { LatLng, Route } from './schemas/city';
 import type { OrderType, PaymentMethod } from './schemas/orderRequest';
+import type { Order, Problem } from './schemas/orders';
 import { cashStopKind } from './services';
 import { COURIER_STATUSES, isCarrying, isFetching, isOnTheRoad } from './status';
 import type { CourierStatus, OrderStatus } from './status';
@@ -53,6 +54,19 @@ export function needsApproval(
   goods: number,
 ): boolean {
   return goods > Math.max(unaskedCeiling(order.goodsEstimate), order.approvedGoods ?? 0);
+}
+
+/** Whether a disputed amount can still be booked: its order was cancelled before it recorded one of that kind. */
+export function mayUphold(
+  order: JobState & Pick<Order, 'goodsActual' | 'settlement'>,
+  claim: Problem,
+): boolean {
+  const unrecorded: Partial<Record<Problem['kind'], boolean>> = {
+    refused_cash: owesCash(order),
+    refused_receipt: order.type === 'purchase' && order.goodsActual === undefined,
+    refused_collection: order.type === 'collect' && !order.settlement,
+  };
+  return order.status === 'cancelled' && !claim.resolvedAt && unrecorded[claim.kind] === true;
 }
 
 const STOP_DWELL_S = 120;

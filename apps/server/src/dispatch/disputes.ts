@@ -1,12 +1,18 @@
+import { mayUphold } from '@errand/core';
 import type { Problem, StatusRequest } from '@errand/core';
+import { isoTime } from '../db/values';
 import { commit } from '../events/change';
-import { InvalidInput, Refusal } from '../http/refusal';
+import type { Change } from '../events/change';
+import { InvalidInput, Refusal, found } from '../http/refusal';
 import type { OrderRouteRequest } from '../orders/acting';
 import { flagOrder } from '../orders/problems';
 import { changeOrder } from '../orders/store';
 import type { OrderRecord } from '../orders/store';
+import { applyPayment } from '../payments/orderPayment';
 import { attachPhoto } from '../photos/photos';
 import type { Services } from '../services';
+import { addCourierEntry } from './courierAccount';
+import { recordCollection } from './steps';
 
 type Claim = Pick<Problem, 'kind' | 'amount' | 'photoId'>;
 
@@ -46,4 +52,21 @@ export async function keepClaimIfRefused(
     }
     throw error;
   }
+}
+
+/** The operator believes the courier, so the money goes on the books as if the step had come in time. */
+export async function upholdClaim(change: Change, order: OrderRecord, problemId: string): Promise<void> {
+  const claim = found(order.problems.find(({ id }) => id === problemId));
+  if (!mayUphold(order, claim)) throw new Refusal('wrong_status', { status: order.status });
+  const amount = found(claim.amount);
+  claim.resolvedAt = isoTime(change.now);
+
+  if (claim.kind === 'refused_collection') return recordCollection(change, order, claim.byUserId, amount);
+  if (claim.kind === 'refused_receipt') {
+    order.goodsActual = amount;
+    return addCourierEntry(change, order, 'goods_paid', amount);
+  }
+  order.cashTakenAt = claim.at;
+  await addCourierEntry(change, order, 'cash_taken', amount);
+  await applyPayment(change, order, 'cash', amount);
 }

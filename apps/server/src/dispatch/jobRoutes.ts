@@ -1,5 +1,6 @@
 import {
   cashRequestSchema,
+  idField,
   idParamsSchema,
   okSchema,
   orderSchema,
@@ -19,7 +20,7 @@ import { showOrder } from '../orders/present';
 import { readOrder } from '../orders/store';
 import type { Services } from '../services';
 import { acceptJob, releaseJob } from './assignment';
-import { claimOf, keepClaimIfRefused } from './disputes';
+import { claimOf, keepClaimIfRefused, upholdClaim } from './disputes';
 import { positionOf } from './positions';
 import { decidePrice, requestPrice } from './priceApproval';
 import { takeCash, takeStep } from './steps';
@@ -115,6 +116,25 @@ export function jobRoutes(api: Api, services: Services): void {
         releaseJob(change, order, request.caller, request.body.reason),
       );
       return OK;
+    },
+  );
+
+  api.post(
+    '/operator/orders/:id/uphold',
+    {
+      config: { access: 'operator' },
+      schema: {
+        summary: "Book a courier's disputed amount on a cancelled order",
+        params,
+        body: z.object({ problemId: idField }),
+        response,
+      },
+    },
+    async (request) => {
+      await actOnOrder(services, request, (change, order) =>
+        upholdClaim(change, order, request.body.problemId),
+      );
+      return showOrder(services, request, request.params.id);
     },
   );
 

@@ -158,6 +158,37 @@ describe('steps', () => {
     expect((await flagged()).items).toEqual([]);
   });
 
+  test.each([
+    ['cash', delivery(), 'cash', { amount: 35_000 }, { net: 35_000, balance: 635_000 }],
+    [
+      'receipt',
+      purchase(),
+      'status',
+      { status: 'picked_up', goodsActual: 190_000 },
+      { net: -190_000, balance: 600_000 },
+    ],
+    [
+      'collection',
+      collect(),
+      'status',
+      { status: 'delivered', collectedAmount: 200_000 },
+      { net: 0, balance: 600_000, held: 200_000 },
+    ],
+  ])('an operator books a disputed %s, once', async (_kind, request, action, step, books) => {
+    const { world, customer, courier } = await cast();
+    const order = await courier.ride(await customer.placeAndPay(request), 'at_pickup');
+    await customer.post(`/orders/${order.id}/cancel`);
+    await courier.attempt(`/orders/${order.id}/${action}`, step);
+    const problemId = (await world.operator.order(order)).problems[0].id;
+    const uphold = () => world.operator.attempt(`/operator/orders/${order.id}/uphold`, { problemId });
+    expect((await Promise.all([uphold(), uphold()])).sort()).toEqual(['ok', 'wrong_status']);
+
+    const { settlement, flagged } = await world.operator.order(order);
+    const { net } = await courier.get('/couriers/account');
+    expect({ net, balance: await customer.balance(), held: settlement?.amount }).toEqual(books);
+    expect([flagged, await world.audit()]).toEqual([false, []]);
+  });
+
   test("Can't deliver tells the customer and the operator", async () => {
     const { world, customer, courier } = await cast();
     const order = await courier.ride(await customer.place(delivery()), 'at_pickup');

@@ -24,7 +24,7 @@ async function recordPurchase(
   await addCourierEntry(change, order, 'goods_paid', goodsActual);
 }
 
-function recordCollection(
+export function recordCollection(
   { now }: Change,
   order: OrderRecord,
   courierId: string,

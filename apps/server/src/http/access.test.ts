@@ -122,6 +122,7 @@ const RULES: Record<string, Rule> = {
   'PATCH /operator/products/{id}': [OPERATOR, 'product'],
   'GET /operator/orders': [OPERATOR],
   'POST /operator/orders/{id}/resolve': [OPERATOR, 'order'],
+  'POST /operator/orders/{id}/uphold': [OPERATOR, 'order'],
   'GET /operator/settlements': [OPERATOR],
   'POST /operator/settlements/{id}/return': [OPERATOR, 'collected', { via: 'wallet' }],
   'GET /operator/couriers': [OPERATOR],

@@ -35,7 +35,7 @@ export const codeRequestSchema = z
   .refine(({ phone, email }) => (phone === undefined) !== (email === undefined), fault('phone_or_email'));
 export type CodeRequest = z.input<typeof codeRequestSchema>;
 
-export const codeField = z
+const codeField = z
   .string()
   .max(20, fault('code'))
   .transform((typed) => typed.replace(/[\s-]/g, ''))

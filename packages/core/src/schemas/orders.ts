@@ -170,7 +170,7 @@ export const operatorOrderQuerySchema = orderQuerySchema.extend({
 });
 export type OperatorOrderQuery = z.output<typeof operatorOrderQuerySchema>;
 
-export const anyAmountField = amountField(LIMITS.anyAmount);
+const anyAmountField = amountField(LIMITS.anyAmount);
 export const receiptField = amountField(LIMITS.receipt);
 export const collectedField = amountField({ min: 0, max: 2 * LIMITS.collect.max });
 
