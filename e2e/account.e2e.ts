@@ -6,8 +6,6 @@ import { startJourney } from './support/journey';
 import { rideTo } from './support/rides';
 import { choosePlace, dong, sheet } from './support/screens';
 
-const SOON = { timeout: 15_000 };
-
 test("Orders lists drafts, active and past orders, repeats one, and opens a courier's job as a job", async () => {
   const journey = await startJourney();
   const customer = await journey.api.signIn(PHONES.customer);
@@ -86,7 +84,7 @@ test('Profile changes the name, number, addresses, notifications and language, a
   await p.tap('Save');
   await p.sees('Search for the place, or put a pin on the map.');
   await p.checkScreen('profile-address');
-  await choosePlace(p, 'cho ben thanh', /^Chợ Bến Thành/);
+  await choosePlace(p, 'Choose a place', 'cho ben thanh', /^Chợ Bến Thành/);
   await p.tap('Save');
   await p.button('Remove Sạp của mẹ').waitFor();
   await p.checkScreen('profile');
@@ -110,7 +108,7 @@ test('Profile changes the name, number, addresses, notifications and language, a
   const notifications = p.page.getByRole('switch', { name: 'Notifications' });
   await notifications.click();
   await p.tap('Tiếng Việt');
-  await expect.poll(me, SOON).toMatchObject({ lang: 'vi' });
+  await expect.poll(me).toMatchObject({ lang: 'vi' });
   await p.page.reload();
   await p.sees('Địa chỉ đã lưu');
   await p.tap('English');

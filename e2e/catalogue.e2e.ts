@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 
 import { PHONES, PLACES } from './support/api';
+import { findProduct } from './support/customers';
 import { startJourney } from './support/journey';
-import { dong, findProduct, fitsWindow } from './support/screens';
+import { dong, fitsWindow } from './support/screens';
 
 const SEARCH = 'Search gifts and goods';
-const SOON = { timeout: 15_000 };
 
 const tiles = (p) => () =>
   p.page
@@ -18,16 +18,16 @@ test('check 10: "tea" with the tag "gift" lists only giftable teas, and nonsense
   await p.field(SEARCH).fill('tea');
   await p.field(SEARCH).press('Enter');
   const giftable = ['Bat Trang tea set', 'Chamomile tea', 'Da Lat oolong tea', 'West Lake lotus tea'];
-  await expect.poll(tiles(p), SOON).toEqual([...giftable, 'Bubble milk tea'].sort());
+  await expect.poll(tiles(p)).toEqual([...giftable, 'Bubble milk tea'].sort());
 
   await p.tap('Gift');
-  await expect.poll(tiles(p), SOON).toEqual(giftable);
+  await expect.poll(tiles(p)).toEqual(giftable);
   expect(await p.page.getByRole('link', { name: 'Chamomile tea' }).innerText()).toMatch(
     /Mây Ngàn.*\s+120,000\s₫/,
   );
   await p.checkScreen('search-results');
   await p.page.reload();
-  await expect.poll(tiles(p), SOON).toEqual(giftable);
+  await expect.poll(tiles(p)).toEqual(giftable);
 
   await p.field(SEARCH).fill('xqzzy');
   await p.sees('No items match');
@@ -64,10 +64,8 @@ test('Home shows the services and active orders, and suggests products while typ
   await p.checkScreen('product');
   await p.tap('Photo 3');
   await expect
-    .poll(
-      async () =>
-        Math.round((await p.page.getByRole('img', { name: 'Da Lat oolong tea' }).last().boundingBox()).x),
-      SOON,
+    .poll(async () =>
+      Math.round((await p.page.getByRole('img', { name: 'Da Lat oolong tea' }).last().boundingBox()).x),
     )
     .toBe(16);
   await p.tap('Add to order');
@@ -81,7 +79,7 @@ test('in Vietnamese, a tag chip reads in Vietnamese and finds its products', asy
   await p.checkScreen('home-vi');
   await p.tap('Cà phê');
   await expect
-    .poll(tiles(p), SOON)
+    .poll(tiles(p))
     .toEqual(['Cà phê hạt Buôn Ma Thuột', 'Cà phê rang mộc Cầu Đất', 'Cà phê sữa đá']);
   expect(await p.button('Cà phê').getAttribute('aria-pressed')).toBe('true');
 });

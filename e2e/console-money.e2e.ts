@@ -2,10 +2,10 @@ import type { Order, Wallet } from '@errand/core';
 import { expect, test } from 'vitest';
 
 import { PHONES } from './support/api';
-import { paidByWallet, signInBoth } from './support/courier';
+import { paidByWallet, signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
-import { rideTo } from './support/rides';
-import { collectedOrder, dong, sheet } from './support/screens';
+import { collectedOrder, rideTo } from './support/rides';
+import { dong, sheet } from './support/screens';
 
 const SAMPLE_BALANCE = 2_000_000;
 

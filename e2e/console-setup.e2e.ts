@@ -2,11 +2,12 @@ import type { Config, Product } from '@errand/core';
 import { expect, test } from 'vitest';
 
 import { PHONES, PLACES } from './support/api';
-import { DROPOFF, handOver, pickUp, signInBoth, takeCash } from './support/courier';
+import { handOver, pickUp, takeCash } from './support/courier';
+import { DROPOFF, findProduct, signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
-import { choosePlace, collectedOrder, dong, findProduct, fitsWindow, sheet } from './support/screens';
+import { collectedOrder } from './support/rides';
+import { choosePlace, dong, fitsWindow, sheet } from './support/screens';
 
-const SOON = { timeout: 15_000 };
 const HANOI_RING = [
   [105.8, 21],
   [105.9, 21],
@@ -30,7 +31,7 @@ test('a new operator adds a supplier, a product and a courier, and a customer or
   await operator.field('Supplier name').fill('Kẹo Cô Ba');
   await operator.field('Origin').fill('Bến Tre');
   await operator.field('Phone number').fill('028 3822 1234');
-  await choosePlace(operator, 'cho ben thanh', /^Chợ Bến Thành/);
+  await choosePlace(operator, 'Choose a place', 'cho ben thanh', /^Chợ Bến Thành/);
   await operator.checkScreen('console-supplier-form');
   await operator.tap('Save');
   await operator.sees('No products yet');
@@ -95,7 +96,7 @@ test('a new operator adds a supplier, a product and a courier, and a customer or
   await takeCash(courier);
   await handOver(courier);
   await expect
-    .poll(() => first.api.get('/operator/orders'), SOON)
+    .poll(() => first.api.get('/operator/orders'))
     .toMatchObject({
       items: [{ status: 'delivered', courier: { name: 'Tuấn' }, items: [{ name: 'Kẹo dừa sáp', qty: 1 }] }],
     });
@@ -182,7 +183,7 @@ test('an area comes from a GeoJSON file, swapped coordinates are named, and area
   expect(await customer.api.order({ stops: inHanoi })).toMatchObject({ status: 'searching' });
   await expect(customer.api.order()).rejects.toThrow('outside_area');
   await p.page.getByRole('switch', { name: city }).click();
-  await expect.poll(areas, SOON).toContain(city);
+  await expect.poll(areas).toContain(city);
 });
 
 test('an operator declines an application and revokes a role, and nobody else gets into the console', async () => {

@@ -2,19 +2,10 @@ import { formatMoney, type Order } from '@errand/core';
 import { expect, test } from 'vitest';
 
 import { PLACES } from './support/api';
-import {
-  confirmWithPhoto,
-  DROPOFF,
-  handOver,
-  oneGift,
-  paidByWallet,
-  pickUp,
-  signInBoth,
-  takeCash,
-} from './support/courier';
+import { confirmWithPhoto, handOver, pickUp, takeCash } from './support/courier';
+import { DROPOFF, oneGift, paidByWallet, signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
 
-const SOON = { timeout: 15_000 };
 const NOTE = '  <b>Chúc mừng</b> "sinh nhật" & <script>alert(1)</script>\n\nCon  thương mẹ 🎁 e\u0323\u0302 ';
 const PURCHASE = {
   type: 'purchase' as const,
@@ -65,11 +56,11 @@ test('a courier goes online, accepts a cash delivery and takes it to the end', a
 
   await p.moveTo(PLACES.tanDinh);
   await expect
-    .poll(() => customer.api.get(`/orders/${order.id}/location`), SOON)
+    .poll(() => customer.api.get(`/orders/${order.id}/location`))
     .toMatchObject({ lat: PLACES.tanDinh.lat });
   await handOver(p);
   await expect
-    .poll(reading(customer, order), SOON)
+    .poll(reading(customer, order))
     .toMatchObject({ status: 'delivered', cashTakenAt: expect.any(String) });
   await p.checkScreen('job-done');
 
@@ -117,7 +108,7 @@ test('check 9: the courier job screen shows the note text exactly', async () => 
   await p.checkScreen('job-gift-card');
   await p.tap('Close');
   await handOver(p);
-  await expect.poll(reading(customer, order), SOON).toMatchObject({ status: 'delivered' });
+  await expect.poll(reading(customer, order)).toMatchObject({ status: 'delivered' });
 });
 
 test('a purchase over 20% waits for approval, and the cash at the door follows the receipt', async () => {
@@ -147,9 +138,7 @@ test('a purchase over 20% waits for approval, and the cash at the door follows t
   await p.sees(`Cash to take here: ${formatMoney(order.fee + 240_001, 'en')}`);
   await takeCash(p);
   await handOver(p);
-  await expect
-    .poll(reading(customer, order), SOON)
-    .toMatchObject({ status: 'delivered', goodsActual: 240_001 });
+  await expect.poll(reading(customer, order)).toMatchObject({ status: 'delivered', goodsActual: 240_001 });
 });
 
 test('five minutes after a declined price, the courier may end the job', async () => {
@@ -200,7 +189,7 @@ test('a shop order is paid at the door, on a 320 px screen', async () => {
   }
   await takeCash(p);
   await handOver(p);
-  await expect.poll(reading(customer, order), SOON).toMatchObject({ status: 'delivered' });
+  await expect.poll(reading(customer, order)).toMatchObject({ status: 'delivered' });
 });
 
 test('a collection records the amount, on a tablet', async () => {
@@ -226,7 +215,7 @@ test('a collection records the amount, on a tablet', async () => {
   await confirmWithPhoto(p, 'Confirm collection');
   await p.sees('Collected, to hand to the operator');
   await expect
-    .poll(reading(customer, order), SOON)
+    .poll(reading(customer, order))
     .toMatchObject({ settlement: { amount: 200_000, status: 'held' } });
 });
 
@@ -258,7 +247,7 @@ test("a courier releases one job, then reports a problem on another and can't de
   await p.sees('The operator will close this job');
   expect(await p.page.getByRole('group', { name: 'Current stop' }).innerText()).toContain('Chợ Bến Thành');
   await p.checkScreen('job-taking-back');
-  await expect.poll(reading(courier, order), SOON).toMatchObject({
+  await expect.poll(reading(courier, order)).toMatchObject({
     problems: [
       { kind: 'problem', reason: 'Hộp bị móp' },
       { kind: 'cant_deliver', reason: 'Nobody answers' },
@@ -290,6 +279,6 @@ test('without location a courier stays offline, unless they stand in the centre 
   await p.checkScreen('job-vi');
   await p.tap('Dùng thử: đưa tôi đến điểm này');
   await expect
-    .poll(() => customer.api.get(`/orders/${order.id}/location`), SOON)
+    .poll(() => customer.api.get(`/orders/${order.id}/location`))
     .toMatchObject({ lat: PLACES.tanDinh.lat });
 });

@@ -2,18 +2,15 @@ import { SANDBOX_CARDS, type Order, type ReceiverLink } from '@errand/core';
 import { expect, test } from 'vitest';
 
 import { PHONES, type Account } from './support/api';
-import { DROPOFF, oneGift, signInBoth } from './support/courier';
+import { balanceOf, DROPOFF, oneGift, ordersOf, signInBoth } from './support/customers';
 import { startJourney, type Journey } from './support/journey';
 import type { Person } from './support/person';
 import { rideTo } from './support/rides';
+import { radio, searchPlace } from './support/screens';
 import {
-  balanceOf,
   countTaps,
   enterReceiver,
   FIND_COURIER,
-  ordersOf,
-  radio,
-  searchPlace,
   startGift,
   TEA,
   trackedOrder,

@@ -3,7 +3,7 @@ import type { Page, Request } from 'playwright-core';
 import { expect, test } from 'vitest';
 
 import { PHONES } from './support/api';
-import { signInBoth } from './support/courier';
+import { signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
 import { rideTo } from './support/rides';
 

@@ -6,19 +6,12 @@ import type { Order } from '@errand/core';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { PHONES, PLACES } from './support/api';
-import {
-  confirmWithPhoto,
-  DROPOFF,
-  handOver,
-  paidByWallet,
-  pickUp,
-  readyForOffline,
-  signInBoth,
-} from './support/courier';
+import { confirmWithPhoto, handOver, pickUp } from './support/courier';
+import { DROPOFF, paidByWallet, signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
 import { webBuild } from './support/paths';
+import { readyForOffline } from './support/screens';
 
-const SOON = { timeout: 20_000 };
 const WAITING = 'Waiting for connection';
 
 test('check 11: picked_up is marked offline, survives a reload, and reaches the customer timeline', async () => {
@@ -151,7 +144,7 @@ test('queued orders wait, ask, show a refusal and lead to payment', async () => 
   ];
   await p.page.evaluate(`localStorage.setItem(...${JSON.stringify(stored)})`);
   await p.page.reload();
-  await expect.poll(() => p.text(WAITING).count(), SOON).toBeGreaterThanOrEqual(3);
+  await expect.poll(() => p.text(WAITING).count()).toBeGreaterThanOrEqual(3);
   await p.checkScreen('orders-waiting');
 
   await p.setOffline(false);
@@ -168,7 +161,7 @@ test('queued orders wait, ask, show a refusal and lead to payment', async () => 
     .last()
     .click();
   await expect
-    .poll(() => customer.api.get('/orders'), SOON)
+    .poll(() => customer.api.get('/orders'))
     .toMatchObject({ items: [{ status: 'searching', total: 20_000 }, { status: 'draft' }] });
 });
 
@@ -186,7 +179,7 @@ test('the kept app follows a new build, and holds nothing from the API', async (
   await p.page.reload();
   await p.page.locator('[data-build=next]').waitFor();
   await expect
-    .poll(() => p.page.evaluate(`caches.match('/').then((kept) => kept.text())`), SOON)
+    .poll(() => p.page.evaluate(`caches.match('/').then((kept) => kept.text())`))
     .toContain('data-build');
 
   await p.setOffline(true);

@@ -1,21 +1,11 @@
 import { SANDBOX_CARDS } from '@errand/core';
 import { expect, test } from 'vitest';
 
-import { signInBoth } from './support/courier';
+import { balanceOf, findProduct, ordersOf, signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
 import type { Person } from './support/person';
-import {
-  balanceOf,
-  enterReceiver,
-  FIND_COURIER,
-  ordersOf,
-  productNamed,
-  radio,
-  searchPlace,
-  startGift,
-  TEA,
-  trackedOrder,
-} from './support/wizard';
+import { radio, searchPlace } from './support/screens';
+import { enterReceiver, FIND_COURIER, startGift, TEA, trackedOrder } from './support/wizard';
 
 async function bankPageAfter(person: Person, button: string | RegExp) {
   const [page] = await Promise.all([person.page.context().waitForEvent('page'), person.tap(button)]);
@@ -92,7 +82,7 @@ test("the bank's page declines once, then confirms a payment that was pending ac
 test('a wallet payment and a top-up whose replies are lost each move the money once', async () => {
   const journey = await startJourney();
   const customer = await journey.api.signIn('0912345678', 'Linh');
-  const p = await journey.open({ as: customer, path: `/product/${(await productNamed(customer, TEA)).id}` });
+  const p = await journey.open({ as: customer, path: `/product/${(await findProduct(customer, TEA)).id}` });
   for (const path of ['**/api/wallet/topup', '**/api/payments'])
     await p.page.route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await p.tap('Gift this');

@@ -2,7 +2,7 @@ import type { ReceiverLink } from '@errand/core';
 import { expect, test } from 'vitest';
 
 import type { Account } from './support/api';
-import { DROPOFF, oneGift, paidByWallet, signInBoth } from './support/courier';
+import { DROPOFF, oneGift, paidByWallet, signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
 import { ON_THE_WAY, reportPosition, rideTo } from './support/rides';
 

@@ -2,7 +2,7 @@ import type { Order, Wallet } from '@errand/core';
 import { expect, test } from 'vitest';
 
 import { PHONES, PLACES, type Account } from './support/api';
-import { DROPOFF, paidByWallet, signInBoth } from './support/courier';
+import { DROPOFF, paidByWallet, signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
 import type { Person } from './support/person';
 import { ON_THE_WAY, reportPosition, rideTo } from './support/rides';

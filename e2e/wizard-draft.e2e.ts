@@ -2,22 +2,11 @@ import type { Session } from '@errand/core';
 import { expect, test } from 'vitest';
 
 import { PHONES, PLACES } from './support/api';
-import { readyForOffline, signInBoth } from './support/courier';
+import { balanceOf, findProduct, ordersOf, signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
 import { rideTo } from './support/rides';
-import {
-  balanceOf,
-  choosePlace,
-  enterReceiver,
-  FIND_COURIER,
-  ordersOf,
-  productNamed,
-  radio,
-  reviewDelivery,
-  startGift,
-  TEA,
-  trackedOrder,
-} from './support/wizard';
+import { choosePlace, radio, readyForOffline } from './support/screens';
+import { enterReceiver, FIND_COURIER, reviewDelivery, startGift, TEA, trackedOrder } from './support/wizard';
 
 test('a 301-character note jams no other service, leaks into none, and is kept', async () => {
   const journey = await startJourney();
@@ -117,7 +106,7 @@ test('Gift this enters at the card; a higher price asks again, and short stock n
   const journey = await startJourney();
   const { customer } = await signInBoth(journey);
   const operator = await journey.api.signIn(PHONES.operator);
-  const tea = await productNamed(customer, TEA);
+  const tea = await findProduct(customer, TEA);
   const change = (fields: object) => operator.api.send('PATCH', `/operator/products/${tea.id}`, fields);
   const p = await journey.open({ as: customer, path: `/product/${tea.id}` });
   await p.tap('Gift this');

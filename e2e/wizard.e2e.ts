@@ -2,20 +2,16 @@ import type { Order } from '@errand/core';
 import { expect, test } from 'vitest';
 
 import { PLACES, type Account } from './support/api';
-import { signInBoth } from './support/courier';
+import { balanceOf, ordersOf, signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
 import type { Person } from './support/person';
 import { rideTo } from './support/rides';
+import { choosePlace, radio, searchPlace } from './support/screens';
 import {
-  balanceOf,
-  choosePlace,
   countTaps,
   enterReceiver,
   FIND_COURIER,
-  ordersOf,
-  radio,
   reviewDelivery,
-  searchPlace,
   startDelivery,
   TEA,
   trackedOrder,

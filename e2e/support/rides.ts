@@ -34,3 +34,15 @@ export const ON_THE_WAY = {
   halfway: { lat: 10.7812, lng: 106.694 },
   nearlyThere: { lat: 10.7866, lng: 106.6914 },
 };
+
+/** Through the API: an order to collect 200,000, delivered with what the courier really got. */
+export async function collectedOrder(
+  customer: Account,
+  courier: Account,
+  collectedAmount: number,
+): Promise<Order> {
+  const order = await customer.api.order({ type: 'collect', collectAmount: 200_000 });
+  await courier.api.accept(order);
+  await rideTo(courier, order, 'delivering');
+  return rideTo(courier, order, 'delivered', { collectedAmount });
+}

@@ -1,41 +1,42 @@
-import { formatMoney, type Order, type Page, type Product } from '@errand/core';
+import { formatMoney } from '@errand/core';
 import type { Locator } from 'playwright-core';
 import { expect } from 'vitest';
 
-import type { Account } from './api';
 import type { Person } from './person';
-import { rideTo } from './rides';
 
 export function dong(amount: number): string {
   return formatMoney(amount, 'en');
-}
-
-export async function findProduct({ api }: Account, q: string): Promise<Product> {
-  const [product] = (await api.get<Page<Product>>(`/products?q=${encodeURIComponent(q)}`)).items;
-  if (!product) throw new Error(`No product matches ${q}.`);
-  return product;
-}
-
-/** Through the API: an order to collect 200,000, delivered with what the courier really got. */
-export async function collectedOrder(
-  customer: Account,
-  courier: Account,
-  collectedAmount: number,
-): Promise<Order> {
-  const order = await customer.api.order({ type: 'collect', collectAmount: 200_000 });
-  await courier.api.accept(order);
-  await rideTo(courier, order, 'delivering');
-  return rideTo(courier, order, 'delivered', { collectedAmount });
 }
 
 export function sheet({ page }: Person, title: string): Locator {
   return page.getByRole('dialog', { name: title, exact: true });
 }
 
-export async function choosePlace(person: Person, words: string, result: RegExp): Promise<void> {
-  await person.tap('Choose a place');
+export function radio({ page }: Person, name: RegExp): Locator {
+  return page.getByRole('radio', { name });
+}
+
+/** In an open place sheet. */
+export async function searchPlace(
+  person: Person,
+  words: string,
+  name: string | RegExp = words,
+): Promise<void> {
   await person.field('Search for a place or address').fill(words);
-  await person.button(result).first().click();
+  // Recent places give way to the results.
+  const sheet = person.page.getByRole('dialog').last();
+  await sheet.getByText(/Use my current location|Location is off/).waitFor({ state: 'detached' });
+  await sheet.getByRole('button', { name }).first().click();
+}
+
+export async function choosePlace(
+  person: Person,
+  question: string,
+  words: string,
+  name?: RegExp,
+): Promise<void> {
+  await person.tap(question);
+  await searchPlace(person, words, name);
 }
 
 /** Fails where anything outside a sideways scroller reaches past the edge of the window. */
@@ -51,4 +52,12 @@ export async function fitsWindow({ page }: Person): Promise<void> {
     return true;
   }).map((node) => node.textContent)`);
   expect(spilled).toEqual([]);
+}
+
+/** Waits until the browser holds the whole app, and the query cache has been written. */
+export async function readyForOffline({ page }: Person): Promise<void> {
+  await expect
+    .poll(() => page.evaluate('navigator.serviceWorker.controller !== null'), { timeout: 60_000 })
+    .toBe(true);
+  await page.waitForTimeout(1500);
 }

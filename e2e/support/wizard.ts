@@ -1,29 +1,11 @@
-import type { Order, Page, Product, Wallet } from '@errand/core';
-import type { Locator } from 'playwright-core';
+import type { Order } from '@errand/core';
 
 import { RECEIVER, type Account } from './api';
 import type { Person } from './person';
+import { choosePlace, radio } from './screens';
 
 export const TEA = 'Da Lat oolong tea';
 export const FIND_COURIER = /^Find courier/;
-
-export function radio({ page }: Person, name: RegExp): Locator {
-  return page.getByRole('radio', { name });
-}
-
-/** In an open place sheet. */
-export async function searchPlace(person: Person, name: string): Promise<void> {
-  await person.field('Search for a place or address').fill(name);
-  // Recent places give way to the results.
-  const sheet = person.page.getByRole('dialog').last();
-  await sheet.getByText(/Use my current location|Location is off/).waitFor({ state: 'detached' });
-  await sheet.getByRole('button', { name }).first().click();
-}
-
-export async function choosePlace(person: Person, question: string, name: string): Promise<void> {
-  await person.tap(question);
-  await searchPlace(person, name);
-}
 
 export async function enterReceiver(person: Person, place = 'Chợ Tân Định'): Promise<void> {
   await choosePlace(person, 'Deliver where?', place);
@@ -58,21 +40,6 @@ export async function typeCard(person: Person, number: string, cvc = '123'): Pro
   await person.field('Card number').fill(number);
   await person.field('Expiry').fill('1299');
   await person.field('Security code').fill(cvc);
-}
-
-export async function ordersOf({ api }: Account): Promise<Order[]> {
-  return (await api.get<Page<Order>>('/orders')).items;
-}
-
-export async function balanceOf({ api }: Account): Promise<number> {
-  return (await api.get<Wallet>('/wallet')).balance;
-}
-
-export async function productNamed({ api }: Account, name: string): Promise<Product> {
-  const { items } = await api.get<Page<Product>>(`/products?q=${encodeURIComponent(name)}`);
-  const product = items.find(({ nameEn }) => nameEn === name);
-  if (!product) throw new Error(`The sample catalogue has no ${name}.`);
-  return product;
 }
 
 /** Waits for the tracking page, and gives its order. */

@@ -5,6 +5,7 @@ import { chooseLang } from '@/lib/i18n';
 import { startSession, useSession } from '@/stores/session';
 import { PHONES, PLACES, RECEIVER, standIn } from '@/testing/app';
 import { connectionListeners, setOnline } from '@/testing/device';
+import { signIn } from '@/testing/session';
 
 import { api } from './client';
 import { ApiError, errorText, isRefusal, isRetryable, isUnreachable } from './errors';
@@ -15,12 +16,6 @@ const failureOf = (call) =>
     () => Promise.reject(new Error('It succeeded')),
     (error) => error,
   );
-
-async function signIn(phone) {
-  const account = await standIn.api.signIn(phone);
-  startSession(account.token, account.user);
-  return account;
-}
 
 test('a refusal carries its code, and its message in the chosen language', async () => {
   await signIn(PHONES.customer);

@@ -3,12 +3,15 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { Platform } from 'react-native';
 
+import { storage } from '@/lib/storage';
 import { startSession } from '@/stores/session';
 
 import type { Account } from '../../../e2e/support/api';
 import type { StandIn } from '../../../e2e/support/stand-in';
 
 export { PHONES, PLACES, RECEIVER } from '../../../e2e/support/api';
+export { balanceOf, ordersOf, signInBoth } from '../../../e2e/support/customers';
+export { rideTo } from '../../../e2e/support/rides';
 
 /** This test file's own server. */
 export const standIn: StandIn = globalThis.standIn;
@@ -30,4 +33,9 @@ export async function type(label: string | RegExp, text: string): Promise<void> 
 
 export async function openTab(name: string): Promise<void> {
   await tap(name, Platform.OS === 'ios' ? 'button' : 'tab');
+}
+
+/** Every key and value in the device's storage, as one text. */
+export function storedText(): string {
+  return JSON.stringify(storage.getAllKeys().map((key) => [key, storage.getString(key)]));
 }

@@ -76,6 +76,7 @@ jest.mock('expo-notifications', () => {
     setNotificationChannelAsync: jest.fn(async () => null),
     scheduleNotificationAsync: jest.fn(async () => 'id'),
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => undefined })),
+    dismissAllNotificationsAsync: jest.fn(async () => undefined),
     getLastNotificationResponse: () => null,
     clearLastNotificationResponse: () => undefined,
     useLastNotificationResponse: () => null,
@@ -119,6 +120,7 @@ jest.mock('expo-image-manipulator', () => ({
 
 // There is no phone file system here, so every photo uploads as the sample one.
 jest.mock('@/lib/photo-files', () => ({
+  hasRoomFor: () => true,
   keepPhoto: async () => 'file:///kept.jpg',
   copyPhoto: () => 'file:///copy.jpg',
   discardPhoto: jest.fn(),

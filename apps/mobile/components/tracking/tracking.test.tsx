@@ -4,26 +4,17 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Share } from 'react-native';
 
 import { useAnnounced } from '@/stores/announced';
-import { openApp, PHONES, PLACES, RECEIVER, standIn, tap, type } from '@/testing/app';
-
-import { rideTo } from '../../../../e2e/support/rides';
+import { openApp, PLACES, RECEIVER, rideTo, signInBoth, standIn, tap, type } from '@/testing/app';
 
 const scheduled = jest.mocked(Notifications.scheduleNotificationAsync);
 const shared = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-
-async function signInBoth() {
-  return {
-    customer: await standIn.api.signIn(PHONES.customer),
-    courier: await standIn.api.signIn(PHONES.courier),
-  };
-}
 
 const listening = () => waitFor(() => expect(useAnnounced.getState().cursor).not.toBeNull());
 
 beforeEach(() => jest.clearAllMocks());
 
 test('an acceptance raises one notification, whose tap opens live tracking', async () => {
-  const { customer, courier } = await signInBoth();
+  const { customer, courier } = await signInBoth(standIn);
   const order = await customer.api.order();
   const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   openApp({ as: customer, path: '/wallet' });
@@ -62,7 +53,7 @@ test('where the phone forbids notifications, the news is a toast', async () => {
 });
 
 test("the share sheet gets a gift's link, and a review that gives nothing private away", async () => {
-  const { customer, courier } = await signInBoth();
+  const { customer, courier } = await signInBoth(standIn);
   const { items } = await customer.api.get<Page<Product>>('/products?tags=gift');
   const order = await customer.api.order({
     type: 'gift',

@@ -1,8 +1,7 @@
 import { SANDBOX_CARDS } from '@errand/core';
 import { screen } from '@testing-library/react-native';
 
-import { storage } from '@/lib/storage';
-import { openApp, standIn, tap, type } from '@/testing/app';
+import { openApp, standIn, storedText, tap, type } from '@/testing/app';
 import { device } from '@/testing/device';
 
 async function choosePlace(question, name) {
@@ -67,10 +66,7 @@ test('a gift is paid from the wallet after a top-up, and the card stays out of s
     ],
   });
   expect(await account.api.get('/wallet')).toMatchObject({ balance: 0 });
-  const stored = storage
-    .getAllKeys()
-    .map((key) => storage.getString(key))
-    .join();
+  const stored = storedText();
   expect(stored).toContain('payWith');
   expect(stored).not.toMatch(/4242 ?4242|cvc/);
 });
