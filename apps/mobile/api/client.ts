@@ -23,7 +23,9 @@ async function send<Reply>(
   data: unknown,
   { idempotencyKey, ...options }: Options = {},
 ): Promise<Reply> {
-  const { token } = useSession.getState();
+  const { token, user } = useSession.getState();
+  // A reply for someone who has left counts as lost, so that it never reaches the next user's data.
+  const hasLeft = (): boolean => user !== null && user.id !== useSession.getState().user?.id;
   const needsKey = method !== 'GET' && url !== POSITIONS_PATH;
   const headers = {
     'Accept-Language': currentLang(),
@@ -34,11 +36,13 @@ async function send<Reply>(
   try {
     const response = await http.request<Reply>({ ...options, method, url, data, headers });
     noteServerAnswered(true);
+    if (hasLeft()) throw new ApiError(undefined, undefined);
     return response.status === 204 ? (null as Reply) : response.data;
   } catch (error) {
     if (isCancel(error) || !isAxiosError(error)) throw error;
     const { response } = error;
     noteServerAnswered(response !== undefined);
+    if (hasLeft()) throw new ApiError(undefined, undefined);
     // A late 401 for an older token must not end the session that replaced it.
     if (response?.status === 401 && token && token === useSession.getState().token) endSession('expired');
     throw new ApiError(response?.status, response?.data);

@@ -1,11 +1,12 @@
-import type {
-  CourierAccount,
-  CourierEntry,
-  CourierState,
-  LatLng,
-  OnlineRequest,
-  OpenJob,
-  Order,
+import {
+  formatLatLng,
+  type CourierAccount,
+  type CourierEntry,
+  type CourierState,
+  type LatLng,
+  type OnlineRequest,
+  type OpenJob,
+  type Order,
 } from '@errand/core';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
@@ -51,7 +52,7 @@ export function useOpenJobs(position: LatLng | null): PagedQuery<OpenJob> {
   return usePagedQuery(
     keys.openJobs,
     '/couriers/jobs',
-    { near: position && `${position.lat},${position.lng}` },
+    { near: position && formatLatLng(position) },
     { enabled: position !== null, persist: false, refetchInterval: JOBS_REFRESH_MS },
   );
 }

@@ -2,6 +2,7 @@ import type { Lang, ProfilePatch, User } from '@errand/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { chooseLang } from '@/lib/i18n';
+import { emptyOutbox } from '@/stores/outbox';
 import { endSession, updateSessionUser, useSession } from '@/stores/session';
 
 import { api } from './client';
@@ -34,5 +35,7 @@ export function changeLanguage(lang: Lang): void {
 
 export async function deleteAccount(): Promise<void> {
   await api.delete('/me');
+  // The queue outlives a sign-out, but this user will not return to it.
+  emptyOutbox();
   endSession('signed_out');
 }

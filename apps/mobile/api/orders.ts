@@ -9,7 +9,7 @@ import {
 
 import { api } from './client';
 import { keys } from './keys';
-import { usePagedQuery, type PagedQuery } from './paging';
+import { listedItems, usePagedQuery, type PagedQuery } from './paging';
 import { queryClient } from './query-client';
 import { refreshWallet } from './wallet';
 
@@ -21,11 +21,7 @@ function newer(known: Order | undefined, received: Order): Order {
 }
 
 function listedOrder(id: string): Order | undefined {
-  return queryClient
-    .getQueriesData<OrderPages>({ queryKey: keys.orderLists })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((order) => order.id === id);
+  return listedItems<Order>(keys.orderLists).find((order) => order.id === id);
 }
 
 export function useOrders(scope: 'active' | 'past'): PagedQuery<Order> {
@@ -63,6 +59,12 @@ export function storeOrder(order: Order): void {
   void queryClient.invalidateQueries({ queryKey: keys.orderLists });
 }
 
+export async function fetchOrder(id: string): Promise<Order> {
+  const order = await loadOrder(id);
+  storeOrder(order);
+  return order;
+}
+
 /** The freshest copy on this device, without asking the server. */
 export function knownOrder(id: string): Order | undefined {
   return queryClient.getQueryData<Order>(keys.order(id)) ?? listedOrder(id);
@@ -74,13 +76,14 @@ export async function refreshOrder(id: string): Promise<void> {
   );
 }
 
-export function useCancelOrder(id: string): UseMutationResult<Order, Error, CancelRequest> {
+export async function cancelOrder(id: string, request: CancelRequest = {}): Promise<void> {
+  storeOrder(await api.post<Order>(`/orders/${id}/cancel`, request));
+  void refreshWallet();
+}
+
+export function useCancelOrder(id: string): UseMutationResult<void, Error, CancelRequest> {
   return useMutation({
-    mutationFn: (request: CancelRequest) => api.post<Order>(`/orders/${id}/cancel`, request),
-    onSuccess: (order) => {
-      storeOrder(order);
-      void refreshWallet();
-    },
+    mutationFn: (request: CancelRequest) => cancelOrder(id, request),
     onError: () => void refreshOrder(id),
   });
 }

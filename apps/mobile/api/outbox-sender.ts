@@ -1,6 +1,6 @@
 import { hasEnded, TIMINGS, type Order } from '@errand/core';
 
-import { changeEntry, findEntry, rememberPlaced, removeEntry, useOutbox, type Entry } from '@/stores/outbox';
+import { changeEntry, findEntry, removeEntry, useOutbox, type Entry } from '@/stores/outbox';
 
 import { api } from './client';
 import { refreshCourier } from './couriers';
@@ -60,8 +60,7 @@ async function attempt(entry: Entry): Promise<Outcome> {
     if (!order) return WAITING;
     if (findEntry(key)) {
       storeOrder(order);
-      if (entry.kind === 'order') rememberPlaced(key, order.id);
-      else if (hasEnded(order.status)) void refreshCourier();
+      if (entry.kind !== 'order' && hasEnded(order.status)) void refreshCourier();
       removeEntry(key);
     }
     return { status: 'sent', order };

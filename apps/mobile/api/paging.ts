@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { api } from './client';
+import { queryClient } from './query-client';
 
 /** Its `data` is every loaded item, in order. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
@@ -22,6 +23,13 @@ interface Options {
 
 function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
+}
+
+/** The items of every loaded list under a key. */
+export function listedItems<Item>(queryKey: QueryKey): Item[] {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
+    .flatMap(([, list]) => (list ? allItems(list) : []));
 }
 
 export function usePagedQuery<Item>(

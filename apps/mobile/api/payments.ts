@@ -6,6 +6,7 @@ import type {
   PaymentResult,
   SavedCard,
   TopUpRequest,
+  Wallet,
 } from '@errand/core';
 import {
   skipToken,
@@ -17,8 +18,10 @@ import {
 
 import { api } from './client';
 import { useConfig } from './config';
+import { isRefusal } from './errors';
 import { keys } from './keys';
-import { loadOrder, storeOrder } from './orders';
+import { fetchOrder, loadOrder } from './orders';
+import { isUnanswered, withSavedKey } from './post-once';
 import { queryClient } from './query-client';
 import { refreshWallet } from './wallet';
 
@@ -26,6 +29,10 @@ import { refreshWallet } from './wallet';
 
 const PAYMENT_TIMEOUT_MS = 45_000;
 const RECHECK_MS = 2000;
+const TOP_UP = 'top-up';
+
+/** The last two charge nothing: this top-up, or a different one, had arrived with its reply lost. */
+type TopUpOutcome = PaymentResult | { status: 'credited_earlier' } | { status: 'other_arrived' };
 
 export function useTakesCards(): boolean {
   return useConfig().data?.paymentMethods.includes('card') ?? false;
@@ -44,12 +51,6 @@ export function useSavedCards(): UseQueryResult<SavedCard[]> {
 
 export function useRemoveCard(): UseMutationResult<unknown, Error, string> {
   return useMutation({ mutationFn: (id) => api.delete(`/me/cards/${id}`), onSuccess: refreshCards });
-}
-
-export async function fetchOrder(id: string): Promise<Order> {
-  const order = await loadOrder(id);
-  storeOrder(order);
-  return order;
 }
 
 /** Safe to repeat under a new key: the server lets an order be paid once. */
@@ -73,9 +74,18 @@ export function useOrderBeingPaid(id: string | undefined): Order | undefined {
   }).data;
 }
 
-export async function topUp(request: TopUpRequest, idempotencyKey: string): Promise<PaymentResult> {
+/** Whatever its amount or card, a top-up takes the key of one whose reply was lost, so the two charge once. */
+export async function topUp(request: TopUpRequest): Promise<TopUpOutcome> {
   try {
-    return await api.post('/wallet/topup', request, { idempotencyKey, timeout: PAYMENT_TIMEOUT_MS });
+    const before = isUnanswered(TOP_UP) ? (await api.get<Wallet>('/wallet')).items : [];
+    const result = await withSavedKey(TOP_UP, (idempotencyKey) =>
+      api.post<PaymentResult>('/wallet/topup', request, { idempotencyKey, timeout: PAYMENT_TIMEOUT_MS }),
+    );
+    const credited = before.some(({ ref, status }) => ref === result.id && status === 'done');
+    return credited ? { status: 'credited_earlier' } : result;
+  } catch (error) {
+    if (isRefusal(error, 'key_reused')) return { status: 'other_arrived' };
+    throw error;
   } finally {
     void refreshCards();
     await refreshWallet();

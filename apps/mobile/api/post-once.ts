@@ -16,16 +16,19 @@ function remember(write: string, key: string | undefined): void {
   useUnanswered.setState({ keys: key ? { ...others, [write]: key } : others });
 }
 
-/**
- * Repeating a write whose reply was lost reuses its idempotency key, even after a restart.
- * The body is saved on the device, so never use this for a card. `occasion` tells equal bodies apart.
- */
-export async function postOnce<Reply>(path: string, body: object, occasion = ''): Promise<Reply> {
-  const write = JSON.stringify([path, body, occasion]);
+export function isUnanswered(write: string): boolean {
+  return write in useUnanswered.getState().keys;
+}
+
+/** Repeating a named write whose reply was lost reuses its idempotency key, even after a restart. */
+export async function withSavedKey<Reply>(
+  write: string,
+  send: (idempotencyKey: string) => Promise<Reply>,
+): Promise<Reply> {
   const idempotencyKey = useUnanswered.getState().keys[write] ?? newId();
   remember(write, idempotencyKey);
   try {
-    const reply = await api.post<Reply>(path, body, { idempotencyKey });
+    const reply = await send(idempotencyKey);
     remember(write, undefined);
     return reply;
   } catch (error) {
@@ -33,4 +36,11 @@ export async function postOnce<Reply>(path: string, body: object, occasion = '')
     if (isRefusal(error) && error.status !== 401) remember(write, undefined);
     throw error;
   }
+}
+
+/** Names the write by its body, which is saved on the device: never use it for a card. `occasion` tells equal bodies apart. */
+export function postOnce<Reply>(path: string, body: object, occasion = ''): Promise<Reply> {
+  return withSavedKey(JSON.stringify([path, body, occasion]), (idempotencyKey) =>
+    api.post<Reply>(path, body, { idempotencyKey }),
+  );
 }

@@ -1,32 +1,54 @@
-import type { Page, Product, ProductQuery } from '@errand/core';
-import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import { GIFT_TAG, wordsOf, type Page, type Product, type ProductQuery } from '@errand/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './client';
+import { isUnreachable } from './errors';
 import { keys } from './keys';
-import { usePagedQuery, type PagedQuery } from './paging';
-import { queryClient } from './query-client';
+import { listedItems, usePagedQuery, type PagedQuery } from './paging';
 
-type ProductSearch = Partial<Omit<ProductQuery, 'tags' | 'cursor'>> & { tags?: string[] };
+type ProductSearch = Partial<Omit<ProductQuery, 'tags' | 'cursor' | 'supplierId'>> & { tags?: string[] };
 
-export function useProducts({ q, tags, ...rest }: ProductSearch = {}): PagedQuery<Product> {
-  const params = { ...rest, q: q?.trim() || undefined, tags: tags?.join(',') || undefined };
-  return usePagedQuery(keys.productList(params), '/products', params, { keepPrevious: true });
+function listedProducts(): Product[] {
+  const listed = listedItems<Product>(keys.productList({}));
+  return [...new Map(listed.map((product) => [product.id, product])).values()];
 }
 
-function listedProduct(id: string): Product | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Product>>>({ queryKey: keys.productList({}) })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((product) => product.id === id);
+function matches(
+  product: Product,
+  { q = '', tags = [], minPrice = 0, maxPrice = Infinity }: ProductSearch,
+): boolean {
+  const { name, nameEn, description, descriptionEn, price } = product;
+  const words = wordsOf([name, nameEn, description, descriptionEn, ...product.tags].join(' '));
+  return (
+    price >= minPrice &&
+    price <= maxPrice &&
+    tags.every((tag) => (tag === GIFT_TAG ? product.giftable : product.tags.includes(tag))) &&
+    wordsOf(q).every((typed) => words.some((word) => word.startsWith(typed)))
+  );
+}
+
+/** Without a connection, a search that was never made is answered from the products already loaded. */
+export function useProducts(search: ProductSearch = {}): PagedQuery<Product> {
+  const { q, tags, ...rest } = search;
+  const params = { ...rest, q: q?.trim() || undefined, tags: tags?.join(',') || undefined };
+  const query = usePagedQuery<Product>(keys.productList(params), '/products', params, { keepPrevious: true });
+  if (!query.isLoadingError || !isUnreachable(query.error)) return query;
+  const data = listedProducts()
+    .filter((product) => matches(product, search))
+    .slice(0, rest.limit);
+  return data.length > 0 ? Object.assign({}, query as PagedQuery<Product>, { data }) : query;
+}
+
+export function loadProduct(id: string): Promise<Product> {
+  return api.get(`/products/${encodeURIComponent(id)}`);
 }
 
 /** Opens at once, and offline, when a list has already shown it. */
 export function useProduct(id: string): UseQueryResult<Product> {
   return useQuery({
     queryKey: keys.product(id),
-    queryFn: () => api.get<Product>(`/products/${encodeURIComponent(id)}`),
-    initialData: () => listedProduct(id),
+    queryFn: () => loadProduct(id),
+    initialData: () => listedProducts().find((product) => product.id === id),
     initialDataUpdatedAt: 0,
   });
 }

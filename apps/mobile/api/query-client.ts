@@ -4,7 +4,7 @@ import { removeOldestQuery, type PersistQueryClientOptions } from '@tanstack/rea
 import Constants from 'expo-constants';
 
 import { isOnline } from '@/lib/connectivity';
-import { textStorage } from '@/lib/text-storage';
+import { QUERY_CACHE_KEY, textStorage } from '@/lib/text-storage';
 import { onUserChange } from '@/stores/session';
 
 import { isRetryable } from './errors';
@@ -38,7 +38,11 @@ const cacheStorage = {
 };
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({ storage: cacheStorage, key: 'queries', retry: removeOldestQuery }),
+  persister: createAsyncStoragePersister({
+    storage: cacheStorage,
+    key: QUERY_CACHE_KEY,
+    retry: removeOldestQuery,
+  }),
   maxAge: 7 * DAY_MS,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {

@@ -52,3 +52,8 @@ export function onNoticeTap(open: (path: string) => void): () => void {
   const subscription = Notifications.addNotificationResponseReceivedListener(follow);
   return () => subscription.remove();
 }
+
+export function clearNotices(): void {
+  Notifications.clearLastNotificationResponse();
+  Notifications.dismissAllNotificationsAsync().catch(() => undefined);
+}

@@ -1,6 +1,7 @@
 import type { Notice } from './notice';
 
 let openPage: ((path: string) => void) | undefined;
+const shownByTopic = new Map<string, Notification>();
 
 /** Asks for permission, unless the user has already answered. Toasts need none, so the answer is always yes. */
 export async function allowNotices(): Promise<boolean> {
@@ -14,6 +15,7 @@ export async function showNotices(notices: Notice[], inApp: () => void): Promise
   if (document.hasFocus() || !('Notification' in window) || Notification.permission !== 'granted') return;
   for (const { topic, title, body, path } of notices) {
     const shown = new Notification(title, { body, tag: topic });
+    shownByTopic.set(topic, shown);
     shown.onclick = () => {
       window.focus();
       shown.close();
@@ -25,4 +27,9 @@ export async function showNotices(notices: Notice[], inApp: () => void): Promise
 export function onNoticeTap(open: (path: string) => void): () => void {
   openPage = open;
   return () => (openPage = undefined);
+}
+
+export function clearNotices(): void {
+  for (const shown of shownByTopic.values()) shown.close();
+  shownByTopic.clear();
 }

@@ -1,5 +1,7 @@
 import { storage } from './storage';
 
+export const QUERY_CACHE_KEY = 'queries';
+
 /** MMKV in the shape that zustand and the query persister ask for. */
 export const textStorage = {
   getItem: (key: string): string | null => storage.getString(key) ?? null,

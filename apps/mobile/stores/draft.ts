@@ -1,6 +1,5 @@
 import type { CardDesign, LatLng, OrderType, PackageSize, StopKind } from '@errand/core';
 
-import { newId } from '@/lib/ids';
 import { discardPhoto } from '@/lib/photo-files';
 
 import { createUserStore } from './user-store';
@@ -27,8 +26,6 @@ export interface BasketLine {
 
 /** An order as it is being typed. Each service has its own, and reads only the fields that it asks for. */
 export interface Draft {
-  /** The outbox makes one order of one id. Left empty, it is given anew with the next edit. */
-  id: string;
   basket: BasketLine[];
   supplier: (NamedPoint & { name: string }) | null;
   list: { text: string; qty: number }[];
@@ -67,7 +64,6 @@ interface DraftState {
 const BLANK_STOP: DraftStop = { place: null, contactName: '', contactPhone: '', directions: '' };
 
 export const BLANK_DRAFT: Draft = {
-  id: '',
   basket: [],
   supplier: null,
   list: [{ text: '', qty: 1 }],
@@ -89,6 +85,9 @@ export const useDrafts = createUserStore<DraftState>({
   name: 'draft',
   version: 1,
   initial: { type: 'delivery', drafts: {}, attempts: {}, payWith: {} },
+  onErase: ({ drafts }) => {
+    for (const draft of Object.values(drafts)) if (draft?.photo) discardPhoto(draft.photo);
+  },
 });
 
 export function readDraft(type: OrderType): Draft {
@@ -102,7 +101,6 @@ export function useDraft<Part>(type: OrderType, pick: (draft: Draft) => Part): P
 
 export function editDraft(type: OrderType, changes: Partial<Draft>): void {
   const draft = { ...readDraft(type), ...changes };
-  draft.id ||= newId();
   useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [type]: draft } }));
 }
 

@@ -15,7 +15,7 @@ interface LiveState {
 /** A reply's travel time varies by less than this, and following it would make countdowns stutter. */
 const CLOCK_JITTER_MS = 500;
 
-export const useLive = create<LiveState>(() => ({ positions: {}, clockOffsetMs: 0 }));
+const useLive = create<LiveState>(() => ({ positions: {}, clockOffsetMs: 0 }));
 
 onUserChange(() => useLive.setState({ positions: {} }));
 

@@ -31,18 +31,10 @@ export type Step =
 export type QueuedStep = Envelope & Step & { orderId: string };
 export type Entry = QueuedOrder | QueuedStep;
 
-interface Outbox {
-  entries: Entry[];
-  /** The latest orders that left the queue, for a draft that is submitted again. */
-  placed: { key: string; orderId: string }[];
-}
-
-const PLACED_TO_REMEMBER = 20;
-
-export const useOutbox = createUserStore<Outbox>({
+export const useOutbox = createUserStore<{ entries: Entry[] }>({
   name: 'outbox',
   version: 1,
-  initial: { entries: [], placed: [] },
+  initial: { entries: [] },
   keepOnSignOut: true,
 });
 
@@ -71,8 +63,8 @@ export function removeEntry(key: string): void {
   if (photo) discardPhoto(photo.uri);
 }
 
-export function rememberPlaced(key: string, orderId: string): void {
-  useOutbox.setState(({ placed }) => ({ placed: [...placed, { key, orderId }].slice(-PLACED_TO_REMEMBER) }));
+export function emptyOutbox(): void {
+  for (const { key } of useOutbox.getState().entries) removeEntry(key);
 }
 
 /** Orders and steps that the server has not answered yet. Sign-out warns when there are any. */

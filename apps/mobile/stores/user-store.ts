@@ -2,7 +2,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 import { onChangeInOtherTab, storage } from '@/lib/storage';
-import { textStorage } from '@/lib/text-storage';
+import { QUERY_CACHE_KEY, textStorage } from '@/lib/text-storage';
 
 import { onUserChange, useSession } from './session';
 
@@ -15,6 +15,18 @@ interface Options<State> {
   migrate?: (saved: unknown, version: number) => State;
   /** An expired session always keeps the data; signing out erases it unless this is set. */
   keepOnSignOut?: boolean;
+  /** Removes what the data refers to, such as files, when signing out erases it. */
+  onErase?: (state: State) => void;
+}
+
+/** When a browser's storage is full, the cache gives way: it can be loaded again, and what a user made cannot. */
+function save(key: string, value: string): void {
+  try {
+    textStorage.setItem(key, value);
+  } catch {
+    textStorage.removeItem(QUERY_CACHE_KEY);
+    textStorage.setItem(key, value);
+  }
 }
 
 function userStorage(prefix: 'user' | 'kept'): StateStorage {
@@ -22,14 +34,19 @@ function userStorage(prefix: 'user' | 'kept'): StateStorage {
   return {
     getItem: (name) => textStorage.getItem(keyFor(name)),
     setItem: (name, value) => {
-      if (useSession.getState().user) textStorage.setItem(keyFor(name), value);
+      if (useSession.getState().user) save(keyFor(name), value);
     },
     removeItem: (name) => textStorage.removeItem(keyFor(name)),
   };
 }
 
+function hasSignedOut(): boolean {
+  const { user, ended } = useSession.getState();
+  return !user && ended === 'signed_out';
+}
+
 onUserChange((previousId) => {
-  if (useSession.getState().ended !== 'signed_out') return;
+  if (!hasSignedOut()) return;
   for (const key of storage.getAllKeys()) if (key.startsWith(`user.${previousId}.`)) storage.remove(key);
 });
 
@@ -40,6 +57,7 @@ export function createUserStore<State extends object>({
   initial,
   migrate = () => initial,
   keepOnSignOut,
+  onErase,
 }: Options<State>): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist(() => initial, {
@@ -51,7 +69,10 @@ export function createUserStore<State extends object>({
     }),
   );
 
-  onUserChange(() => void store.persist.rehydrate());
+  onUserChange(() => {
+    if (hasSignedOut()) onErase?.(store.getState());
+    void store.persist.rehydrate();
+  });
   onChangeInOtherTab(name, () => void store.persist.rehydrate());
   return store;
 }

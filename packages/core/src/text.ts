@@ -12,6 +12,11 @@ export function foldText(text: string): string {
     .replace(/[đð]/g, 'd');
 }
 
+/** The folded words that product search matches. */
+export function wordsOf(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
 /** Characters as a person sees them. Hermes has no `Intl.Segmenter`. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);

@@ -3,12 +3,12 @@ import { t } from '@lingui/core/macro';
 import { knownOrder } from '@/api/orders';
 import { claimAmongTabs } from '@/lib/claim';
 import type { Notice } from '@/lib/notice';
-import { showNotices } from '@/lib/notices';
+import { clearNotices, showNotices } from '@/lib/notices';
 import { toast } from '@/lib/toast';
 import { noteArrival, useAnnounced } from '@/stores/announced';
 import { storeLiveNews } from '@/stores/live';
 import { usePreferences } from '@/stores/preferences';
-import { useSession } from '@/stores/session';
+import { onUserChange, useSession } from '@/stores/session';
 
 import { arrivalNotice, eventNotices, isNearlyThere } from './notices';
 import type { PushMessage } from './push-channel';
@@ -20,6 +20,11 @@ export interface Pages {
 }
 
 let refreshed = Promise.resolve();
+
+// Notices name people and amounts, which are not for whoever has the device next.
+onUserChange((previousId) => {
+  if (previousId) clearNotices();
+});
 
 async function claimed<Item>(items: Item[], nameOf: (item: Item) => string): Promise<Item[]> {
   const won = await Promise.all(items.map((item) => claimAmongTabs(nameOf(item))));

@@ -1,11 +1,9 @@
-import type { Order, UserEvent } from '@errand/core';
+import type { UserEvent } from '@errand/core';
 import type { QueryKey } from '@tanstack/react-query';
 
-import { api } from '@/api/client';
 import { keys } from '@/api/keys';
-import { refreshOrder, storeOrder } from '@/api/orders';
+import { fetchOrder, refreshOrder } from '@/api/orders';
 import { queryClient } from '@/api/query-client';
-import { useSession } from '@/stores/session';
 
 /** Beyond this many changed orders, as after weeks away, it is cheaper to refresh only what is on screen. */
 const MOST_ORDERS_FETCHED = 20;
@@ -19,17 +17,6 @@ const STALE_AFTER: Partial<Record<UserEvent['kind'], QueryKey[]>> = {
   role: [keys.me, keys.orders, keys.courier],
 };
 
-async function fetchOrder(id: string): Promise<void> {
-  const { token } = useSession.getState();
-  try {
-    const order = await api.get<Order>(`/orders/${id}`);
-    if (useSession.getState().token === token) storeOrder(order);
-  } catch {
-    // Whatever shows the order now tries again by itself, or says why it cannot.
-    void refreshOrder(id);
-  }
-}
-
 /** Resolves once the orders that the events name are fresh, so that a notice never runs ahead of its screen. */
 export async function refreshAfter(events: UserEvent[]): Promise<void> {
   for (const queryKey of new Set(events.flatMap(({ kind }) => STALE_AFTER[kind] ?? []))) {
@@ -38,7 +25,8 @@ export async function refreshAfter(events: UserEvent[]): Promise<void> {
   // A job that is only on offer cannot be read yet.
   const ids = new Set(events.flatMap(({ kind, orderId }) => (orderId && kind !== 'job' ? [orderId] : [])));
   if (ids.size > MOST_ORDERS_FETCHED) await queryClient.invalidateQueries({ queryKey: keys.orders });
-  else await Promise.all([...ids].map(fetchOrder));
+  // After a failure, whatever shows the order tries again by itself, or says why it cannot.
+  else await Promise.all([...ids].map((id) => fetchOrder(id).catch(() => void refreshOrder(id))));
   if (events.some(({ kind }) => kind === 'role'))
     await queryClient.refetchQueries({ queryKey: keys.me }, { cancelRefetch: false });
 }

@@ -3,7 +3,6 @@ import { useLingui } from '@lingui/react/macro';
 import { useRef, useState, type ReactElement } from 'react';
 import * as z from 'zod';
 
-import { isRefusal } from '@/api/errors';
 import { topUp } from '@/api/payments';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
@@ -13,7 +12,6 @@ import { Column } from '@/components/ui/Stack';
 import { useFormat } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
 import { useLang } from '@/lib/i18n';
-import { newId } from '@/lib/ids';
 import { toast } from '@/lib/toast';
 import type { PayWith } from '@/stores/draft';
 
@@ -41,7 +39,7 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
   const payer = usePayer(wanted, ['card']);
   const { chargeId } = useUnsettled();
   const [startedId, setStartedId] = useState<string>();
-  const key = useRef(newId());
+  const tries = useRef(0);
   const needed = short && Math.min(LIMITS.topUp.max, Math.max(LIMITS.topUp.min, short));
 
   function finish(): void {
@@ -57,15 +55,11 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
       const card = (await payer.read())?.card;
       if (!card) return;
       setLateError(undefined);
-      // The key is kept until the server has answered, so a retry after a lost reply charges once.
-      const result = await topUp({ amount, card }, key.current).catch((failure: unknown) => {
-        if (isRefusal(failure)) key.current = newId();
-        if (!isRefusal(failure, 'key_reused')) throw failure;
-      });
-      key.current = newId();
-      if (!result)
+      const isRetry = tries.current++ > 0;
+      const result = await topUp({ amount, card });
+      if (result.status === 'done' || (result.status === 'credited_earlier' && isRetry)) return finish();
+      if (result.status !== 'pending')
         return setLateError(t`Your earlier top-up did reach us. Check your wallet before you top up again.`);
-      if (result.status === 'done') return finish();
       setStartedId(result.id);
       useUnsettled.setState({ chargeId: result.id });
       openBankPage(result.confirmUrl);

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { keys } from '@/api/keys';
 import { queryClient } from '@/api/query-client';
-import { clearDraft, editDraft, noteAttempt, readDraft, useDrafts } from '@/stores/draft';
+import { clearDraft, noteAttempt, readDraft, useDrafts } from '@/stores/draft';
 
 import { contentsOf } from './request';
 
@@ -29,6 +29,5 @@ export function settleAttempt(type: OrderType): `/order/${string}` | '/orders' |
   if (order && !wentAhead(order)) return undefined;
   // What was typed since it was sent is kept, as the start of another order.
   if (contents === contentsOf(type, readDraft(type))) clearDraft(type);
-  else editDraft(type, { id: '' });
   return order ? `/order/${order.id}` : '/orders';
 }

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import type { ScrollView } from 'react-native';
 
 import { errorText } from '@/api/errors';
+import { cancelOrder } from '@/api/orders';
 import { whoPaysCash } from '@/components/payment/cash-wording';
 import { CheckingPayment } from '@/components/payment/CheckingPayment';
 import { METHOD_ICONS, PaymentChoices } from '@/components/payment/PaymentChoices';
@@ -29,7 +30,6 @@ import { pickStop } from '../stops/pick-stop';
 import { ContactSheet } from './ContactSheet';
 import type { Fix } from './obstacles';
 import { OrderMap, OrderOutline } from './OrderOutline';
-import { discardUnpaid } from './place-order';
 import { PriceSummary } from './PriceSummary';
 import { useCheckout } from './use-checkout';
 
@@ -49,7 +49,7 @@ function useJustOpened(): boolean {
 function PendingFooter({ order }: { order: Order }): ReactElement {
   const { t } = useLingui();
   const confirmUrl = order.pendingPayment?.confirmUrl;
-  const givingUp = useSingleFlight(() => discardUnpaid(order.id));
+  const givingUp = useSingleFlight(() => cancelOrder(order.id));
   return (
     <>
       <CheckingPayment confirmUrl={confirmUrl} />

@@ -1,9 +1,8 @@
 import type { CardInput, Order, OrderType, PaymentMethod } from '@errand/core';
 
-import { api } from '@/api/client';
-import { storeOrder } from '@/api/orders';
+import { cancelOrder, fetchOrder } from '@/api/orders';
 import { queueOrder } from '@/api/outbox';
-import { fetchOrder, payOrder } from '@/api/payments';
+import { payOrder } from '@/api/payments';
 import { openBankPage } from '@/components/payment/CheckingPayment';
 import { copyPhoto, discardPhoto } from '@/lib/photo-files';
 import { noteAttempt, readDraft, useDrafts, type Attempt } from '@/stores/draft';
@@ -19,17 +18,13 @@ interface Terms {
   payLater?: boolean;
 }
 
-export async function discardUnpaid(orderId: string): Promise<void> {
-  storeOrder(await api.post<Order>(`/orders/${orderId}/cancel`));
-}
-
 /** The order that an earlier try made, unless it came to nothing. An unpaid one that has been edited since is discarded. */
 async function earlierOrder(attempt: Attempt | undefined, contents: string): Promise<Order | undefined> {
   if (!attempt?.orderId) return undefined;
   const order = await fetchOrder(attempt.orderId);
   if (order.status !== 'draft') return wentAhead(order) ? order : undefined;
   if (attempt.contents === contents || order.pendingPayment) return order;
-  await discardUnpaid(order.id);
+  await cancelOrder(order.id);
   return undefined;
 }
 
@@ -39,17 +34,21 @@ async function newOrder(type: OrderType, contents: string, terms: Terms): Promis
   const request = { ...requestOf(type, draft, terms.method), agreedTotal: terms.agreedTotal };
   // The outbox discards its photo once sent, while the draft may yet be edited and sent again.
   const photoUri = draft.photo && carriesPackage(type, draft) ? copyPhoto(draft.photo) : undefined;
-  // Saved in the same tick as the outbox's entry, so that after a kill the draft is known to have been sent.
-  noteAttempt(type, { contents });
-  const outcome = await queueOrder(request, { draftId: draft.id, photoUri });
-  if (outcome.status === 'waiting') return undefined;
-  if (outcome.status === 'refused') {
+  let order: Order;
+  try {
+    // Saved in the same tick as the outbox's entry, so that after a kill the draft is known to have been sent.
+    noteAttempt(type, { contents });
+    const outcome = await queueOrder(request, photoUri);
+    if (outcome.status === 'refused') throw outcome.error;
+    if (outcome.status === 'waiting') return undefined;
+    order = outcome.order;
+  } catch (error) {
     noteAttempt(type, undefined);
     if (photoUri) discardPhoto(photoUri);
-    throw outcome.error;
+    throw error;
   }
-  noteAttempt(type, { contents, orderId: outcome.order.id });
-  return outcome.order;
+  noteAttempt(type, { contents, orderId: order.id });
+  return order;
 }
 
 /** Makes the order, or takes up the unpaid one from before, and pays it. `settleAttempt` then tells how it stands. */
@@ -58,8 +57,8 @@ export async function placeOrder(type: OrderType, terms: Terms): Promise<void> {
   const draft = readDraft(type);
   const contents = contentsOf(type, draft);
   const attempt = useDrafts.getState().attempts[type];
-  // Another browser tab has just handed this draft to the outbox.
-  if (attempt && !attempt.orderId) return;
+  // It is being sent, or is with the outbox already, perhaps from another browser tab.
+  if (useSending.getState()[type] || (attempt && !attempt.orderId)) return;
   useSending.setState({ [type]: true });
   try {
     const order = (await earlierOrder(attempt, contents)) ?? (await newOrder(type, contents, terms));

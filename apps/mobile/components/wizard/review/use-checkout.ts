@@ -5,16 +5,15 @@ import {
   refusalText,
   type Order,
   type OrderType,
-  type Product,
 } from '@errand/core';
 import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 
-import { api } from '@/api/client';
 import { useConfig } from '@/api/config';
 import { isRefusal } from '@/api/errors';
 import { useOrders } from '@/api/orders';
 import { useOrderBeingPaid } from '@/api/payments';
+import { loadProduct } from '@/api/products';
 import { storeQuote } from '@/api/quotes';
 import { shortfall, usePayer, type Payer } from '@/components/payment/use-payer';
 import { useOnline } from '@/lib/connectivity';
@@ -61,9 +60,7 @@ function useShownDraft(type: OrderType, leaving: boolean): Draft {
 
 /** A saved basket can be days old. When the quote disagrees with it, its lines take today's prices. */
 async function repriceBasket(type: OrderType): Promise<void> {
-  const products = await Promise.all(
-    readDraft(type).basket.map(({ productId }) => api.get<Product>(`/products/${productId}`)),
-  );
+  const products = await Promise.all(readDraft(type).basket.map(({ productId }) => loadProduct(productId)));
   const basket = readDraft(type).basket.map((line) => {
     const product = products.find(({ id }) => id === line.productId);
     return product ? lineOf(product, line.qty) : line;
