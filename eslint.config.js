@@ -34,6 +34,13 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/**/*.{ts,tsx}', 'packages/core/**/*.ts'],
+    rules: {
+      // The type library has it, and the phone tests run on Node, so nothing else would notice.
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
+  },
+  {
     files: TESTS,
     rules: {
       'max-lines': 'off',

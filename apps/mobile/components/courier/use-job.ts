@@ -2,6 +2,7 @@ import { COURIER_STATUSES, isOnTheRoad, type Order, type OrderStatus } from '@er
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useOrder } from '@/api/orders';
+import { failedHandover } from '@/components/tracking/attention';
 import { useQueuedSteps, type QueuedStep } from '@/stores/outbox';
 
 const progressOf = (status: OrderStatus): number => COURIER_STATUSES.findIndex((step) => step === status);
@@ -49,6 +50,6 @@ export function useJob(id: string): Job {
 }
 
 /** The courier said that they cannot deliver, and the operator has not answered. */
-export function isTakingBack({ problems }: Order): boolean {
-  return problems.some(({ kind, resolvedAt }) => kind === 'cant_deliver' && !resolvedAt);
+export function isTakingBack(job: Order): boolean {
+  return failedHandover(job) !== undefined;
 }

@@ -1,5 +1,4 @@
 import {
-  isOnTheRoad,
   nextCourierStep,
   type CourierStep,
   type OpenJob,
@@ -24,7 +23,7 @@ export function stopRole(type: OrderType, kind: StopKind): string {
 
 /** What the courier has to do now. */
 export function taskTitle(job: Order): string {
-  if (isOnTheRoad(job.status) && isTakingBack(job)) return t`Take the goods back`;
+  if (isTakingBack(job)) return t`Take the goods back`;
   const { type } = job;
   const total = money(job.total);
   const fromShop = job.stops.some((stop) => stop.kind === 'buy');

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 
-export function NotFoundScreen(): ReactElement {
+export function MissingPageScreen(): ReactElement {
   const { t } = useLingui();
   return (
     <Screen>

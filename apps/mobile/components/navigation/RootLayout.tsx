@@ -25,7 +25,7 @@ function SignedInServices(): ReactElement {
   return <LiveServices />;
 }
 
-export function RootLayout(): ReactElement {
+export function AppShell(): ReactElement {
   const { isDark, colors } = useUnistyles().theme;
   const signedIn = useSignedIn();
   const userId = useUser()?.id;

@@ -1,4 +1,4 @@
-import { formatPhone, personNameField, phoneField, type User } from '@errand/core';
+import { personNameField, phoneField, type User } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
@@ -10,11 +10,7 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 
-import { contactOf } from './identity';
-
-function contactNumber(user: User): string {
-  return formatPhone(user.contactPhone ?? user.phone ?? '');
-}
+import { contactNumber, contactOf } from './identity';
 
 function DetailsSheet({ user, onClose }: { user: User; onClose: () => void }): ReactElement {
   const { t } = useLingui();

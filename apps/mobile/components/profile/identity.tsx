@@ -9,6 +9,11 @@ export function contactOf({ phone, email = '' }: User): string {
   return phone ? formatPhone(phone) : email;
 }
 
+/** The number to call about an order, or nothing yet. */
+export function contactNumber(user: User | null): string {
+  return formatPhone(user?.contactPhone ?? user?.phone ?? '');
+}
+
 export function RoleBadge({ user }: { user: User }): ReactElement {
   const { t } = useLingui();
   if (user.role !== 'customer')

@@ -1,5 +1,6 @@
-import { formatPhone, stopsToAskFor, type Order, type OrderType, type Product } from '@errand/core';
+import { stopsToAskFor, type Order, type OrderType, type Product } from '@errand/core';
 
+import { contactNumber } from '@/components/profile/identity';
 import {
   BLANK_DRAFT,
   choosePayWith,
@@ -19,11 +20,12 @@ import { openStep } from './steps';
 
 /** A gift is signed by its sender, and shopping goes to whoever orders it. */
 function freshDraft(type: OrderType): Draft {
-  const { name = '', phone, contactPhone } = useSession.getState().user ?? {};
+  const { user } = useSession.getState();
+  const name = user?.name ?? '';
   if (type === 'gift') return { ...BLANK_DRAFT, from: name };
   if (type !== 'shop' && type !== 'purchase') return BLANK_DRAFT;
   const { stops } = BLANK_DRAFT;
-  const me = { contactName: name, contactPhone: formatPhone(contactPhone ?? phone ?? '') };
+  const me = { contactName: name, contactPhone: contactNumber(user) };
   return { ...BLANK_DRAFT, stops: { ...stops, dropoff: { ...stops.dropoff, ...me } } };
 }
 

@@ -43,7 +43,7 @@ export const itemRequestSchema = z.object({
   qty: quantityField,
 });
 
-export const packageRequestSchema = z.object({
+const packageRequestSchema = z.object({
   size: packageSizeSchema,
   weightKg: weightField,
   photoId: idField.optional(),
