@@ -12,7 +12,7 @@ export function useWebMaps(): WebMaps | undefined {
   const online = useOnline();
   useEffect(() => {
     import('./leaflet/maps').then(
-      (module) => setMaps((loaded = module)),
+      ({ LeafletPin, LeafletRoute }) => setMaps((loaded = { LeafletPin, LeafletRoute })),
       () => undefined,
     );
   }, [online]);
