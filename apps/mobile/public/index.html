@@ -29,6 +29,7 @@
         }
       }
     </style>
+    <style id="unistyles-web" type="text/plain"></style>
   </head>
   <body>
     <noscript>Errand cần JavaScript. Errand needs JavaScript.</noscript>
