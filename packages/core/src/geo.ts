@@ -77,8 +77,13 @@ export function splitAt(path: LatLng[], position: LatLng): PathSplit {
 /** The border counts as inside. */
 export function isInsidePolygon(point: LatLng, polygon: ServiceArea['polygon']): boolean {
   const ring = polygon.map(([lat, lng]) => ({ lat, lng }));
+  // Only edges that cross the point's meridian count, and geolib is slow on each corner that it is given.
+  const isEast = (index: number): boolean => (ring.at(index % ring.length)?.lng ?? 0) > point.lng;
+  const crossings = ring.filter(
+    (_, index) => isEast(index) !== isEast(index - 1) || isEast(index) !== isEast(index + 1),
+  );
   return (
-    isPointInPolygon(point, ring) ||
+    isPointInPolygon(point, crossings) ||
     splitAt([...ring, ...ring.slice(0, 1)], point).offPathM <= BORDER_TOLERANCE_M
   );
 }

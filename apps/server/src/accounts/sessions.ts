@@ -1,4 +1,5 @@
 import { TIMINGS } from '@errand/core';
+import { prepared } from '../db/prepared';
 import { commit } from '../events/change';
 import type { Change } from '../events/change';
 import type { Caller } from '../http/api';
@@ -26,6 +27,15 @@ export async function endSession({ sql }: Change, authorization: string | undefi
   await sql.deleteFrom('sessions').where('tokenHash', '=', hashOf(authorization)).execute();
 }
 
+const findSession = prepared((sql, { tokenHash }: { tokenHash: string }) =>
+  sql
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('couriers', 'couriers.userId', 'users.id')
+    .select(['id', 'role', 'lastUsedAt', 'heardAt'])
+    .where('tokenHash', '=', tokenHash),
+);
+
 /** The role is read afresh on every request, so a revoked one ends at once. */
 export async function identify(
   services: Services,
@@ -33,13 +43,7 @@ export async function identify(
 ): Promise<Caller | undefined> {
   const tokenHash = hashOf(authorization);
   const now = services.clock.now();
-  const session = await services.db.read
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('couriers', 'couriers.userId', 'users.id')
-    .select(['id', 'role', 'lastUsedAt', 'heardAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [session] = await findSession(services.db.read, { tokenHash });
   if (!session || now - session.lastUsedAt >= TIMINGS.sessionIdleMs) return undefined;
 
   const { id, role, lastUsedAt, heardAt } = session;

@@ -1,6 +1,7 @@
 import type { Page } from '@errand/core';
 import { LRUCache } from 'lru-cache';
 import type { Reader } from '../db/database';
+import { prepared } from '../db/prepared';
 import { listedProducts, presentProduct } from './products';
 
 const CACHED_BYTES = 12_000_000;
@@ -12,6 +13,13 @@ interface Encoded {
   json: Uint8Array;
 }
 
+const selectStocks = prepared((sql, { ids }: { ids: string[] }) =>
+  sql.selectFrom('products').select(['id', 'stock', 'reserved']).where('id', 'in', ids),
+);
+const selectListed = prepared((sql, { ids }: { ids: string[] }) =>
+  listedProducts(sql).where('products.id', 'in', ids),
+);
+
 const utf8 = new TextEncoder();
 const [OPENING, COMMA] = [utf8.encode('{"items":['), utf8.encode(',')];
 
@@ -20,8 +28,6 @@ const [OPENING, COMMA] = [utf8.encode('{"items":['), utf8.encode(',')];
  * of a search's cost, so each is kept for as long as its stock and the catalogue's revision stay the same.
  */
 export function productPages(reader: Reader): (page: Page<string>, revision: number) => Promise<Buffer> {
-  const stocks = reader.selectFrom('products').select(['id', 'stock', 'reserved']);
-  const listed = listedProducts(reader);
   const kept = new LRUCache<string, Encoded>({
     maxSize: CACHED_BYTES,
     sizeCalculation: ({ json }) => json.length,
@@ -31,7 +37,7 @@ export function productPages(reader: Reader): (page: Page<string>, revision: num
     const products = new Map<string, Uint8Array>();
     const known = ids.filter((id) => kept.peek(id)?.revision === revision);
     for (const { id, stock, reserved } of known.length > 0
-      ? await stocks.where('id', 'in', known).execute()
+      ? await selectStocks(reader, { ids: known })
       : []) {
       const last = kept.get(id);
       if (last?.revision === revision && last.stock === stock && last.reserved === reserved)
@@ -39,7 +45,7 @@ export function productPages(reader: Reader): (page: Page<string>, revision: num
     }
 
     const missing = ids.filter((id) => !products.has(id));
-    for (const row of missing.length > 0 ? await listed.where('products.id', 'in', missing).execute() : []) {
+    for (const row of missing.length > 0 ? await selectListed(reader, { ids: missing }) : []) {
       const json = utf8.encode(JSON.stringify(presentProduct(row)));
       kept.set(row.id, { revision, stock: row.stock, reserved: row.reserved, json });
       products.set(row.id, json);

@@ -1,10 +1,10 @@
-import { GIFT_TAG, LIMITS } from '@errand/core';
+import { GIFT_TAG, LIMITS, wordsOf } from '@errand/core';
 import type { Page, ProductQuery } from '@errand/core';
 import { invalidField } from '../http/refusal';
 import { NO_BITS, addBit, hasBit, highestBelow, intersection } from './bits';
 import type { Bits } from './bits';
 import { TermIndex, firstFrom } from './termIndex';
-import { TERM, termsOf, wordsOf } from './terms';
+import { TERM, termsOf } from './terms';
 import type { IndexedProduct } from './terms';
 
 const MOST_TAGS = 30;

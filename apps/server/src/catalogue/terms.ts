@@ -1,4 +1,4 @@
-import { GIFT_TAG, foldText } from '@errand/core';
+import { GIFT_TAG, foldText, wordsOf } from '@errand/core';
 import type { Tables } from '../db/tables';
 
 export const INDEXED_COLUMNS = [
@@ -26,10 +26,6 @@ export const TERM = {
   priceBand: (price: number): string =>
     `p${String.fromCharCode(1 + Math.floor(Math.log2(price + 1) * PRICE_BANDS_PER_DOUBLING))}`,
 };
-
-export function wordsOf(text: string): string[] {
-  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-}
 
 export function termsOf(product: IndexedProduct, tags: string[]): Set<string> {
   const nameWords = wordsOf(`${product.name} ${product.nameEn ?? ''}`);

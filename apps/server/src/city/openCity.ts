@@ -1,4 +1,5 @@
-import { straightRoute } from '@errand/core';
+import { formatLatLng, straightRoute, type Route } from '@errand/core';
+import { LRUCache } from 'lru-cache';
 import type { City } from './city';
 import { indexLines } from './lineIndex';
 import { readMap, type CityMap } from './mapFile';
@@ -14,11 +15,23 @@ import { createTileMaker } from './tiles/tileMaker';
 
 /** A pin is named after a street this near. */
 const STREET_REACH_M = 120;
+const RECENT_ROUTES = 2000;
 
 /** The compiled map in that folder, or else a city of straight lines and landmarks. */
 export async function openCity(dataDir: string | undefined): Promise<City> {
   const map = dataDir === undefined ? undefined : await readMap(dataDir);
   return map ? mappedCity(map) : landmarkCity();
+}
+
+/** An order is quoted once or twice before it is placed, over the same stops. */
+function remembering(findRoute: City['route']): City['route'] {
+  const recent = new LRUCache<string, Route>({ max: RECENT_ROUTES });
+  return (from, to) => {
+    const key = `${formatLatLng(from)} ${formatLatLng(to)}`;
+    const route = recent.get(key) ?? findRoute(from, to);
+    recent.set(key, route);
+    return route;
+  };
 }
 
 function mappedCity({ network, wordTable, boundaries, shapes }: CityMap): City {
@@ -30,7 +43,7 @@ function mappedCity({ network, wordTable, boundaries, shapes }: CityMap): City {
   const localityAt = indexBoundaries(boundaries);
   return {
     hasStreets: true,
-    route: createRouter(network),
+    route: remembering(createRouter(network)),
     searchPlaces: createPlaceSearch(wordTable),
     reverse: createReverse(places, {
       streetAt(at) {

@@ -10,13 +10,14 @@ export async function newestFirst<Db, Table extends keyof Db, Row extends { id: 
   idColumn = 'id',
 ): Promise<Page<Item>> {
   // Merging here keeps each query on its own index, where an OR would sort all of their rows.
+  // The limit is a literal because SQLite plans a statement afresh each time that one is bound.
   const rows: Row[] = [];
   for (const query of [queries].flat()) {
     const rest = cursor ? query.where(sql.ref(idColumn), '<', cursor) : query;
     rows.push(
       ...(await rest
         .orderBy(sql.ref(idColumn), 'desc')
-        .limit(limit + 1)
+        .limit(sql.lit(limit + 1))
         .execute()),
     );
   }

@@ -5,7 +5,7 @@ import { found, invalidField } from '../http/refusal';
 import { parseOrder } from '../orders/store';
 import type { OrderRecord } from '../orders/store';
 import type { Services } from '../services';
-import { readCourier, squaredDistance, withinJobRadius } from './presence';
+import { centredOn, readCourier, squaredDistance, withinJobRadius } from './presence';
 
 /** Built field by field: contacts, directions and the note are for the courier who holds the job. */
 function presentJob(order: OrderRecord, near: LatLng): OpenJob {
@@ -32,7 +32,7 @@ export async function openJobs(
 ): Promise<Page<OpenJob>> {
   const near = query.near ?? (await lastPlace(db.read, courierId));
   const seen = Number(/^\d{1,6}$/.exec(query.cursor ?? '')?.[0] ?? 0);
-  const distance = squaredDistance('startLat', 'startLng', near);
+  const distance = squaredDistance('startLat', 'startLng', centredOn(near));
   const rows = await db.read
     .selectFrom('orders')
     .select('record')

@@ -1,6 +1,7 @@
 import { etaSeconds, isOnTheRoad } from '@errand/core';
 import type { OrderPosition, Position, PositionReport } from '@errand/core';
 import type { Reader } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { isoTime } from '../db/values';
 import { parseOrder } from '../orders/store';
@@ -10,6 +11,23 @@ import type { Services } from '../services';
 const POSITION = ['lat', 'lng', 'heading', 'positionAt'] as const;
 
 type StoredPosition = Pick<Tables['couriers'], (typeof POSITION)[number]>;
+
+const keepIfNewest = prepared(
+  (sql, { courierId, position, now }: { courierId: string; position: StoredPosition; now: number }) =>
+    sql
+      .updateTable('couriers')
+      .set({ ...position, reported: 1, heardAt: now })
+      .where('userId', '=', courierId)
+      .where((eb) => eb.or([eb('reported', '=', 0), eb('positionAt', '<=', position.positionAt)]))
+      .returning('customerId'),
+);
+const selectRiders = prepared((sql, { customerId }: { customerId: string }) =>
+  sql
+    .selectFrom('couriers')
+    .innerJoin('orders', 'orders.id', 'jobId')
+    .select([...POSITION, 'record'])
+    .where('couriers.customerId', '=', customerId),
+);
 
 function presentPosition(order: OrderRecord, stored: StoredPosition, now: number): Position | undefined {
   const { lat, lng, heading, positionAt } = stored;
@@ -30,13 +48,8 @@ export function reportPosition(
   const heading = Math.max(0, report.heading ?? 0);
 
   return db.transact(async ({ sql, signal }) => {
-    const courier = await sql
-      .updateTable('couriers')
-      .set({ lat: report.lat, lng: report.lng, heading, positionAt, reported: 1, heardAt: now })
-      .where('userId', '=', courierId)
-      .where((eb) => eb.or([eb('reported', '=', 0), eb('positionAt', '<=', positionAt)]))
-      .returning('customerId')
-      .executeTakeFirst();
+    const position = { lat: report.lat, lng: report.lng, heading, positionAt };
+    const [courier] = await keepIfNewest(sql, { courierId, position, now });
     if (courier?.customerId) signal(courier.customerId);
   });
 }
@@ -61,12 +74,7 @@ export async function positionsForCustomer(
   customerId: string,
   now: number,
 ): Promise<OrderPosition[]> {
-  const rows = await reader
-    .selectFrom('couriers')
-    .innerJoin('orders', 'orders.id', 'jobId')
-    .select([...POSITION, 'record'])
-    .where('couriers.customerId', '=', customerId)
-    .execute();
+  const rows = await selectRiders(reader, { customerId });
   return rows.flatMap((row) => {
     const order = parseOrder(row);
     const position = presentPosition(order, row, now);

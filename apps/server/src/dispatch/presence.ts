@@ -3,6 +3,7 @@ import type { CourierState, LatLng, OnlineRequest } from '@errand/core';
 import { sql } from 'kysely';
 import type { Expression, SqlBool } from 'kysely';
 import type { Reader } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import type { Change } from '../events/change';
 import { Refusal, found, invalidField } from '../http/refusal';
@@ -22,10 +23,19 @@ export async function courierState(reader: Reader, userId: string): Promise<Cour
   return { online: online === 1, jobId: jobId ?? undefined };
 }
 
+/** A place, with the length of a degree of longitude there. */
+interface Centre extends LatLng {
+  eastM: number;
+}
+
+export function centredOn({ lat, lng }: LatLng): Centre {
+  return { lat, lng, eastM: METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180) };
+}
+
 /** The square of the distance in metres from a row's place to `centre`, close enough to sort by. */
-export function squaredDistance(latColumn: string, lngColumn: string, centre: LatLng): Expression<number> {
+export function squaredDistance(latColumn: string, lngColumn: string, centre: Centre): Expression<number> {
   const north = sql`((${sql.ref(latColumn)} - ${centre.lat}) * ${METRES_PER_DEGREE})`;
-  const east = sql`((${sql.ref(lngColumn)} - ${centre.lng}) * ${METRES_PER_DEGREE * Math.cos((centre.lat * Math.PI) / 180)})`;
+  const east = sql`((${sql.ref(lngColumn)} - ${centre.lng}) * ${centre.eastM})`;
   return sql<number>`${north} * ${north} + ${east} * ${east}`;
 }
 
@@ -75,19 +85,28 @@ export async function freeCourier(change: Change, userId: string): Promise<void>
     .execute();
 }
 
+const selectNearest = prepared(
+  (db, { centre, heardSince, except }: { centre: Centre; heardSince: number; except: string[] }) => {
+    const distance = squaredDistance('lat', 'lng', centre);
+    return db
+      .selectFrom('couriers')
+      .select('userId')
+      .where('online', '=', sql.lit(1))
+      .where('jobId', 'is', null)
+      .where('heardAt', '>=', heardSince)
+      .where('userId', 'not in', except)
+      .where(withinJobRadius(distance))
+      .orderBy(distance)
+      .limit(sql.lit(COURIERS_TOLD_OF_A_JOB));
+  },
+);
+
 /** Tells the nearest free couriers. The others find the job in their list. */
 export async function announceJob(change: Change, order: OrderRecord): Promise<void> {
-  const distance = squaredDistance('lat', 'lng', found(order.stops[0]));
-  const nearest = await change.sql
-    .selectFrom('couriers')
-    .select('userId')
-    .where('online', '=', sql.lit(1))
-    .where('jobId', 'is', null)
-    .where('heardAt', '>=', change.now - TIMINGS.signalLostMs)
-    .where('userId', 'not in', [order.customerId, ...order.internal.releasedBy])
-    .where(withinJobRadius(distance))
-    .orderBy(distance)
-    .limit(COURIERS_TOLD_OF_A_JOB)
-    .execute();
+  const nearest = await selectNearest(change.sql, {
+    centre: centredOn(found(order.stops[0])),
+    heardSince: change.now - TIMINGS.signalLostMs,
+    except: [order.customerId, ...order.internal.releasedBy],
+  });
   for (const { userId } of nearest) tell(change, order, userId, { kind: 'job', amount: order.fee });
 }

@@ -1,5 +1,7 @@
 import type { UserEvent } from '@errand/core';
 import type { Transaction } from '../db/database';
+import { prepared } from '../db/prepared';
+import type { Tables } from '../db/tables';
 import type { Parts } from '../services';
 
 type EventDetail = Omit<UserEvent, 'seq' | 'at'>;
@@ -10,18 +12,27 @@ export interface Change extends Transaction {
   notify(userId: string, detail: EventDetail): void;
 }
 
-// A user's cursor row stays locked until the commit, so their events become visible in the order of their numbers.
-async function publish(change: Change, outgoing: Map<string, EventDetail[]>): Promise<void> {
-  const cursors = await change.sql
+const advanceCursors = prepared((sql, { counts }: { counts: Tables['eventCursors'][] }) =>
+  sql
     .insertInto('eventCursors')
-    .values([...outgoing.keys()].sort().map((userId) => ({ userId, seq: outgoing.get(userId)?.length ?? 0 })))
+    .values(counts)
     .onConflict((conflict) =>
       conflict
         .column('userId')
         .doUpdateSet((eb) => ({ seq: eb('eventCursors.seq', '+', eb.ref('excluded.seq')) })),
     )
-    .returningAll()
-    .execute();
+    .returningAll(),
+);
+const insertEvents = prepared((sql, { rows }: { rows: Tables['events'][] }) =>
+  sql.insertInto('events').values(rows),
+);
+
+// A user's cursor row stays locked until the commit, so their events become visible in the order of their numbers.
+async function publish(change: Change, outgoing: Map<string, EventDetail[]>): Promise<void> {
+  const counts = [...outgoing.keys()]
+    .sort()
+    .map((userId) => ({ userId, seq: outgoing.get(userId)?.length ?? 0 }));
+  const cursors = await advanceCursors(change.sql, { counts });
   const rows = cursors.flatMap(({ userId, seq }) =>
     (outgoing.get(userId) ?? []).map((detail, index, all) => ({
       userId,
@@ -30,7 +41,7 @@ async function publish(change: Change, outgoing: Map<string, EventDetail[]>): Pr
       detail: JSON.stringify(detail),
     })),
   );
-  await change.sql.insertInto('events').values(rows).execute();
+  await insertEvents(change.sql, { rows });
   for (const userId of outgoing.keys()) change.signal(userId);
 }
 

@@ -1,28 +1,29 @@
 import type { EventsQuery, EventsReply, UserEvent } from '@errand/core';
+import { sql } from 'kysely';
+import { prepared } from '../db/prepared';
 import { isoTime } from '../db/values';
 import { positionsForCustomer } from '../dispatch/positions';
 import type { Services } from '../services';
 
 const EVENTS_PER_REPLY = 100;
 
-async function readNews({ db, clock }: Services, userId: string, since: number): Promise<EventsReply> {
-  const newest = await db.read
-    .selectFrom('eventCursors')
-    .select('seq')
+const selectCursor = prepared((db, { userId }: { userId: string }) =>
+  db.selectFrom('eventCursors').select('seq').where('userId', '=', userId),
+);
+const selectEvents = prepared((db, { userId, since }: { userId: string; since: number }) =>
+  db
+    .selectFrom('events')
+    .select(['seq', 'at', 'detail'])
     .where('userId', '=', userId)
-    .executeTakeFirst();
+    .where('seq', '>', since)
+    .orderBy('seq')
+    .limit(sql.lit(EVENTS_PER_REPLY)),
+);
+
+async function readNews({ db, clock }: Services, userId: string, since: number): Promise<EventsReply> {
+  const [newest] = await selectCursor(db.read, { userId });
   const newestSeq = newest?.seq ?? 0;
-  const rows =
-    newestSeq > since
-      ? await db.read
-          .selectFrom('events')
-          .select(['seq', 'at', 'detail'])
-          .where('userId', '=', userId)
-          .where('seq', '>', since)
-          .orderBy('seq')
-          .limit(EVENTS_PER_REPLY)
-          .execute()
-      : [];
+  const rows = newestSeq > since ? await selectEvents(db.read, { userId, since }) : [];
   const now = clock.now();
   const positions = await positionsForCustomer(db.read, userId, now);
   return {

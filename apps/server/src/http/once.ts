@@ -1,10 +1,26 @@
 import type { FastifyRequest } from 'fastify';
 import type { Reader } from '../db/database';
+import { prepared } from '../db/prepared';
+import type { Tables } from '../db/tables';
 import { commit } from '../events/change';
 import type { Change } from '../events/change';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { Refusal } from './refusal';
+
+const claimKey = prepared((sql, row: Tables['idempotencyKeys']) =>
+  sql
+    .insertInto('idempotencyKeys')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key'),
+);
+const selectKey = prepared((sql, { key }: { key: string }) =>
+  sql.selectFrom('idempotencyKeys').selectAll().where('key', '=', key),
+);
+const keepResult = prepared((sql, { key, result }: { key: string; result: string }) =>
+  sql.updateTable('idempotencyKeys').set({ result }).where('key', '=', key),
+);
 
 function storedKey(callerId: string, route: string | undefined, params: unknown, given: unknown): string {
   return digest(JSON.stringify([callerId, route, params, given]));
@@ -17,11 +33,7 @@ export async function committedResult<Result>(
   route: string,
   given: string,
 ): Promise<Result | undefined> {
-  const first = await reader
-    .selectFrom('idempotencyKeys')
-    .select('result')
-    .where('key', '=', storedKey(callerId, route, {}, given))
-    .executeTakeFirst();
+  const [first] = await selectKey(reader, { key: storedKey(callerId, route, {}, given) });
   return first && (JSON.parse(first.result) as [Result])[0];
 }
 
@@ -43,29 +55,14 @@ export function commitOnce<Result>(
   return commit(services, async (change) => {
     const { sql } = change;
     // On PostgreSQL this waits for a twin request that is still running.
-    const claimed = await sql
-      .insertInto('idempotencyKeys')
-      .values({ key, bodyHash, result: '[]', createdAt: change.now })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('key')
-      .executeTakeFirst();
+    const [claimed] = await claimKey(sql, { key, bodyHash, result: '[]', createdAt: change.now });
     if (!claimed) {
-      const first = await sql
-        .selectFrom('idempotencyKeys')
-        .selectAll()
-        .where('key', '=', key)
-        .executeTakeFirstOrThrow();
-      if (first.bodyHash !== bodyHash) throw new Refusal('key_reused');
+      const [first] = await selectKey(sql, { key });
+      if (first?.bodyHash !== bodyHash) throw new Refusal('key_reused');
       return (JSON.parse(first.result) as [Result])[0];
     }
     const result = await work(change);
-    if (result !== undefined) {
-      await sql
-        .updateTable('idempotencyKeys')
-        .set({ result: JSON.stringify([result]) })
-        .where('key', '=', key)
-        .execute();
-    }
+    if (result !== undefined) await keepResult(sql, { key, result: JSON.stringify([result]) });
     return result;
   });
 }

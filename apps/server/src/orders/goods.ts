@@ -1,10 +1,32 @@
 import type { OrderItem, OrderType, StopRequest } from '@errand/core';
 import type { Reader } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { Change } from '../events/change';
 import { Refusal } from '../http/refusal';
 import type { OrderRecord, StockHold } from './store';
 
 export type Line = Omit<OrderItem, 'id' | 'orderId'>;
+
+const selectForSale = prepared((sql, { ids }: { ids: string[] }) =>
+  sql
+    .selectFrom('products')
+    .innerJoin('suppliers', 'suppliers.id', 'supplierId')
+    .select(['products.id', 'products.name', 'nameEn', 'photos', 'price', 'stock', 'reserved', 'giftable'])
+    .select(['supplierId', 'suppliers.name as supplierName', 'placeName', 'lat', 'lng', 'phone'])
+    .where('products.id', 'in', ids)
+    .where('approved', '=', 1)
+    .where('suspended', '=', 0),
+);
+
+const moveStock = prepared(
+  (sql, move: { productId: string; taken: number; reserved: number; needed: number }) =>
+    sql
+      .updateTable('products')
+      .set((eb) => ({ stock: eb('stock', '-', move.taken), reserved: eb('reserved', '+', move.reserved) }))
+      .where('id', '=', move.productId)
+      .where((eb) => eb(eb('stock', '-', eb.ref('reserved')), '>=', move.needed))
+      .returning('id'),
+);
 
 /** Today's prices for catalogue lines, and the stop where they are bought. Refuses what cannot be sold. */
 export async function catalogueGoods(
@@ -12,19 +34,7 @@ export async function catalogueGoods(
   type: OrderType,
   wanted: { productId?: string; qty: number }[],
 ): Promise<{ lines: Line[]; supplierStop: StopRequest }> {
-  const rows = await reader
-    .selectFrom('products')
-    .innerJoin('suppliers', 'suppliers.id', 'supplierId')
-    .select(['products.id', 'products.name', 'nameEn', 'photos', 'price', 'stock', 'reserved', 'giftable'])
-    .select(['supplierId', 'suppliers.name as supplierName', 'placeName', 'lat', 'lng', 'phone'])
-    .where(
-      'products.id',
-      'in',
-      wanted.map((line) => line.productId ?? ''),
-    )
-    .where('approved', '=', 1)
-    .where('suspended', '=', 0)
-    .execute();
+  const rows = await selectForSale(reader, { ids: wanted.map((line) => line.productId ?? '') });
   const [supplier] = rows;
   if (!supplier) throw new Refusal('product_unavailable', { productId: wanted[0]?.productId });
 
@@ -62,13 +72,7 @@ export async function holdStock({ sql }: Change, order: OrderRecord, hold: Stock
   for (const { productId, qty } of lines.sort((a, b) => (a.productId < b.productId ? -1 : 1))) {
     const taken = step('taken') * qty;
     const reserved = step('reserved') * qty;
-    const changed = await sql
-      .updateTable('products')
-      .set((eb) => ({ stock: eb('stock', '-', taken), reserved: eb('reserved', '+', reserved) }))
-      .where('id', '=', productId)
-      .where((eb) => eb(eb('stock', '-', eb.ref('reserved')), '>=', taken + reserved))
-      .returning('id')
-      .executeTakeFirst();
+    const [changed] = await moveStock(sql, { productId, taken, reserved, needed: taken + reserved });
     if (!changed) throw new Refusal('out_of_stock', { productId });
   }
   order.internal.stockHold = hold;

@@ -2,6 +2,7 @@ import { LIMITS, TIMINGS } from '@errand/core';
 import type { ParsedOrderRequest } from '@errand/core';
 import { sql } from 'kysely';
 import { lockUser, phoneToCall } from '../accounts/users';
+import { prepared } from '../db/prepared';
 import { isoTime, newId } from '../db/values';
 import type { Change } from '../events/change';
 import { Refusal } from '../http/refusal';
@@ -10,15 +11,22 @@ import { randomToken } from '../secrets';
 import type { Services } from '../services';
 import { moveOrder } from './moves';
 import { orderParts, priceRequest, requireAgreed } from './quoting';
-import { orderRow } from './store';
+import { addOrder } from './store';
 import type { OrderRecord } from './store';
 
+// Literals let the database see that its partial indexes apply.
+const selectOpen = prepared((db, { customerId }: { customerId: string }) => {
+  const mine = db
+    .selectFrom('orders')
+    .select(['id', 'active', 'amountDue'])
+    .where('customerId', '=', customerId);
+  return mine.where('active', '=', sql.lit(1)).union(mine.where('amountDue', '>', sql.lit(0)));
+});
+
 async function requireRoomForOrder(change: Change, customerId: string): Promise<void> {
-  const mine = change.sql.selectFrom('orders').where('customerId', '=', customerId);
-  // Literals let the database see that its partial indexes apply.
-  const active = await mine.select('id').where('active', '=', sql.lit(1)).execute();
-  if (active.length >= LIMITS.activeOrders) throw new Refusal('order_limit');
-  const due = await mine.select(['id', 'amountDue']).where('amountDue', '>', sql.lit(0)).executeTakeFirst();
+  const open = await selectOpen(change.sql, { customerId });
+  if (open.filter((order) => order.active).length >= LIMITS.activeOrders) throw new Refusal('order_limit');
+  const due = open.find((order) => order.amountDue > 0);
   if (due) throw new Refusal('amount_due', { amount: due.amountDue, orderId: due.id });
 }
 
@@ -67,6 +75,6 @@ export async function placeOrder(
   if (request.package?.photoId) await attachPhoto(change, request.package.photoId, customerId, id);
   if (request.paymentMethod === 'cash') await moveOrder(change, order, 'searching', { byUserId: customerId });
   else order.events.push({ id: newId(), orderId: id, status: 'draft', at, byUserId: customerId });
-  await change.sql.insertInto('orders').values(orderRow(order)).execute();
+  await addOrder(change, order);
   return id;
 }

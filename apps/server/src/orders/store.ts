@@ -1,6 +1,7 @@
 import { hasEnded } from '@errand/core';
 import type { Order } from '@errand/core';
 import type { Reader } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { flag, isoTime } from '../db/values';
 import type { Change } from '../events/change';
@@ -25,8 +26,9 @@ export function parseOrder({ record }: { record: string }): OrderRecord {
   return JSON.parse(record) as OrderRecord;
 }
 
-/** The columns that can change after an order is made. */
-function changingColumns(order: OrderRecord): Omit<Tables['orders'], 'id' | 'customerId' | 'type'> {
+type ChangingColumns = Omit<Tables['orders'], 'id' | 'customerId' | 'type'>;
+
+function changingColumns(order: OrderRecord): ChangingColumns {
   const start = found(order.stops[0]);
   return {
     courierId: order.courierId ?? null,
@@ -43,19 +45,31 @@ function changingColumns(order: OrderRecord): Omit<Tables['orders'], 'id' | 'cus
   };
 }
 
-export function orderRow(order: OrderRecord): Tables['orders'] {
-  return { id: order.id, customerId: order.customerId, type: order.type, ...changingColumns(order) };
+const insertOrder = prepared((sql, row: Tables['orders']) => sql.insertInto('orders').values(row));
+const selectOrder = prepared((sql, { id }: { id: string }) =>
+  sql.selectFrom('orders').select('record').where('id', '=', id),
+);
+const updateOrder = prepared((sql, { id, columns }: { id: string; columns: ChangingColumns }) =>
+  sql.updateTable('orders').set(columns).where('id', '=', id),
+);
+
+export async function addOrder({ sql }: Change, order: OrderRecord): Promise<void> {
+  await insertOrder(sql, {
+    id: order.id,
+    customerId: order.customerId,
+    type: order.type,
+    ...changingColumns(order),
+  });
 }
 
 export async function saveOrder({ sql, now }: Change, order: OrderRecord): Promise<void> {
   const next = { ...order, updatedAt: isoTime(now), revision: order.revision + 1 };
-  await sql.updateTable('orders').set(changingColumns(next)).where('id', '=', order.id).execute();
+  await updateOrder(sql, { id: order.id, columns: changingColumns(next) });
 }
 
 export async function readOrder(reader: Reader, id: string): Promise<OrderRecord> {
-  return parseOrder(
-    found(await reader.selectFrom('orders').select('record').where('id', '=', id).executeTakeFirst()),
-  );
+  const [row] = await selectOrder(reader, { id });
+  return parseOrder(found(row));
 }
 
 /** Locks the order's customer, lets `edit` change the order in place, and saves it. */

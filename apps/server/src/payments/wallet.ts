@@ -2,6 +2,8 @@ import type { PageQuery, Wallet, WalletTxn } from '@errand/core';
 import { readUser } from '../accounts/users';
 import type { Reader } from '../db/database';
 import { newestFirst } from '../db/paging';
+import { prepared } from '../db/prepared';
+import type { Tables } from '../db/tables';
 import { isoTime, newId } from '../db/values';
 import type { Change } from '../events/change';
 import { Refusal } from '../http/refusal';
@@ -9,33 +11,38 @@ import { Refusal } from '../http/refusal';
 type WalletChange = Pick<WalletTxn, 'userId' | 'kind' | 'amount' | 'ref'> &
   Partial<Pick<WalletTxn, 'id' | 'status'>>;
 
-/** The only place where a wallet changes. Naming an earlier `id` settles that pending transaction. */
-export async function changeWallet(
-  change: Change,
-  { id = newId(), status = 'done', ...txn }: WalletChange,
-): Promise<void> {
-  const { sql, now } = change;
-  const { userId, kind, amount } = txn;
-  if (status === 'done') {
-    const covered = await sql
+const addToBalance = prepared(
+  (sql, { userId, amount, least }: { userId: string; amount: number; least: number }) =>
+    sql
       .updateTable('users')
       .set((eb) => ({ balance: eb('balance', '+', amount) }))
       .where('id', '=', userId)
-      .where('balance', '>=', -amount)
-      .returning('id')
-      .executeTakeFirst();
+      .where('balance', '>=', least)
+      .returning('id'),
+);
+const writeTxn = prepared((sql, txn: Tables['walletTxns']) =>
+  sql
+    .insertInto('walletTxns')
+    .values(txn)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ status: txn.status })),
+);
+
+/** The only place where a wallet changes. Naming an earlier `id` settles that pending transaction. */
+export async function changeWallet(
+  change: Change,
+  { id = newId(), status = 'done', userId, kind, amount, ref }: WalletChange,
+): Promise<void> {
+  const { sql, now } = change;
+  if (status === 'done') {
+    const [covered] = await addToBalance(sql, { userId, amount, least: -amount });
     if (!covered) {
       const { balance } = await readUser(sql, userId);
       throw new Refusal('insufficient_balance', { amount: -amount - balance, balance });
     }
-    const orderId = kind === 'topup' || kind === 'payout' ? undefined : txn.ref;
+    const orderId = kind === 'topup' || kind === 'payout' ? undefined : ref;
     change.notify(userId, { kind: 'wallet', walletKind: kind, amount, orderId });
   }
-  await sql
-    .insertInto('walletTxns')
-    .values({ ...txn, id, status, at: now })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ status }))
-    .execute();
+  await writeTxn(sql, { id, userId, kind, amount, ref, status, at: now });
 }
 
 export async function readWallet(reader: Reader, userId: string, query: PageQuery): Promise<Wallet> {

@@ -54,18 +54,23 @@ export function compileNetwork(links: RoadLink[], relations: OsmRelation[]): Net
     speedKmh: Uint8Array.from(links, (link) => link.rule.speedKmh),
     firstPoint: offsetsOf(links.map(({ line }) => line.length / 2)),
     points: laidEndToEnd(links.map(({ line }) => line)),
-    beaconM: measureBeacons(links, arcsFrom, { arcStart, lengthM }),
+    beaconM: measureBeacons(links, arcsFrom, { arcStart, arcLeadsTo, lengthM }),
   };
 }
 
-/** Picks the outermost junction in each of several directions, and measures from it to every other. */
+function quantile(values: number[], share: number): number {
+  return Float64Array.from(values).sort()[Math.floor(values.length * share)]!;
+}
+
+/** Picks junctions on a ring round the dense part of the city, and measures by turns from one, or to it. */
 function measureBeacons(
   links: RoadLink[],
   arcsFrom: number[][],
-  { arcStart, lengthM }: Pick<Network, 'arcStart' | 'lengthM'>,
+  { arcStart, arcLeadsTo, lengthM }: Pick<Network, 'arcStart' | 'arcLeadsTo' | 'lengthM'>,
 ): Float32Array {
   const table = new Float32Array(arcsFrom.length * BEACONS);
   const distanceM = new Float64Array(arcsFrom.length);
+  let towards = false;
   // A search for a node that nothing leads to settles every junction, nearest first.
   const nowhere = arcsFrom.length;
   const search = createPathFinder({
@@ -73,6 +78,7 @@ function measureBeacons(
     lowerBoundM: () => 0,
     forEachStep(from, step) {
       for (const arc of arcsFrom[from]!) {
+        if (arcLeadsTo[towards ? reversed(arc) : arc]! < 0) continue;
         const to = arcStart[reversed(arc)]!;
         distanceM[to] = Math.min(distanceM[to]!, distanceM[from]! + lengthM[linkOf(arc)]!);
         step(to, lengthM[linkOf(arc)]!);
@@ -80,14 +86,27 @@ function measureBeacons(
     },
   });
 
+  const [midLng, midLat] = [0, 1].map((axis) =>
+    quantile(
+      links.map(({ line }) => line[axis]!),
+      0.5,
+    ),
+  ) as [number, number];
+  const radius = quantile(
+    links.map(({ line }) => Math.hypot(line[0]! - midLng, line[1]! - midLat)),
+    0.5,
+  );
   for (let beacon = 0; beacon < BEACONS; beacon++) {
     const angle = (2 * Math.PI * beacon) / BEACONS;
-    const [east, north] = [Math.cos(angle), Math.sin(angle)];
-    const outermost = maxBy(links, ({ line }) => line[0]! * east + line[1]! * north)!;
-    const origin = arcStart[2 * links.indexOf(outermost)]!;
+    const [lng, lat] = [midLng + radius * Math.cos(angle), midLat + radius * Math.sin(angle)];
+    const nearest = maxBy(links, ({ line }) => -((line[0]! - lng) ** 2) - (line[1]! - lat) ** 2)!;
+    const origin = arcStart[2 * links.indexOf(nearest)]!;
+    towards = beacon % 2 === 1;
     distanceM.fill(Infinity)[origin] = 0;
     search(origin, nowhere);
-    distanceM.forEach((metres, junction) => (table[junction * BEACONS + beacon] = metres));
+    distanceM.forEach(
+      (metres, junction) => (table[junction * BEACONS + beacon] = towards ? -metres : metres),
+    );
   }
   return table;
 }

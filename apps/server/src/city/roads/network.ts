@@ -18,12 +18,12 @@ export interface Network {
   speedKmh: Uint8Array;
   firstPoint: Uint32Array;
   points: Float64Array;
-  /** By junction, then by beacon: the road distance between the two, one-ways aside. */
+  /** By junction, then by beacon: the ride from the beacon, or minus the ride to it. No road raises it by more than its length. */
   beaconM: Float32Array;
 }
 
-/** Junctions round the rim of the map, whose distances bound every other distance from below. */
-export const BEACONS = 12;
+/** Junctions round the city's core, whose distances bound every other distance from below. */
+export const BEACONS = 18;
 
 export const linkOf = (arc: number): number => arc >> 1;
 export const isBackwards = (arc: number): boolean => (arc & 1) === 1;

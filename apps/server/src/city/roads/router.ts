@@ -62,21 +62,25 @@ export function createRouter(network: Network): City['route'] {
     }
   }
 
-  /** By the triangle inequality. It knows of rivers and bridges, which a straight line does not. */
+  /** By the triangle inequality. It knows of rivers, bridges and one-ways, which a straight line does not. */
   function lowerBoundM(node: number): number {
     if (node >= START) return 0;
     const row = nodeJunction[node]! * BEACONS;
     let bound = 0;
     for (let beacon = 0; beacon < BEACONS; beacon++) {
-      bound = Math.max(bound, Math.abs(beaconM[row + beacon]! - goalBeaconM[beacon]!));
+      const gapM = goalBeaconM[beacon]! - beaconM[row + beacon]!;
+      if (gapM > bound) bound = gapM;
     }
     return bound;
   }
 
   function aimAtGoal(): void {
     for (let beacon = 0; beacon < BEACONS; beacon++) {
-      const via = (arc: number): number => beaconM[arcStart[arc]! * BEACONS + beacon]! + intoArcM(goal, arc);
-      goalBeaconM[beacon] = Math.min(via(2 * goal.line), via(2 * goal.line + 1));
+      const at = (junction: number): number => beaconM[junction * BEACONS + beacon]!;
+      const via = (arc: number): number =>
+        arcLeadsTo[arc]! < 0 ? Infinity : at(arcStart[arc]!) + intoArcM(goal, arc);
+      const atJunction = goal.junction === undefined ? Infinity : at(goal.junction);
+      goalBeaconM[beacon] = Math.min(via(2 * goal.line), via(2 * goal.line + 1), atJunction);
     }
   }
 

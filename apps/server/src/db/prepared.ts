@@ -1,0 +1,49 @@
+import type { Compilable, CompiledQuery, Kysely } from 'kysely';
+import type { Reader } from './database';
+import type { Tables } from './tables';
+
+type Read = (values: unknown) => unknown;
+
+/** Stands for one value while the query is compiled. */
+class Slot {
+  constructor(readonly read: Read) {}
+}
+
+function slotsFor(sample: unknown, read: Read): unknown {
+  if (typeof sample !== 'object' || sample === null) return new Slot(read);
+  const inner = (part: unknown, key: string | number): unknown =>
+    slotsFor(part, (values) => (read(values) as Record<string, unknown>)[key]);
+  if (Array.isArray(sample)) return sample.map(inner);
+  return Object.fromEntries(Object.entries(sample).map(([key, part]) => [key, inner(part, key)]));
+}
+
+function listLengths(values: object): string {
+  return Object.values(values).reduce(
+    (shape, value) => (Array.isArray(value) ? `${shape} ${value.length}` : shape),
+    '',
+  );
+}
+
+/**
+ * For hot paths, where building a query costs several times more than running it. `build` runs once, on stand-ins
+ * for the values: it may pass them to the query, but not look at them. Calls may differ in the lengths of the
+ * top-level lists, and in nothing else but the values.
+ */
+export function prepared<Values extends object, Row>(
+  build: (sql: Kysely<Tables>, values: Values) => Compilable<Row>,
+): (db: Reader, values: Values) => Promise<Row[]> {
+  const compiledFor = new WeakMap<Reader, Map<string, CompiledQuery<Row>>>();
+
+  return async (db, values) => {
+    let compiled = compiledFor.get(db);
+    if (!compiled) compiledFor.set(db, (compiled = new Map()));
+    const shape = listLengths(values);
+    let query = compiled.get(shape);
+    if (!query) {
+      query = build(db as Kysely<Tables>, slotsFor(values, (all) => all) as Values).compile();
+      compiled.set(shape, query);
+    }
+    const parameters = query.parameters.map((given) => (given instanceof Slot ? given.read(values) : given));
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
