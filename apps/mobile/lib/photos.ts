@@ -4,11 +4,11 @@ import * as ImagePicker from 'expo-image-picker';
 
 import samplePhoto from '@/images/sample-photo.jpg';
 
-import { keepPhoto } from './photo-files';
+import { hasRoomFor, keepPhoto } from './photo-files';
 
 export type PhotoSource = 'camera' | 'library' | 'sample';
 export type PhotoResult =
-  { status: 'taken'; uri: string } | { status: 'cancelled' | 'denied' | 'unreadable' };
+  { status: 'taken'; uri: string } | { status: 'cancelled' | 'denied' | 'unreadable' | 'no-room' };
 
 const LONGEST_SIDE = 1280;
 
@@ -35,7 +35,9 @@ export async function getPhoto(source: PhotoSource): Promise<PhotoResult> {
     return { status: 'denied' };
   try {
     const uri = await choose(source);
-    return uri ? { status: 'taken', uri: await shrink(uri) } : { status: 'cancelled' };
+    if (!uri) return { status: 'cancelled' };
+    const shrunk = await shrink(uri);
+    return hasRoomFor(shrunk) ? { status: 'taken', uri: shrunk } : { status: 'no-room' };
   } catch {
     return { status: 'unreadable' };
   }

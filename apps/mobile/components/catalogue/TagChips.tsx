@@ -1,3 +1,4 @@
+import { GIFT_TAG } from '@errand/core';
 import type { ReactElement } from 'react';
 
 import { useTags } from '@/api/products';
@@ -16,7 +17,8 @@ interface Props {
 
 export function TagChips({ onPress, selected, leading = [], without }: Props): ReactElement {
   const tagLabel = useTagLabel();
-  const tags = new Set([...leading, ...(useTags().data ?? [])]);
+  // The one fixed tag holds the row's place until the others have loaded.
+  const tags = new Set([...leading, ...(useTags().data ?? [GIFT_TAG])]);
   return (
     <ChipRow>
       {[...tags]

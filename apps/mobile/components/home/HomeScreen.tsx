@@ -13,6 +13,7 @@ import { ActiveOrders } from './ActiveOrders';
 import { AreaNotice } from './AreaNotice';
 import { FeaturedStrip } from './FeaturedStrip';
 import { Occasions } from './Occasions';
+import { OrderingPreload } from './OrderingPreload';
 import { ServiceTiles } from './ServiceTiles';
 import { Suggestions } from './Suggestions';
 
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen wide top={searchBar}>
+      <OrderingPreload />
       {typed.trim() ? (
         <Suggestions typed={typed} onSearch={search} />
       ) : (

@@ -9,6 +9,7 @@ import { PinMap } from '@/components/map/PinMap';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
+import { useOnline } from '@/lib/connectivity';
 import { useLang } from '@/lib/i18n';
 
 import { pinnedPlace, type ChosenPlace } from './chosen-place';
@@ -27,6 +28,9 @@ export function PinPicker({ initial, onPick, onSearch }: Props): ReactElement {
   const address = usePlaceAt(at);
   const place = pinnedPlace(at, address.data);
   const outside = areas !== undefined && !isServed([at], areas);
+  const advice = useOnline()
+    ? t`Move the map to put the pin on the door.`
+    : t`The map needs a connection. A saved address or your current location is safer.`;
 
   return (
     <Column>
@@ -36,7 +40,7 @@ export function PinPicker({ initial, onPick, onSearch }: Props): ReactElement {
           icon="location-outline"
           strong
           title={address.isPending ? t`Finding the address…` : place.placeName}
-          subtitle={outside ? refusalText('outside_area', lang) : t`Move the map to put the pin on the door.`}
+          subtitle={outside ? refusalText('outside_area', lang) : advice}
         />
       </Column>
       <Button label={t`Use this place`} disabled={address.isPending} onPress={() => onPick(place)} />

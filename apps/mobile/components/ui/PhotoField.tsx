@@ -91,6 +91,13 @@ export function PhotoField({ label, hint, error, value, onChange, required }: Pr
           }
         />
       )}
+      {outcome === 'no-room' && (
+        <Banner
+          mood="danger"
+          title={t`There is no room for another photo`}
+          message={t`Everything so far is kept. Connect so that the waiting photos are sent, then try again.`}
+        />
+      )}
       <FieldError
         message={outcome === 'unreadable' ? t`That photo could not be read. Try another one.` : error}
       />

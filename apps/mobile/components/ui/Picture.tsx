@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { onOnlineChange } from '@/lib/connectivity';
 import { absoluteUrl } from '@/lib/server';
 
 import { Icon } from './Icon';
@@ -29,15 +30,18 @@ export function Picture({
   fit = 'cover',
   style,
 }: Props): ReactElement {
+  const [failed, setFailed] = useState<string>();
+  useEffect(() => (failed ? onOnlineChange(() => setFailed(undefined)) : undefined), [failed]);
   return (
     <View style={[styles.frame(size, aspectRatio), style]}>
-      {source ? (
+      {source && source !== failed ? (
         <Image
           source={{ uri: absoluteUrl(source) }}
           accessibilityLabel={label}
           contentFit={fit}
           recyclingKey={source}
           transition={150}
+          onError={() => setFailed(source)}
           style={fill}
         />
       ) : (

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { Pulse } from './Pulse';
 import { Column, Row } from './Stack';
 
 interface Props {
@@ -12,7 +13,12 @@ interface Props {
 }
 
 export function Skeleton({ width = '100%', height = 16, square }: Props): ReactElement {
-  return <View style={[styles.block, square ? styles.square(width) : styles.sized(width, height)]} />;
+  const { theme } = useUnistyles();
+  return (
+    <View style={[styles.block, square ? styles.square(width) : styles.sized(width, height)]}>
+      <Pulse color={theme.colors.surface} />
+    </View>
+  );
 }
 
 export function SkeletonRows({ count = 4 }: { count?: number }): ReactElement {
@@ -33,7 +39,7 @@ export function SkeletonRows({ count = 4 }: { count?: number }): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  block: { borderRadius: theme.radius.box, backgroundColor: theme.colors.surface },
+  block: { borderRadius: theme.radius.box, overflow: 'hidden' },
   sized: (width: DimensionValue, height: number) => ({ width, height }),
   square: (width: DimensionValue) => ({ width, aspectRatio: 1 }),
 }));
