@@ -38,6 +38,11 @@ export function Screen({
   const underTabBar = inTabs && Platform.OS === 'ios' ? tabBarHeight : 0;
   const scrollsUnderTabBar = scroll && !footer;
   const bottom = inTabs ? (scrollsUnderTabBar ? 0 : underTabBar) : insets.bottom;
+  const foot = footer && (
+    <View style={styles.footerRule}>
+      <View style={[styles.column(wide), styles.footer]}>{footer}</View>
+    </View>
+  );
 
   return (
     <View role="main" style={styles.page(insets.top, insets.right, bottom, insets.left)}>
@@ -54,13 +59,13 @@ export function Screen({
             </View>
           </ScrollView>
         ) : (
-          <View style={[styles.column(wide), styles.fill]}>{children}</View>
-        )}
-        {footer && (
-          <View style={styles.footerRule}>
-            <View style={[styles.column(wide), styles.footer]}>{footer}</View>
+          // A list may have no end, so a keyboard or a screen reader meets the footer first.
+          <View style={styles.footerFirst}>
+            {foot}
+            <View style={[styles.column(wide), styles.fill]}>{children}</View>
           </View>
         )}
+        {scroll && foot}
       </KeyboardAvoidingView>
     </View>
   );
@@ -76,6 +81,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: left,
   }),
   fill: { flex: 1 },
+  footerFirst: { flex: 1, flexDirection: 'column-reverse' },
   column: (wide: boolean) => ({
     width: '100%',
     maxWidth: wide ? theme.size.grid : theme.size.content,

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from './IconButton';
+import { ReturnFocus } from './ReturnFocus';
 import { SheetDrag } from './SheetDrag';
 import { Heading } from './Text';
 import { Toasts } from './Toasts';
@@ -72,6 +73,7 @@ export function Sheet({ open, onClose, title, children, footer }: Props): ReactE
           </SheetDrag>
         </View>
       </KeyboardAvoidingView>
+      <ReturnFocus />
       <Toasts position="top" />
     </Modal>
   );
