@@ -85,3 +85,6 @@ export function etaSeconds(job: JobState & { stops: LatLng[]; legs: Route[] }, p
 export function isSignalLost(ageS: number): boolean {
   return ageS * 1000 > TIMINGS.signalLostMs;
 }
+
+/** Ends the name of each of the demo's simulated couriers. */
+export const SIMULATED_MARK = '(mô phỏng)';

@@ -1,4 +1,4 @@
-import { currentStopIndex, hasEnded, isOnTheRoad, type Order } from '@errand/core';
+import { currentStopIndex, hasEnded, isOnTheRoad, SIMULATED_MARK, type Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -9,7 +9,7 @@ import { PaySheet } from '@/components/payment/PaySheet';
 import { Banner } from '@/components/ui/Banner';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Column } from '@/components/ui/Stack';
-import { Heading } from '@/components/ui/Text';
+import { Heading, Text } from '@/components/ui/Text';
 import { useCourierPosition } from '@/stores/live';
 
 import { openPriceRequest } from './attention';
@@ -75,6 +75,11 @@ export function Tracking({ order }: { order: Order }): ReactElement {
           <Thanks text={order.thanks} receiver={order.stops.at(-1)?.contactName} />
         )}
         {order.courier && <CourierRow courier={order.courier} />}
+        {isOnTheRoad(order.status) && order.courier?.name.endsWith(SIMULATED_MARK) && (
+          <Text variant="small" tone="muted">
+            {t`Demo: this courier is simulated, and does the whole trip in about a minute. The times are a real rider's.`}
+          </Text>
+        )}
         {!draft && <Timeline order={order} />}
         <OtherActions order={order} onOpen={setSheet} />
         <OrderContents order={order} />

@@ -21,6 +21,8 @@ export function useGround(map: LeafletMap | undefined, trip?: Trip): void {
   const { theme } = useUnistyles();
   const { hasStreets, areas } = useConfig().data ?? {};
   const colors = theme.colors.map;
+  // Without streets, names are all there is to go by.
+  const label = hasStreets ? colors.label : theme.colors.text;
 
   useEffect(() => {
     if (!map || hasStreets === undefined) return;
@@ -29,13 +31,13 @@ export function useGround(map: LeafletMap | undefined, trip?: Trip): void {
       url: absoluteUrl(`/api/map/{z}/{x}/{y}?${hasStreets ? 'streets' : 'landmarks'}`),
       maxDataZoom: DEEPEST_TILES,
       paintRules: paintRules(colors),
-      labelRules: labelRules(colors, trip ?? { stops: [], legs: [] }),
+      labelRules: labelRules({ ...colors, label }, trip ?? { stops: [], legs: [] }),
       devicePixelRatio: Math.max(2, Math.ceil(window.devicePixelRatio)),
       zIndex: 2,
     }) as unknown as Layer;
     const ground = layerGroup(hasStreets ? [tiles] : [graphPaper(colors.road), tiles]).addTo(map);
     return () => void ground.remove();
-  }, [map, hasStreets, colors, trip]);
+  }, [map, hasStreets, colors, label, trip]);
 
   // A route along streets needs no other frame of reference.
   const outlined = !trip || !hasStreets;
