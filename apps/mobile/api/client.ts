@@ -3,6 +3,7 @@ import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { noteServerAnswered } from '@/lib/connectivity';
 import { currentLang } from '@/lib/i18n';
 import { newId } from '@/lib/ids';
+import { nextTask } from '@/lib/next-task';
 import { absoluteUrl } from '@/lib/server';
 import { endSession, useSession } from '@/stores/session';
 
@@ -15,7 +16,8 @@ interface Options extends Pick<AxiosRequestConfig, 'params' | 'signal' | 'timeou
 
 const POSITIONS_PATH = '/couriers/location';
 
-const http = create({ baseURL: absoluteUrl('/api'), timeout: 15_000 });
+// There are no cookies, and looking for one blocks the page on each call.
+const http = create({ baseURL: absoluteUrl('/api'), timeout: 15_000, withXSRFToken: false });
 
 async function send<Reply>(
   method: string,
@@ -33,6 +35,7 @@ async function send<Reply>(
     ...(needsKey && { 'Idempotency-Key': idempotencyKey ?? newId() }),
   };
 
+  await nextTask();
   try {
     const response = await http.request<Reply>({ ...options, method, url, data, headers });
     noteServerAnswered(true);

@@ -1,17 +1,23 @@
+import type { ViewStyle } from 'react-native';
 import { getWebProps } from 'react-native-unistyles/web';
+
+interface Classes extends ViewStyle {
+  $$css: true;
+  className: string;
+}
 
 /** One for each sequence of styles that has been seen. */
 interface Combination {
-  classes?: object;
+  classes?: Classes;
   next: WeakMap<object, Combination>;
 }
 
-const unstyled: Combination = { next: new WeakMap() };
+const unstyled: Combination = { classes: { $$css: true, className: '' }, next: new WeakMap() };
 
 // Unistyles drops a rule with its last element, and rewrites its whole sheet to do so. This one never leaves.
 const keeper = document.createElement('div');
 
-function classesOf(styles: object[]): object {
+function classesOf(styles: object[]): Classes {
   let known = unstyled;
   for (const style of styles) {
     const next = known.next.get(style) ?? { next: new WeakMap() };
@@ -27,13 +33,13 @@ function classesOf(styles: object[]): object {
 }
 
 /**
- * Turns a `style` prop into react-native-web's form, working out each combination's class only once.
+ * Splits a `style` prop, working out each combination's class only once.
  * Plain objects may hold any number (a bar's width, a heading), so they stay inline and make no rule.
  */
-export function webStyle(style: unknown): object[] {
+export function webStyle(style: unknown): [Classes, ...object[]] {
   const fromSheets: object[] = [];
   const inline: object[] = [];
   for (const part of [style].flat(Infinity))
     if (part) (Object.keys(part)[0]?.startsWith('unistyles_') ? fromSheets : inline).push(part);
-  return fromSheets.length > 0 ? [classesOf(fromSheets), ...inline] : inline;
+  return [classesOf(fromSheets), ...inline];
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Emoji } from '@/components/ui/Emoji';
 import { Text } from '@/components/ui/Text';
 
@@ -28,15 +29,17 @@ const Decoration = memo(function Decoration({ design }: Pick<Props, 'design'>): 
   return (
     <>
       <View style={styles.rule(inks[0])} />
-      {(['top', 'bottom'] as const).flatMap((edge) =>
-        [styles.left, styles.right].map((side, index) => (
-          <View key={`${edge}${index}`} aria-hidden style={[styles.corner, styles[edge], side]}>
-            <Svg width={CORNER} height={CORNER} viewBox="0 0 120 120">
-              <CornerOrnament design={design} edge={edge} inks={inks} />
-            </Svg>
-          </View>
-        )),
-      )}
+      <AfterFirstPaint>
+        {(['top', 'bottom'] as const).flatMap((edge) =>
+          [styles.left, styles.right].map((side, index) => (
+            <View key={`${edge}${index}`} aria-hidden style={[styles.corner, styles[edge], side]}>
+              <Svg width={CORNER} height={CORNER} viewBox="0 0 120 120">
+                <CornerOrnament design={design} edge={edge} inks={inks} />
+              </Svg>
+            </View>
+          )),
+        )}
+      </AfterFirstPaint>
       <Emoji name={DESIGNS[design].art} size={64} />
     </>
   );

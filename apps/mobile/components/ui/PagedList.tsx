@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { PagedQuery } from '@/api/paging';
+import { reused } from '@/styles/reuse';
 
 import { Button } from './Button';
 import { QueryView } from './QueryView';
@@ -20,6 +21,17 @@ interface Props<Item> {
   /** Runs with pull-to-refresh, for what the header shows. */
   onRefresh?: () => unknown;
 }
+
+function DrawnItem<Item>({
+  item,
+  renderItem,
+}: { item: Item } & Pick<Props<Item>, 'renderItem'>): ReactElement {
+  return renderItem(item);
+}
+
+// The list draws all its rows again whenever it adds a batch.
+const Cell = memo(DrawnItem) as typeof DrawnItem;
+const cellStyle = reused((columns: number, column: number) => styles.cell(columns, column));
 
 /** Fills a `<Screen scroll={false}>`, and brings the side padding itself. */
 export function PagedList<Item>({
@@ -52,11 +64,12 @@ export function PagedList<Item>({
       data={query.data}
       numColumns={columns}
       // Counted in rows, and a grid's rows are tall.
-      initialNumToRender={columns > 1 ? 3 : 10}
+      initialNumToRender={columns > 1 ? 2 : 10}
+      maxToRenderPerBatch={columns > 1 ? 3 : 10}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
-        <View style={columns > 1 ? styles.cell(columns, index % columns) : styles.line}>
-          {renderItem(item)}
+        <View style={columns > 1 ? cellStyle(columns, index % columns) : styles.line}>
+          <Cell item={item} renderItem={renderItem} />
         </View>
       )}
       ListHeaderComponent={

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';

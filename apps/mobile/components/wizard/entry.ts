@@ -34,7 +34,7 @@ function chooseService(type: OrderType): void {
   dropOffer();
   settleAttempt(type);
   if (!useDrafts.getState().drafts[type]) editDraft(type, freshDraft(type));
-  useDrafts.setState({ type });
+  if (useDrafts.getState().type !== type) useDrafts.setState({ type });
 }
 
 /** Places go along to a service that has none yet. Goods, amounts and notes never do. */

@@ -5,8 +5,6 @@ import type { ZodType } from 'zod';
 import { useSchemaForm } from '@/components/ui/form';
 import { editDraft, readDraft, useDrafts, type Draft } from '@/stores/draft';
 
-import { openStep, type Step } from './steps';
-
 export type DraftForm = ReturnType<typeof useSchemaForm<Draft, unknown>>['form'];
 
 function changedKeys(before: Draft, after: Draft): (keyof Draft)[] {
@@ -33,10 +31,10 @@ function mirror(form: DraftForm, type: OrderType): () => void {
   };
 }
 
-/** A step's form over the saved draft. Submitting it opens the next step. */
-export function useDraftForm(type: OrderType, schema: ZodType, next: Step): DraftForm {
+/** A step's form over the saved draft. It is submitted only to show its faults. */
+export function useDraftForm(type: OrderType, schema: ZodType): DraftForm {
   const [defaultValues] = useState(() => readDraft(type));
-  const { form } = useSchemaForm({ schema, defaultValues, onSubmit: () => openStep(next) });
+  const { form } = useSchemaForm({ schema, defaultValues, onSubmit: () => undefined });
   useEffect(() => mirror(form, type), [form, type]);
   return form;
 }

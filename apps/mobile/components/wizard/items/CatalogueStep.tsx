@@ -12,7 +12,6 @@ import { Column } from '@/components/ui/Stack';
 import { useFormat } from '@/lib/format';
 import { useDebounced } from '@/lib/use-debounced';
 
-import { AfterFirstPaint } from '../AfterFirstPaint';
 import { StepScreen } from '../StepScreen';
 import { BasketBar } from './BasketBar';
 import { AddToBasket, ProductSheet, StartOverSheet } from './basket-controls';
@@ -121,9 +120,7 @@ export function CatalogueStep({ type }: { type: OrderType }): ReactElement {
       top={<SearchBar label={isGift ? t`Search gifts` : t`Search goods`} onSearch={setWords} />}
       footer={<BasketBar type={type} />}
     >
-      <AfterFirstPaint>
-        <Shelves type={type} words={words} />
-      </AfterFirstPaint>
+      <Shelves type={type} words={words} />
     </StepScreen>
   );
 }

@@ -100,12 +100,12 @@ function Estimate({ form }: { form: DraftForm }): ReactElement {
 
 export function ListStep(): ReactElement {
   const { t } = useLingui();
-  const form = useDraftForm('purchase', schema, 'stops');
+  const form = useDraftForm('purchase', schema);
   return (
     <StepScreen
       step="items"
       title={t`What should we buy?`}
-      footer={<StepFooter form={form} schema={schema} label={t`Continue`} />}
+      footer={<StepFooter form={form} schema={schema} next="stops" label={t`Continue`} />}
     >
       <form.Subscribe selector={({ values }) => values.list.length}>
         {(rows) => <ShoppingList form={form} rows={rows} />}

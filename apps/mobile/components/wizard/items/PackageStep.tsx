@@ -118,13 +118,13 @@ function CollectionFields({ form }: { form: DraftForm }): ReactElement {
 export function PackageStep({ type }: { type: OrderType }): ReactElement {
   const { t } = useLingui();
   const schema = useMemo(() => itemsSchema(type), [type]);
-  const form = useDraftForm(type, schema, 'stops');
+  const form = useDraftForm(type, schema);
   const collects = type === 'collect';
   return (
     <StepScreen
       step="items"
       title={collects ? t`Collect cash` : t`Your package`}
-      footer={<StepFooter form={form} schema={schema} label={t`Continue`} />}
+      footer={<StepFooter form={form} schema={schema} next="stops" label={t`Continue`} />}
     >
       {collects ? <CollectionFields form={form} /> : <PackageFields form={form} />}
     </StepScreen>

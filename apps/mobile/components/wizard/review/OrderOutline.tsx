@@ -8,6 +8,7 @@ import { DESIGNS } from '@/components/gift/designs';
 import { RouteMap } from '@/components/map/RouteMap';
 import { contactLine } from '@/components/places/chosen-place';
 import { SERVICE_ART } from '@/components/tracking/wording';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Box } from '@/components/ui/Box';
 import { Emoji } from '@/components/ui/Emoji';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,7 +17,6 @@ import { Heading } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import type { Draft } from '@/stores/draft';
 
-import { AfterFirstPaint } from '../AfterFirstPaint';
 import { carriesPackage, requestOf, signatureOf } from '../request';
 import { useExits } from '../steps';
 import { StopNumber } from '../stops/StopNumber';

@@ -11,6 +11,7 @@ import { METHOD_ICONS, PaymentChoices } from '@/components/payment/PaymentChoice
 import { PaySheet } from '@/components/payment/PaySheet';
 import { SenderPlace } from '@/components/payment/SenderPlace';
 import { TopUpSheet } from '@/components/payment/TopUpSheet';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
@@ -23,7 +24,6 @@ import { useSingleFlight } from '@/lib/use-single-flight';
 import { choosePayWith, type PayWith } from '@/stores/draft';
 import { standInCentre } from '@/stores/location';
 
-import { AfterFirstPaint } from '../AfterFirstPaint';
 import { useExits } from '../steps';
 import { StepScreen } from '../StepScreen';
 import { pickStop } from '../stops/pick-stop';

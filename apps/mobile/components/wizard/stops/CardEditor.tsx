@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { DESIGNS } from '@/components/gift/designs';
 import { GiftCard } from '@/components/gift/GiftCard';
 import { WishSheet } from '@/components/gift/WishSheet';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
@@ -81,38 +82,40 @@ export function CardEditor({ form }: { form: DraftForm }): ReactElement {
           />
         )}
       </form.AppField>
-      <form.AppField name="anonymous">
-        {(anonymous) => (
-          <>
-            {!anonymous.state.value && (
-              <form.AppField name="from">
-                {(field) => (
-                  <field.TextField
-                    label={t({ message: 'From', context: 'signature on a card' })}
-                    autoCapitalize="words"
-                  />
-                )}
-              </form.AppField>
-            )}
+      <AfterFirstPaint>
+        <form.AppField name="anonymous">
+          {(anonymous) => (
+            <>
+              {!anonymous.state.value && (
+                <form.AppField name="from">
+                  {(field) => (
+                    <field.TextField
+                      label={t({ message: 'From', context: 'signature on a card' })}
+                      autoCapitalize="words"
+                    />
+                  )}
+                </form.AppField>
+              )}
+              <SwitchRow
+                label={t`Send anonymously`}
+                hint={t`The card carries no name`}
+                value={anonymous.state.value}
+                onChange={anonymous.handleChange}
+              />
+            </>
+          )}
+        </form.AppField>
+        <form.AppField name="surprise">
+          {(field) => (
             <SwitchRow
-              label={t`Send anonymously`}
-              hint={t`The card carries no name`}
-              value={anonymous.state.value}
-              onChange={anonymous.handleChange}
+              label={t`Keep it a surprise`}
+              hint={t`The courier calls you, not the receiver`}
+              value={field.state.value}
+              onChange={field.handleChange}
             />
-          </>
-        )}
-      </form.AppField>
-      <form.AppField name="surprise">
-        {(field) => (
-          <SwitchRow
-            label={t`Keep it a surprise`}
-            hint={t`The courier calls you, not the receiver`}
-            value={field.state.value}
-            onChange={field.handleChange}
-          />
-        )}
-      </form.AppField>
+          )}
+        </form.AppField>
+      </AfterFirstPaint>
     </>
   );
 }

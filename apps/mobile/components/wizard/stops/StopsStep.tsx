@@ -9,7 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { useDraft } from '@/stores/draft';
 
-import { AfterFirstPaint } from '../AfterFirstPaint';
 import { stopsSchema } from '../step-schemas';
 import { StepFooter } from '../StepFooter';
 import { StepScreen } from '../StepScreen';
@@ -37,7 +36,7 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
   const { t } = useLingui();
   const { money } = useFormat();
   const schema = stopsSchema(type);
-  const form = useDraftForm(type, schema, 'review');
+  const form = useDraftForm(type, schema);
   const supplier = useDraft(type, (draft) => (sellsCatalogueGoods(type) ? draft.supplier : null));
   const [min, max] = [money(LIMITS.collect.min), money(LIMITS.collect.max)];
   const firstNumber = supplier ? 2 : 1;
@@ -47,7 +46,12 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
       step="stops"
       title={type === 'gift' ? t`Receiver and note` : t`Stops`}
       footer={
-        <StepFooter form={form} schema={schema} label={t({ message: 'Review', context: 'order step' })}>
+        <StepFooter
+          form={form}
+          schema={schema}
+          next="review"
+          label={t({ message: 'Review', context: 'order step' })}
+        >
           <RunningTotal type={type} />
         </StepFooter>
       }
@@ -75,11 +79,7 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
           )}
         </form.AppField>
       )}
-      {type === 'gift' && (
-        <AfterFirstPaint>
-          <CardEditor form={form} />
-        </AfterFirstPaint>
-      )}
+      {type === 'gift' && <CardEditor form={form} />}
     </StepScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Lets a step appear at once, and draws its heavy part in the background just after. */
+/** For a map, an ornament or what lies below the fold: drawn in the background, just after the rest. */
 export function AfterFirstPaint({
   children,
   placeholder,
