@@ -16,7 +16,7 @@ test('a tab that was never opened still opens offline, and recovers with the con
   await customer.sees('No connection');
 
   await customer.setOffline(false);
-  await customer.sees('No transactions yet');
+  await customer.sees('Top-up');
   expect(await customer.text('You are offline.').count()).toBe(0);
 });
 
