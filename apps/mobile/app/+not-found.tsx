@@ -1,1 +1,1 @@
-export { MissingPageScreen as default } from '@/components/navigation/NotFoundScreen';
+export { MissingPageScreen as default } from '@/components/navigation/MissingPageScreen';

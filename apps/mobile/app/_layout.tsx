@@ -1,2 +1,2 @@
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
-export { AppShell as default } from '@/components/navigation/RootLayout';
+export { AppShell as default } from '@/components/navigation/AppShell';

@@ -41,6 +41,8 @@ export function Picture({
           source={{ uri: absoluteUrl(source) }}
           accessibilityLabel={label}
           contentFit={fit}
+          // An order's photo is private, and a phone's disk cache outlives signing out.
+          cachePolicy={source.includes('signature=') ? 'memory' : 'disk'}
           recyclingKey={source}
           transition={150}
           onError={() => setFailed(source)}
