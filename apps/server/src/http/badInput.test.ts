@@ -26,6 +26,15 @@ const AMOUNT = 35_000;
 const sendsNothing = async () => undefined;
 const codes = { kind: 'sent', senders: { phone: sendsNothing, email: sendsNothing } } as const;
 
+/** A cancelled order on which its courier then claims to have taken cash. */
+async function disputedOrder(world: World) {
+  const [customer, courier] = [await world.customer(), await world.courier()];
+  const order = await courier.ride(await customer.place(delivery()), 'accepted');
+  await customer.post(`/orders/${order.id}/cancel`);
+  await courier.attempt(`/orders/${order.id}/cash`, { amount: AMOUNT });
+  return { order: await courier.order(order), pair: { customer, courier } };
+}
+
 /** Fresh people and records, so that bad input gets past "not found" and what one route broke spoils no other. */
 async function setScene(world: World) {
   world.skip(TIMINGS.dayMs);
@@ -47,6 +56,8 @@ async function setScene(world: World) {
     parties.set(order.id, pair);
     orders.push(order);
   }
+  const dispute = await disputedOrder(world);
+  parties.set(dispute.order.id, dispute.pair);
   const { supplierId } = await customer.get(`/products/${productId}`);
   const idsAt = async (person, path) => (await person.get(path)).items.slice(0, 1).map(({ id }) => id);
   const orderIds = [...parties.keys()];
@@ -84,6 +95,7 @@ async function setScene(world: World) {
       agreedTotal: [1_000_000],
       refundAmount: [undefined],
     },
+    problemId: [dispute.order.problems[0].id],
     net: [(await courier.get('/couriers/account')).net],
     ...{
       polygon: [AREA],
