@@ -33,8 +33,8 @@ export async function openSqlite(path: string): Promise<Database> {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('temp_store = MEMORY');
-  // A checkpoint copies each page once however often it changed, so rarer ones cost less. Commits sync as before.
-  file.pragma('wal_autocheckpoint = 8000');
+  // A checkpoint copies each page once however often it changed, so rarer ones cost less, but pause for longer.
+  file.pragma('wal_autocheckpoint = 2000');
   const prepare = cachedPrepare(file);
   const sql = new Kysely<Tables>({
     dialect: new SqliteDialect({ database: { prepare, close: (): void => void file.close() } }),

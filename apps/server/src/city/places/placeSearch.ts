@@ -1,8 +1,8 @@
-import { CITY_CENTRE, flatDistanceM, foldText, type LatLng, type Place } from '@errand/core';
+import { CITY_CENTRE, METRES_PER_DEGREE, foldText, type LatLng, type Place } from '@errand/core';
 import type { City } from '../city';
 import { locateHouse, splitHouseNumber } from './houseNumbers';
 import type { PlaceRecord } from './placeRecord';
-import { BEST_MATCH, textMatch } from './textMatch';
+import { bestPossibleMatch, textMatch } from './textMatch';
 import { FILLERS, standardWords, writtenWords } from './vocabulary';
 import { WordIndex } from './wordIndex';
 import type { WordTable } from './wordTable';
@@ -34,23 +34,36 @@ interface Scored<T> {
 
 export function createPlaceSearch(table: WordTable): City['searchPlaces'] {
   const index = new WordIndex(table);
+  // Thousands of candidates are weighed for one keystroke, which is far quicker from columns than from records.
+  const column = (read: (place: PlaceRecord) => number): Float64Array =>
+    Float64Array.from(table.places, ({ record }) => read(record));
+  const lats = column((place) => place.lat);
+  const lngs = column((place) => place.lng);
+  const merits = column(meritOf);
+  const isStreet = column((place) => Number(place.role === 'street'));
 
-  function shortlist(text: string, near: LatLng, role?: PlaceRecord['role']): Scored<PlaceRecord>[] {
+  function shortlist(text: string, near: LatLng, streetsOnly = false): Scored<PlaceRecord>[] {
     const words = standardWords(writtenWords(text)).slice(0, MAX_WORDS);
     const terms = index.terms(words);
     const telling = words.filter((word) => !FILLERS.has(word) && !/^\D$/.test(word));
     const forgiven = Math.floor(telling.length / WORDS_PER_FORGIVEN);
     let scored: Scored<PlaceRecord>[] = [];
     let floor = -Infinity;
-    for (const candidate of index.candidates(terms, forgiven)) {
-      const place = candidate.record;
-      if (role && place.role !== role) continue;
-      const standing = standingOf(place, near);
-      if (standing + BEST_MATCH <= floor) continue;
+    const eastM = METRES_PER_DEGREE * Math.cos((near.lat * Math.PI) / 180);
+    const { found, worth, answered } = index.candidates(terms, forgiven);
+    for (const position of found) {
+      if (streetsOnly && !isStreet[position]) continue;
+      const north = (lats[position]! - near.lat) * METRES_PER_DEGREE;
+      const east = (lngs[position]! - near.lng) * eastM;
+      const nearness = NEAR_M / (NEAR_M + Math.sqrt(north * north + east * east));
+      const standing = WEIGHT.nearness * nearness + merits[position]!;
+      if (standing + bestPossibleMatch(worth[position]!, answered[position]!, terms.length) <= floor)
+        continue;
+      const candidate = table.places[position]!;
       const match = textMatch(candidate, terms);
       if (match < LEAST_MATCH || standing + match <= floor) continue;
       // One letter matches thousands of places, so the list is trimmed as it grows.
-      if (scored.push({ place, score: standing + match }) < 2 * SHORTLIST) continue;
+      if (scored.push({ place: candidate.record, score: standing + match }) < 2 * SHORTLIST) continue;
       scored = bestFirst(scored).slice(0, SHORTLIST);
       floor = scored.at(-1)!.score;
     }
@@ -65,7 +78,7 @@ export function createPlaceSearch(table: WordTable): City['searchPlaces'] {
     const asName = shortlist(query, near);
     const typed = splitHouseNumber(query);
     if (!typed) return asName;
-    const asAddress = shortlist(typed.street, near, 'street').map(({ place: street, score }) => {
+    const asAddress = shortlist(typed.street, near, true).map(({ place: street, score }) => {
       const { place, certainty } = locateHouse(street, typed);
       return { place, score: score + WEIGHT.numbered + WEIGHT.numberKnown * certainty };
     });
@@ -85,13 +98,9 @@ export function createPlaceSearch(table: WordTable): City['searchPlaces'] {
   };
 }
 
-/** What a place scores whatever was typed. */
-function standingOf(place: PlaceRecord, near: LatLng): number {
-  const nearness = NEAR_M / (NEAR_M + flatDistanceM(near, place));
-  return (
-    WEIGHT.nearness * nearness +
-    (place.role === 'stop' ? WEIGHT.busStop : WEIGHT.prominence * place.prominence)
-  );
+/** What a place scores whatever was typed, and wherever. */
+function meritOf(place: PlaceRecord): number {
+  return place.role === 'stop' ? WEIGHT.busStop : WEIGHT.prominence * place.prominence;
 }
 
 function bestFirst<T>(scored: Scored<T>[]): Scored<T>[] {

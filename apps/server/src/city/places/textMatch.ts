@@ -12,14 +12,19 @@ const WEIGHT = { answered: 4, covered: 1.2, inOrder: 1, kindAsked: 0.5, unanswer
 
 const NOWHERE = -2;
 
-export const BEST_MATCH = WEIGHT.answered + WEIGHT.covered + WEIGHT.inOrder + WEIGHT.kindAsked;
+/** No place does better whose words are worth this much to the terms, and answer this many of them. */
+export function bestPossibleMatch(worth: number, answered: number, terms: number): number {
+  const form = WEIGHT.covered + WEIGHT.inOrder + WEIGHT.kindAsked;
+  return (WEIGHT.answered * worth) / terms + WEIGHT.unanswered * (terms - answered) + form;
+}
 
 /** How well a place's best name answers the query. 0 when neither its name nor its kind has any of the words. */
 export function textMatch(place: IndexedPlace, terms: Term[]): number {
   let best = 0;
-  place.names.forEach((name, form) => {
-    best = Math.max(best, nameMatch(name, place, terms) + (form < place.shownForms ? 0 : WEIGHT.otherName));
-  });
+  for (let form = 0; form < place.names.length; form++) {
+    const match = nameMatch(place.names[form]!, place, terms);
+    best = Math.max(best, match + (form < place.shownForms ? 0 : WEIGHT.otherName));
+  }
   return best;
 }
 
@@ -35,7 +40,8 @@ function nameMatch(name: number[], place: IndexedPlace, terms: Term[]): number {
   let nextInName = NOWHERE;
   let nextAround = NOWHERE;
 
-  for (const term of terms) {
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index]!;
     const position = bestPosition(name, term, taken, nextInName);
     const around = bestPosition(place.surroundings, term, 0, nextAround);
     const inName = qualityAt(name, position, term);
@@ -49,7 +55,7 @@ function nameMatch(name: number[], place: IndexedPlace, terms: Term[]): number {
     answered += takesName ? inName : elsewhere;
     if (!takesName && elsewhere === 0) unanswered++;
     // People put the kind first in Vietnamese and last in English.
-    kindAsked ||= inKind === 1 && (term === terms[0] || term === terms.at(-1));
+    kindAsked ||= inKind === 1 && (index === 0 || index === terms.length - 1);
     relevant ||= !term.optional && (takesName || inKind === 1);
 
     if (takesName) taken |= 1 << position;
@@ -72,11 +78,12 @@ function nameMatch(name: number[], place: IndexedPlace, terms: Term[]): number {
 function coveredShare(name: number[], kind: number[], taken: number): number {
   let whole = 0;
   let covered = 0;
-  name.forEach((id, position) => {
+  for (let position = 0; position < name.length; position++) {
+    const id = name[position]!;
     const weight = isFiller(id) || kind.includes(id) ? GENERIC_WORD : 1;
     whole += weight;
     if (taken & (1 << position)) covered += weight;
-  });
+  }
   return covered / whole;
 }
 

@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { FILLERS } from './vocabulary';
-import type { IndexedPlace, WordTable } from './wordTable';
+import type { WordTable } from './wordTable';
 
 const QUALITY = { exact: 1, unfinished: 0.8, swapped: 0.65, shortened: 0.6, mistyped: 0.5 };
 const COMMON_WORD_HOLDERS = 2;
@@ -10,6 +10,14 @@ export interface Term {
   quality: Float32Array;
   wordIds: number[];
   optional: boolean;
+}
+
+interface Candidates {
+  /** Positions in the table. */
+  found: number[];
+  /** By position: the most that the place's words can be worth to the terms, and how many terms they answer. */
+  worth: Float32Array;
+  answered: Uint8Array;
 }
 
 /** Finds the places that hold a query's words, through a radix tree for unfinished and mistyped ones. */
@@ -29,23 +37,26 @@ export class WordIndex {
   }
 
   /** The places that answer all the required terms but at most `missing`. */
-  candidates(terms: Term[], missing: number): IndexedPlace[] {
+  candidates(terms: Term[], missing: number): Candidates {
     const { places, holders } = this.table;
     const required = terms.filter((term) => !term.optional);
-    const answered = new Uint8Array(places.length);
+    const optional = terms.length - required.length;
+    const answered = new Uint8Array(places.length).fill(optional);
+    const worth = new Float32Array(places.length).fill(optional);
     const lastTerm = new Int8Array(places.length).fill(-1);
-    const needed = required.length - missing;
-    const found: IndexedPlace[] = [];
+    const needed = terms.length - missing;
+    const found: number[] = [];
     required.forEach((term, position) => {
-      for (const id of term.wordIds) {
+      for (const id of term.wordIds.sort((a, b) => term.quality[b]! - term.quality[a]!)) {
         for (const place of holders[id]!) {
           if (lastTerm[place] === position) continue;
           lastTerm[place] = position;
-          if (++answered[place]! === needed) found.push(places[place]!);
+          worth[place]! += term.quality[id]!;
+          if (++answered[place]! === needed) found.push(place);
         }
       }
     });
-    return found;
+    return { found, worth, answered };
   }
 
   private term(word: string, isLast: boolean, optional: boolean): Term {
