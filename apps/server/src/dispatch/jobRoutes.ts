@@ -14,7 +14,7 @@ import * as z from 'zod';
 import { OK } from '../http/api';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
-import { actOnOrder } from '../orders/acting';
+import { actAndShow, actOnOrder } from '../orders/acting';
 import { partyOf } from '../orders/parties';
 import { showOrder } from '../orders/present';
 import { readOrder } from '../orders/store';
@@ -83,12 +83,10 @@ export function jobRoutes(api: Api, services: Services): void {
         response,
       },
     },
-    async (request) => {
-      await actOnOrder(services, request, (change, order) =>
+    (request) =>
+      actAndShow(services, request, (change, order) =>
         requestPrice(change, order, request.caller, request.body.amount),
-      );
-      return showOrder(services, request, request.params.id);
-    },
+      ),
   );
 
   api.post(
@@ -97,12 +95,10 @@ export function jobRoutes(api: Api, services: Services): void {
       config: { access: 'user' },
       schema: { summary: 'Approve or decline a price request', params, body: priceDecisionSchema, response },
     },
-    async (request) => {
-      await actOnOrder(services, request, (change, order) =>
+    (request) =>
+      actAndShow(services, request, (change, order) =>
         decidePrice(change, order, request.caller, request.body),
-      );
-      return showOrder(services, request, request.params.id);
-    },
+      ),
   );
 
   api.post(
@@ -130,12 +126,8 @@ export function jobRoutes(api: Api, services: Services): void {
         response,
       },
     },
-    async (request) => {
-      await actOnOrder(services, request, (change, order) =>
-        upholdClaim(change, order, request.body.problemId),
-      );
-      return showOrder(services, request, request.params.id);
-    },
+    (request) =>
+      actAndShow(services, request, (change, order) => upholdClaim(change, order, request.body.problemId)),
   );
 
   api.get(

@@ -1,7 +1,9 @@
+import type { Order } from '@errand/core';
 import type { FastifyRequest } from 'fastify';
 import type { Change } from '../events/change';
 import { commitOnce } from '../http/once';
 import type { Services } from '../services';
+import { showOrder } from './present';
 import { changeOrder } from './store';
 import type { OrderRecord } from './store';
 
@@ -16,4 +18,14 @@ export function actOnOrder<Result>(
   return commitOnce(services, request, (change) =>
     changeOrder(change, request.params.id, (order) => act(change, order)),
   );
+}
+
+/** The same, answered with the order as it now stands. */
+export async function actAndShow(
+  services: Services,
+  request: OrderRouteRequest,
+  act: (change: Change, order: OrderRecord) => void | Promise<void>,
+): Promise<Order> {
+  await actOnOrder(services, request, act);
+  return showOrder(services, request, request.params.id);
 }

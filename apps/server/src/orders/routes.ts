@@ -19,7 +19,7 @@ import type { Api } from '../http/api';
 import { commitOnce, committedResult } from '../http/once';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { actOnOrder } from './acting';
+import { actAndShow } from './acting';
 import { cancelOrder } from './ending';
 import { listOrders } from './listing';
 import { requireParty } from './parties';
@@ -83,12 +83,10 @@ export function orderRoutes(api: Api, services: Services): void {
       config: { access: 'user' },
       schema: { summary: 'Cancel an order', params, body: cancelRequestSchema, response },
     },
-    async (request) => {
-      await actOnOrder(services, request, (change, order) =>
+    (request) =>
+      actAndShow(services, request, (change, order) =>
         cancelOrder(change, order, request.caller, request.body),
-      );
-      return showOrder(services, request, request.params.id);
-    },
+      ),
   );
 
   api.post(
@@ -97,12 +95,10 @@ export function orderRoutes(api: Api, services: Services): void {
       config: { access: 'user' },
       schema: { summary: 'Flag an order for the operator', params, body: problemRequestSchema, response },
     },
-    async (request) => {
-      await actOnOrder(services, request, (change, order) =>
+    (request) =>
+      actAndShow(services, request, (change, order) =>
         reportProblem(change, order, request.caller, request.body),
-      );
-      return showOrder(services, request, request.params.id);
-    },
+      ),
   );
 
   api.get(
@@ -172,9 +168,6 @@ export function orderRoutes(api: Api, services: Services): void {
       config: { access: 'operator' },
       schema: { summary: "Mark an order's problems as dealt with", params, response },
     },
-    async (request) => {
-      await actOnOrder(services, request, resolveProblems);
-      return showOrder(services, request, request.params.id);
-    },
+    (request) => actAndShow(services, request, resolveProblems),
   );
 }
