@@ -22,6 +22,9 @@
       }
       #root {
         display: flex;
+        /* A toast waits outside the window. Unclipped, it lets the page scroll, and slide back under a finger. */
+        position: relative;
+        overflow: clip;
       }
       .view,
       .text {
