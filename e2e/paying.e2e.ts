@@ -164,3 +164,20 @@ test('a top-up that waits for the bank outlives a reload, and a payment that wai
   ]);
   expect(await balanceOf(customer)).toBe(0);
 });
+
+test('the toast after a top-up rises without letting the page scroll under the next tap', async () => {
+  const journey = await startJourney();
+  const p = await journey.open({ as: await journey.api.signIn('0912345678', 'Linh') });
+  await startGift(p);
+  await p.tap('Review');
+  await radio(p, /Wallet/).click();
+  await p.tap('Top up and carry on');
+  await p.tap('Succeeds');
+  await p.page.evaluate(`window.overflow = 0;
+    new MutationObserver(() => (overflow = Math.max(overflow, document.scrollingElement.scrollHeight - innerHeight)))
+      .observe(document.body, { subtree: true, childList: true, attributes: true });`);
+  await p.tap(/^Top up 270,000/);
+  await p.page.getByRole('dialog').waitFor({ state: 'detached' });
+  await p.sees('Your wallet is topped up');
+  expect(await p.page.evaluate('overflow')).toBe(0);
+});
