@@ -1,11 +1,26 @@
 import { SANDBOX_CARDS } from '@errand/core';
 import { expect, test } from 'vitest';
 
-import { balanceOf, findProduct, ordersOf, signInBoth } from './support/customers';
+import { PHONES, type Account } from './support/api';
+import { balanceOf, ordersOf } from './support/customers';
 import { startJourney } from './support/journey';
 import type { Person } from './support/person';
 import { radio, searchPlace } from './support/screens';
-import { enterReceiver, FIND_COURIER, startGift, TEA, trackedOrder } from './support/wizard';
+import { FIND_COURIER, startGift, TEA, trackedOrder } from './support/wizard';
+
+const EMPTY_WALLET = '0912345678';
+
+/** A customer at Review with a gift of tea. `prepare` runs before the app opens. */
+async function reviewGift(phone: string, prepare?: (customer: Account, person: Person) => Promise<unknown>) {
+  const journey = await startJourney();
+  const customer = await journey.api.signIn(phone);
+  const p = await journey.open({ as: customer, path: 'about:blank' });
+  await prepare?.(customer, p);
+  await p.page.goto('/');
+  await startGift(p);
+  await p.tap('Review');
+  return { p, customer };
+}
 
 async function bankPageAfter(person: Person, button: string | RegExp) {
   const [page] = await Promise.all([person.page.context().waitForEvent('page'), person.tap(button)]);
@@ -13,13 +28,10 @@ async function bankPageAfter(person: Person, button: string | RegExp) {
 }
 
 test('editing a gift after a declined card discards its draft, and a saved card pays the new one and can be removed', async () => {
-  const journey = await startJourney();
-  const { customer } = await signInBoth(journey);
   const card = { number: SANDBOX_CARDS.succeeds, expMonth: 12, expYear: 2099, cvc: '123', save: true };
-  await customer.api.post('/wallet/topup', { amount: 10_000, card });
-  const p = await journey.open({ as: customer });
-  await startGift(p);
-  await p.tap('Review');
+  const { p, customer } = await reviewGift(PHONES.customer, ({ api }) =>
+    api.post('/wallet/topup', { amount: 10_000, card }),
+  );
   await radio(p, /Another card/).click();
   await p.tap('Declined');
   await p.tap(FIND_COURIER);
@@ -43,11 +55,7 @@ test('editing a gift after a declined card discards its draft, and a saved card 
 });
 
 test('a charge whose reply is lost is checked, settles by itself, and is made once for three taps', async () => {
-  const journey = await startJourney();
-  const { customer } = await signInBoth(journey);
-  const p = await journey.open({ as: customer });
-  await startGift(p);
-  await p.tap('Review');
+  const { p, customer } = await reviewGift(PHONES.customer);
   await radio(p, /Card/).click();
   await p.tap('Reply lost');
   await p.button(FIND_COURIER).evaluate((button) => [button.click(), button.click(), button.click()]);
@@ -57,11 +65,7 @@ test('a charge whose reply is lost is checked, settles by itself, and is made on
 });
 
 test("the bank's page declines once, then confirms a payment that was pending across a reload", async () => {
-  const journey = await startJourney();
-  const { customer } = await signInBoth(journey);
-  const p = await journey.open({ as: customer });
-  await startGift(p);
-  await p.tap('Review');
+  const { p, customer } = await reviewGift(PHONES.customer);
   await radio(p, /Card/).click();
   await p.tap('Bank confirms');
   const first = await bankPageAfter(p, FIND_COURIER);
@@ -80,14 +84,9 @@ test("the bank's page declines once, then confirms a payment that was pending ac
 });
 
 test('a wallet payment and a top-up whose replies are lost each move the money once', async () => {
-  const journey = await startJourney();
-  const customer = await journey.api.signIn('0912345678', 'Linh');
-  const p = await journey.open({ as: customer, path: `/product/${(await findProduct(customer, TEA)).id}` });
+  const { p, customer } = await reviewGift(EMPTY_WALLET);
   for (const path of ['**/api/wallet/topup', '**/api/payments'])
     await p.page.route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await p.tap('Gift this');
-  await enterReceiver(p);
-  await p.tap('Review');
   await radio(p, /Wallet/).click();
   await p.tap('Top up and carry on');
   await p.tap(/^500,000/);
@@ -100,15 +99,28 @@ test('a wallet payment and a top-up whose replies are lost each move the money o
   expect(await balanceOf(customer)).toBe(230_000);
 });
 
+test('two tabs that send one draft in the same instant make one order, paid once', async () => {
+  // Neither hears of the other's tap, as when both come before the browser has passed it on.
+  const { p, customer } = await reviewGift(PHONES.customer, (_customer, { page }) =>
+    page.context().addInitScript("addEventListener('storage', (event) => event.stopImmediatePropagation())"),
+  );
+  const other = await p.page.context().newPage();
+  await other.goto(p.page.url());
+  const buttons = [p.page, other].map((tab) => tab.getByRole('button', { name: /^Find courier · 270,000/ }));
+  for (const button of buttons) await button.click({ trial: true });
+
+  await Promise.all(buttons.map((button) => button.click()));
+  const order = await trackedOrder(p, customer);
+  await other.waitForURL(/\/order\/(?!new)/);
+  expect(await ordersOf(customer)).toMatchObject([{ id: order.id }]);
+  expect(await balanceOf(customer)).toBe(2_000_000 - 270_000);
+});
+
 test('a server that takes no cards offers neither card nor top-up', async () => {
-  const journey = await startJourney();
-  const customer = await journey.api.signIn('0912345678', 'Linh');
-  const config = { ...(await journey.api.get<object>('/config')), paymentMethods: ['wallet', 'cash'] };
-  const p = await journey.open({ as: customer, path: 'about:blank' });
-  await p.page.route('**/api/config', (route) => route.fulfill({ json: config }));
-  await p.page.goto('/');
-  await startGift(p);
-  await p.tap('Review');
+  const { p } = await reviewGift(EMPTY_WALLET, async ({ api }, { page }) => {
+    const config = { ...(await api.get<object>('/config')), paymentMethods: ['wallet', 'cash'] };
+    await page.route('**/api/config', (route) => route.fulfill({ json: config }));
+  });
   await radio(p, /Wallet/).click();
   await p.sees('Choose cash for this order.');
   expect(await p.page.getByRole('radio').count()).toBe(2);
@@ -116,11 +128,7 @@ test('a server that takes no cards offers neither card nor top-up', async () => 
 });
 
 test('an unpaid gift is turned to cash from its own page, and the wizard then starts afresh', async () => {
-  const journey = await startJourney();
-  const { customer } = await signInBoth(journey);
-  const p = await journey.open({ as: customer });
-  await startGift(p);
-  await p.tap('Review');
+  const { p, customer } = await reviewGift(PHONES.customer);
   await radio(p, /Card/).click();
   await p.tap('Declined');
   await p.tap(FIND_COURIER);
@@ -140,11 +148,7 @@ test('an unpaid gift is turned to cash from its own page, and the wizard then st
 });
 
 test('a top-up that waits for the bank outlives a reload, and a payment that waits can be given up for another', async () => {
-  const journey = await startJourney();
-  const customer = await journey.api.signIn('0912345678', 'Linh');
-  const p = await journey.open({ as: customer });
-  await startGift(p);
-  await p.tap('Review');
+  const { p, customer } = await reviewGift(EMPTY_WALLET);
   await p.tap('Bank confirms');
   await (await bankPageAfter(p, FIND_COURIER)).close();
   await p.tap('Pay another way');
@@ -166,10 +170,7 @@ test('a top-up that waits for the bank outlives a reload, and a payment that wai
 });
 
 test('the toast after a top-up rises without letting the page scroll under the next tap', async () => {
-  const journey = await startJourney();
-  const p = await journey.open({ as: await journey.api.signIn('0912345678', 'Linh') });
-  await startGift(p);
-  await p.tap('Review');
+  const { p } = await reviewGift(EMPTY_WALLET);
   await radio(p, /Wallet/).click();
   await p.tap('Top up and carry on');
   await p.tap('Succeeds');

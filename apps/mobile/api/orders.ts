@@ -10,6 +10,7 @@ import {
 import { api } from './client';
 import { keys } from './keys';
 import { listedItems, usePagedQuery, type PagedQuery } from './paging';
+import { markArrivedOrders } from './placed-order';
 import { queryClient } from './query-client';
 import { refreshWallet } from './wallet';
 
@@ -25,7 +26,7 @@ function listedOrder(id: string): Order | undefined {
 }
 
 export function useOrders(scope: 'active' | 'past'): PagedQuery<Order> {
-  return usePagedQuery(keys.orderList(scope), '/orders', { scope });
+  return usePagedQuery(keys.orderList(scope), '/orders', { scope }, { beforeShowing: markArrivedOrders });
 }
 
 export async function loadOrder(id: string): Promise<Order> {

@@ -7,6 +7,7 @@ import { refreshCourier } from './couriers';
 import { errorText, isRefusal, type ApiError } from './errors';
 import { refreshOrder, storeOrder } from './orders';
 import { uploadPhoto } from './photos';
+import { placedOrder } from './placed-order';
 
 export type Outcome =
   { status: 'sent'; order: Order } | { status: 'waiting' } | { status: 'refused'; error: ApiError };
@@ -41,13 +42,19 @@ async function post({ key, photo }: Entry): Promise<Order | null> {
   // Meanwhile it may have been removed, or sent by another tab, or another user may have signed in.
   const entry = findEntry(key);
   if (!entry) return null;
-  const path = entry.kind === 'order' ? '/orders' : `/orders/${entry.orderId}/${entry.kind}`;
-  return api.post<Order>(path, entry.body, { idempotencyKey: key });
+  const options = { idempotencyKey: key };
+  if (entry.kind !== 'order')
+    return api.post<Order>(`/orders/${entry.orderId}/${entry.kind}`, entry.body, options);
+  return api.post<Order>('/orders', entry.body, options).catch((error: unknown) => {
+    // Another tab sent the same draft first, with its own upload of the photo or another way to pay.
+    if (isRefusal(error, 'key_reused')) return placedOrder(key);
+    throw error;
+  });
 }
 
 /** An earlier send may have arrived with its reply lost. Then there is nothing left to ask the customer. */
 async function findOrAsk(key: string): Promise<Order | null> {
-  const order = await api.get<Order | null>('/me/placed-order', { params: { key } });
+  const order = await placedOrder(key);
   if (!order) changeEntry(key, (entry) => ({ ...entry, asking: true }));
   return order;
 }

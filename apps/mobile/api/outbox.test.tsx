@@ -50,6 +50,18 @@ test('a lost reply and a restart make one order, also as the tenth', async () =>
   expect(entries()).toEqual([]);
 });
 
+test('an order whose reply was lost stops showing as queued when the list has it, and an unsent one stays', async () => {
+  await newCustomer();
+  loseNextReplyFrom('/orders');
+  await queueOrder(delivery());
+  jest.spyOn(api, 'post').mockRejectedValue(new ApiError(undefined, undefined));
+  await queueOrder(delivery());
+  openApp({ path: '/orders' });
+
+  await screen.findByText('Finding a courier');
+  expect(screen.getAllByText('Waiting for connection')).toHaveLength(1);
+});
+
 test('an order that is refused at once leaves nothing behind, and can be corrected', async () => {
   await newCustomer();
   const { error } = await queueOrder(delivery({ agreedTotal: 1 }));

@@ -19,11 +19,11 @@ function envelope(key: string, photoUri?: string): Pick<Entry, 'key' | 'queuedAt
 
 /**
  * Saves an order, then tries to send it. A wallet or card order arrives as a `draft`, still to be paid.
- * Each call is another order: the wizard's `Attempt` keeps a draft from being sent twice.
+ * Calls with one key make one order, whatever their bodies.
  * A refusal leaves nothing in the queue. Otherwise the outbox owns the photo's file from here on.
  */
-export async function queueOrder(body: OrderRequest, photoUri?: string): Promise<Outcome> {
-  const entry: QueuedOrder = { ...envelope(newId(), photoUri), kind: 'order', body };
+export async function queueOrder(body: OrderRequest, photoUri?: string, key = newId()): Promise<Outcome> {
+  const entry: QueuedOrder = { ...envelope(key, photoUri), kind: 'order', body };
   try {
     addEntry(entry);
   } catch (error) {
@@ -39,7 +39,6 @@ export async function queueOrder(body: OrderRequest, photoUri?: string): Promise
 /** Queues a refused or long-waiting order afresh. The server holds neither, so the total may change. */
 export function requeueOrder({ key, body, photo }: QueuedOrder, agreedTotal: number): Promise<Outcome> {
   const entry: QueuedOrder = { ...envelope(key, photo?.uri), kind: 'order', body: { ...body, agreedTotal } };
-  withdrawEntry(key);
   addEntry(entry);
   return send(entry);
 }

@@ -19,6 +19,8 @@ interface Options {
   keepPrevious?: boolean;
   persist?: boolean;
   refetchInterval?: number;
+  /** Runs once a page has arrived, which is shown only when this has succeeded. */
+  beforeShowing?: () => Promise<void>;
 }
 
 function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
@@ -36,13 +38,16 @@ export function usePagedQuery<Item>(
   queryKey: QueryKey,
   path: string,
   params: object = {},
-  { keepPrevious, persist, ...options }: Options = {},
+  { keepPrevious, persist, beforeShowing, ...options }: Options = {},
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     ...options,
     queryKey,
-    queryFn: ({ pageParam, signal }) =>
-      api.get<Page<Item>>(path, { params: { ...params, cursor: pageParam }, signal }),
+    queryFn: async ({ pageParam, signal }) => {
+      const page = await api.get<Page<Item>>(path, { params: { ...params, cursor: pageParam }, signal });
+      await beforeShowing?.();
+      return page;
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: allItems<Item>,

@@ -1,5 +1,6 @@
 import type { CardDesign, LatLng, OrderType, PackageSize, StopKind } from '@errand/core';
 
+import { newId } from '@/lib/ids';
 import { discardPhoto } from '@/lib/photo-files';
 
 import { createUserStore } from './user-store';
@@ -58,6 +59,8 @@ interface DraftState {
   type: OrderType;
   drafts: Partial<Record<OrderType, Draft>>;
   attempts: Partial<Record<OrderType, Attempt>>;
+  /** The idempotency key of each service's next order. Saved with the draft, so every browser tab sends the same. */
+  orderKeys: Partial<Record<OrderType, string>>;
   payWith: Partial<Record<OrderType, PayWith>>;
 }
 
@@ -84,7 +87,7 @@ export const BLANK_DRAFT: Draft = {
 export const useDrafts = createUserStore<DraftState>({
   name: 'draft',
   version: 1,
-  initial: { type: 'delivery', drafts: {}, attempts: {}, payWith: {} },
+  initial: { type: 'delivery', drafts: {}, attempts: {}, orderKeys: {}, payWith: {} },
   onErase: ({ drafts }) => {
     for (const draft of Object.values(drafts)) if (draft?.photo) discardPhoto(draft.photo);
   },
@@ -101,7 +104,10 @@ export function useDraft<Part>(type: OrderType, pick: (draft: Draft) => Part): P
 
 export function editDraft(type: OrderType, changes: Partial<Draft>): void {
   const draft = { ...readDraft(type), ...changes };
-  useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [type]: draft } }));
+  useDrafts.setState(({ drafts, orderKeys }) => ({
+    drafts: { ...drafts, [type]: draft },
+    orderKeys: orderKeys[type] ? orderKeys : { ...orderKeys, [type]: newId() },
+  }));
 }
 
 export function editStop(type: OrderType, kind: StopKind, changes: Partial<DraftStop>): void {
@@ -116,6 +122,11 @@ export function choosePayWith(type: OrderType, choice: PayWith): void {
 
 export function noteAttempt(type: OrderType, attempt: Attempt | undefined): void {
   useDrafts.setState(({ attempts }) => ({ attempts: { ...attempts, [type]: attempt } }));
+}
+
+/** For when the last key has made an order, or is the outbox's to send. */
+export function replaceOrderKey(type: OrderType, key: string): void {
+  useDrafts.setState(({ orderKeys }) => ({ orderKeys: { ...orderKeys, [type]: key } }));
 }
 
 export function clearDraft(type: OrderType): void {

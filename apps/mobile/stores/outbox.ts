@@ -20,6 +20,8 @@ export interface QueuedOrder extends Envelope {
   body: OrderRequest;
   /** It waited too long and the server does not have it, so only the customer's yes sends it. */
   asking?: true;
+  /** The server has it, so the lists of orders show it. It stays only until a send is answered. */
+  arrived?: true;
 }
 
 /** `kind` is the last part of the step's path. */
@@ -42,8 +44,11 @@ export function findEntry(key: string): Entry | undefined {
   return useOutbox.getState().entries.find((entry) => entry.key === key);
 }
 
+/** Replaces an entry with the same key. */
 export function addEntry(entry: Entry): void {
-  useOutbox.setState(({ entries }) => ({ entries: [...entries, entry] }));
+  useOutbox.setState(({ entries }) => ({
+    entries: [...entries.filter(({ key }) => key !== entry.key), entry],
+  }));
 }
 
 export function changeEntry(key: string, change: (entry: Entry) => Entry): void {
@@ -67,14 +72,20 @@ export function emptyOutbox(): void {
   for (const { key } of useOutbox.getState().entries) removeEntry(key);
 }
 
+function hasArrived(entry: Entry): boolean {
+  return entry.kind === 'order' && entry.arrived === true;
+}
+
 /** Orders and steps that the server has not answered yet. Sign-out warns when there are any. */
 export function useUnsentCount(): number {
-  return useOutbox(({ entries }) => entries.filter((entry) => !entry.refusal).length);
+  return useOutbox(({ entries }) => entries.filter((entry) => !entry.refusal && !hasArrived(entry)).length);
 }
 
 /** Waiting and refused orders, oldest first. */
 export function useQueuedOrders(): QueuedOrder[] {
-  return useOutbox((outbox) => outbox.entries).filter((entry) => entry.kind === 'order');
+  return useOutbox((outbox) => outbox.entries)
+    .filter((entry) => entry.kind === 'order')
+    .filter((entry) => !entry.arrived);
 }
 
 export function useQueuedSteps(): QueuedStep[] {

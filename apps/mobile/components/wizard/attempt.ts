@@ -3,7 +3,8 @@ import { create } from 'zustand';
 
 import { keys } from '@/api/keys';
 import { queryClient } from '@/api/query-client';
-import { clearDraft, noteAttempt, readDraft, useDrafts } from '@/stores/draft';
+import { newId } from '@/lib/ids';
+import { clearDraft, noteAttempt, readDraft, replaceOrderKey, useDrafts } from '@/stores/draft';
 
 import { contentsOf } from './request';
 
@@ -27,6 +28,7 @@ export function settleAttempt(type: OrderType): `/order/${string}` | '/orders' |
 
   noteAttempt(type, undefined);
   if (order && !wentAhead(order)) return undefined;
+  replaceOrderKey(type, newId());
   // What was typed since it was sent is kept, as the start of another order.
   if (contents === contentsOf(type, readDraft(type))) clearDraft(type);
   return order ? `/order/${order.id}` : '/orders';

@@ -1,19 +1,19 @@
 import { cancelOrder } from '@/api/orders';
 import { drainOutbox } from '@/api/outbox-sender';
 import { storage } from '@/lib/storage';
-import { readDraft, useDrafts } from '@/stores/draft';
+import { editDraft, readDraft, useDrafts } from '@/stores/draft';
 import firstVersion from '@/stores/draft-v1.json';
 import { useOutbox } from '@/stores/outbox';
-import { ordersOf } from '@/testing/app';
-import { loseNextReplyFrom, newCustomer, restart } from '@/testing/session';
+import { balanceOf, ordersOf, PHONES } from '@/testing/app';
+import { loseNextReplyFrom, newCustomer, restart, signIn } from '@/testing/session';
 
 import { settleAttempt } from '../attempt';
 import { placeOrder } from './place-order';
 
 const submit = (terms = {}) => placeOrder('delivery', { method: 'cash', agreedTotal: 50_000, ...terms });
 
-async function customerWithStoredDraft() {
-  const customer = await newCustomer();
+async function customerWithStoredDraft(phone?: string) {
+  const customer = await (phone ? signIn(phone) : newCustomer());
   storage.set(`user.${customer.user.id}.draft`, JSON.stringify(firstVersion));
   restart();
   return customer;
@@ -58,6 +58,47 @@ test('a double tap makes one order, and the same draft after a cancel makes a ne
   await submit();
   expect((await ordersOf(customer)).map(({ status }) => status)).toEqual(['searching', 'cancelled']);
 });
+
+/** Sends as a second tab would, which has not yet heard what the first one did. */
+async function submitFromTwoTabs(terms = {}) {
+  const before = useDrafts.getState();
+  await submit(terms);
+  useDrafts.setState(before, true);
+  await submit(terms);
+}
+
+test('two tabs that each upload the photo of one draft make one order, and pay once', async () => {
+  const customer = await customerWithStoredDraft(PHONES.customer);
+  const balance = await balanceOf(customer);
+  await submitFromTwoTabs({ method: 'wallet' });
+  const [order, ...others] = await ordersOf(customer);
+  expect(others).toEqual([]);
+  expect(await balanceOf(customer)).toBe(balance - order.total);
+  expect([settleAttempt('delivery'), useOutbox.getState().entries]).toEqual([`/order/${order.id}`, []]);
+});
+
+test('two tabs that send a draft edited since an unpaid try replace that order with one', async () => {
+  const customer = await customerWithStoredDraft();
+  await submit({ method: 'wallet', payLater: true });
+  editDraft('delivery', { weight: '2' });
+  await submitFromTwoTabs();
+  expect((await ordersOf(customer)).map(({ status }) => status)).toEqual(['searching', 'cancelled']);
+});
+
+test.each(['answered', 'lost'])(
+  'the same draft typed again after an order whose reply was %s is another order',
+  async (reply) => {
+    const customer = await customerWithStoredDraft();
+    const draft = readDraft('delivery');
+    if (reply === 'lost') loseNextReplyFrom('/orders');
+    await submit();
+    settleAttempt('delivery');
+    await drainOutbox();
+    editDraft('delivery', draft);
+    await submit();
+    expect(await ordersOf(customer)).toHaveLength(2);
+  },
+);
 
 test('an order that a full storage cannot hold fails, and its draft is kept for another try', async () => {
   const customer = await customerWithStoredDraft();

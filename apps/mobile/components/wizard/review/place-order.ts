@@ -4,8 +4,9 @@ import { cancelOrder, fetchOrder } from '@/api/orders';
 import { queueOrder } from '@/api/outbox';
 import { payOrder } from '@/api/payments';
 import { openBankPage } from '@/components/payment/CheckingPayment';
+import { newId } from '@/lib/ids';
 import { copyPhoto, discardPhoto } from '@/lib/photo-files';
-import { noteAttempt, readDraft, useDrafts, type Attempt } from '@/stores/draft';
+import { noteAttempt, readDraft, replaceOrderKey, useDrafts, type Attempt } from '@/stores/draft';
 
 import { useSending, wentAhead } from '../attempt';
 import { carriesPackage, contentsOf, requestOf } from '../request';
@@ -29,7 +30,12 @@ async function earlierOrder(attempt: Attempt | undefined, contents: string): Pro
 }
 
 /** Undefined when the order is left waiting in the outbox. */
-async function newOrder(type: OrderType, contents: string, terms: Terms): Promise<Order | undefined> {
+async function newOrder(
+  type: OrderType,
+  key: string,
+  contents: string,
+  terms: Terms,
+): Promise<Order | undefined> {
   const draft = readDraft(type);
   const request = { ...requestOf(type, draft, terms.method), agreedTotal: terms.agreedTotal };
   // The outbox discards its photo once sent, while the draft may yet be edited and sent again.
@@ -38,7 +44,7 @@ async function newOrder(type: OrderType, contents: string, terms: Terms): Promis
   try {
     // Saved in the same tick as the outbox's entry, so that after a kill the draft is known to have been sent.
     noteAttempt(type, { contents });
-    const outcome = await queueOrder(request, photoUri);
+    const outcome = await queueOrder(request, photoUri, key);
     if (outcome.status === 'refused') throw outcome.error;
     if (outcome.status === 'waiting') return undefined;
     order = outcome.order;
@@ -48,6 +54,8 @@ async function newOrder(type: OrderType, contents: string, terms: Terms): Promis
     throw error;
   }
   noteAttempt(type, { contents, orderId: order.id });
+  // Should this order come to nothing, every tab works out the same key for the one that replaces it.
+  replaceOrderKey(type, `after.${order.id}`);
   return order;
 }
 
@@ -56,12 +64,14 @@ export async function placeOrder(type: OrderType, terms: Terms): Promise<void> {
   const { method, card, agreedTotal, payLater } = terms;
   const draft = readDraft(type);
   const contents = contentsOf(type, draft);
-  const attempt = useDrafts.getState().attempts[type];
+  const { attempts, orderKeys } = useDrafts.getState();
+  const attempt = attempts[type];
+  const key = orderKeys[type] ?? newId();
   // It is being sent, or is with the outbox already, perhaps from another browser tab.
   if (useSending.getState()[type] || (attempt && !attempt.orderId)) return;
   useSending.setState({ [type]: true });
   try {
-    const order = (await earlierOrder(attempt, contents)) ?? (await newOrder(type, contents, terms));
+    const order = (await earlierOrder(attempt, contents)) ?? (await newOrder(type, key, contents, terms));
     if (order?.status !== 'draft' || order.pendingPayment || payLater) return;
     const stops = method === 'cash' ? requestOf(type, draft, method).stops : undefined;
     const { confirmUrl } = await payOrder({ orderId: order.id, method, card, stops, agreedTotal });
