@@ -1,6 +1,6 @@
 import type { CodeRequest, Session, VerifyRequest } from '@errand/core';
 
-import { endSession, startSession } from '@/stores/session';
+import { endSession, noteLeaving, startSession } from '@/stores/session';
 
 import { api } from './client';
 
@@ -15,6 +15,7 @@ export async function verifyCode(request: VerifyRequest): Promise<void> {
 
 /** Signs this device out even when the server cannot be told; the token then lapses by itself. */
 export async function signOut(): Promise<void> {
+  noteLeaving(true);
   await api.post('/auth/sign-out', {}, { timeout: 4000 }).catch(() => undefined);
   endSession('signed_out');
 }

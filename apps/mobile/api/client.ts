@@ -5,7 +5,7 @@ import { currentLang } from '@/lib/i18n';
 import { newId } from '@/lib/ids';
 import { nextTask } from '@/lib/next-task';
 import { absoluteUrl } from '@/lib/server';
-import { endSession, useSession } from '@/stores/session';
+import { noteTokenRefused, useSession } from '@/stores/session';
 
 import { ApiError } from './errors';
 
@@ -47,7 +47,7 @@ async function send<Reply>(
     noteServerAnswered(response !== undefined);
     if (hasLeft()) throw new ApiError(undefined, undefined);
     // A late 401 for an older token must not end the session that replaced it.
-    if (response?.status === 401 && token && token === useSession.getState().token) endSession('expired');
+    if (response?.status === 401 && token && token === useSession.getState().token) noteTokenRefused();
     throw new ApiError(response?.status, response?.data);
   }
 }

@@ -3,9 +3,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { chooseLang } from '@/lib/i18n';
 import { emptyOutbox } from '@/stores/outbox';
-import { endSession, updateSessionUser, useSession } from '@/stores/session';
+import { endSession, noteLeaving, updateSessionUser, useSession } from '@/stores/session';
 
 import { api } from './client';
+import { isRefusal } from './errors';
 import { keys } from './keys';
 
 async function remember(reply: Promise<User>): Promise<User> {
@@ -34,7 +35,12 @@ export function changeLanguage(lang: Lang): void {
 }
 
 export async function deleteAccount(): Promise<void> {
-  await api.delete('/me');
+  noteLeaving(true);
+  await api.delete('/me').catch((error: unknown) => {
+    // After a lost reply the account may be gone, which the next 401 will tell.
+    if (isRefusal(error)) noteLeaving(false);
+    throw error;
+  });
   // The queue outlives a sign-out, but this user will not return to it.
   emptyOutbox();
   endSession('signed_out');
