@@ -5,6 +5,7 @@ import { PHONES } from './support/api';
 import { startJourney } from './support/journey';
 import { rideTo } from './support/rides';
 import { choosePlace, dong, sheet } from './support/screens';
+import { TEA } from './support/wizard';
 
 test("Orders lists drafts, active and past orders, repeats one, and opens a courier's job as a job", async () => {
   const journey = await startJourney();
@@ -119,6 +120,26 @@ test('Profile changes the name, number, addresses, notifications and language, a
   await sheet(p, 'Sign out?').getByRole('button', { name: 'Sign out' }).click();
   await p.button('Send code').waitFor();
   await expect(me()).rejects.toThrow('401');
+});
+
+test('a saved address is renamed and given directions, which an order then takes beside its receiver', async () => {
+  const journey = await startJourney();
+  const customer = await journey.api.signIn(PHONES.customer);
+  const p = await journey.open({ as: customer, path: '/profile' });
+  await p.tap('Edit Công ty');
+  await p.field('Name it').fill('Văn phòng');
+  await p.field('Directions (optional)').fill('Lầu 9, cổng sau');
+  await p.checkScreen('profile-edit-address');
+  await p.tap('Save');
+  await p.button('Edit Văn phòng').waitFor();
+  expect(await customer.api.get('/me/addresses')).toMatchObject({ items: { length: 2 } });
+
+  await p.openTab('Home');
+  await p.tap('Shop');
+  await p.tap(`Add ${TEA}`);
+  await p.tap('Continue');
+  await p.tap(/^Văn phòng/);
+  await p.sees(/090 000 0004\sLầu 9, cổng sau/);
 });
 
 test('an account is deleted only once nothing is left open', async () => {

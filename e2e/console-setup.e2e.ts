@@ -184,6 +184,18 @@ test('an area comes from a GeoJSON file, swapped coordinates are named, and area
   await expect(customer.api.order()).rejects.toThrow('outside_area');
   await p.page.getByRole('switch', { name: city }).click();
   await expect.poll(areas).toContain(city);
+
+  await p.tap('Edit Hà Nội');
+  await p.field('Area name').fill('Hoàn Kiếm');
+  await p.checkScreen('console-area-edit');
+  await p.tap('Save');
+  await p.tap('Edit Hoàn Kiếm');
+  expect(await customer.api.order({ stops: inHanoi })).toMatchObject({ status: 'searching' });
+  const movedNorth = { type: 'Polygon', coordinates: [HANOI_RING.map(([lng, lat]) => [lng, lat! + 1])] };
+  await p.field('Or paste the GeoJSON').fill(JSON.stringify(movedNorth));
+  await p.tap('Save');
+  await p.stopsSeeing('Edit area');
+  await expect(customer.api.order({ stops: inHanoi })).rejects.toThrow('outside_area');
 });
 
 test('an operator declines an application and revokes a role, and nobody else gets into the console', async () => {

@@ -3,6 +3,7 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 
 import { api } from './client';
 import { keys } from './keys';
+import { postOnce } from './post-once';
 import { queryClient } from './query-client';
 
 function refreshAddresses(): Promise<void> {
@@ -17,9 +18,11 @@ export function useAddresses(): UseQueryResult<Address[]> {
   });
 }
 
-export function useSaveAddress(): UseMutationResult<Address, Error, AddressInput> {
+/** Changes the address with that id, or adds one. */
+export function useSaveAddress(id: string | undefined): UseMutationResult<Address, Error, AddressInput> {
   return useMutation({
-    mutationFn: (address) => api.post<Address>('/me/addresses', address),
+    mutationFn: (address) =>
+      id ? api.patch<Address>(`/me/addresses/${id}`, address) : postOnce<Address>('/me/addresses', address),
     onSuccess: refreshAddresses,
   });
 }

@@ -156,6 +156,6 @@ export function addArea(area: AreaInput): Promise<ServiceArea> {
   return refreshing(postOnce('/operator/areas', area));
 }
 
-export function switchArea(id: string, active: boolean): Promise<ServiceArea> {
-  return refreshing(api.patch(`/operator/areas/${id}`, { active }));
+export function changeArea(id: string, changes: Partial<AreaInput>): Promise<ServiceArea> {
+  return refreshing(api.patch(`/operator/areas/${id}`, changes));
 }

@@ -32,10 +32,10 @@ export function KnownPlaces({ kind, limit, onPick }: Props): ReactElement {
       const contact = contactLine(place);
       return { icon: contact ? 'person-outline' : 'time-outline', title: contact || place.placeName, place };
     });
-  const saved = addresses.map(({ label, text, lat, lng }): Known => ({
+  const saved = addresses.map(({ label, text, lat, lng, directions }): Known => ({
     icon: 'bookmark-outline',
     title: label,
-    place: { placeName: text, lat, lng },
+    place: { placeName: text, lat, lng, directions },
   }));
   const others = recent
     .filter((stop, index) => recent.findIndex(({ placeName }) => placeName === stop.placeName) === index)

@@ -13,26 +13,35 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Heading } from '@/components/ui/Text';
 
 const schema = addressInputSchema
-  .pick({ label: true })
+  .pick({ label: true, directions: true })
   .extend({ place: stopSchema.pick({ placeName: true, lat: true, lng: true }) });
 
-function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
+function AddressSheet({ address, onClose }: { address?: Address; onClose: () => void }): ReactElement {
   const { t } = useLingui();
-  const save = useSaveAddress();
+  const save = useSaveAddress(address?.id);
+  const place: ChosenPlace | null = address
+    ? { placeName: address.text, lat: address.lat, lng: address.lng }
+    : null;
   const { form, error } = useSchemaForm({
     schema,
-    defaultValues: { label: '', place: null as ChosenPlace | null },
-    onSubmit: async ({ label, place: { placeName, lat, lng } }) => {
-      await save.mutateAsync({ label, text: placeName, lat, lng });
+    defaultValues: { label: address?.label ?? '', place, directions: address?.directions ?? '' },
+    onSubmit: async ({ label, directions, place: { placeName, lat, lng } }) => {
+      await save.mutateAsync({ label, directions, text: placeName, lat, lng });
       onClose();
     },
   });
   return (
-    <FormSheet form={form} error={error} title={t`Add an address`} submitLabel={t`Save`} onClose={onClose}>
+    <FormSheet
+      form={form}
+      error={error}
+      title={address ? t`Edit address` : t`Add an address`}
+      submitLabel={t`Save`}
+      onClose={onClose}
+    >
       <form.AppField name="label">
         {(field) => <field.TextField label={t`Name it`} placeholder={t`Home, Office, Mum's`} />}
       </form.AppField>
@@ -46,6 +55,11 @@ function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
           />
         )}
       </form.AppField>
+      <form.AppField name="directions">
+        {(field) => (
+          <field.TextField label={t`Directions (optional)`} placeholder={t`Alley, floor, landmark`} />
+        )}
+      </form.AppField>
     </FormSheet>
   );
 }
@@ -55,16 +69,21 @@ export function SavedAddresses(): ReactElement {
   const addresses = useAddresses();
   const removal = useRemoveAddress();
   const [adding, setAdding] = useState(false);
+  const [editing, setEditing] = useState<Address>();
   const [leaving, setLeaving] = useState<Address>();
   const close = (): void => setLeaving(undefined);
 
   function renderAddress(address: Address): ReactElement {
     const name = address.label;
-    const remove = (
-      <IconButton icon="trash-outline" label={t`Remove ${name}`} onPress={() => setLeaving(address)} />
+    const details = [address.text, address.directions].filter(Boolean).join('\n');
+    const actions = (
+      <Row gap="xxs">
+        <IconButton icon="create-outline" label={t`Edit ${name}`} onPress={() => setEditing(address)} />
+        <IconButton icon="trash-outline" label={t`Remove ${name}`} onPress={() => setLeaving(address)} />
+      </Row>
     );
     return (
-      <ListRow key={address.id} icon="bookmark-outline" title={name} subtitle={address.text} right={remove} />
+      <ListRow key={address.id} icon="bookmark-outline" title={name} subtitle={details} right={actions} />
     );
   }
 
@@ -84,6 +103,7 @@ export function SavedAddresses(): ReactElement {
         />
       </Box>
       {adding && <AddressSheet onClose={() => setAdding(false)} />}
+      {editing && <AddressSheet address={editing} onClose={() => setEditing(undefined)} />}
       {leaving && (
         <ActionSheet
           danger

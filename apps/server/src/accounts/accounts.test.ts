@@ -125,7 +125,7 @@ describe('accounts', () => {
     ).toBe('last_operator');
   });
 
-  test('addresses are saved and removed', async () => {
+  test('addresses are saved, changed and removed', async () => {
     const customer = await (await startWorld()).customer();
     const home = await customer.post('/me/addresses', {
       label: 'Nhà',
@@ -134,7 +134,17 @@ describe('accounts', () => {
       lng: 106.7,
     });
     expect((await customer.get('/me/addresses')).items).toEqual([home]);
-    await customer.must('DELETE', `/me/addresses/${home.id}`);
+    const path = `/me/addresses/${home.id}`;
+    await customer.must('PATCH', path, { label: 'Nhà mẹ', directions: 'Lầu 2', userId: 'other' });
+    await customer.must('PATCH', path, {});
+    expect((await customer.get('/me/addresses')).items).toEqual([
+      { ...home, label: 'Nhà mẹ', directions: 'Lầu 2' },
+    ]);
+    expect(await customer.must('PATCH', path, { directions: '' })).toMatchObject({
+      label: 'Nhà mẹ',
+      directions: '',
+    });
+    await customer.must('DELETE', path);
     expect((await customer.get('/me/addresses')).items).toEqual([]);
   });
 

@@ -49,6 +49,29 @@ export function addressRoutes(api: Api, services: Services): void {
     },
   );
 
+  api.patch(
+    '/me/addresses/:id',
+    {
+      config,
+      schema: {
+        summary: 'Change a saved address',
+        params: idParamsSchema,
+        body: addressInputSchema.partial(),
+        response: { 200: addressSchema },
+      },
+    },
+    ({ caller, params: { id }, body }) =>
+      commit(services, async ({ sql }) => {
+        // Setting the id too keeps an empty change a valid statement.
+        const change = sql
+          .updateTable('addresses')
+          .set({ ...body, id })
+          .where('id', '=', id)
+          .where('userId', '=', caller.id);
+        return found(await change.returningAll().executeTakeFirst());
+      }),
+  );
+
   api.delete(
     '/me/addresses/:id',
     {

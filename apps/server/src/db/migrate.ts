@@ -2,6 +2,7 @@ import { Migrator } from 'kysely';
 import type { Kysely, Migration } from 'kysely';
 import type { Database } from './database';
 import { firstSchema } from './migrations/001-first-schema';
+import { addressDirections } from './migrations/002-address-directions';
 import type { Tables } from './tables';
 
 export async function migrate(
@@ -9,7 +10,10 @@ export async function migrate(
   dialect: Database['dialect'],
   { inTransaction = false } = {},
 ): Promise<void> {
-  const migrations: Record<string, Migration> = { '001-first-schema': firstSchema(dialect) };
+  const migrations: Record<string, Migration> = {
+    '001-first-schema': firstSchema(dialect),
+    '002-address-directions': addressDirections,
+  };
   const migrator = new Migrator({
     db: sql,
     disableTransactions: inTransaction,

@@ -36,7 +36,15 @@ export interface Tables {
   sessions: { tokenHash: string; userId: string; lastUsedAt: Millis };
   signInCodes: { account: string; codeHash: string | null; guesses: number; sentAt: Millis };
   attempts: { key: string; count: number; resetAt: Millis };
-  addresses: { id: string; userId: string; label: string; text: string; lat: number; lng: number };
+  addresses: {
+    id: string;
+    userId: string;
+    label: string;
+    text: string;
+    lat: number;
+    lng: number;
+    directions?: string;
+  };
   areas: { id: string; name: string; polygon: Json; active: Flag };
   suppliers: {
     id: string;

@@ -65,6 +65,7 @@ const RULES: Record<string, Rule> = {
   'POST /me/courier-application': [CUSTOMERS],
   'GET /me/addresses': [SIGNED_IN],
   'POST /me/addresses': [SIGNED_IN],
+  'PATCH /me/addresses/{id}': [OWNER, 'address'],
   'DELETE /me/addresses/{id}': [OWNER, 'address'],
   'GET /me/cards': [SIGNED_IN],
   'DELETE /me/cards/{id}': [OWNER, 'card'],

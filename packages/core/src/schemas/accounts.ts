@@ -12,6 +12,7 @@ import {
   textField,
   timeField,
 } from './fields';
+import { stopRequestSchema } from './orderRequest';
 
 export const roleSchema = z.enum(['customer', 'courier', 'operator']);
 export type Role = z.output<typeof roleSchema>;
@@ -72,6 +73,7 @@ export type ManagedUser = z.output<typeof managedUserSchema>;
 export const addressInputSchema = latLngSchema.extend({
   label: requiredTextField(40),
   text: requiredTextField(200),
+  directions: stopRequestSchema.shape.directions,
 });
 export type AddressInput = z.input<typeof addressInputSchema>;
 

@@ -1,10 +1,10 @@
-import { areaInputSchema, readGeoJson, refusalText } from '@errand/core';
+import { areaInputSchema, readGeoJson, refusalText, type ServiceArea } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 
-import { addArea } from '@/api/operator';
+import { addArea, changeArea } from '@/api/operator';
 import { Button } from '@/components/ui/Button';
 import { useSchemaForm } from '@/components/ui/form';
 import { FormSheet } from '@/components/ui/FormSheet';
@@ -16,7 +16,7 @@ import { toast } from '@/lib/toast';
 /** Several times the longest outline allowed, however it is indented. */
 const FILE_BYTES = 2 * 1024 * 1024;
 
-const schema = z.object({
+const newAreaSchema = z.object({
   name: areaInputSchema.shape.name,
   outline: z.string().transform((text, context) => {
     const reading = readGeoJson(text);
@@ -26,14 +26,23 @@ const schema = z.object({
   }),
 });
 
-export function AreaSheet({ onClose }: { onClose: () => void }): ReactElement {
+/** An empty outline keeps the one that the area has. */
+const changeSchema = newAreaSchema.extend({
+  outline: z
+    .string()
+    .transform((text) => text.trim() || undefined)
+    .pipe(newAreaSchema.shape.outline.optional()),
+});
+
+export function AreaSheet({ area, onClose }: { area?: ServiceArea; onClose: () => void }): ReactElement {
   const { t } = useLingui();
   const { form, error } = useSchemaForm({
-    schema,
-    defaultValues: { name: '', outline: '' },
+    schema: area ? changeSchema : newAreaSchema,
+    defaultValues: { name: area?.name ?? '', outline: '' },
     onSubmit: async ({ name, outline }) => {
-      await addArea({ name, polygon: outline });
-      toast.show(t`Errand now delivers in ${name}`);
+      if (area) await changeArea(area.id, { name, polygon: outline });
+      else if (outline) await addArea({ name, polygon: outline });
+      toast.show(area ? t`${name} is saved` : t`Errand now delivers in ${name}`);
       onClose();
     },
   });
@@ -54,11 +63,16 @@ export function AreaSheet({ onClose }: { onClose: () => void }): ReactElement {
     <FormSheet
       form={form}
       error={error}
-      title={t`Add an area`}
-      submitLabel={t`Save and switch on`}
+      title={area ? t`Edit area` : t`Add an area`}
+      submitLabel={area ? t`Save` : t`Save and switch on`}
       onClose={onClose}
     >
-      <Text tone="muted">{t`Draw one polygon in geojson.io or QGIS, and save it as GeoJSON.`}</Text>
+      <form.AppField name="name">{(field) => <field.TextField label={t`Area name`} />}</form.AppField>
+      <Text tone="muted">
+        {area
+          ? t`The outline stays as it is unless you give a new one, as GeoJSON. Orders already placed carry on.`
+          : t`Draw one polygon in geojson.io or QGIS, and save it as GeoJSON.`}
+      </Text>
       <Button
         variant="outline"
         icon="document-outline"
@@ -76,7 +90,6 @@ export function AreaSheet({ onClose }: { onClose: () => void }): ReactElement {
           />
         )}
       </form.AppField>
-      <form.AppField name="name">{(field) => <field.TextField label={t`Area name`} />}</form.AppField>
     </FormSheet>
   );
 }

@@ -4,32 +4,39 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { errorText } from '@/api/errors';
-import { switchArea, useAreas } from '@/api/operator';
+import { changeArea, useAreas } from '@/api/operator';
 import { Box } from '@/components/ui/Box';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { Column, Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { toast } from '@/lib/toast';
 
 import { AddButton } from '../AddButton';
 import { AreaSheet } from './AreaSheet';
 
-function AreaSwitch({ area }: { area: ServiceArea }): ReactElement {
+function AreaRow({ area, onEdit }: { area: ServiceArea; onEdit: () => void }): ReactElement {
   const { t } = useLingui();
   const { mutate } = useMutation({
-    mutationFn: (active: boolean) => switchArea(area.id, active),
+    mutationFn: (active: boolean) => changeArea(area.id, { active }),
     onError: (error) => toast.error(errorText(error)),
   });
+  const { name } = area;
   return (
     <Box>
-      <SwitchRow
-        label={area.name}
-        hint={area.active ? t`On: taking orders` : t`Off: no new orders`}
-        value={area.active}
-
-        onChange={mutate}
-      />
+      <Row>
+        <Column grow>
+          <SwitchRow
+            label={name}
+            hint={area.active ? t`On: taking orders` : t`Off: no new orders`}
+            value={area.active}
+            onChange={mutate}
+          />
+        </Column>
+        <IconButton icon="create-outline" label={t`Edit ${name}`} onPress={onEdit} />
+      </Row>
     </Box>
   );
 }
@@ -37,6 +44,7 @@ function AreaSwitch({ area }: { area: ServiceArea }): ReactElement {
 export function AreasScreen(): ReactElement {
   const { t } = useLingui();
   const [adding, setAdding] = useState(false);
+  const [editing, setEditing] = useState<ServiceArea>();
   return (
     <Screen
       scroll={false}
@@ -46,7 +54,7 @@ export function AreasScreen(): ReactElement {
       <PagedList
         query={useAreas()}
         keyOf={(area) => area.id}
-        renderItem={(area) => <AreaSwitch area={area} />}
+        renderItem={(area) => <AreaRow area={area} onEdit={() => setEditing(area)} />}
         empty={
           <EmptyState
             art="map"
@@ -56,6 +64,7 @@ export function AreasScreen(): ReactElement {
         }
       />
       {adding && <AreaSheet onClose={() => setAdding(false)} />}
+      {editing && <AreaSheet area={editing} onClose={() => setEditing(undefined)} />}
     </Screen>
   );
 }

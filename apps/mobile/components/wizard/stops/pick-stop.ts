@@ -5,9 +5,9 @@ import { editStop } from '@/stores/draft';
 
 import { draftStopOf } from '../request';
 
-/** A recent stop brings its contact and directions. A bare place leaves what was typed alone. */
+/** A recent stop brings its contact and directions. Any other place leaves alone what it does not bring. */
 export function pickStop(type: OrderType, kind: StopKind, chosen: ChosenPlace): void {
   const stop = draftStopOf(chosen);
-  const bringsDetails = Boolean(stop.contactName || stop.contactPhone || stop.directions);
-  editStop(type, kind, bringsDetails ? stop : { place: stop.place });
+  const { place, contactName, contactPhone, directions } = stop;
+  editStop(type, kind, contactName || contactPhone ? stop : { place, ...(directions && { directions }) });
 }
