@@ -174,3 +174,24 @@ test('a customer who is made a courier gets the courier screens, then news of a 
   await person.sees(/New job nearby for 20,000/);
   await person.button('Accept').waitFor();
 });
+
+test('a notice leaves Back in sight and lets it be tapped', async () => {
+  const journey = await startJourney();
+  const { customer, courier } = await signInBoth(journey);
+  const order = await customer.api.order();
+  const person = await journey.open({ as: customer, path: 'about:blank' });
+  const { page } = person;
+  await Promise.all([heldPoll(page), page.goto('/')]);
+  await person.tap('Deliver');
+  const back = (await person.button('Back').boundingBox())!;
+
+  await courier.api.accept(order);
+  const notice = person.button(/accepted your order/);
+  await expect
+    .poll(async () => (await notice.boundingBox())?.y, { interval: 50 })
+    .toBeGreaterThanOrEqual(back.y + back.height);
+  await person.screenshot('live-notice-under-header');
+  await page.mouse.click(back.x + back.width / 2, back.y + back.height / 2);
+  await person.stopsSeeing('2 of 4');
+  expect(page.url()).not.toContain(order.id);
+});

@@ -242,3 +242,14 @@ test('a cash collection goes from Home to delivered at 320 px, by search alone w
   expect(order.package).toBeUndefined();
   await deliver(p, courier, order, { collectedAmount: 200_000 });
 });
+
+test("at 320 px a shopping list's field shows a whole item, with its quantity beneath", async () => {
+  const journey = await startJourney();
+  const { customer } = await signInBoth(journey);
+  const p = await journey.open({ as: customer, viewport: { width: 320, height: 568 } });
+  await p.tap('Buy for me');
+  await p.field('Item 1').fill('Cà phê sữa đá, ít đường');
+  await p.tap('One more Item 1');
+  expect(await p.field('Item 1').evaluate((field) => field.scrollWidth - field.clientWidth)).toBe(0);
+  await p.checkScreen('wizard-list-320');
+});

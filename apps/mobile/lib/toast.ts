@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message';
 interface Options {
   detail?: string;
   onPress?: () => void;
-  /** News that nobody asked for comes from the top, like a notification, and leaves the main action free. */
+  /** News that nobody asked for shows under the header, like a notification, and leaves the main action free. */
   news?: boolean;
 }
 

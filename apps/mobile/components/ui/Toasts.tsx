@@ -11,7 +11,8 @@ import { Text } from './Text';
 
 /** Clears a tab bar or a footer's button. */
 const BOTTOM_CLEARANCE = 88;
-const TOP_CLEARANCE = 16;
+/** Clears Back and the rest of a header, and the Close button of the tallest sheet. */
+const TOP_CLEARANCE = 76;
 
 function Message({
   type,

@@ -1,6 +1,7 @@
 import { estimateField, LIMITS, unaskedCeiling } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Banner } from '@/components/ui/Banner';
@@ -15,10 +16,13 @@ import { StepScreen } from '../StepScreen';
 import { useDraftForm, type DraftForm } from '../use-draft-form';
 
 const schema = itemsSchema('purchase');
+/** In a narrower window the quantity goes under the field, which would be too short to read beside it. */
+const SIDE_BY_SIDE_PX = 375;
 
 function ShoppingList({ form, rows }: { form: DraftForm; rows: number }): ReactElement {
   const { t } = useLingui();
   const [added, setAdded] = useState<number>();
+  const narrow = useWindowDimensions().width < SIDE_BY_SIDE_PX;
 
   function addRow(): void {
     if (rows >= LIMITS.orderLines) return;
@@ -36,8 +40,8 @@ function ShoppingList({ form, rows }: { form: DraftForm; rows: number }): ReactE
         const number = index + 1;
         const name = t`Item ${number}`;
         return (
-          <Row key={index} style={styles.row}>
-            <Column grow>
+          <Row key={index} style={narrow ? styles.stacked : styles.row}>
+            <Column grow={!narrow}>
               <form.AppField name={`list[${index}].text`}>
                 {(field) => (
                   <field.TextField
@@ -51,7 +55,7 @@ function ShoppingList({ form, rows }: { form: DraftForm; rows: number }): ReactE
             </Column>
             <form.AppField name={`list[${index}].qty`}>
               {(field) => (
-                <Column style={styles.quantity}>
+                <Column style={[styles.quantity, narrow ? styles.below : styles.beside]}>
                   <Stepper
                     name={name}
                     value={field.state.value}
@@ -117,6 +121,9 @@ export function ListStep(): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   row: { alignItems: 'flex-start' },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  quantity: { width: 112 },
   // Level with the field, under its label.
-  quantity: { width: 112, paddingTop: theme.type.label.lineHeight + theme.space.xs + theme.space.xxs },
+  beside: { paddingTop: theme.type.label.lineHeight + theme.space.xs + theme.space.xxs },
+  below: { alignSelf: 'flex-end' },
 }));
