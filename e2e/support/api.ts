@@ -18,7 +18,7 @@ export const PLACES = {
 
 export const RECEIVER = { contactName: 'Mẹ', contactPhone: '0905550142' };
 
-type OrderChanges = Partial<Omit<OrderRequest, 'agreedTotal'>>;
+export type OrderChanges = Partial<Omit<OrderRequest, 'agreedTotal'>>;
 
 /** Arranges state through the public API. Any answer but a 2xx throws. */
 export class Api {

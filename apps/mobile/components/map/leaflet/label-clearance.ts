@@ -1,5 +1,5 @@
 import { flatDistanceM, splitAt, type LatLng } from '@errand/core';
-import { CRS, latLng, point } from 'leaflet';
+import { bounds, CRS, latLng, point, type Point } from 'leaflet';
 import type { Label, LabelSymbolizer } from 'protomaps-leaflet';
 
 import { MARKER_SIZE } from '../Markers';
@@ -7,10 +7,15 @@ import type { Leg } from '../route-lines';
 
 /** Tiles shrink by up to a third between two zooms, and markers do not. */
 export const STOP_RADIUS = (MARKER_SIZE.stop / 2) * 1.2;
+const MARKER_CORNER = point(STOP_RADIUS, STOP_RADIUS);
 const ROUTE_CLEARANCE_PX = 8;
 
+function pixelOf(stop: LatLng, zoom: number): Point {
+  return CRS.EPSG3857.latLngToPoint(latLng(stop), zoom);
+}
+
 /** A place that is a stop has its name beside the stop's marker, not under it. */
-export function clearOfStops(
+export function namedBesideStop(
   stops: LatLng[],
   usual: LabelSymbolizer,
   besideStop: LabelSymbolizer,
@@ -18,12 +23,26 @@ export function clearOfStops(
   return {
     place(layout, geometry, feature) {
       const anchor = geometry[0]![0]!;
-      const isStop = stops.some(
-        (stop) =>
-          CRS.EPSG3857.latLngToPoint(latLng(stop), layout.zoom).distanceTo([anchor.x, anchor.y]) <
-          STOP_RADIUS / 2,
-      );
-      return (isStop ? besideStop : usual).place(layout, geometry, feature);
+      const marker = stops
+        .map((stop) => pixelOf(stop, layout.zoom))
+        .find((centre) => centre.distanceTo([anchor.x, anchor.y]) < STOP_RADIUS / 2);
+      if (!marker) return usual.place(layout, geometry, feature);
+      const centre = Object.assign(anchor.clone(), { x: marker.x, y: marker.y });
+      return besideStop.place(layout, [[centre]], feature);
+    },
+  };
+}
+
+/** Drops a name that a stop's marker would cover. */
+export function clearOfStops(stops: LatLng[], symbolizer: LabelSymbolizer): LabelSymbolizer {
+  return {
+    place(layout, geometry, feature) {
+      const markers = stops
+        .map((stop) => pixelOf(stop, layout.zoom))
+        .map((centre) => bounds(centre.subtract(MARKER_CORNER), centre.add(MARKER_CORNER)));
+      const isCovered = ({ minX, minY, maxX, maxY }: Label['bboxes'][number]): boolean =>
+        markers.some((marker) => marker.overlaps(bounds([minX, minY], [maxX, maxY])));
+      return symbolizer.place(layout, geometry, feature)?.filter(({ bboxes }) => !bboxes.some(isCovered));
     },
   };
 }

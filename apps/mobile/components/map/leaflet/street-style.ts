@@ -19,7 +19,7 @@ import {
 import type { Theme } from '@/styles/theme';
 
 import type { Trip } from '../route-lines';
-import { clearOfRoute, clearOfStops, STOP_RADIUS } from './label-clearance';
+import { clearOfRoute, clearOfStops, namedBesideStop, STOP_RADIUS } from './label-clearance';
 
 type MapColors = Theme['colors']['map'];
 
@@ -79,7 +79,7 @@ export function labelRules(colors: MapColors, { stops, legs }: Trip): LabelRule[
     return {
       dataLayer: 'label',
       filter: ofKind(kind),
-      symbolizer: clearOfStops(stops, withDot, beside(STOP_RADIUS)),
+      symbolizer: namedBesideStop(stops, withDot, beside(STOP_RADIUS)),
     };
   };
   const alongLine = (font: string, stroke: string): LineLabelSymbolizer =>
@@ -97,7 +97,7 @@ export function labelRules(colors: MapColors, { stops, legs }: Trip): LabelRule[
     minzoom: namedFrom,
     symbolizer: clearOfRoute(legs, alongLine(`400 11px ${FAMILY}`, colors.road)),
   }));
-  return [
+  const rules: LabelRule[] = [
     dotted('landmark', 3.5, `500 11px ${FAMILY}`),
     {
       dataLayer: 'label',
@@ -115,4 +115,5 @@ export function labelRules(colors: MapColors, { stops, legs }: Trip): LabelRule[
     ...minor,
     { dataLayer: 'stream', minzoom: 14, symbolizer: alongLine(`italic 400 11px ${FAMILY}`, colors.water) },
   ];
+  return rules.map((rule) => ({ ...rule, symbolizer: clearOfStops(stops, rule.symbolizer) }));
 }

@@ -36,7 +36,8 @@ export function useGround(map: LeafletMap | undefined, trip?: Trip): void {
       zIndex: 2,
     }) as unknown as Layer;
     const ground = layerGroup(hasStreets ? [tiles] : [graphPaper(colors.road), tiles]).addTo(map);
-    return () => void ground.remove();
+    // Freeing the tiles is slow, and must not hold up the page that comes next.
+    return () => void setTimeout(() => ground.remove());
   }, [map, hasStreets, colors, label, trip]);
 
   // A route along streets needs no other frame of reference.

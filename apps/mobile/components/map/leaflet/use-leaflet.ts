@@ -30,7 +30,7 @@ export function useLeaflet(options: MapOptions): [LeafletMap | undefined, RefCal
       return () => {
         sizes.disconnect();
         // Leaflet finishes a zoom on a timer, which throws if the map is gone by then.
-        created.stop();
+        setTimeout(() => created.stop());
         setTimeout(() => created.remove(), 300);
       };
     },
