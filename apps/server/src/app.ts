@@ -22,6 +22,7 @@ import { describeRoutes } from './http/openApi';
 import { Refusal } from './http/refusal';
 import { logRequests } from './http/requestLog';
 import { statusRoutes } from './http/statusRoutes';
+import { takeRequestsInTurns } from './http/turns';
 import { serveWebApp } from './http/webApp';
 import { linkRoutes } from './orders/linkRoutes';
 import { orderRoutes } from './orders/routes';
@@ -98,6 +99,7 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
   server.setErrorHandler(answerError);
   await server.register(
     async (api: Api) => {
+      takeRequestsInTurns(api);
       await guardRoutes(api, services, options.rateLimits);
       await api.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
       await describeRoutes(api);

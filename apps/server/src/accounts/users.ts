@@ -1,6 +1,8 @@
 import { foldText } from '@errand/core';
 import type { Lang, RolePatch, User } from '@errand/core';
+import type { OperandValueExpression } from 'kysely';
 import type { Reader } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { isoTime, newId, optionalIsoTime } from '../db/values';
 import type { Change } from '../events/change';
@@ -38,14 +40,29 @@ export function phoneToCall(user: UserRow): string | undefined {
   return user.contactPhone ?? user.phone ?? undefined;
 }
 
+const selectUser = prepared((sql, { id }: { id: string }) =>
+  sql.selectFrom('users').selectAll().where('id', '=', id),
+);
+
 export async function readUser(reader: Reader, id: string): Promise<UserRow> {
-  return found(await reader.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst());
+  const [user] = await selectUser(reader, { id });
+  return found(user);
 }
 
-/** Takes the lock that guards this user's orders, charges and wallet. */
-export async function lockUser({ sql, locked }: Change, id: string): Promise<UserRow> {
-  const query = sql.selectFrom('users').selectAll().where('id', '=', id).where('deletedAt', 'is', null);
-  return found(await locked(query).executeTakeFirst());
+/** Takes the lock that guards a user's orders, charges and wallet. `id` may be a subquery. */
+export function holdUser(
+  { sql, lock }: Change,
+  id: OperandValueExpression<Tables, 'users', 'id'>,
+): Promise<void> {
+  return lock(() => sql.selectFrom('users').select('id').where('id', '=', id));
+}
+
+/** Holds and reads a user whose account has not been deleted. */
+export async function lockUser(change: Change, id: string): Promise<UserRow> {
+  await holdUser(change, id);
+  const user = await readUser(change.sql, id);
+  if (user.deletedAt !== null) throw new Refusal('not_found');
+  return user;
 }
 
 export async function updateUser({ sql }: Change, id: string, patch: Partial<UserRow>): Promise<UserRow> {

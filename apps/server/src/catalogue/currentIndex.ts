@@ -1,16 +1,17 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Reader } from '../db/database';
 import { ProductIndex } from './productIndex';
-import { revisionReader } from './revision';
+import { readRevisions } from './revision';
+import type { Revisions } from './revision';
 import { INDEXED_COLUMNS } from './terms';
 
 const PRODUCTS_AT_ONCE = 500;
 /** More changes than this are quicker to index afresh, and in steps that hold up no other request. */
 const MOST_CHANGES = 500;
 
-interface IndexAtRevision {
+interface CurrentIndex {
   index: ProductIndex;
-  revision: number;
+  revisions: Revisions;
 }
 
 async function indexAll(reader: Reader): Promise<ProductIndex> {
@@ -29,9 +30,8 @@ async function indexAll(reader: Reader): Promise<ProductIndex> {
 }
 
 /** Returns a function that gives this process's index, holding every change that any process has committed. */
-export function followCatalogue(reader: Reader): () => Promise<IndexAtRevision> {
-  const readRevision = revisionReader(reader);
-  let known: IndexAtRevision | undefined;
+export function followCatalogue(reader: Reader): () => Promise<CurrentIndex> {
+  let known: { index: ProductIndex; revision: number } | undefined;
   let catchingUp: Promise<void> | undefined;
 
   async function catchUp(revision: number): Promise<void> {
@@ -56,10 +56,11 @@ export function followCatalogue(reader: Reader): () => Promise<IndexAtRevision> 
   }
 
   return async () => {
-    const revision = await readRevision();
+    const revisions = await readRevisions(reader);
+    const revision = revisions.catalogueRevision;
     while (!known || known.revision < revision) {
       await (catchingUp ??= catchUp(revision).finally(() => (catchingUp = undefined)));
     }
-    return known;
+    return { index: known.index, revisions };
   };
 }

@@ -44,13 +44,14 @@ export async function addProduct(
   operatorId: string,
   { description = '', tags = [], photos = [], giftable, ...fields }: ProductFields,
 ): Promise<string> {
-  const revision = await nextRevision(transaction);
+  const revision = await nextRevision(transaction, 'catalogueRevision');
   await checkSupplier(transaction, fields.supplierId);
   const row = {
     ...fields,
     id: newId(),
     description,
     reserved: 0,
+    stockRevision: 0,
     tags: tidyTags(tags),
     photos: await publishPhotos(transaction, operatorId, photos),
     giftable: flag(giftable),
@@ -66,9 +67,10 @@ export async function changeProduct(
   id: string,
   { tags, photos, giftable, ...fields }: Partial<ProductFields>,
 ): Promise<void> {
-  const { sql, locked } = transaction;
-  const revision = await nextRevision(transaction);
-  const held = locked(sql.selectFrom('products').select('reserved').where('id', '=', id));
+  const { sql, lock } = transaction;
+  const revision = await nextRevision(transaction, 'catalogueRevision');
+  const held = sql.selectFrom('products').select('reserved').where('id', '=', id);
+  await lock(() => held);
   const { reserved } = found(await held.executeTakeFirst());
   if ((fields.stock ?? reserved) < reserved) throw new Refusal('stock_reserved', { reserved });
   if (fields.supplierId) await checkSupplier(transaction, fields.supplierId);

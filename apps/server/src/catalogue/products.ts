@@ -1,6 +1,7 @@
 import type { Product } from '@errand/core';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Reader } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 
 type ProductRow = Tables['products'] &
@@ -16,9 +17,9 @@ export function allProducts(reader: Reader): ProductsQuery {
     .select(['suppliers.name as supplierName', 'originRegion', 'placeName', 'lat', 'lng']);
 }
 
-export function listedProducts(reader: Reader): ProductsQuery {
-  return allProducts(reader).where('approved', '=', 1).where('suspended', '=', 0);
-}
+export const selectListed = prepared((sql, { ids }: { ids: string[] }) =>
+  allProducts(sql).where('products.id', 'in', ids).where('approved', '=', 1).where('suspended', '=', 0),
+);
 
 export function presentProduct(row: ProductRow): Product {
   const { supplierId, supplierName, originRegion, placeName, lat, lng } = row;

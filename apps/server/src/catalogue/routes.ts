@@ -6,11 +6,10 @@ import { found } from '../http/refusal';
 import type { Services } from '../services';
 import { followCatalogue } from './currentIndex';
 import { productPages } from './pages';
-import { listedProducts, presentProduct } from './products';
+import { presentProduct, selectListed } from './products';
 
 export function catalogueRoutes(api: Api, services: Services): void {
   const config = { access: 'user' } as const;
-  const listed = listedProducts(services.db.read);
   const currentIndex = followCatalogue(services.db.read);
   const pageOf = productPages(services.db.read);
 
@@ -32,11 +31,11 @@ export function catalogueRoutes(api: Api, services: Services): void {
       },
     },
     async ({ query }, reply) => {
-      const { index, revision } = await currentIndex();
+      const { index, revisions } = await currentIndex();
       // Fastify sends a buffer as it is, which the reply's type does not allow for.
       return (reply as FastifyReply)
         .type('application/json; charset=utf-8')
-        .send(await pageOf(index.search(query), revision));
+        .send(await pageOf(index.search(query), revisions));
     },
   );
 
@@ -46,8 +45,10 @@ export function catalogueRoutes(api: Api, services: Services): void {
       config,
       schema: { summary: 'A listed product', params: idParamsSchema, response: { 200: productSchema } },
     },
-    async ({ params }) =>
-      presentProduct(found(await listed.where('products.id', '=', params.id).executeTakeFirst())),
+    async ({ params }) => {
+      const [row] = await selectListed(services.db.read, { ids: [params.id] });
+      return presentProduct(found(row));
+    },
   );
 
   api.get(

@@ -50,15 +50,16 @@ async function copyTable(
   target: Kysely<Tables>,
   table: keyof Tables,
 ): Promise<number> {
-  const next = source.prepare<[number], Tables[typeof table] & { position: number }>(
-    `select rowid as position, * from "${table}" where rowid > ? order by rowid limit ${ROWS_PER_INSERT[table]}`,
-  );
   let copied = 0;
-  for (let rows = next.all(0); rows.length > 0; rows = next.all(rows.at(-1)!.position)) {
-    const values = rows.map(({ position: _position, ...row }) => row);
-    await target.insertInto(table).values(values).execute();
-    copied += rows.length;
+  const batch: Tables[typeof table][] = [];
+  async function insertBatch(): Promise<void> {
+    copied += batch.length;
+    await target.insertInto(table).values(batch.splice(0)).execute();
   }
+  for (const row of source.prepare<[], Tables[typeof table]>(`select * from "${table}"`).iterate()) {
+    if (batch.push(row) === ROWS_PER_INSERT[table]) await insertBatch();
+  }
+  if (batch.length > 0) await insertBatch();
   return copied;
 }
 

@@ -6,14 +6,12 @@ export type Reader = Pick<Kysely<Tables>, 'selectFrom' | 'executeQuery'>;
 
 /**
  * Rows are locked in this order: idempotency key, user (which guards that user's orders, charges and wallet),
- * courier, products by id, event cursors by user id.
+ * courier, a revision counter, products by id, event cursors by user id.
  */
 export interface Transaction {
   sql: Kysely<Tables>;
-  /** Holds the selected rows until the transaction ends. */
-  locked<Table extends keyof Tables, Row>(
-    query: SelectQueryBuilder<Tables, Table, Row>,
-  ): SelectQueryBuilder<Tables, Table, Row>;
+  /** Holds the selected rows until the transaction ends. SQLite has one writer, so there the query is never built. */
+  lock<Table extends keyof Tables, Row>(rows: () => SelectQueryBuilder<Tables, Table, Row>): Promise<void>;
   /** Wakes those who wait on this topic, in every process, once the transaction has committed. */
   signal(topic: string): void;
 }

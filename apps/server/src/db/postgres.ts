@@ -74,7 +74,7 @@ export async function openPostgres(url: string): Promise<Database> {
       const result = await work({
         sql: inner,
         // The weaker lock lets other transactions' foreign keys refer to the row meanwhile.
-        locked: (query) => query.forNoKeyUpdate(),
+        lock: async (rows) => void (await rows().forNoKeyUpdate().execute()),
         signal: (topic) => topics.add(topic),
       });
       if (topics.size > 0)

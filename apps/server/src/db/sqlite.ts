@@ -6,6 +6,7 @@ import { Signals } from './signals';
 import type { Tables } from './tables';
 
 const CACHED_STATEMENTS = 1000;
+const CACHED_KB = 48_000;
 const MOST_PER_COMMIT = 64;
 
 interface Write {
@@ -33,6 +34,7 @@ export async function openSqlite(path: string): Promise<Database> {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('temp_store = MEMORY');
+  file.pragma(`cache_size = -${CACHED_KB}`);
   // A checkpoint copies each page once however often it changed, so rarer ones cost less, but pause for longer.
   file.pragma('wal_autocheckpoint = 2000');
   const prepare = cachedPrepare(file);
@@ -48,7 +50,7 @@ export async function openSqlite(path: string): Promise<Database> {
     try {
       const result = await write.work({
         sql,
-        locked: (query) => query,
+        lock: async () => undefined,
         signal: (topic) => topics.add(topic),
       });
       prepare('RELEASE work').run();

@@ -72,6 +72,8 @@ export interface Tables {
     giftable: Flag;
     /** The catalogue's revision when an operator last wrote this product. */
     revision: number;
+    /** The stock's revision when an order last moved it. */
+    stockRevision: number;
   };
   /** `record` is the order. The other columns repeat what it is looked up by. */
   orders: {

@@ -60,14 +60,10 @@ export async function setOnline(
   await courier.set({ lat, lng, positionAt: change.now, reported: 0 }).where('jobId', 'is', null).execute();
 }
 
-export async function claimCourier(
-  { sql, locked }: Change,
-  userId: string,
-  order: OrderRecord,
-): Promise<void> {
-  const courier = await locked(
-    sql.selectFrom('couriers').selectAll().where('userId', '=', userId),
-  ).executeTakeFirst();
+export async function claimCourier({ sql, lock }: Change, userId: string, order: OrderRecord): Promise<void> {
+  const row = sql.selectFrom('couriers').selectAll().where('userId', '=', userId);
+  await lock(() => row);
+  const courier = await row.executeTakeFirst();
   if (!courier?.online) throw new Refusal('courier_offline');
   if (courier.jobId) throw new Refusal('courier_busy');
   await sql
@@ -87,17 +83,19 @@ export async function freeCourier(change: Change, userId: string): Promise<void>
 
 const selectNearest = prepared(
   (db, { centre, heardSince, except }: { centre: Centre; heardSince: number; except: string[] }) => {
-    const distance = squaredDistance('lat', 'lng', centre);
-    return db
+    const nearest = db
       .selectFrom('couriers')
-      .select('userId')
+      .select(['userId', sql<number>`${squaredDistance('lat', 'lng', centre)}`.as('distance')])
       .where('online', '=', sql.lit(1))
       .where('jobId', 'is', null)
       .where('heardAt', '>=', heardSince)
       .where('userId', 'not in', except)
-      .where(withinJobRadius(distance))
-      .orderBy(distance)
+      .orderBy('distance')
       .limit(sql.lit(COURIERS_TOLD_OF_A_JOB));
+    return db
+      .selectFrom(nearest.as('nearest'))
+      .select('userId')
+      .where(withinJobRadius(sql.ref('distance')));
   },
 );
 

@@ -1,4 +1,5 @@
 import type { OrderItem, OrderType, StopRequest } from '@errand/core';
+import { nextRevision } from '../catalogue/revision';
 import type { Reader } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Change } from '../events/change';
@@ -19,10 +20,14 @@ const selectForSale = prepared((sql, { ids }: { ids: string[] }) =>
 );
 
 const moveStock = prepared(
-  (sql, move: { productId: string; taken: number; reserved: number; needed: number }) =>
+  (
+    sql,
+    move: { productId: string; taken: number; reserved: number; needed: number; stockRevision: number },
+  ) =>
     sql
       .updateTable('products')
       .set((eb) => ({ stock: eb('stock', '-', move.taken), reserved: eb('reserved', '+', move.reserved) }))
+      .set({ stockRevision: move.stockRevision })
       .where('id', '=', move.productId)
       .where((eb) => eb(eb('stock', '-', eb.ref('reserved')), '>=', move.needed))
       .returning('id'),
@@ -63,16 +68,23 @@ export async function catalogueGoods(
 }
 
 /** The only place where an order changes stock. It remembers its hold, so nothing is taken or returned twice. */
-export async function holdStock({ sql }: Change, order: OrderRecord, hold: StockHold): Promise<void> {
+export async function holdStock(change: Change, order: OrderRecord, hold: StockHold): Promise<void> {
   const held = order.internal.stockHold;
   if (held === hold) return;
   const step = (kind: StockHold): number => Number(hold === kind) - Number(held === kind);
   const lines = order.items.flatMap(({ productId, qty }) => (productId ? [{ productId, qty }] : []));
+  const stockRevision = lines.length > 0 ? await nextRevision(change, 'stockRevision') : 0;
 
   for (const { productId, qty } of lines.sort((a, b) => (a.productId < b.productId ? -1 : 1))) {
     const taken = step('taken') * qty;
     const reserved = step('reserved') * qty;
-    const [changed] = await moveStock(sql, { productId, taken, reserved, needed: taken + reserved });
+    const [changed] = await moveStock(change.sql, {
+      productId,
+      taken,
+      reserved,
+      needed: taken + reserved,
+      stockRevision,
+    });
     if (!changed) throw new Refusal('out_of_stock', { productId });
   }
   order.internal.stockHold = hold;

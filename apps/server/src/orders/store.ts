@@ -1,5 +1,6 @@
 import { hasEnded } from '@errand/core';
 import type { Order } from '@errand/core';
+import { holdUser } from '../accounts/users';
 import type { Reader } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
@@ -78,10 +79,8 @@ export async function changeOrder<Result>(
   id: string,
   edit: (order: OrderRecord) => Result | Promise<Result>,
 ): Promise<Result> {
-  const { sql, locked } = change;
-  const customerId = sql.selectFrom('orders').select('customerId').where('id', '=', id);
-  await locked(sql.selectFrom('users').select('id').where('id', '=', customerId)).execute();
-  const order = await readOrder(sql, id);
+  await holdUser(change, (eb) => eb.selectFrom('orders').select('customerId').where('orders.id', '=', id));
+  const order = await readOrder(change.sql, id);
   const result = await edit(order);
   await saveOrder(change, order);
   return result;

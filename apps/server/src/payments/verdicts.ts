@@ -1,5 +1,6 @@
 import { LIMITS } from '@errand/core';
 import type { CardError } from '@errand/core';
+import { holdUser } from '../accounts/users';
 import { newId } from '../db/values';
 import { commit } from '../events/change';
 import type { Change } from '../events/change';
@@ -69,9 +70,8 @@ async function keepWaiting(
 
 /** A charge fails only on a decline or a void. Anything less certain leaves it pending. */
 async function applyVerdict(change: Change, id: string, verdict: Verdict): Promise<void> {
-  const { sql, locked } = change;
-  const charges = sql.selectFrom('charges').where('id', '=', id);
-  await locked(sql.selectFrom('users').select('id').where('id', '=', charges.select('userId'))).execute();
+  const charges = change.sql.selectFrom('charges').where('id', '=', id);
+  await holdUser(change, charges.select('userId'));
   const charge = await charges.selectAll().where('status', '=', 'pending').executeTakeFirst();
   if (!charge) return;
 

@@ -1,18 +1,24 @@
 import { sql } from 'kysely';
 import type { Migration } from 'kysely';
 
-const statements = (bytes: string): string[] => [
-  `create table meta (key text primary key, value text not null)`,
+const WORDS = {
+  // SQLite would otherwise keep a table and its key in two trees, and visit and write both.
+  sqlite: { bytes: 'blob', byKey: 'without rowid' },
+  postgres: { bytes: 'bytea', byKey: '' },
+};
+
+const statements = ({ bytes, byKey }: typeof WORDS.sqlite): string[] => [
+  `create table meta (key text primary key, value text not null) ${byKey}`,
 
   `create table users (
     id text primary key, role text not null, name text not null, "foldedName" text not null,
     phone text unique, email text unique, "contactPhone" text, lang text not null, vehicle text, "courierAppliedAt" bigint,
-    balance bigint not null check (balance >= 0), "createdAt" bigint not null, "deletedAt" bigint)`,
+    balance bigint not null check (balance >= 0), "createdAt" bigint not null, "deletedAt" bigint) ${byKey}`,
   `create index users_by_role on users (role, id)`,
   `create index users_applying on users (id) where "courierAppliedAt" is not null`,
 
   `create table sessions (
-    "tokenHash" text primary key, "userId" text not null references users, "lastUsedAt" bigint not null)`,
+    "tokenHash" text primary key, "userId" text not null references users, "lastUsedAt" bigint not null) ${byKey}`,
   `create index sessions_by_user on sessions ("userId")`,
 
   `create table "signInCodes" (
@@ -35,9 +41,10 @@ const statements = (bytes: string): string[] => [
     id text primary key, "supplierId" text not null references suppliers, name text not null, "nameEn" text,
     description text not null, "descriptionEn" text, price bigint not null, stock integer not null,
     reserved integer not null, tags text not null, photos text not null, giftable integer not null,
-    revision bigint not null default 0, check (reserved >= 0 and stock >= reserved))`,
+    revision bigint not null default 0, "stockRevision" bigint not null, check (reserved >= 0 and stock >= reserved))`,
   `create index products_by_supplier on products ("supplierId", id)`,
   `create index products_by_revision on products (revision, id)`,
+  `create index products_by_stock_revision on products ("stockRevision")`,
 
   `create table orders (
     id text primary key, "customerId" text not null references users, "courierId" text references users,
@@ -60,9 +67,8 @@ const statements = (bytes: string): string[] => [
   `create table couriers (
     "userId" text primary key references users, online integer not null, "heardAt" bigint not null,
     "jobId" text, "customerId" text, lat double precision, lng double precision,
-    heading double precision not null, "positionAt" bigint, reported integer not null)`,
+    heading double precision not null, "positionAt" bigint, reported integer not null) ${byKey}`,
   `create index couriers_by_customer on couriers ("customerId") where "customerId" is not null`,
-  `create index couriers_free on couriers ("userId") where online = 1 and "jobId" is null`,
 
   `create table "courierEntries" (
     id text primary key, "courierId" text not null references users, "orderId" text not null references orders,
@@ -82,17 +88,17 @@ const statements = (bytes: string): string[] => [
 
   `create table "walletTxns" (
     id text primary key, "userId" text not null references users, kind text not null, amount bigint not null,
-    ref text not null, status text not null, at bigint not null)`,
+    ref text not null, status text not null, at bigint not null) ${byKey}`,
   `create index wallet_by_user on "walletTxns" ("userId", id)`,
 
-  `create table "eventCursors" ("userId" text primary key, seq bigint not null)`,
+  `create table "eventCursors" ("userId" text primary key, seq bigint not null) ${byKey}`,
   `create table events (
     "userId" text not null, seq bigint not null, at bigint not null, detail text not null,
-    primary key ("userId", seq))`,
+    primary key ("userId", seq)) ${byKey}`,
   `create index events_by_age on events (at)`,
 
   `create table "idempotencyKeys" (
-    key text primary key, "bodyHash" text not null, result text not null, "createdAt" bigint not null)`,
+    key text primary key, "bodyHash" text not null, result text not null, "createdAt" bigint not null) ${byKey}`,
   `create index keys_by_age on "idempotencyKeys" ("createdAt")`,
 
   `create table photos (
@@ -108,7 +114,7 @@ const statements = (bytes: string): string[] => [
 export function firstSchema(dialect: 'sqlite' | 'postgres'): Migration {
   return {
     async up(db): Promise<void> {
-      for (const statement of statements(dialect === 'sqlite' ? 'blob' : 'bytea')) {
+      for (const statement of statements(WORDS[dialect])) {
         await sql.raw(statement).execute(db);
       }
     },

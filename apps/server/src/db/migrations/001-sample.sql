@@ -6,19 +6,19 @@ INSERT INTO "kysely_migration" VALUES
 CREATE TABLE "kysely_migration_lock" ("id" varchar(255) not null primary key, "is_locked" integer default 0 not null);
 INSERT INTO "kysely_migration_lock" VALUES
   ('migration_lock',0);
-CREATE TABLE meta (key text primary key, value text not null);
+CREATE TABLE meta (key text primary key, value text not null) without rowid;
 INSERT INTO "meta" VALUES
   ('secret','sample-secret'),
   ('catalogueRevision','2'),
   ('installation','production');
-CREATE TABLE users (id text primary key, role text not null, name text not null, "foldedName" text not null, phone text unique, email text unique, "contactPhone" text, lang text not null, vehicle text, "courierAppliedAt" bigint, balance bigint not null check (balance >= 0), "createdAt" bigint not null, "deletedAt" bigint);
+CREATE TABLE users (id text primary key, role text not null, name text not null, "foldedName" text not null, phone text unique, email text unique, "contactPhone" text, lang text not null, vehicle text, "courierAppliedAt" bigint, balance bigint not null check (balance >= 0), "createdAt" bigint not null, "deletedAt" bigint) without rowid;
 INSERT INTO "users" VALUES
   ('01a2e9ae-9da0-763e-af7d-d4d8a1b1878b','operator','Sample operator 1','sample operator 1','+84910000001',NULL,NULL,'en','Honda Wave',NULL,0,1799204400000,NULL),
   ('01a2e9ae-9ebd-70be-b224-a90f4f8f6200','customer','Sample customer 2','sample customer 2','+84910000002',NULL,NULL,'en',NULL,NULL,670000,1799204400000,NULL),
   ('01a2e9ae-9ee8-766f-b9db-90b0f0943d07','courier','Sample courier 3','sample courier 3','+84910000003',NULL,NULL,'en','Honda Wave',NULL,0,1799204400000,NULL);
 CREATE INDEX users_by_role on users (role, id);
 CREATE INDEX users_applying on users (id) where "courierAppliedAt" is not null;
-CREATE TABLE sessions ("tokenHash" text primary key, "userId" text not null references users, "lastUsedAt" bigint not null);
+CREATE TABLE sessions ("tokenHash" text primary key, "userId" text not null references users, "lastUsedAt" bigint not null) without rowid;
 INSERT INTO "sessions" VALUES
   ('QPMPGQ-BkrGJwhcrNEwHrc14yyffd0M7KL7P8CbiKAg','01a2e9ae-9da0-763e-af7d-d4d8a1b1878b',1799204400000),
   ('b70cziOSHzrMUoSqFhMHsXxOFoaKCmLh49L5LsbSen0','01a2e9ae-9ebd-70be-b224-a90f4f8f6200',1799204400000),
@@ -41,11 +41,12 @@ INSERT INTO "areas" VALUES
 CREATE TABLE suppliers (id text primary key, name text not null, "originRegion" text not null, "placeName" text not null, lat double precision not null, lng double precision not null, phone text not null, approved integer not null, suspended integer not null);
 INSERT INTO "suppliers" VALUES
   ('01a2e9ae-9faa-706a-81ee-f53881db19a1','Sample Tea House','Lâm Đồng','Chợ Bến Thành',10.7725,106.698,'+84283822000',1,0);
-CREATE TABLE products (id text primary key, "supplierId" text not null references suppliers, name text not null, "nameEn" text, description text not null, "descriptionEn" text, price bigint not null, stock integer not null, reserved integer not null, tags text not null, photos text not null, giftable integer not null, revision bigint not null default 0, check (reserved >= 0 and stock >= reserved));
+CREATE TABLE products (id text primary key, "supplierId" text not null references suppliers, name text not null, "nameEn" text, description text not null, "descriptionEn" text, price bigint not null, stock integer not null, reserved integer not null, tags text not null, photos text not null, giftable integer not null, revision bigint not null default 0, "stockRevision" bigint not null, check (reserved >= 0 and stock >= reserved));
 INSERT INTO "products" VALUES
-  ('01a2e9ae-9fce-75ac-a4bf-20df3467ff4f','01a2e9ae-9faa-706a-81ee-f53881db19a1','Trà sen',NULL,'',NULL,250000,4,1,'["tea"]','["/api/photos/01a2e9ae-9f7a-75fb-b00a-c3683ce7f8e3"]',1,2);
+  ('01a2e9ae-9fce-75ac-a4bf-20df3467ff4f','01a2e9ae-9faa-706a-81ee-f53881db19a1','Trà sen',NULL,'',NULL,250000,4,1,'["tea"]','["/api/photos/01a2e9ae-9f7a-75fb-b00a-c3683ce7f8e3"]',1,2,0);
 CREATE INDEX products_by_supplier on products ("supplierId", id);
 CREATE INDEX products_by_revision on products (revision, id);
+CREATE INDEX products_by_stock_revision on products ("stockRevision");
 CREATE TABLE orders (id text primary key, "customerId" text not null references users, "courierId" text references users, type text not null, status text not null, active integer not null, flagged integer not null, "amountDue" bigint not null, "deadlineAt" bigint, "settlementStatus" text, "linkToken" text, "startLat" double precision not null, "startLng" double precision not null, record text not null);
 INSERT INTO "orders" VALUES
   ('01a2e9ae-a0e2-70e5-929f-8d7f87b2511c','01a2e9ae-9ebd-70be-b224-a90f4f8f6200','01a2e9ae-9ee8-766f-b9db-90b0f0943d07','gift','delivered',0,0,0,NULL,NULL,'qpKFl2s-1DNnUUcUD10N47ODUtqMSMZc',10.7725,106.698,'{"id":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","customerId":"01a2e9ae-9ebd-70be-b224-a90f4f8f6200","customer":{"name":"Sample customer 2","phone":"+84910000002"},"type":"gift","status":"delivered","paymentMethod":"wallet","distanceM":5400,"fee":35000,"goodsEstimate":250000,"total":285000,"approximate":true,"legs":[{"distanceM":5400,"durationS":900,"polyline":"c_w`AomfjSehF?","approximate":true}],"stops":[{"kind":"buy","placeName":"Chợ Bến Thành","lat":10.7725,"lng":106.698,"contactName":"Sample Tea House","contactPhone":"+84283822000","id":"01a2e9ae-a0e2-70e5-929f-917be784525c","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","seq":1},{"lat":10.809814631792689,"lng":106.698,"kind":"dropoff","placeName":"Nhà Mẹ","contactName":"Mẹ","contactPhone":"+84905550142","directions":"Lầu 3","id":"01a2e9ae-a0e2-70e5-929f-975362cde7e2","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","seq":2}],"items":[{"productId":"01a2e9ae-9fce-75ac-a4bf-20df3467ff4f","qty":1,"unitPrice":250000,"name":"Trà sen","photo":"/api/photos/01a2e9ae-9f7a-75fb-b00a-c3683ce7f8e3","id":"01a2e9ae-a0e2-70e5-929f-9bb0e2e4d2b9","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c"}],"note":"Chúc mừng 🎁","gift":{"design":"plain","surprise":false,"from":"An"},"amountDue":0,"createdAt":"2027-01-06T03:00:00.000Z","updatedAt":"2027-01-06T03:00:00.000Z","revision":9,"events":[{"id":"01a2e9ae-a0e3-759e-89d1-cd0aec8727b9","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","status":"draft","at":"2027-01-06T03:00:00.000Z","byUserId":"01a2e9ae-9ebd-70be-b224-a90f4f8f6200"},{"id":"01a2e9ae-a103-7528-afa9-ba2bceb6e8e9","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","status":"searching","at":"2027-01-06T03:00:00.000Z","byUserId":"01a2e9ae-9ebd-70be-b224-a90f4f8f6200"},{"id":"01a2e9ae-a14b-71b9-b7cc-c8693dadcce4","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","status":"accepted","at":"2027-01-06T03:00:00.000Z","byUserId":"01a2e9ae-9ee8-766f-b9db-90b0f0943d07"},{"id":"01a2e9ae-a17e-7743-9563-7ee307095fbc","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","status":"at_pickup","at":"2027-01-06T03:00:00.000Z","byUserId":"01a2e9ae-9ee8-766f-b9db-90b0f0943d07"},{"id":"01a2e9ae-a1a1-7661-98f7-0915120bad59","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","status":"picked_up","at":"2027-01-06T03:00:00.000Z","byUserId":"01a2e9ae-9ee8-766f-b9db-90b0f0943d07","photoId":"01a2e9ae-a19d-7797-84d3-833da9a95992"},{"id":"01a2e9ae-a1b3-745f-9e2f-ee653a8394fe","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","status":"delivering","at":"2027-01-06T03:00:00.000Z","byUserId":"01a2e9ae-9ee8-766f-b9db-90b0f0943d07"},{"id":"01a2e9ae-a1d5-731e-9856-e7e2089f9236","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","status":"delivered","at":"2027-01-06T03:00:00.000Z","byUserId":"01a2e9ae-9ee8-766f-b9db-90b0f0943d07","photoId":"01a2e9ae-a1cc-7119-9a48-66a42a93290b"}],"receipt":[{"cause":"order","method":"wallet","amount":285000,"at":"2027-01-06T03:00:00.000Z"}],"problems":[],"internal":{"stockHold":"taken","releasedBy":[],"linkToken":"qpKFl2s-1DNnUUcUD10N47ODUtqMSMZc"},"courierId":"01a2e9ae-9ee8-766f-b9db-90b0f0943d07","courier":{"name":"Sample courier 3","phone":"+84910000003","vehicle":"Honda Wave"},"thanks":"Cảm ơn","review":{"orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","stars":5,"comment":"Nhanh","id":"01a2e9ae-a208-71bb-a9c6-ade8d60ddddf","at":"2027-01-06T03:00:00.000Z"}}'),
@@ -66,11 +67,10 @@ CREATE INDEX orders_by_deadline on orders ("deadlineAt") where "deadlineAt" is n
 CREATE INDEX orders_by_settlement on orders ("settlementStatus", id) where "settlementStatus" is not null;
 CREATE INDEX orders_collected on orders (id) where "settlementStatus" is not null;
 CREATE UNIQUE INDEX orders_by_link on orders ("linkToken") where "linkToken" is not null;
-CREATE TABLE couriers ("userId" text primary key references users, online integer not null, "heardAt" bigint not null, "jobId" text, "customerId" text, lat double precision, lng double precision, heading double precision not null, "positionAt" bigint, reported integer not null);
+CREATE TABLE couriers ("userId" text primary key references users, online integer not null, "heardAt" bigint not null, "jobId" text, "customerId" text, lat double precision, lng double precision, heading double precision not null, "positionAt" bigint, reported integer not null) without rowid;
 INSERT INTO "couriers" VALUES
   ('01a2e9ae-9ee8-766f-b9db-90b0f0943d07',1,1799204400000,'01a2e9ae-a2d5-7371-bb2b-8887aead3410','01a2e9ae-9ebd-70be-b224-a90f4f8f6200',10.7725,106.698,0.0,1799204400000,0);
 CREATE INDEX couriers_by_customer on couriers ("customerId") where "customerId" is not null;
-CREATE INDEX couriers_free on couriers ("userId") where online = 1 and "jobId" is null;
 CREATE TABLE "courierEntries" (id text primary key, "courierId" text not null references users, "orderId" text not null references orders, kind text not null, amount bigint not null, at bigint not null, "settledAt" bigint, unique ("orderId", kind));
 INSERT INTO "courierEntries" VALUES
   ('01a2e9ae-a1d5-731e-9856-e0be52d4df78','01a2e9ae-9ee8-766f-b9db-90b0f0943d07','01a2e9ae-a0e2-70e5-929f-8d7f87b2511c','fee_earned',-35000,1799204400000,NULL),
@@ -90,7 +90,7 @@ CREATE INDEX charges_to_check on charges ("checkAt") where "checkAt" is not null
 CREATE TABLE "savedCards" (id text primary key, "userId" text not null references users, token text not null, brand text not null, last4 text not null, unique ("userId", brand, last4));
 INSERT INTO "savedCards" VALUES
   ('01a2e9ae-a09e-7059-accd-b2c04ae51738','01a2e9ae-9ebd-70be-b224-a90f4f8f6200','token-01a2e9ae-a087-77cb-9b9c-4ac3d98f7766','Visa','4242');
-CREATE TABLE "walletTxns" (id text primary key, "userId" text not null references users, kind text not null, amount bigint not null, ref text not null, status text not null, at bigint not null);
+CREATE TABLE "walletTxns" (id text primary key, "userId" text not null references users, kind text not null, amount bigint not null, ref text not null, status text not null, at bigint not null) without rowid;
 INSERT INTO "walletTxns" VALUES
   ('01a2e9ae-9ec9-75cd-b159-5e2068666635','01a2e9ae-9ebd-70be-b224-a90f4f8f6200','topup',1000000,'01a2e9ae-9ec9-75cd-b159-5e2068666635','done',1799204400000),
   ('01a2e9ae-a087-77cb-9b9c-4ac3d98f7766','01a2e9ae-9ebd-70be-b224-a90f4f8f6200','topup',50000,'01a2e9ae-a087-77cb-9b9c-4ac3d98f7766','done',1799204400000),
@@ -101,12 +101,12 @@ INSERT INTO "walletTxns" VALUES
   ('01a2e9ae-a341-750f-988e-6d46f9c866c7','01a2e9ae-9ebd-70be-b224-a90f4f8f6200','payment',-35000,'01a2e9ae-a336-7622-9c29-5a0dac1cd686','done',1799204400000),
   ('01a2e9ae-a34a-758c-b9da-8eb779e02a87','01a2e9ae-9ebd-70be-b224-a90f4f8f6200','refund',35000,'01a2e9ae-a336-7622-9c29-5a0dac1cd686','done',1799204400000);
 CREATE INDEX wallet_by_user on "walletTxns" ("userId", id);
-CREATE TABLE "eventCursors" ("userId" text primary key, seq bigint not null);
+CREATE TABLE "eventCursors" ("userId" text primary key, seq bigint not null) without rowid;
 INSERT INTO "eventCursors" VALUES
   ('01a2e9ae-9da0-763e-af7d-d4d8a1b1878b',2),
   ('01a2e9ae-9ebd-70be-b224-a90f4f8f6200',31),
   ('01a2e9ae-9ee8-766f-b9db-90b0f0943d07',19);
-CREATE TABLE events ("userId" text not null, seq bigint not null, at bigint not null, detail text not null, primary key ("userId", seq));
+CREATE TABLE events ("userId" text not null, seq bigint not null, at bigint not null, detail text not null, primary key ("userId", seq)) without rowid;
 INSERT INTO "events" VALUES
   ('01a2e9ae-9da0-763e-af7d-d4d8a1b1878b',1,1799204400000,'{"kind":"role"}'),
   ('01a2e9ae-9ebd-70be-b224-a90f4f8f6200',1,1799204400000,'{"kind":"wallet","walletKind":"topup","amount":1000000}'),
@@ -123,7 +123,7 @@ INSERT INTO "events" VALUES
   ('01a2e9ae-9ee8-766f-b9db-90b0f0943d07',6,1799204400000,'{"kind":"status","status":"delivering","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","orderType":"gift"}'),
   ('01a2e9ae-9da0-763e-af7d-d4d8a1b1878b',2,1799204400000,'{"kind":"problem","orderId":"01a2e9ae-a2d5-7371-bb2b-8887aead3410","orderType":"purchase"}');
 CREATE INDEX events_by_age on events (at);
-CREATE TABLE "idempotencyKeys" (key text primary key, "bodyHash" text not null, result text not null, "createdAt" bigint not null);
+CREATE TABLE "idempotencyKeys" (key text primary key, "bodyHash" text not null, result text not null, "createdAt" bigint not null) without rowid;
 INSERT INTO "idempotencyKeys" VALUES
   ('v0iwouEws7AwRKKaN7oUt3uHmhZvjRoXTBY4XzMz9Uw','WYeGzFeb1NODBVabIWP1DZMo33XyC9NgAoSL09z6n20','["01a2e9ae-a039-712d-85ba-5b838326106c"]',1799204400000);
 CREATE INDEX keys_by_age on "idempotencyKeys" ("createdAt");
