@@ -11,12 +11,17 @@ export const ROUTE_STROKE = { width: 5, dashes: [2, 10] };
 const COURIER_DISC = 36;
 const PIN = { head: 28, stem: 16 };
 
-export function StopMarker({ number }: { number: number }): ReactElement {
+/** A map's only stop is the door that the courier is heading for, and has no number. */
+export function StopMarker({ number }: { number: number | undefined }): ReactElement {
   return (
     <View style={styles.stop}>
-      <Text variant="label" tone="inverse" allowFontScaling={false}>
-        {number}
-      </Text>
+      {number === undefined ? (
+        <Icon name="home" size={14} tone="inverse" />
+      ) : (
+        <Text variant="label" tone="inverse" allowFontScaling={false}>
+          {number}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import type { LatLng } from '@errand/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
@@ -22,14 +21,12 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const [ready, setReady] = useState(false);
   const [movedByHand, setMovedByHand] = useState(false);
 
-  const [lat, lng] = [courier?.lat, courier?.lng];
   useEffect(() => {
     if (!ready || movedByHand) return;
-    const shown: LatLng[] = lat === undefined || lng === undefined ? extent : [...extent, { lat, lng }];
     // The map's own padding, which keeps Google's logo in sight, already clears the sheet.
     const edgePadding = { ...padding, bottom: padding.bottom - bottomInset };
-    map.current?.fitToCoordinates(shown.map(toCoordinate), { edgePadding, animated: interactive });
-  }, [ready, movedByHand, extent, lat, lng, padding, bottomInset, interactive]);
+    map.current?.fitToCoordinates(extent.map(toCoordinate), { edgePadding, animated: interactive });
+  }, [ready, movedByHand, extent, padding, bottomInset, interactive]);
 
   return (
     <MapFrame bottomInset={bottomInset} style={style}>
@@ -55,7 +52,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
           ))}
           {stops.map((stop, index) => (
             <Marker key={index} coordinate={toCoordinate(stop)} anchor={CENTRED} title={stop.label}>
-              <StopMarker number={index + 1} />
+              <StopMarker number={stops.length > 1 ? index + 1 : undefined} />
             </Marker>
           ))}
           {courier && rider && (

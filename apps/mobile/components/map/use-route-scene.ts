@@ -14,11 +14,12 @@ const JUMP_M = 1000;
 const PADDING = { still: 28, interactive: 48, underButtons: 72 };
 
 interface RouteScene {
+  /** Keeps its identity until the stops or legs change. */
   trip: Trip;
   lines: RouteLine[];
   /** Where to draw the courier now. */
   rider: LatLng | undefined;
-  /** What the view should hold. It and `trip` keep their identity until the stops or legs change. */
+  /** What the view should hold: the trip, and both ends of the courier's glide. It changes only with those. */
   extent: LatLng[];
   padding: { top: number; right: number; bottom: number; left: number };
   description: string;
@@ -31,17 +32,21 @@ export function useRouteScene(props: RouteMapProps): RouteScene {
 
   // Callers build these arrays as they render, so it is their content that tells a change.
   const content = JSON.stringify([stops, props.legs]);
-  const { trip, extent } = useMemo(() => {
+  const trip = useMemo((): Trip => {
     const [stopPoints, routes] = JSON.parse(content) as [LatLng[], RouteMapProps['legs']];
     const legs = routes.map((route) => ({
       points: decodePolyline(route.polyline),
       dashed: route.approximate,
     }));
-    const extent = [...stopPoints, ...legs.flatMap(({ points }) => points)];
-    return { trip: { stops: stopPoints, legs }, extent: extent.length > 0 ? extent : [CITY_CENTRE] };
+    return { stops: stopPoints, legs };
   }, [content]);
 
   const rider = useGlide(courier, trip.legs);
+  const glideEnds = useGlideEnds(rider, courier);
+  const extent = useMemo(() => {
+    const all = [...trip.stops, ...trip.legs.flatMap(({ points }) => points), ...glideEnds];
+    return all.length > 0 ? all : [CITY_CENTRE];
+  }, [trip, glideEnds]);
   const lines = useMemo(() => routeLines(trip.legs, rider, ridingLeg), [trip, rider, ridingLeg]);
   const padding = useMemo(() => {
     const side = interactive ? PADDING.interactive : PADDING.still;
@@ -58,6 +63,18 @@ export function useRouteScene(props: RouteMapProps): RouteScene {
     ? t`Map of the route and the courier: ${places}`
     : t`Map of the route: ${places}`;
   return { trip, lines, rider, extent, padding, description };
+}
+
+/** The newest position, then where the marker stood when it came, unless the marker will jump. */
+function useGlideEnds(rider: LatLng | undefined, target: LatLng | undefined): LatLng[] {
+  const endsNow = (): LatLng[] => {
+    if (!target) return [];
+    const to = { lat: target.lat, lng: target.lng };
+    return rider && flatDistanceM(rider, to) <= JUMP_M ? [to, rider] : [to];
+  };
+  const [ends, setEnds] = useState(endsNow);
+  if (ends[0]?.lat !== target?.lat || ends[0]?.lng !== target?.lng) setEnds(endsNow());
+  return ends;
 }
 
 /** Moves to each new position over the time since the one before, so a steady rider never seems to stop. */

@@ -1,4 +1,3 @@
-import type { LatLng } from '@errand/core';
 import { latLngBounds, layerGroup, polyline, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
@@ -30,13 +29,11 @@ export function LeafletRoute(props: RouteMapProps): ReactElement {
   const [movedByHand, setMovedByHand] = useState(false);
   const fitting = useRef(false);
 
-  const [lat, lng] = [courier?.lat, courier?.lng];
   useEffect(() => {
     if (!map || movedByHand) return;
-    const shown: LatLng[] = lat === undefined || lng === undefined ? extent : [...extent, { lat, lng }];
     const fit = (): void => {
       fitting.current = true;
-      map.fitBounds(latLngBounds(shown), {
+      map.fitBounds(latLngBounds(extent), {
         paddingTopLeft: [padding.left, padding.top],
         paddingBottomRight: [padding.right, padding.bottom],
         maxZoom: CLOSEST_FIT_ZOOM,
@@ -51,7 +48,7 @@ export function LeafletRoute(props: RouteMapProps): ReactElement {
     const handlers = { resize: fit, movestart: noticeHand };
     map.on(handlers);
     return () => void map.off(handlers);
-  }, [map, movedByHand, extent, lat, lng, padding]);
+  }, [map, movedByHand, extent, padding]);
 
   useGround(map, trip);
   useLines(map, lines);
@@ -62,7 +59,7 @@ export function LeafletRoute(props: RouteMapProps): ReactElement {
       {map &&
         stops.map((stop, index) => (
           <LeafletMarker key={index} map={map} at={stop} size={MARKER_SIZE.stop}>
-            <StopMarker number={index + 1} />
+            <StopMarker number={stops.length > 1 ? index + 1 : undefined} />
           </LeafletMarker>
         ))}
       {map && courier && rider && (

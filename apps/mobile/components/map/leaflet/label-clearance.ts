@@ -1,17 +1,21 @@
-import { flatDistanceM, splitAt, type LatLng } from '@errand/core';
-import { bounds, CRS, latLng, point, type Point } from 'leaflet';
+import type { LatLng } from '@errand/core';
+import { bounds, CRS, latLng, LineUtil, type Bounds, type Point } from 'leaflet';
 import type { Label, LabelSymbolizer } from 'protomaps-leaflet';
 
-import { MARKER_SIZE } from '../Markers';
-import type { Leg } from '../route-lines';
+import { MARKER_SIZE, ROUTE_STROKE } from '../Markers';
+import type { Trip } from '../route-lines';
 
 /** Tiles shrink by up to a third between two zooms, and markers do not. */
 export const STOP_RADIUS = (MARKER_SIZE.stop / 2) * 1.2;
-const MARKER_CORNER = point(STOP_RADIUS, STOP_RADIUS);
-const ROUTE_CLEARANCE_PX = 8;
 
-function pixelOf(stop: LatLng, zoom: number): Point {
-  return CRS.EPSG3857.latLngToPoint(latLng(stop), zoom);
+type Box = Label['bboxes'][number];
+
+function pixelOf(place: LatLng, zoom: number): Point {
+  return CRS.EPSG3857.latLngToPoint(latLng(place), zoom);
+}
+
+function widened({ minX, minY, maxX, maxY }: Box, by: number): Bounds {
+  return bounds([minX - by, minY - by], [maxX + by, maxY + by]);
 }
 
 /** A place that is a stop has its name beside the stop's marker, not under it. */
@@ -33,32 +37,34 @@ export function namedBesideStop(
   };
 }
 
-/** Drops a name that a stop's marker would cover. */
-export function clearOfStops(stops: LatLng[], symbolizer: LabelSymbolizer): LabelSymbolizer {
-  return {
-    place(layout, geometry, feature) {
-      const markers = stops
-        .map((stop) => pixelOf(stop, layout.zoom))
-        .map((centre) => bounds(centre.subtract(MARKER_CORNER), centre.add(MARKER_CORNER)));
-      const isCovered = ({ minX, minY, maxX, maxY }: Label['bboxes'][number]): boolean =>
-        markers.some((marker) => marker.overlaps(bounds([minX, minY], [maxX, maxY])));
-      return symbolizer.place(layout, geometry, feature)?.filter(({ bboxes }) => !bboxes.some(isCovered));
-    },
-  };
-}
+/** Writes a name in the first of the given ways that no marker covers and the route does not cross, or not at all. */
+export function clearOfTrip({ stops, legs }: Trip): (...ways: LabelSymbolizer[]) => LabelSymbolizer {
+  const drawnAt = new Map<number, { markers: Point[]; lines: Point[][] }>();
 
-/** Drops a street's name where the route would be drawn through it. */
-export function clearOfRoute(legs: Leg[], symbolizer: LabelSymbolizer): LabelSymbolizer {
-  return {
+  function isCovered(box: Box, zoom: number): boolean {
+    const drawn = drawnAt.get(zoom) ?? {
+      markers: stops.map((stop) => pixelOf(stop, zoom)),
+      lines: legs.map(({ points }) => points.map((point) => pixelOf(point, zoom))),
+    };
+    drawnAt.set(zoom, drawn);
+    const [nearMarker, nearLine] = [widened(box, STOP_RADIUS), widened(box, ROUTE_STROKE.width / 2)];
+    return (
+      drawn.markers.some((centre) => nearMarker.contains(centre)) ||
+      drawn.lines.some((line) =>
+        line.some((end, index) => LineUtil.clipSegment(line[index - 1] ?? end, end, nearLine)),
+      )
+    );
+  }
+
+  return (...ways) => ({
     place(layout, geometry, feature) {
-      const toGround = (x: number, y: number): LatLng => CRS.EPSG3857.pointToLatLng(point(x, y), layout.zoom);
-      const isCrossed = ({ minX, minY, maxX, maxY }: Label['bboxes'][number]): boolean => {
-        const [x, y] = [(minX + maxX) / 2, (minY + maxY) / 2];
-        const centre = toGround(x, y);
-        const clearanceM = flatDistanceM(centre, toGround(x + ROUTE_CLEARANCE_PX, y));
-        return legs.some(({ points }) => splitAt(points, centre).offPathM < clearanceM);
-      };
-      return symbolizer.place(layout, geometry, feature)?.filter(({ bboxes }) => !bboxes.some(isCrossed));
+      for (const way of ways) {
+        const labels = way
+          .place(layout, geometry, feature)
+          ?.filter(({ bboxes }) => !bboxes.some((box) => isCovered(box, layout.zoom)));
+        if (labels?.length) return labels;
+      }
+      return undefined;
     },
-  };
+  });
 }

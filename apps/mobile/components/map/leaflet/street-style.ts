@@ -19,13 +19,14 @@ import {
 import type { Theme } from '@/styles/theme';
 
 import type { Trip } from '../route-lines';
-import { clearOfRoute, clearOfStops, namedBesideStop, STOP_RADIUS } from './label-clearance';
+import { clearOfTrip, namedBesideStop, STOP_RADIUS } from './label-clearance';
 
 type MapColors = Theme['colors']['map'];
 
 const FAMILY = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 const LABEL_GAP = 4;
 const LABEL_SPACING = 6;
+const SIDES = [TextPlacements.E, TextPlacements.W];
 
 /** Narrowest first, so wider roads are drawn over them. Widths are [zoom, pixels]. */
 // prettier-ignore
@@ -63,23 +64,27 @@ export function paintRules(colors: MapColors): PaintRule[] {
 }
 
 /** Earlier rules claim space first. Names are drawn on a canvas, so none is ever read as HTML. */
-export function labelRules(colors: MapColors, { stops, legs }: Trip): LabelRule[] {
+export function labelRules(colors: MapColors, trip: Trip): LabelRule[] {
+  const clear = clearOfTrip(trip);
   const text = { fill: colors.label, stroke: colors.land, width: 1.5, lineHeight: 1.2 };
   const dotted = (kind: string, radius: number, font: string): LabelRule => {
-    const beside = (gap: number): LabelSymbolizer =>
+    const beside = (gap: number, side: TextPlacements): LabelSymbolizer =>
       new OffsetTextSymbolizer({
         ...text,
         font,
-        offsetX: gap + LABEL_GAP,
+        offsetX: (gap + LABEL_GAP) * (side === TextPlacements.W ? -1 : 1),
         maxLineChars: 18,
-        placements: [TextPlacements.E],
+        placements: [side],
       });
     const dot = new CircleSymbolizer({ radius, fill: colors.travelled, stroke: colors.land, width: 1 });
-    const withDot = new Padding(LABEL_SPACING, new GroupSymbolizer([dot, beside(radius)]));
+    const withDot = SIDES.map(
+      (side) => new Padding(LABEL_SPACING, new GroupSymbolizer([dot, beside(radius, side)])),
+    );
+    const byMarker = SIDES.map((side) => beside(STOP_RADIUS, side));
     return {
       dataLayer: 'label',
       filter: ofKind(kind),
-      symbolizer: namedBesideStop(stops, withDot, beside(STOP_RADIUS)),
+      symbolizer: namedBesideStop(trip.stops, clear(...withDot), clear(...byMarker)),
     };
   };
   const alongLine = (font: string, stroke: string): LineLabelSymbolizer =>
@@ -95,25 +100,30 @@ export function labelRules(colors: MapColors, { stops, legs }: Trip): LabelRule[
     dataLayer: 'road',
     filter: ofKind(kind),
     minzoom: namedFrom,
-    symbolizer: clearOfRoute(legs, alongLine(`400 11px ${FAMILY}`, colors.road)),
+    symbolizer: clear(alongLine(`400 11px ${FAMILY}`, colors.road)),
   }));
-  const rules: LabelRule[] = [
+  return [
     dotted('landmark', 3.5, `500 11px ${FAMILY}`),
     {
       dataLayer: 'label',
       filter: ofKind('district'),
       maxzoom: 13,
-      symbolizer: new CenteredTextSymbolizer({
-        ...text,
-        font: `500 10px ${FAMILY}`,
-        textTransform: 'uppercase',
-      }),
+      symbolizer: clear(
+        new CenteredTextSymbolizer({
+          ...text,
+          font: `500 10px ${FAMILY}`,
+          textTransform: 'uppercase',
+        }),
+      ),
     },
     major!,
     main!,
     { ...dotted('spot', 2.5, `500 10.5px ${FAMILY}`), minzoom: 14 },
     ...minor,
-    { dataLayer: 'stream', minzoom: 14, symbolizer: alongLine(`italic 400 11px ${FAMILY}`, colors.water) },
+    {
+      dataLayer: 'stream',
+      minzoom: 14,
+      symbolizer: clear(alongLine(`italic 400 11px ${FAMILY}`, colors.water)),
+    },
   ];
-  return rules.map((rule) => ({ ...rule, symbolizer: clearOfStops(stops, rule.symbolizer) }));
 }

@@ -1,6 +1,6 @@
 import type { ServiceArea } from '@errand/core';
 import { GridLayer, layerGroup, polygon, type Layer, type Map as LeafletMap } from 'leaflet';
-import { leafletLayer } from 'protomaps-leaflet';
+import { leafletLayer, type View } from 'protomaps-leaflet';
 import { useEffect } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
@@ -9,6 +9,7 @@ import { absoluteUrl } from '@/lib/server';
 import type { Theme } from '@/styles/theme';
 
 import type { Trip } from '../route-lines';
+import { RetryingTiles } from './retrying-tiles';
 import { labelRules, paintRules } from './street-style';
 
 /** The deepest tiles that hold more detail; closer views enlarge them. */
@@ -26,18 +27,25 @@ export function useGround(map: LeafletMap | undefined, trip?: Trip): void {
 
   useEffect(() => {
     if (!map || hasStreets === undefined) return;
+    // The query only keeps a browser from showing its cached landmarks once there are streets.
+    const source = new RetryingTiles(
+      absoluteUrl(`/api/map/{z}/{x}/{y}?${hasStreets ? 'streets' : 'landmarks'}`),
+    );
     const tiles = leafletLayer({
-      // The query only keeps a browser from showing its cached landmarks once there are streets.
-      url: absoluteUrl(`/api/map/{z}/{x}/{y}?${hasStreets ? 'streets' : 'landmarks'}`),
+      url: source.url,
       maxDataZoom: DEEPEST_TILES,
       paintRules: paintRules(colors),
       labelRules: labelRules({ ...colors, label }, trip ?? { stops: [], legs: [] }),
       devicePixelRatio: Math.max(2, Math.ceil(window.devicePixelRatio)),
       zIndex: 2,
-    }) as unknown as Layer;
+    }) as unknown as Layer & { views: Map<string, View> };
+    for (const { tileCache } of tiles.views.values()) tileCache.source = source;
     const ground = layerGroup(hasStreets ? [tiles] : [graphPaper(colors.road), tiles]).addTo(map);
-    // Freeing the tiles is slow, and must not hold up the page that comes next.
-    return () => void setTimeout(() => ground.remove());
+    return () => {
+      source.stop();
+      // Freeing the tiles is slow, and must not hold up the page that comes next.
+      setTimeout(() => ground.remove());
+    };
   }, [map, hasStreets, colors, label, trip]);
 
   // A route along streets needs no other frame of reference.
