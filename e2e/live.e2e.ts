@@ -6,6 +6,7 @@ import { PHONES } from './support/api';
 import { signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
 import { rideTo } from './support/rides';
+import { watchFor } from './support/screens';
 
 function isPoll(request: Request) {
   return new URL(request.url()).pathname === '/api/events';
@@ -33,16 +34,6 @@ function setVisibility(page: Page, state: 'visible' | 'hidden') {
     Object.defineProperty(document, 'visibilityState', { value: '${state}', configurable: true });
     document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
   `);
-}
-
-/** Records whether the words are ever on the page, however briefly. */
-async function watchFor(page: Page, words: string) {
-  await page.evaluate(`{
-    const look = () => { window.sawWords ||= document.body.innerText.includes(${JSON.stringify(words)}) };
-    new MutationObserver(look).observe(document.body, { childList: true, subtree: true, characterData: true });
-    look();
-  }`);
-  return () => page.evaluate<boolean>('window.sawWords');
 }
 
 test('ten active orders stay live over one poll', async () => {
@@ -77,7 +68,7 @@ test('the poll pauses in the background, and catches up on return with one notic
   const polls = countPolls(page);
   await Promise.all([heldPoll(page), page.goto('/')]);
   await person.sees('Finding a courier');
-  const sawOvertakenNews = await watchFor(page, 'accepted your order');
+  const sawOvertakenNews = await watchFor(page, /accepted your order/);
 
   await setVisibility(page, 'hidden');
   await expect.poll(() => polls.open).toBe(0);
@@ -106,7 +97,7 @@ test('an event is announced once among tabs and reloads, and not at all with the
   const announced = [];
   for (const tab of tabs) {
     await Promise.all([heldPoll(tab), tab.goto(`/order/${order.id}`)]);
-    announced.push(await watchFor(tab, 'accepted your order'));
+    announced.push(await watchFor(tab, /accepted your order/));
   }
 
   await courier.api.accept(order);
@@ -116,7 +107,7 @@ test('an event is announced once among tabs and reloads, and not at all with the
 
   await tabs[1]!.close();
   await page.reload();
-  const repeated = await watchFor(page, 'accepted your order');
+  const repeated = await watchFor(page, /accepted your order/);
   await reached(page, 'Courier accepted');
   await page.waitForTimeout(1000);
   expect(await repeated()).toBe(false);
@@ -124,7 +115,7 @@ test('an event is announced once among tabs and reloads, and not at all with the
   await page.goto('/profile');
   await page.getByRole('switch', { name: 'Notifications' }).click();
   await page.goto(`/order/${order.id}`);
-  const despiteSwitch = await watchFor(page, 'has reached');
+  const despiteSwitch = await watchFor(page, /has reached/);
   await rideTo(courier, order, 'at_pickup');
   await reached(page, 'At the pick-up');
   await page.waitForTimeout(1000);

@@ -5,7 +5,7 @@ import { PHONES, type Account } from './support/api';
 import { balanceOf, ordersOf } from './support/customers';
 import { startJourney } from './support/journey';
 import type { Person } from './support/person';
-import { radio, searchPlace } from './support/screens';
+import { radio, searchPlace, watchFor } from './support/screens';
 import { FIND_COURIER, startGift, TEA, trackedOrder } from './support/wizard';
 
 const EMPTY_WALLET = '0912345678';
@@ -114,6 +114,27 @@ test('two tabs that send one draft in the same instant make one order, paid once
   await other.waitForURL(/\/order\/(?!new)/);
   expect(await ordersOf(customer)).toMatchObject([{ id: order.id }]);
   expect(await balanceOf(customer)).toBe(2_000_000 - 270_000);
+});
+
+test('no toast repeats what Find courier has just shown, and a top-up says when there is no connection', async () => {
+  const { p, customer } = await reviewGift(PHONES.customer);
+  const echoed = await watchFor(p.page, /did not go through|We are finding you/);
+  await radio(p, /Card/).click();
+  await p.tap('Declined');
+  await p.tap(FIND_COURIER);
+  await p.sees('Your card was declined');
+  await p.tap('Succeeds');
+  await p.tap(FIND_COURIER);
+  await customer.api.post(`/orders/${(await trackedOrder(p, customer)).id}/cancel`);
+  await p.sees('Your order was cancelled');
+  expect(await echoed()).toBe(false);
+
+  await p.page.goto('/wallet');
+  await p.tap('Top up');
+  await p.field('Card number').waitFor();
+  await p.setOffline(true);
+  await p.sees('Payment needs a connection');
+  await p.checkScreen('top-up-offline');
 });
 
 test('a server that takes no cards offers neither card nor top-up', async () => {

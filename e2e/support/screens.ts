@@ -1,5 +1,5 @@
 import { formatMoney } from '@errand/core';
-import type { Locator } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import { expect } from 'vitest';
 
 import type { Person } from './person';
@@ -60,4 +60,14 @@ export async function readyForOffline({ page }: Person): Promise<void> {
     .poll(() => page.evaluate('navigator.serviceWorker.controller !== null'), { timeout: 60_000 })
     .toBe(true);
   await page.waitForTimeout(1500);
+}
+
+/** Records whether the words are ever on the page, however briefly. */
+export async function watchFor(page: Page, words: RegExp): Promise<() => Promise<boolean>> {
+  await page.evaluate(`{
+    const look = () => { window.sawWords ||= ${words}.test(document.body.innerText) };
+    new MutationObserver(look).observe(document.body, { childList: true, subtree: true, characterData: true });
+    look();
+  }`);
+  return () => page.evaluate<boolean>('window.sawWords');
 }

@@ -32,8 +32,11 @@ async function claimed<Item>(items: Item[], nameOf: (item: Item) => string): Pro
 }
 
 /** There is room for one toast, so it carries the freshest notice and counts the rest. */
-function showToast(notices: Notice[], pages: Pages): void {
-  const { title, body, path } = notices.at(-1)!;
+function showToast(all: Notice[], pages: Pages): void {
+  const notices = all.filter(({ echo, path }) => !echo || ![path, '/order/new'].some(pages.isShown));
+  const freshest = notices.at(-1);
+  if (!freshest) return;
+  const { title, body, path } = freshest;
   const count = notices.length - 1;
   const detail = [body, count > 0 && t`+${count} more`].filter(Boolean).join(' · ');
   toast.show(title, {

@@ -8,6 +8,10 @@ function money(amount = 0): string {
   return formatsFor(currentLang()).money(Math.abs(amount));
 }
 
+export function wasReleased(order: Order | undefined): boolean {
+  return order?.events.some(({ reason }) => reason) ?? false;
+}
+
 function customerStatus(status: OrderStatus, order: Order | undefined): string | undefined {
   const courier = order?.courier?.name ?? t`A courier`;
   const atShop = order?.stops.some(({ kind }) => kind === 'buy');
@@ -15,7 +19,7 @@ function customerStatus(status: OrderStatus, order: Order | undefined): string |
     case 'draft':
       return undefined;
     case 'searching':
-      return order?.events.some(({ reason }) => reason)
+      return wasReleased(order)
         ? t`Your courier had to drop out. We are finding another`
         : t`We are finding you a courier`;
     case 'accepted':

@@ -12,7 +12,7 @@ import { orderPath } from '@/components/tracking/order-path';
 import { etaMinutes, orderTitle, serviceName } from '@/components/tracking/wording';
 import type { Notice } from '@/lib/notice';
 
-import { eventWords, walletWords } from './event-wording';
+import { eventWords, walletWords, wasReleased } from './event-wording';
 
 const NEARLY_THERE_S = 120;
 
@@ -47,7 +47,9 @@ function noticeFor(topic: string, events: UserEvent[], reader: Reader): Notice[]
   const subject = order ? orderTitle(order) : orderType && serviceName(orderType);
   const moved = news.filter((event) => event !== lead).map(walletWords);
   const body = [subject, ...moved].filter(Boolean).join(' · ') || undefined;
-  return [{ topic, title, body, path: pathOf(lead, reader, order) }];
+  const firstSearch = lead.status === 'searching' && !wasReleased(order);
+  const echo = firstSearch || lead.kind === 'payment_failed';
+  return [{ topic, title, body, path: pathOf(lead, reader, order), echo }];
 }
 
 /** After time away, what has been overtaken by later news is left unsaid. */

@@ -7,7 +7,6 @@ import { payOrder, useOrderBeingPaid, useTakesCards } from '@/api/payments';
 import { useQuote } from '@/api/quotes';
 import type { ChosenPlace } from '@/components/places/chosen-place';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
 import { SummaryBox } from '@/components/ui/SummaryBox';
 import { draftOf, draftStopOf, requestOf } from '@/components/wizard/request';
@@ -20,6 +19,7 @@ import type { PayWith } from '@/stores/draft';
 import { whoPaysCash } from './cash-wording';
 import { CheckingPayment, openBankPage } from './CheckingPayment';
 import { PaymentChoices } from './PaymentChoices';
+import { PaymentFault } from './PaymentFault';
 import { SenderPlace } from './SenderPlace';
 import { TopUpSheet } from './TopUpSheet';
 import { shortfall, usePayer } from './use-payer';
@@ -99,7 +99,7 @@ function OpenPaySheet({ order: given, onClose }: Props): ReactElement {
 
   const footer = !order.pendingPayment && (
     <>
-      <FieldError message={failure ? errorText(failure) : lastCardError || undefined} />
+      <PaymentFault message={failure ? errorText(failure) : lastCardError || undefined} />
       {action()}
     </>
   );

@@ -5,7 +5,6 @@ import * as z from 'zod';
 
 import { topUp } from '@/api/payments';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { FieldError } from '@/components/ui/FieldError';
 import { useSchemaForm } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
@@ -17,6 +16,7 @@ import type { PayWith } from '@/stores/draft';
 
 import { openBankPage } from './CheckingPayment';
 import { PaymentChoices } from './PaymentChoices';
+import { PaymentFault } from './PaymentFault';
 import { UnsettledCharge, useUnsettled } from './UnsettledCharge';
 import { usePayer } from './use-payer';
 
@@ -70,7 +70,7 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
   const [min, max] = [money(LIMITS.topUp.min), money(LIMITS.topUp.max)];
   const footer = !chargeId && (
     <form.AppForm>
-      <FieldError message={error ?? lateError} />
+      <PaymentFault message={error ?? lateError} />
       <form.Subscribe selector={({ values }) => topUpField.safeParse(values.amount).data}>
         {(parsed) => {
           const amount = parsed && money(parsed);
