@@ -32,7 +32,7 @@ export function CurrentStop({ job, stop }: { job: Order; stop: Stop }): ReactEle
   const stopPhone = surprise ? undefined : stop.contactPhone;
   const customerPhone = job.customer?.phone;
   const contactName = stop.contactName ?? (stop.kind === 'pickup' ? job.customer?.name : undefined);
-  const contact = [contactName, stopPhone && formatPhone(stopPhone)].filter(Boolean).join(' · ');
+  const [contact, contactDetail] = [contactName, stopPhone && formatPhone(stopPhone)].filter(Boolean);
   const stopCall = {
     buy: t`Call shop`,
     pickup: t`Call pick-up`,
@@ -59,7 +59,7 @@ export function CurrentStop({ job, stop }: { job: Order; stop: Stop }): ReactEle
         title={stop.placeName}
         detail={awayM > ARRIVED_M ? t`${role} · about ${away} away` : role}
       />
-      {Boolean(contact) && <ListRow icon="person-outline" title={contact} />}
+      {contact ? <ListRow icon="person-outline" title={contact} subtitle={contactDetail} /> : null}
       {stop.directions ? <ListRow icon="trail-sign-outline" title={stop.directions} /> : null}
       {surprise && (
         <Text

@@ -38,7 +38,7 @@ export function OnlineSwitch({ state }: { state: CourierState }): ReactElement {
         <SwitchRow
           label={t`Online`}
           hint={change.isPending && change.variables ? t`Finding your position…` : restingHint}
-          value={state.online}
+          value={change.isPending ? change.variables : state.online}
           disabled={change.isPending}
           onChange={change.mutate}
         />

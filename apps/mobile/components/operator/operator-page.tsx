@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+import { createElement, lazy, Suspense, type ComponentType, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -9,10 +9,14 @@ import { useUser } from '@/stores/session';
 
 import type { PAGES } from './pages';
 
+// One lazy component for them all, because React holds each new one back for 300 ms.
+const Page = lazy(async () => {
+  const pages = (await import('./pages')).PAGES;
+  return { default: ({ name }: { name: keyof typeof PAGES }) => createElement(pages[name]) };
+});
+
 /** Loads a page of the console for an operator. The server refuses everyone else too; this tells them so. */
 export function operatorPage(name: keyof typeof PAGES): ComponentType {
-  const Page = lazy(async () => ({ default: (await import('./pages')).PAGES[name] }));
-
   return function OperatorPage(): ReactElement {
     const { t } = useLingui();
     if (useUser()?.role !== 'operator')
@@ -32,7 +36,7 @@ export function operatorPage(name: keyof typeof PAGES): ComponentType {
     );
     return (
       <Suspense fallback={loading}>
-        <Page />
+        <Page name={name} />
       </Suspense>
     );
   };

@@ -49,7 +49,7 @@ function DetailsSheet({ user, onClose }: { user: User; onClose: () => void }): R
 export function PersonalDetails({ user }: { user: User }): ReactElement {
   const { t } = useLingui();
   const [editing, setEditing] = useState(false);
-  const edit = { right: <Icon name="pencil" size={18} tone="muted" />, onPress: () => setEditing(true) };
+  const edit = { right: <Icon name="create-outline" />, onPress: () => setEditing(true) };
   return (
     <Box rows>
       <ListRow {...edit} strong icon="person-outline" title={user.name} subtitle={contactOf(user)} />

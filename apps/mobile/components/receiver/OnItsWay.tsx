@@ -38,7 +38,7 @@ export function OnItsWay({ view, heardAt }: Props): ReactElement {
         <Heading variant="title" center>
           {receiverTitle(view)}
         </Heading>
-        <Text tone="muted" center aria-live="polite">
+        <Text variant={ended ? 'body' : 'strong'} tone={ended ? 'muted' : 'tint'} center aria-live="polite">
           {receiverOutlook(view, ageS)}
         </Text>
       </Column>

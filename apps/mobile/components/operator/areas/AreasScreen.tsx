@@ -19,7 +19,7 @@ import { AreaSheet } from './AreaSheet';
 
 function AreaRow({ area, onEdit }: { area: ServiceArea; onEdit: () => void }): ReactElement {
   const { t } = useLingui();
-  const { mutate } = useMutation({
+  const { mutate, isPending } = useMutation({
     mutationFn: (active: boolean) => changeArea(area.id, { active }),
     onError: (error) => toast.error(errorText(error)),
   });
@@ -32,6 +32,7 @@ function AreaRow({ area, onEdit }: { area: ServiceArea; onEdit: () => void }): R
             label={name}
             hint={area.active ? t`On: taking orders` : t`Off: no new orders`}
             value={area.active}
+            disabled={isPending}
             onChange={mutate}
           />
         </Column>

@@ -1,7 +1,8 @@
-import { parseAmount, productInputSchema, readOr, type Product } from '@errand/core';
+import { formatCount, parseAmount, productInputSchema, readOr, type Product } from '@errand/core';
 import * as z from 'zod';
 
 import { TRANSLATED_TAGS } from '@/components/catalogue/tags';
+import { currentLang } from '@/lib/i18n';
 
 export interface ProductValues {
   name: string;
@@ -40,7 +41,7 @@ export function productValues(product?: Product): ProductValues {
     nameEn: product?.nameEn ?? '',
     description: product?.description ?? '',
     descriptionEn: product?.descriptionEn ?? '',
-    price: String(product?.price ?? ''),
+    price: product ? formatCount(product.price, currentLang()) : '',
     stock: String(product?.stock ?? ''),
     giftable: product?.giftable ?? false,
     tags: saved.filter((tag) => TRANSLATED_TAGS.includes(tag)),
