@@ -73,7 +73,9 @@ export function ringAreaM2(ring: Line): number {
 }
 
 export function pointsOf(line: Line): LatLng[] {
-  return Array.from({ length: line.length / 2 }, (_, index) => pointAt(line, index));
+  const points: LatLng[] = [];
+  for (let index = 0; 2 * index < line.length; index++) points.push(pointAt(line, index));
+  return points;
 }
 
 /** A static spatial index whose positions are those of `boxes`. */

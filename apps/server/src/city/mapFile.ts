@@ -14,7 +14,7 @@ import type { ShapeTable } from './tiles/shapeTable';
 export const MAP_FILE = 'city.map';
 
 /** Raise it whenever what is stored changes its shape or meaning, as it does with the search vocabulary. */
-const SIGNATURE = 'errand-map 3';
+const SIGNATURE = 'errand-map 4';
 const MAX_HEAD_BYTES = 4096;
 
 export interface MapSummary {

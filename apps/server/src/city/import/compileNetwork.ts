@@ -1,5 +1,5 @@
 import { pathLengthM } from '@errand/core';
-import { pointsOf } from '../geometry';
+import { boundsOf, indexBoxes, pointsOf } from '../geometry';
 import { BEACONS, isBackwards, linkOf, reversed, type Network } from '../roads/network';
 import { createPathFinder } from '../roads/pathFinder';
 import type { OsmRelation } from './extract';
@@ -7,7 +7,17 @@ import { laidEndToEnd, maxBy, offsetsOf } from '../lists';
 import type { RoadLink } from './roadLinks';
 import { turnRule } from './roadRules';
 
-export function compileNetwork(links: RoadLink[], relations: OsmRelation[]): Network {
+/** The shares of all roads that lie inside each ring of beacons. */
+const RINGS = [0.25, 0.8];
+
+/** Neighbours on the map become neighbours in memory, which is what a search reads next. */
+function inMapOrder(links: RoadLink[]): RoadLink[] {
+  const index = indexBoxes(links.map(({ line }) => boundsOf([line])));
+  return index.search(-Infinity, -Infinity, Infinity, Infinity).map((position) => links[position]!);
+}
+
+export function compileNetwork(roads: RoadLink[], relations: OsmRelation[]): Network {
+  const links = inMapOrder(roads);
   const junctions = new Map<number, number>();
   const arcStart = Int32Array.from(
     links.flatMap(({ from, to }) => [from, to]),
@@ -62,14 +72,13 @@ function quantile(values: number[], share: number): number {
   return Float64Array.from(values).sort()[Math.floor(values.length * share)]!;
 }
 
-/** Picks junctions on a ring round the dense part of the city, and measures by turns from one, or to it. */
+/** Picks junctions on rings round the middle of the city, and measures by turns from one, or to it. */
 function measureBeacons(
   links: RoadLink[],
   arcsFrom: number[][],
   { arcStart, arcLeadsTo, lengthM }: Pick<Network, 'arcStart' | 'arcLeadsTo' | 'lengthM'>,
 ): Float32Array {
   const table = new Float32Array(arcsFrom.length * BEACONS);
-  const distanceM = new Float64Array(arcsFrom.length);
   let towards = false;
   // A search for a node that nothing leads to settles every junction, nearest first.
   const nowhere = arcsFrom.length;
@@ -79,9 +88,7 @@ function measureBeacons(
     forEachStep(from, step) {
       for (const arc of arcsFrom[from]!) {
         if (arcLeadsTo[towards ? reversed(arc) : arc]! < 0) continue;
-        const to = arcStart[reversed(arc)]!;
-        distanceM[to] = Math.min(distanceM[to]!, distanceM[from]! + lengthM[linkOf(arc)]!);
-        step(to, lengthM[linkOf(arc)]!);
+        step(arcStart[reversed(arc)]!, lengthM[linkOf(arc)]!);
       }
     },
   });
@@ -92,21 +99,18 @@ function measureBeacons(
       0.5,
     ),
   ) as [number, number];
-  const radius = quantile(
-    links.map(({ line }) => Math.hypot(line[0]! - midLng, line[1]! - midLat)),
-    0.5,
-  );
+  const offCentre = links.map(({ line }) => Math.hypot(line[0]! - midLng, line[1]! - midLat));
+  const radii = RINGS.map((share) => quantile(offCentre, share));
   for (let beacon = 0; beacon < BEACONS; beacon++) {
     const angle = (2 * Math.PI * beacon) / BEACONS;
+    const radius = radii[(beacon >> 1) % radii.length]!;
     const [lng, lat] = [midLng + radius * Math.cos(angle), midLat + radius * Math.sin(angle)];
     const nearest = maxBy(links, ({ line }) => -((line[0]! - lng) ** 2) - (line[1]! - lat) ** 2)!;
     const origin = arcStart[2 * links.indexOf(nearest)]!;
     towards = beacon % 2 === 1;
-    distanceM.fill(Infinity)[origin] = 0;
-    search(origin, nowhere);
-    distanceM.forEach(
-      (metres, junction) => (table[junction * BEACONS + beacon] = towards ? -metres : metres),
-    );
+    search.find(origin, nowhere);
+    for (let junction = 0; junction < nowhere; junction++)
+      table[junction * BEACONS + beacon] = (towards ? -1 : 1) * search.reachedM(junction);
   }
   return table;
 }

@@ -22,8 +22,8 @@ export interface Network {
   beaconM: Float32Array;
 }
 
-/** Junctions round the city's core, whose distances bound every other distance from below. */
-export const BEACONS = 18;
+/** Junctions round the city and round its core, whose distances bound every other distance from below. */
+export const BEACONS = 24;
 
 export const linkOf = (arc: number): number => arc >> 1;
 export const isBackwards = (arc: number): boolean => (arc & 1) === 1;

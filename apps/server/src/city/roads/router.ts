@@ -1,6 +1,6 @@
 import { encodePolyline, straightRoute, type LatLng, type Route } from '@errand/core';
 import type { City } from '../city';
-import { pointsOf } from '../geometry';
+import { pointAt } from '../geometry';
 import { indexLines, type LinePosition } from '../lineIndex';
 import { BEACONS, isBackwards, linkLine, linkOf, reversed, type Network } from './network';
 import { createPathFinder } from './pathFinder';
@@ -19,7 +19,8 @@ type Step = (to: number, lengthM: number, arc: number) => void;
 
 /** Shortest legal routes. The two pins join the network as two extra search nodes. */
 export function createRouter(network: Network): City['route'] {
-  const { arcStart, arcLeadsTo, nodeJunction, firstExit, exits, lengthM, speedKmh, beaconM } = network;
+  const { arcStart, arcLeadsTo, nodeJunction, firstExit, exits, lengthM, speedKmh, beaconM, firstPoint } =
+    network;
   const START = nodeJunction.length;
   const GOAL = START + 1;
   const nearestLink = indexLines(lengthM.length, (link) => linkLine(network, link));
@@ -84,13 +85,20 @@ export function createRouter(network: Network): City['route'] {
     }
   }
 
-  function riddenPoints(arc: number, from: End | undefined, to: End | undefined): LatLng[] {
-    const points = pointsOf(linkLine(network, linkOf(arc)));
-    const [low, high] = isBackwards(arc) ? [to, from] : [from, to];
-    const ridden = points.slice(low ? low.segment + 1 : 0, high ? high.segment + 1 : undefined);
-    if (low) ridden.unshift(low.point);
-    if (high) ridden.push(high.point);
-    return isBackwards(arc) ? ridden.reverse() : ridden;
+  /** Adds an arc's points to a line that has reached its start, or `from`. */
+  function ride(points: LatLng[], arc: number, from: End | undefined, to: End | undefined): void {
+    const link = linkOf(arc);
+    const [first, last] = [firstPoint[link]!, firstPoint[link + 1]! - 1];
+    if (isBackwards(arc)) {
+      const end = to ? first + to.segment + 1 : first;
+      for (let at = from ? first + from.segment : last - 1; at >= end; at--)
+        points.push(pointAt(network.points, at));
+    } else {
+      const end = to ? first + to.segment : last;
+      for (let at = first + (from?.segment ?? 0) + 1; at <= end; at++)
+        points.push(pointAt(network.points, at));
+    }
+    if (to) points.push(to.point);
   }
 
   function describe(path: number[]): Route {
@@ -105,12 +113,7 @@ export function createRouter(network: Network): City['route'] {
       if (taken.arc === NO_ARC) continue;
       distanceM += taken.metres;
       durationS += taken.metres / (speedKmh[linkOf(taken.arc)]! / 3.6);
-      const ridden = riddenPoints(
-        taken.arc,
-        i === 1 ? start : undefined,
-        path[i] === GOAL ? goal : undefined,
-      );
-      points.push(...ridden.slice(1));
+      ride(points, taken.arc, i === 1 ? start : undefined, path[i] === GOAL ? goal : undefined);
     }
     if (points.length === 1) points.push(goal.point);
     return {
@@ -121,7 +124,7 @@ export function createRouter(network: Network): City['route'] {
     };
   }
 
-  const findPath = createPathFinder({
+  const paths = createPathFinder({
     size: GOAL + 1,
     forEachStep,
     lowerBoundM,
@@ -132,7 +135,7 @@ export function createRouter(network: Network): City['route'] {
     if (!first || !last) return straightRoute(from, to);
     [start, goal] = [first, last];
     aimAtGoal();
-    const path = findPath(START, GOAL);
+    const path = paths.find(START, GOAL);
     return path.length > 0 ? describe(path) : straightRoute(from, to);
   };
 }

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import type { Migration } from 'kysely';
 
 const WORDS = {
-  // SQLite would otherwise keep a table and its key in two trees, and visit and write both.
+  // SQLite would otherwise keep a table and its key in two trees, and visit both. Not for tables that grow by random keys,
+  // where whole rows would split pages far more often.
   sqlite: { bytes: 'blob', byKey: 'without rowid' },
   postgres: { bytes: 'bytea', byKey: '' },
 };
@@ -94,11 +95,11 @@ const statements = ({ bytes, byKey }: typeof WORDS.sqlite): string[] => [
   `create table "eventCursors" ("userId" text primary key, seq bigint not null) ${byKey}`,
   `create table events (
     "userId" text not null, seq bigint not null, at bigint not null, detail text not null,
-    primary key ("userId", seq)) ${byKey}`,
+    primary key ("userId", seq))`,
   `create index events_by_age on events (at)`,
 
   `create table "idempotencyKeys" (
-    key text primary key, "bodyHash" text not null, result text not null, "createdAt" bigint not null) ${byKey}`,
+    key text primary key, "bodyHash" text not null, result text not null, "createdAt" bigint not null)`,
   `create index keys_by_age on "idempotencyKeys" ("createdAt")`,
 
   `create table photos (

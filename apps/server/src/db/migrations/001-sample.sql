@@ -106,7 +106,7 @@ INSERT INTO "eventCursors" VALUES
   ('01a2e9ae-9da0-763e-af7d-d4d8a1b1878b',2),
   ('01a2e9ae-9ebd-70be-b224-a90f4f8f6200',31),
   ('01a2e9ae-9ee8-766f-b9db-90b0f0943d07',19);
-CREATE TABLE events ("userId" text not null, seq bigint not null, at bigint not null, detail text not null, primary key ("userId", seq)) without rowid;
+CREATE TABLE events ("userId" text not null, seq bigint not null, at bigint not null, detail text not null, primary key ("userId", seq));
 INSERT INTO "events" VALUES
   ('01a2e9ae-9da0-763e-af7d-d4d8a1b1878b',1,1799204400000,'{"kind":"role"}'),
   ('01a2e9ae-9ebd-70be-b224-a90f4f8f6200',1,1799204400000,'{"kind":"wallet","walletKind":"topup","amount":1000000}'),
@@ -123,7 +123,7 @@ INSERT INTO "events" VALUES
   ('01a2e9ae-9ee8-766f-b9db-90b0f0943d07',6,1799204400000,'{"kind":"status","status":"delivering","orderId":"01a2e9ae-a0e2-70e5-929f-8d7f87b2511c","orderType":"gift"}'),
   ('01a2e9ae-9da0-763e-af7d-d4d8a1b1878b',2,1799204400000,'{"kind":"problem","orderId":"01a2e9ae-a2d5-7371-bb2b-8887aead3410","orderType":"purchase"}');
 CREATE INDEX events_by_age on events (at);
-CREATE TABLE "idempotencyKeys" (key text primary key, "bodyHash" text not null, result text not null, "createdAt" bigint not null) without rowid;
+CREATE TABLE "idempotencyKeys" (key text primary key, "bodyHash" text not null, result text not null, "createdAt" bigint not null);
 INSERT INTO "idempotencyKeys" VALUES
   ('v0iwouEws7AwRKKaN7oUt3uHmhZvjRoXTBY4XzMz9Uw','WYeGzFeb1NODBVabIWP1DZMo33XyC9NgAoSL09z6n20','["01a2e9ae-a039-712d-85ba-5b838326106c"]',1799204400000);
 CREATE INDEX keys_by_age on "idempotencyKeys" ("createdAt");
