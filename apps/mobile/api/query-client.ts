@@ -4,6 +4,7 @@ import { removeOldestQuery, type PersistQueryClientOptions } from '@tanstack/rea
 import Constants from 'expo-constants';
 
 import { isOnline } from '@/lib/connectivity';
+import { nextTask } from '@/lib/next-task';
 import { QUERY_CACHE_KEY, textStorage } from '@/lib/text-storage';
 import { onUserChange } from '@/stores/session';
 
@@ -42,6 +43,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     storage: cacheStorage,
     key: QUERY_CACHE_KEY,
     retry: removeOldestQuery,
+    serialize: (client) => nextTask().then(() => JSON.stringify(client)),
   }),
   maxAge: 7 * DAY_MS,
   buster: Constants.expoConfig?.version,

@@ -15,5 +15,6 @@ export function OrderingPreload(): null {
   useBalance();
   useSavedCards();
   useProducts({ tags: [GIFT_TAG] });
+  useProducts();
   return null;
 }

@@ -11,18 +11,22 @@ import { useMe } from '@/api/me';
 import { persistOptions, queryClient } from '@/api/query-client';
 import { LiveServices } from '@/components/live/LiveServices';
 import { Toasts } from '@/components/ui/Toasts';
+import { NextStepPrefetch } from '@/components/wizard/NextStepPrefetch';
 import { keepAppOffline } from '@/lib/offline-app';
 import { useSignedIn, useUser } from '@/stores/session';
 
 import { GestureRoot } from './GestureRoot';
-import { preloadPages } from './preload-pages';
 import { SignInGate } from './SignInGate';
 
 function SignedInServices(): ReactElement {
   useMe();
-  useEffect(preloadPages, []);
   useEffect(keepAppOffline, []);
-  return <LiveServices />;
+  return (
+    <>
+      <LiveServices />
+      <NextStepPrefetch />
+    </>
+  );
 }
 
 export function AppShell(): ReactElement {

@@ -1,6 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-/** For a map, an ornament or what lies below the fold: drawn in the background, just after the rest. */
+/** For a map, an ornament or what lies below the fold: drawn in the background, just after the rest is shown. */
 export function AfterFirstPaint({
   children,
   placeholder,
@@ -8,5 +8,8 @@ export function AfterFirstPaint({
   children: ReactNode;
   placeholder?: ReactNode;
 }): ReactNode {
-  return useDeferredValue(true, false) ? children : placeholder;
+  const [due, setDue] = useState(false);
+  // An effect, so that it also waits in a step that is drawn ahead of time.
+  useEffect(() => startTransition(() => setDue(true)), []);
+  return due ? children : placeholder;
 }

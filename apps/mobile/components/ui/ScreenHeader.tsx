@@ -16,23 +16,25 @@ export interface ScreenHeaderProps {
   right?: ReactNode;
 }
 
-export function ScreenHeader({ title, back, right }: ScreenHeaderProps): ReactElement {
-  const { t } = useLingui();
-
-  // Android's own back button does what the header's does.
+/** Android's own back button does what the header's does. */
+function HardwareBack({ onPress }: { onPress: () => void }): null {
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS !== 'android' || typeof back !== 'function') return undefined;
       const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        back();
+        onPress();
         return true;
       });
       return () => listener.remove();
-    }, [back]),
+    }, [onPress]),
   );
+  return null;
+}
 
+export function ScreenHeader({ title, back, right }: ScreenHeaderProps): ReactElement {
+  const { t } = useLingui();
   return (
     <View style={styles.header}>
+      {Platform.OS === 'android' && typeof back === 'function' && <HardwareBack onPress={back} />}
       {back && (
         <IconButton
           icon="chevron-back"

@@ -1,11 +1,16 @@
 import type { KeyboardEvent, ReactElement } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+
+import { themes } from '@/styles/theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
+
+// Plain objects: on web, a sheet's style would add a rule, and restyle the page, under the finger.
+const PRESSED = { opacity: themes.light.opacity.pressed };
+const DISABLED = { opacity: themes.light.opacity.disabled };
 
 /** Anything that can be tapped: a button to screen readers, dimmed while pressed or disabled. */
 export function Tappable({
@@ -30,12 +35,7 @@ export function Tappable({
       role={role}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && PRESSED, disabled && DISABLED]}
     />
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  pressed: { opacity: theme.opacity.pressed },
-  disabled: { opacity: theme.opacity.disabled },
-}));

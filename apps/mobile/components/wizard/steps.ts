@@ -1,5 +1,5 @@
-import { useNavigation, type NavigationState } from '@react-navigation/native';
-import { router, type Href } from 'expo-router';
+import type { NavigationState, PartialState } from '@react-navigation/native';
+import { router, useNavigationContainerRef, type Href } from 'expo-router';
 import { useMemo } from 'react';
 
 export const STEPS = ['service', 'items', 'stops', 'review'] as const;
@@ -9,9 +9,13 @@ export function stepNamed(name: unknown): Step {
   return STEPS.find((step) => step === name) ?? 'service';
 }
 
+export function stepHref(step: Step): Href {
+  return `/order/new?step=${step}`;
+}
+
 /** Each step is a page of its own, so the browser's and the phone's back lead to the one before. */
 export function openStep(step: Step): void {
-  router.push(`/order/new?step=${step}`);
+  router.push(stepHref(step));
 }
 
 interface Exits {
@@ -21,9 +25,9 @@ interface Exits {
   leave: (to?: Href) => void;
 }
 
-function exitsOf(navigation: { getState: () => NavigationState | undefined }): Exits {
+function exitsOf(stack: () => NavigationState | PartialState<NavigationState> | undefined): Exits {
   function stackedSteps(): Step[] {
-    const routes = navigation.getState()?.routes ?? [];
+    const routes = stack()?.routes ?? [];
     const first = routes.findLastIndex(({ name }) => name !== 'order/new') + 1;
     return routes.slice(first).map(({ params }) => stepNamed(params && 'step' in params && params.step));
   }
@@ -38,18 +42,19 @@ function exitsOf(navigation: { getState: () => NavigationState | undefined }): E
       const stacked = stackedSteps();
       const later = stacked.filter((other) => STEPS.indexOf(other) > STEPS.indexOf(step)).length;
       if (stacked.includes(step)) router.dismiss(later);
-      else replaceTop(later, `/order/new?step=${step}`);
+      else replaceTop(later, stepHref(step));
     },
     leave(to) {
       const count = stackedSteps().length;
       if (to === '/orders') router.dismissTo(to);
-      else if (!to && count < (navigation.getState()?.routes.length ?? 0)) router.dismiss(count);
+      else if (!to && count < (stack()?.routes.length ?? 0)) router.dismiss(count);
       else replaceTop(count, to ?? '/');
     },
   };
 }
 
+/** Not from `useNavigation`, which changes when a prefetched page is opened, and would draw the step again. */
 export function useExits(): Exits {
-  const navigation = useNavigation();
-  return useMemo(() => exitsOf(navigation), [navigation]);
+  const container = useNavigationContainerRef();
+  return useMemo(() => exitsOf(() => container.getRootState()?.routes[0]?.state), [container]);
 }

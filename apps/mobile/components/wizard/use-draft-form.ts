@@ -21,10 +21,13 @@ function mirror(form: DraftForm, type: OrderType): () => void {
     seen = values;
     if (edited.length > 0) editDraft(type, Object.fromEntries(edited.map((key) => [key, values[key]])));
   });
-  const stopFollowing = useDrafts.subscribe(() => {
+  function follow(): void {
     const saved = readDraft(type);
     for (const key of changedKeys(form.store.state.values, saved)) form.setFieldValue(key, saved[key]);
-  });
+  }
+  // A step that was drawn ahead of time may be older than the draft.
+  follow();
+  const stopFollowing = useDrafts.subscribe(follow);
   return () => {
     typing.unsubscribe();
     stopFollowing();

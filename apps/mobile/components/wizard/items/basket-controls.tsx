@@ -1,5 +1,6 @@
 import { LIMITS, nameIn, type OrderType, type Product } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -57,7 +58,8 @@ export function StartOverSheet({ type }: { type: OrderType }): ReactElement | nu
   const lang = useLang();
   const offer = useOffer((state) => state.offer);
   const current = useDraft(type, (draft) => draft.supplier?.name ?? '');
-  if (!offer) return null;
+  // A sheet would show through even from a step that is hidden.
+  if (!useIsFocused() || !offer) return null;
 
   const name = nameIn(lang, offer.product);
   const other = offer.product.supplier.name;

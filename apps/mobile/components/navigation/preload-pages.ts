@@ -1,2 +1,0 @@
-/** A phone's bundle already holds every page. */
-export function preloadPages(): void {}
