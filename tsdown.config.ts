@@ -1,7 +1,7 @@
 import { defineConfig } from 'tsdown';
 
 export default defineConfig({
-  entry: { errand: 'apps/server/src/cli/main.ts' },
+  entry: { errand: 'apps/server/src/cli/main.ts', 'server/cityThread': 'apps/server/src/city/thread.ts' },
   platform: 'node',
   fixedExtension: false,
   dts: false,

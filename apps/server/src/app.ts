@@ -15,7 +15,7 @@ import { jobRoutes } from './dispatch/jobRoutes';
 import { eventRoutes } from './events/routes';
 import { isHttps } from './http/api';
 import type { Api, Routes } from './http/api';
-import { BODY_BYTES, readThroughSchemas } from './http/bodies';
+import { BODY_BYTES, SCHEMA_COMPILERS, readJsonBodies } from './http/bodies';
 import { answerError, loggable } from './http/errors';
 import { guardRoutes } from './http/guard';
 import { describeRoutes } from './http/openApi';
@@ -76,6 +76,7 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_BYTES,
     requestTimeout: 120_000,
+    schemaController: { compilersFactory: SCHEMA_COMPILERS },
     frameworkErrors: answerError,
   });
   const closing = new AbortController();
@@ -95,7 +96,7 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
   });
 
   if (options.logRequests) logRequests(server);
-  readThroughSchemas(server);
+  readJsonBodies(server);
   server.setErrorHandler(answerError);
   await server.register(
     async (api: Api) => {

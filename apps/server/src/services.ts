@@ -1,6 +1,6 @@
 import type { Config } from '@errand/core';
 import type { CodePolicy } from './accounts/codePolicy';
-import type { City } from './city/city';
+import type { CityService } from './city/city';
 import type { Database } from './db/database';
 import type { CardGateway } from './payments/gateway';
 
@@ -12,7 +12,7 @@ export interface Clock {
 export interface Parts {
   db: Database;
   clock: Clock;
-  city: City;
+  city: CityService;
   codes: CodePolicy;
   /** Without one, cards and top-ups are off. */
   gateway?: CardGateway;

@@ -13,3 +13,10 @@ export interface City {
   /** A Mapbox vector tile of the web map. */
   tile(address: TileAddress): Uint8Array;
 }
+
+/** The city as routes see it. Its answers may come from another thread, so no transaction may wait for one. */
+export type CityService = {
+  [Name in keyof City]: City[Name] extends (...question: infer Question) => infer Answer
+    ? (...question: Question) => Answer | Promise<Answer>
+    : City[Name];
+};

@@ -46,10 +46,14 @@ export async function writeMap(dataDir: string, summary: MapSummary, map: CityMa
   }
 }
 
+export function hasMap(dataDir: string): boolean {
+  return existsSync(join(dataDir, MAP_FILE));
+}
+
 /** Nothing when there is no map, or one of another format. */
 export async function readMapSummary(dataDir: string): Promise<MapSummary | undefined> {
   const path = join(dataDir, MAP_FILE);
-  if (!existsSync(path)) return undefined;
+  if (!hasMap(dataDir)) return undefined;
   const [signature, summary, body] = (await text(createReadStream(path, { end: MAX_HEAD_BYTES }))).split(
     '\n',
   );
@@ -58,7 +62,7 @@ export async function readMapSummary(dataDir: string): Promise<MapSummary | unde
 
 export async function readMap(dataDir: string): Promise<CityMap | undefined> {
   const path = join(dataDir, MAP_FILE);
-  if (!existsSync(path)) return undefined;
+  if (!hasMap(dataDir)) return undefined;
   const unreadable = `${path} is damaged, or from another version of Errand. Load the extract again with "errand city <file or URL>", or delete it.`;
   if (!(await readMapSummary(dataDir))) throw new CityError(unreadable);
   const bytes = await readFile(path);

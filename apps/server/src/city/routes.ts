@@ -6,6 +6,7 @@ import * as z from 'zod';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import type { TileAddress } from './tiles/tileMaker';
 
 const MAX_QUERY_LENGTH = 200;
 const MAX_TILE_ZOOM = 16;
@@ -31,7 +32,7 @@ export function cityRoutes(api: Api, services: Services): void {
         response: { 200: pageSchema(placeSchema) },
       },
     },
-    ({ query }) => ({ items: services.city.searchPlaces(query.q, query.near), nextCursor: null }),
+    async ({ query }) => ({ items: await services.city.searchPlaces(query.q, query.near), nextCursor: null }),
   );
 
   api.get(
@@ -68,12 +69,18 @@ function tileRoute(api: Api, services: Services): void {
     max: 10_000,
     maxSize: TILE_CACHE_BYTES,
     sizeCalculation: ({ gzipped }) => gzipped.length,
-    memoMethod: (key) => {
-      const [z, x, y] = key.split('/').map(Number) as [number, number, number];
-      const gzipped = gzipSync(services.city.tile({ z, x, y }));
-      return { gzipped, etag: `"${createHash('sha1').update(gzipped).digest('base64url')}"` };
-    },
   });
+
+  async function tileAt(address: TileAddress): Promise<Tile> {
+    const key = `${address.z}/${address.x}/${address.y}`;
+    let tile = tiles.get(key);
+    if (!tile) {
+      const gzipped = gzipSync(await services.city.tile(address));
+      tile = { gzipped, etag: `"${createHash('sha1').update(gzipped).digest('base64url')}"` };
+      tiles.set(key, tile);
+    }
+    return tile;
+  }
 
   api.get(
     '/map/:z/:x/:y',
@@ -85,9 +92,9 @@ function tileRoute(api: Api, services: Services): void {
         params: z.object({ z: tileIndex.max(MAX_TILE_ZOOM), x: tileIndex, y: tileIndex }),
       },
     },
-    ({ params, headers }, reply) => {
+    async ({ params, headers }, reply) => {
       if (Math.max(params.x, params.y) >= 2 ** params.z) throw new Refusal('not_found');
-      const { gzipped, etag } = tiles.memo(`${params.z}/${params.x}/${params.y}`);
+      const { gzipped, etag } = await tileAt(params);
       void reply.headers({ etag, 'cache-control': 'public, max-age=3600, stale-while-revalidate=604800' });
       if (headers['if-none-match'] === etag) return reply.code(304).send();
       return reply

@@ -1,13 +1,12 @@
-import type { ServiceArea } from '@errand/core';
 import cliProgress from 'cli-progress';
 import { activeAreas } from '../areas/areas';
-import { areasOffMap, bboxOfAreas, parseBbox } from '../city/coverage';
-import { importCity, type ImportRequest } from '../city/import/importCity';
+import { bboxOfAreas, parseBbox } from '../city/coverage';
+import { importCity } from '../city/import/importCity';
+import type { ImportRequest } from '../city/import/source';
 import type { MapSummary } from '../city/mapFile';
+import { describeMap } from './describeMap';
 import { openDatabase, prepareDataDir } from './installation';
 import { readSettings } from './settings';
-
-const ADD_STREETS = 'npx errand city https://download.geofabrik.de/asia/vietnam-latest.osm.pbf';
 
 export async function runCity(source: string, options: { bbox?: string }): Promise<void> {
   const settings = readSettings();
@@ -22,23 +21,6 @@ export async function runCity(source: string, options: { bbox?: string }): Promi
   });
   console.log(describeMap(summary, areas));
   console.log('A server that is running uses the new map once it restarts.');
-}
-
-/** What the map holds and which areas have outgrown it, or how to get one. */
-export function describeMap(
-  summary: MapSummary | undefined,
-  areas: Pick<ServiceArea, 'name' | 'polygon'>[],
-): string {
-  if (!summary)
-    return `No street map yet, so distances are straight lines × 1.3. To add streets:\n  ${ADD_STREETS}`;
-  const [roadKm, places] = [summary.roadKm, summary.places].map((count) => count.toLocaleString('en'));
-  return [
-    `Map: ${roadKm} km of roads and ${places} places. © OpenStreetMap contributors`,
-    ...areasOffMap(areas, summary).map(
-      ({ name }) =>
-        `The area "${name}" has outgrown the map, and distances beyond the map's edge are straight lines × 1.3. Run "errand city" with an extract that covers it.`,
-    ),
-  ].join('\n');
 }
 
 export async function importWithBar(request: ImportRequest): Promise<MapSummary> {

@@ -2,7 +2,6 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Database } from '../db/database';
 import { settleMeta } from '../db/meta';
-import { openPostgres } from '../db/postgres';
 import { openSqlite } from '../db/sqlite';
 import { failWith } from './failure';
 import type { Settings } from './settings';
@@ -22,7 +21,10 @@ export async function prepareDataDir(folder: string): Promise<void> {
 
 /** PostgreSQL when DATABASE_URL is set, else the SQLite file in DATA_DIR. Either is migrated. */
 export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
-  if (DATABASE_URL) return openPostgres(DATABASE_URL).catch(failWith('Cannot open DATABASE_URL'));
+  if (DATABASE_URL) {
+    const { openPostgres } = await import('../db/postgres');
+    return openPostgres(DATABASE_URL).catch(failWith('Cannot open DATABASE_URL'));
+  }
   await prepareDataDir(DATA_DIR);
   const file = join(DATA_DIR, DATABASE_FILE);
   return openSqlite(file).catch(failWith(`Cannot open ${file}`));

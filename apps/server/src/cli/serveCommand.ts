@@ -1,13 +1,12 @@
 import type { CodePolicy } from '../accounts/codePolicy';
 import { SEND_TIMEOUT_MS, mailSender, smsSender } from '../accounts/codeSenders';
-import { buildApp } from '../app';
 import { activeAreas } from '../areas/areas';
 import { GATEWAY_TIMEOUT_MS } from '../payments/gateway';
 import type { CardGateway } from '../payments/gateway';
 import { httpGateway } from '../payments/httpGateway';
 import { openInstallation } from './installation';
 import { LOOPBACK, checkPort, findWebApp, listenUntilStopped } from './listening';
-import { loadCity } from './loadCity';
+import { importIfNew, loadCity } from './loadCity';
 import { serveSettingsSchema } from './serveSettings';
 import type { ServeSettings } from './serveSettings';
 import { readEnvironment } from './settings';
@@ -30,7 +29,10 @@ export async function runServe(): Promise<void> {
   await checkPort(host, settings.PORT);
   const webDir = findWebApp(settings);
   const db = await openInstallation(settings, 'production');
-  const city = await loadCity(settings, await activeAreas(db.read));
+  const areas = await activeAreas(db.read);
+  await importIfNew(settings, areas);
+  // The map's thread opens it while this one loads the server.
+  const [city, { buildApp }] = await Promise.all([loadCity(settings, areas), import('../app')]);
   const app = await buildApp(
     {
       db,

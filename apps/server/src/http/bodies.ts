@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifySchemaCompiler, FastifyServerOptions } from 'fastify';
 import type { ZodType } from 'zod';
 import { InvalidInput, Refusal } from './refusal';
 
@@ -10,8 +10,24 @@ function isDeeperThan(value: unknown, depth: number): boolean {
   return depth === 0 || Object.values(value).some((inner) => isDeeperThan(inner, depth - 1));
 }
 
-/** Reads requests through their zod schemas. Replies are typed by theirs, and checked against them in tests. */
-export function readThroughSchemas(app: FastifyInstance): void {
+const validatorFor: FastifySchemaCompiler<ZodType> =
+  ({ schema, httpPart }) =>
+  (input) => {
+    const { data, error } = schema.safeParse(input ?? {});
+    if (!error) return { value: data };
+    return { error: httpPart === 'params' ? new Refusal('not_found') : new InvalidInput(error.issues) };
+  };
+
+/**
+ * Requests are read through their zod schemas. Replies are typed by theirs, and checked against them in tests.
+ * Given at the start, these spare Fastify loading its own compilers, whose types the option is written for.
+ */
+export const SCHEMA_COMPILERS = {
+  buildValidator: () => validatorFor,
+  buildSerializer: () => () => (reply: unknown) => JSON.stringify(reply),
+} as unknown as NonNullable<FastifyServerOptions['schemaController']>['compilersFactory'];
+
+export function readJsonBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
@@ -19,11 +35,4 @@ export function readThroughSchemas(app: FastifyInstance): void {
       done(error ?? (isDeeperThan(body, BODY_DEPTH) ? new Refusal('too_large') : null), body);
     });
   });
-
-  app.setValidatorCompiler<ZodType>(({ schema, httpPart }) => (input) => {
-    const { data, error } = schema.safeParse(input ?? {});
-    if (!error) return { value: data };
-    return { error: httpPart === 'params' ? new Refusal('not_found') : new InvalidInput(error.issues) };
-  });
-  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
 }

@@ -152,6 +152,16 @@ describe('the limit of 10', () => {
 });
 
 describe('idempotency keys', () => {
+  test('a retry gives the same order though that order took the last of the stock', async () => {
+    const world = await startWorld();
+    const customer = await world.customer(500_000);
+    const request = gift(await world.product({ stock: 1 }), { agreedTotal: 285_000 });
+    const { id } = await customer.post('/orders', request, 'order');
+    await customer.post('/payments', { orderId: id, method: 'wallet' });
+    expect(await customer.post('/orders', request, 'order')).toMatchObject({ id, status: 'searching' });
+    expect(await customer.attempt('/orders', request, 'another')).toBe('out_of_stock');
+  });
+
   test.each([0, 9])(
     'a retry after a lost reply gives the same order, with %i others active',
     async (others) => {

@@ -10,7 +10,8 @@ import { attachPhoto } from '../photos/photos';
 import { randomToken } from '../secrets';
 import type { Services } from '../services';
 import { moveOrder } from './moves';
-import { orderParts, priceRequest, requireAgreed } from './quoting';
+import { orderParts, requireAgreed } from './quoting';
+import type { Pricing } from './quoting';
 import { addOrder } from './store';
 import type { OrderRecord } from './store';
 
@@ -32,17 +33,18 @@ async function requireRoomForOrder(change: Change, customerId: string): Promise<
 
 /** A cash order starts its search at once. Any other waits as a draft for its payment. */
 export async function placeOrder(
-  { city, gateway }: Pick<Services, 'city' | 'gateway'>,
+  { gateway }: Pick<Services, 'gateway'>,
   change: Change,
   customerId: string,
   request: ParsedOrderRequest,
+  pricing: Pricing,
 ): Promise<string> {
   if (request.paymentMethod === 'card' && !gateway) throw new Refusal('payment_method_off');
   const customer = await lockUser(change, customerId);
   const phone = phoneToCall(customer);
   if (!phone) throw new Refusal('contact_needed');
   await requireRoomForOrder(change, customerId);
-  const priced = await priceRequest(change.sql, city, request);
+  const priced = pricing();
   requireAgreed(priced.quote, request.agreedTotal);
 
   const id = newId();

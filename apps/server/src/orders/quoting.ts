@@ -1,10 +1,10 @@
 import { goodsTotal, isServed, quoteFor, sellsCatalogueGoods, withSupplierStop } from '@errand/core';
 import type { LatLng, Order, ParsedQuoteRequest, Quote, StopRequest } from '@errand/core';
 import { activeAreas } from '../areas/areas';
-import type { City } from '../city/city';
 import type { Reader } from '../db/database';
 import { newId } from '../db/values';
 import { Refusal } from '../http/refusal';
+import type { Parts } from '../services';
 import { catalogueGoods } from './goods';
 import type { Line } from './goods';
 
@@ -32,15 +32,30 @@ async function goodsOf(reader: Reader, request: ParsedQuoteRequest): Promise<Omi
 }
 
 export async function priceRequest(
-  reader: Reader,
-  city: City,
+  { db, city }: Pick<Parts, 'db' | 'city'>,
   request: ParsedQuoteRequest,
 ): Promise<PricedRequest> {
-  const { stops, lines } = await goodsOf(reader, request);
-  await requireServed(reader, stops);
-  const legs = stops.slice(1).map((stop, index) => city.route(stops[index] ?? stop, stop));
+  const { stops, lines } = await goodsOf(db.read, request);
+  await requireServed(db.read, stops);
+  const legs = await Promise.all(stops.slice(1).map((stop, index) => city.route(stops[index] ?? stop, stop)));
   const goods = request.type === 'purchase' ? (request.goodsEstimate ?? 0) : goodsTotal(lines);
   return { quote: quoteFor(legs, goods, request.package?.size), stops, lines };
+}
+
+/** Gives the price, or throws the refusal, that was worked out before the transaction began. */
+export type Pricing = () => PricedRequest;
+
+/**
+ * Routes cannot be waited for inside a transaction. A refusal is held back until the price is needed, so a
+ * repeated request still gets its first result, even if its own order took the last of the stock.
+ */
+export function priceAhead(pricing: Promise<PricedRequest>): Promise<Pricing> {
+  return pricing.then(
+    (priced) => () => priced,
+    (refusal: unknown) => () => {
+      throw refusal;
+    },
+  );
 }
 
 /** A lower price is charged. A higher one is never charged unasked. */

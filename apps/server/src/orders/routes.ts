@@ -26,7 +26,7 @@ import { requireParty } from './parties';
 import { placeOrder } from './placing';
 import { showOrder } from './present';
 import { reportProblem, resolveProblems } from './problems';
-import { priceRequest } from './quoting';
+import { priceAhead, priceRequest } from './quoting';
 import { recentStops } from './recentStops';
 import { changeOrder } from './store';
 
@@ -41,7 +41,7 @@ export function orderRoutes(api: Api, services: Services): void {
       config: { access: 'user' },
       schema: { summary: 'Price an order', body: quoteRequestSchema, response: { 200: quoteSchema } },
     },
-    async ({ body }) => (await priceRequest(services.db.read, services.city, body)).quote,
+    async ({ body }) => (await priceRequest(services, body)).quote,
   );
 
   api.post(
@@ -51,8 +51,9 @@ export function orderRoutes(api: Api, services: Services): void {
       schema: { summary: 'Place an order', body: orderRequestSchema, response },
     },
     async (request) => {
+      const pricing = await priceAhead(priceRequest(services, request.body));
       const id = await commitOnce(services, request, (change) =>
-        placeOrder(services, change, request.caller.id, request.body),
+        placeOrder(services, change, request.caller.id, request.body, pricing),
       );
       return showOrder(services, request, id);
     },

@@ -1,13 +1,16 @@
 import { orderRequestSchema, sellsCatalogueGoods } from '@errand/core';
 import type { ParsedPaymentRequest, PaymentMethod } from '@errand/core';
-import type { City } from '../city/city';
 import type { Change } from '../events/change';
+import type { Caller } from '../http/api';
 import { InvalidInput, Refusal } from '../http/refusal';
 import { catalogueGoods } from '../orders/goods';
 import { moveOrder } from '../orders/moves';
-import { tell } from '../orders/parties';
+import { requireParty, tell } from '../orders/parties';
 import { orderParts, priceRequest, requireAgreed, requireServed } from '../orders/quoting';
+import type { PricedRequest, Pricing } from '../orders/quoting';
+import { readOrder } from '../orders/store';
 import type { OrderRecord } from '../orders/store';
+import type { Services } from '../services';
 import { recordPayment, refundOrder } from './orderMoney';
 
 export function amountOwed(order: OrderRecord): number {
@@ -15,12 +18,13 @@ export function amountOwed(order: OrderRecord): number {
 }
 
 /** Cash has rules of its own, and adds a gift's sender as a stop, so the draft is checked and priced as a new order. */
-async function turnToCash(
-  change: Change,
-  city: City,
-  order: OrderRecord,
+export async function priceAsCash(
+  services: Services,
+  caller: Caller,
   request: ParsedPaymentRequest,
-): Promise<void> {
+): Promise<PricedRequest> {
+  const order = await readOrder(services.db.read, request.orderId);
+  requireParty(order, caller, 'customer');
   const named = order.stops.filter((stop) => stop.kind !== 'buy' || !sellsCatalogueGoods(order.type));
   const { data, error } = orderRequestSchema.safeParse({
     ...order,
@@ -29,20 +33,20 @@ async function turnToCash(
     agreedTotal: request.agreedTotal ?? order.total,
   });
   if (error) throw new InvalidInput(error.issues);
-  const priced = await priceRequest(change.sql, city, data);
+  const priced = await priceRequest(services, data);
   requireAgreed(priced.quote, data.agreedTotal);
-  Object.assign(order, orderParts(order.id, priced));
+  return priced;
 }
 
-/** A draft keeps its price, but what it holds must still be for sale and its stops still served. */
+/** A draft keeps its price unless it turns to cash, but its goods must still be for sale and its stops still served. */
 export async function prepareDraft(
   change: Change,
-  city: City,
   order: OrderRecord,
   request: ParsedPaymentRequest,
+  cashPricing: Pricing | undefined,
 ): Promise<void> {
   order.paymentMethod = request.method;
-  if (request.method === 'cash') return turnToCash(change, city, order, request);
+  if (cashPricing) return void Object.assign(order, orderParts(order.id, cashPricing()));
   requireAgreed(order, request.agreedTotal ?? order.total);
   await requireServed(change.sql, order.stops);
   if (sellsCatalogueGoods(order.type)) await catalogueGoods(change.sql, order.type, order.items);

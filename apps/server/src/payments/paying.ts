@@ -7,11 +7,12 @@ import { Refusal } from '../http/refusal';
 import { holdStock } from '../orders/goods';
 import { moveOrder } from '../orders/moves';
 import { requireParty } from '../orders/parties';
+import { priceAhead } from '../orders/quoting';
 import { changeOrder } from '../orders/store';
 import type { Services } from '../services';
 import { openCharge, readCharge, resultOf, withoutCardSecrets } from './charges';
 import type { ChargeRequest } from './gateway';
-import { amountOwed, applyPayment, prepareDraft, requireOwing } from './orderPayment';
+import { amountOwed, applyPayment, prepareDraft, priceAsCash, requireOwing } from './orderPayment';
 import { submitCharge } from './verdicts';
 import { changeWallet } from './wallet';
 
@@ -45,12 +46,14 @@ async function pay(
   return chargeId ? resultOf(await readCharge(db.read, userId, chargeId)) : { status: 'done' };
 }
 
-export function payOrder(
+export async function payOrder(
   services: Services,
   request: FastifyRequest,
   body: ParsedPaymentRequest,
 ): Promise<PaymentResult> {
   const { method } = body;
+  const cashPricing =
+    method === 'cash' ? await priceAhead(priceAsCash(services, request.caller, body)) : undefined;
   return pay(services, request, body, (change, startCharge) =>
     changeOrder(change, body.orderId, async (order) => {
       requireParty(order, request.caller, 'customer');
@@ -58,7 +61,7 @@ export function payOrder(
       if (order.pendingPayment && method === 'card') return order.pendingPayment.id;
       if (order.pendingPayment) throw new Refusal('payment_pending');
       order.paymentError = undefined;
-      if (order.status === 'draft') await prepareDraft(change, services.city, order, body);
+      if (order.status === 'draft') await prepareDraft(change, order, body, cashPricing);
 
       if (method === 'cash') await moveOrder(change, order, 'searching', { byUserId: order.customerId });
       else if (method === 'wallet') await applyPayment(change, order, method, amountOwed(order));

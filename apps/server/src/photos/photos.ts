@@ -1,5 +1,4 @@
 import { LIMITS } from '@errand/core';
-import sharp from 'sharp';
 import type { Reader } from '../db/database';
 import type { Tables } from '../db/tables';
 import { newId } from '../db/values';
@@ -18,6 +17,7 @@ export async function cleanPicture(upload: Buffer): Promise<Picture> {
     throw new Refusal('bad_photo');
   };
   if (upload.length === 0) unreadable();
+  const { default: sharp } = await import('sharp');
   const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
   const { format, width, height, hasAlpha } = await image.metadata().catch(unreadable);
   if (!PHOTO_FORMATS.includes(format)) unreadable();

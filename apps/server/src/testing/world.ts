@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { Role } from '@errand/core';
 import { expect, onTestFinished } from 'vitest';
@@ -6,6 +7,7 @@ import { startSession } from '../accounts/sessions';
 import { findOrAddUser, setRole, updateUser } from '../accounts/users';
 import { buildApp } from '../app';
 import type { AppOptions } from '../app';
+import type { CityService } from '../city/city';
 import { openCity } from '../city/openCity';
 import { commit } from '../events/change';
 import type { Parts } from '../services';
@@ -16,7 +18,11 @@ import { CARD, Person } from './person';
 import { AREA, SHOP } from './requests';
 import { TestBank } from './testBank';
 
-const landmarkCity = openCity(undefined);
+/** Its routes come a turn later, as they do from the map's thread. */
+const landmarkCity = openCity(undefined).then((city): CityService => ({
+  ...city,
+  route: (from, to) => nextTurn(city.route(from, to)),
+}));
 
 /** The real server on a fresh database, with one service area, a clock that stands still and a bank to script. */
 export async function startWorld(parts: Partial<Parts> = {}, options: Partial<AppOptions> = {}) {

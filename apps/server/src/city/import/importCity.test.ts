@@ -8,7 +8,8 @@ import { MAP_FILE } from '../mapFile';
 import { openCity } from '../openCity';
 import { sampleTown } from '../testing/sampleTown';
 import { at } from '../testing/tinyExtract';
-import { importCity, isImported, type ImportRequest } from './importCity';
+import { importCity } from './importCity';
+import { isImported, type ImportRequest } from './source';
 
 const bytes = sampleTown().toBytes();
 

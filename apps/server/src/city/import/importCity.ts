@@ -1,6 +1,6 @@
 import { CityError } from '../cityError';
-import { boundsOf, boxCovers, type Bbox } from '../geometry';
-import { readMapSummary, writeMap, type MapSummary } from '../mapFile';
+import { boundsOf } from '../geometry';
+import { writeMap, type MapSummary } from '../mapFile';
 import { buildWordTable } from '../places/wordTable';
 import { placeLabels } from '../tiles/shape';
 import { packShapes } from '../tiles/shapeTable';
@@ -10,16 +10,7 @@ import { compileShapes } from './compileShapes';
 import { outlinesOf } from './outlines';
 import { readExtract } from './readExtract';
 import { connectedLinks, roadLinks } from './roadLinks';
-import { identifySource, openSource } from './source';
-
-export interface ImportRequest {
-  /** The path or URL of an OpenStreetMap .osm.pbf file. */
-  source: string;
-  dataDir: string;
-  bbox: Bbox;
-  /** `share` runs from 0 to 1 over the whole import. */
-  onProgress?: (share: number, stage: string) => void;
-}
+import { identifySource, openSource, type ImportRequest } from './source';
 
 const READING_SHARE = 0.6;
 
@@ -66,10 +57,4 @@ export async function importCity({ source, dataDir, bbox, onProgress }: ImportRe
   await writeMap(dataDir, summary, { network, wordTable, boundaries, shapes });
   onProgress?.(1, 'Done');
   return summary;
-}
-
-/** Whether the data folder already holds this source, compiled for at least this box. */
-export async function isImported({ source, dataDir, bbox }: ImportRequest): Promise<boolean> {
-  const summary = await readMapSummary(dataDir);
-  return summary?.sourceId === (await identifySource(source)) && boxCovers(summary.bbox, bbox);
 }

@@ -3,6 +3,8 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { CityError } from '../cityError';
+import { boxCovers, type Bbox } from '../geometry';
+import { readMapSummary } from '../mapFile';
 
 interface Source {
   /** Unknown when a server does not say. */
@@ -52,4 +54,19 @@ async function statFile(path: string): Promise<{ size: number; mtimeMs: number }
   });
   if (stats.isDirectory()) throw new CityError(`${path} is a folder. Name the .osm.pbf file itself.`);
   return stats;
+}
+
+export interface ImportRequest {
+  /** The path or URL of an OpenStreetMap .osm.pbf file. */
+  source: string;
+  dataDir: string;
+  bbox: Bbox;
+  /** `share` runs from 0 to 1 over the whole import. */
+  onProgress?: (share: number, stage: string) => void;
+}
+
+/** Whether the data folder already holds this source, compiled for at least this box. */
+export async function isImported({ source, dataDir, bbox }: ImportRequest): Promise<boolean> {
+  const summary = await readMapSummary(dataDir);
+  return summary?.sourceId === (await identifySource(source)) && boxCovers(summary.bbox, bbox);
 }
