@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { addressRoutes } from './accounts/addressRoutes';
@@ -16,6 +15,7 @@ import { eventRoutes } from './events/routes';
 import { isHttps } from './http/api';
 import type { Api, Routes } from './http/api';
 import { BODY_BYTES, SCHEMA_COMPILERS, readJsonBodies } from './http/bodies';
+import { compressReplies } from './http/compression';
 import { answerError, loggable } from './http/errors';
 import { guardRoutes } from './http/guard';
 import { describeRoutes } from './http/openApi';
@@ -102,7 +102,7 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
     async (api: Api) => {
       takeRequestsInTurns(api);
       await guardRoutes(api, services, options.rateLimits);
-      await api.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
+      await compressReplies(api);
       await describeRoutes(api);
       for (const routes of [...ROUTES, ...(options.extraRoutes ?? [])]) routes(api, services);
     },
