@@ -20,6 +20,7 @@ export function firstFrom(sorted: string[], wanted: string): number {
 export class TermIndex {
   private readonly postings = new Map<string, number[]>();
   private terms: string[] = [];
+  private isSorted = true;
   private blocks = 0;
   private readonly unions = new LRUCache<string, Bits>({
     max: CACHED_SETS,
@@ -30,7 +31,6 @@ export class TermIndex {
   /** Gives these positions their new terms. `replaced` are those of them that had terms before. */
   write(entries: Map<number, Set<string>>, replaced: Set<number>): void {
     if (replaced.size > 0) this.remove(replaced);
-    const termCount = this.terms.length;
     for (const [position, terms] of entries) {
       this.blocks = Math.max(this.blocks, (position >>> 5) + 1);
       for (const term of terms) {
@@ -39,10 +39,10 @@ export class TermIndex {
         else {
           this.postings.set(term, [position]);
           this.terms.push(term);
+          this.isSorted = false;
         }
       }
     }
-    if (this.terms.length > termCount) this.terms.sort();
     this.unions.clear();
   }
 
@@ -51,6 +51,9 @@ export class TermIndex {
     const key = `${first}\0${last}`;
     const known = this.unions.get(key);
     if (known) return known;
+    // Sorted only now, because a large catalogue is written in hundreds of steps.
+    if (!this.isSorted) this.terms.sort();
+    this.isSorted = true;
     const [start, end] = [firstFrom(this.terms, first), firstFrom(this.terms, `${last}\0`)];
     if (start >= end) return NO_BITS;
     const bits = new Int32Array(this.blocks);
