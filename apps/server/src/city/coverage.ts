@@ -2,7 +2,7 @@ import { CITY_CENTRE, type ServiceArea } from '@errand/core';
 import { CityError } from './cityError';
 import { boundsOf, boxAround, boxCovers, widen, type Bbox } from './geometry';
 import type { MapSummary } from './mapFile';
-import { SNAP_REACH_M } from './roads/router';
+import { SNAP_REACH_M } from './roads/network';
 
 /** The shortest way between two served places may leave the area. */
 const AREA_MARGIN_M = 5000;

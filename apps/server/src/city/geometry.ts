@@ -88,6 +88,10 @@ export function indexBoxes(boxes: Bbox[]): Flatbush {
   return index;
 }
 
+export function indexLines(lines: Line[]): Flatbush {
+  return indexBoxes(lines.map((line) => boundsOf([line])));
+}
+
 export function boxCovers(outer: Bbox, inner: Bbox): boolean {
   return outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3];
 }

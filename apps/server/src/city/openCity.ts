@@ -1,7 +1,8 @@
 import { formatLatLng, straightRoute, type Route } from '@errand/core';
+import Flatbush from 'flatbush';
 import { LRUCache } from 'lru-cache';
 import type { City } from './city';
-import { indexLines } from './lineIndex';
+import { nearestLineIn } from './nearestLine';
 import { readMap, type CityMap } from './mapFile';
 import { formatAddress, indexBoundaries } from './places/districts';
 import { landmarks } from './places/landmarks';
@@ -36,10 +37,9 @@ function remembering(findRoute: City['route']): City['route'] {
 
 function mappedCity({ network, wordTable, boundaries, shapes }: CityMap): City {
   const places = wordTable.places.map(({ record }) => record);
-  const streets = [...shapes.names.keys()].filter(
-    (shape) => shapes.names[shape] && lookOf(shapes, shape).layer === 'road',
+  const nearestStreet = nearestLineIn(Flatbush.from(shapes.index), (shape) =>
+    shapes.names[shape] && lookOf(shapes, shape).layer === 'road' ? partsOf(shapes, shape)[0] : undefined,
   );
-  const nearestStreet = indexLines(streets.length, (position) => partsOf(shapes, streets[position]!)[0]!);
   const localityAt = indexBoundaries(boundaries);
   return {
     hasStreets: true,
@@ -48,7 +48,7 @@ function mappedCity({ network, wordTable, boundaries, shapes }: CityMap): City {
     reverse: createReverse(places, {
       streetAt(at) {
         const nearest = nearestStreet(at, STREET_REACH_M);
-        return nearest && shapes.names[streets[nearest.line]!];
+        return nearest && shapes.names[nearest.line];
       },
       districtAt: (at) => formatAddress(localityAt(at)),
     }),

@@ -1,3 +1,4 @@
+import { formatCount } from '@errand/core';
 import type { ServiceArea } from '@errand/core';
 import { areasOffMap } from '../city/coverage';
 import type { MapSummary } from '../city/mapFile';
@@ -11,7 +12,7 @@ export function describeMap(
 ): string {
   if (!summary)
     return `No street map yet, so distances are straight lines × 1.3. To add streets:\n  ${ADD_STREETS}`;
-  const [roadKm, places] = [summary.roadKm, summary.places].map((count) => count.toLocaleString('en'));
+  const [roadKm, places] = [summary.roadKm, summary.places].map((count) => formatCount(count, 'en'));
   return [
     `Map: ${roadKm} km of roads and ${places} places. © OpenStreetMap contributors`,
     ...areasOffMap(areas, summary).map(

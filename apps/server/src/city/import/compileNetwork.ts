@@ -1,5 +1,5 @@
 import { pathLengthM } from '@errand/core';
-import { boundsOf, indexBoxes, pointsOf } from '../geometry';
+import { indexLines, pointsOf } from '../geometry';
 import { BEACONS, isBackwards, linkOf, reversed, type Network } from '../roads/network';
 import { createPathFinder } from '../roads/pathFinder';
 import type { OsmRelation } from './extract';
@@ -12,7 +12,7 @@ const RINGS = [0.25, 0.8];
 
 /** Neighbours on the map become neighbours in memory, which is what a search reads next. */
 function inMapOrder(links: RoadLink[]): RoadLink[] {
-  const index = indexBoxes(links.map(({ line }) => boundsOf([line])));
+  const index = indexLines(links.map(({ line }) => line));
   return index.search(-Infinity, -Infinity, Infinity, Infinity).map((position) => links[position]!);
 }
 
@@ -53,7 +53,8 @@ export function compileNetwork(roads: RoadLink[], relations: OsmRelation[]): Net
     }
   }
 
-  const lengthM = Float64Array.from(links, ({ line }) => pathLengthM(pointsOf(line)));
+  const lines = links.map(({ line }) => line);
+  const lengthM = Float64Array.from(lines, (line) => pathLengthM(pointsOf(line)));
   return {
     arcStart,
     arcLeadsTo,
@@ -62,8 +63,9 @@ export function compileNetwork(roads: RoadLink[], relations: OsmRelation[]): Net
     exits: Uint32Array.from(nodeExits.flat()),
     lengthM,
     speedKmh: Uint8Array.from(links, (link) => link.rule.speedKmh),
-    firstPoint: offsetsOf(links.map(({ line }) => line.length / 2)),
-    points: laidEndToEnd(links.map(({ line }) => line)),
+    firstPoint: offsetsOf(lines.map((line) => line.length / 2)),
+    points: laidEndToEnd(lines),
+    linkIndex: indexLines(lines).data,
     beaconM: measureBeacons(links, arcsFrom, { arcStart, arcLeadsTo, lengthM }),
   };
 }

@@ -1,6 +1,6 @@
 import type { LatLng } from '@errand/core';
-import { boundsOf, boxHolds, ringAreaM2, type Bbox } from '../geometry';
-import { indexLines } from '../lineIndex';
+import { boundsOf, boxHolds, indexLines, ringAreaM2, type Bbox } from '../geometry';
+import { nearestLineIn } from '../nearestLine';
 import { formatAddress, indexBoundaries, type Boundary } from '../places/districts';
 import { landmarks } from '../places/landmarks';
 import type { PlaceRecord } from '../places/placeRecord';
@@ -40,7 +40,8 @@ export function compilePlaces(
     ({ tags }) => tags.highway && !isBusStop(tags) && nameOf(tags),
   );
   const frontages = streets.filter(({ tags }) => !tags.bridge && tags.highway !== 'service');
-  const nearestStreet = indexLines(frontages.length, (position) => frontages[position]!.line);
+  const frontageLines = frontages.map(({ line }) => line);
+  const nearestStreet = nearestLineIn(indexLines(frontageLines), (position) => frontageLines[position]);
   const sites: Site[] = [
     ...extract.points.map(({ tags, lat, lng }) => ({ tags, areaM2: 0, lat, lng })),
     ...outlines.filter(({ tags }) => !tags.highway && !tags.waterway && !tags.boundary).map(siteOf),

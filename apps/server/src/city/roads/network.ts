@@ -18,9 +18,14 @@ export interface Network {
   speedKmh: Uint8Array;
   firstPoint: Uint32Array;
   points: Float64Array;
+  /** A Flatbush index of the links. */
+  linkIndex: ArrayBufferLike;
   /** By junction, then by beacon: the ride from the beacon, or minus the ride to it. No road raises it by more than its length. */
   beaconM: Float32Array;
 }
+
+/** A pin farther than this from every road gets a straight line. */
+export const SNAP_REACH_M = 500;
 
 /** Junctions round the city and round its core, whose distances bound every other distance from below. */
 export const BEACONS = 24;

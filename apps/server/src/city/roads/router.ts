@@ -1,12 +1,11 @@
 import { encodePolyline, straightRoute, type LatLng, type Route } from '@errand/core';
+import Flatbush from 'flatbush';
 import type { City } from '../city';
 import { pointAt } from '../geometry';
-import { indexLines, type LinePosition } from '../lineIndex';
-import { BEACONS, isBackwards, linkLine, linkOf, reversed, type Network } from './network';
+import { nearestLineIn, type LinePosition } from '../nearestLine';
+import { BEACONS, SNAP_REACH_M, isBackwards, linkLine, linkOf, reversed, type Network } from './network';
 import { createPathFinder } from './pathFinder';
 
-/** A pin farther than this from every road gets a straight line. */
-export const SNAP_REACH_M = 500;
 /** A pin this near a junction may use any of its roads, not only the one that it snapped to. */
 const AT_JUNCTION_M = 1;
 const NO_ARC = -1;
@@ -23,7 +22,7 @@ export function createRouter(network: Network): City['route'] {
     network;
   const START = nodeJunction.length;
   const GOAL = START + 1;
-  const nearestLink = indexLines(lengthM.length, (link) => linkLine(network, link));
+  const nearestLink = nearestLineIn(Flatbush.from(network.linkIndex), (link) => linkLine(network, link));
 
   // The search in progress. Searches are synchronous, so there is only ever one.
   let start: End;

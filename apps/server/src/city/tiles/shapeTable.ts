@@ -1,3 +1,4 @@
+import { boundsOf, indexBoxes } from '../geometry';
 import { laidEndToEnd, offsetsOf } from '../lists';
 import type { Shape } from './shape';
 
@@ -13,6 +14,8 @@ export interface ShapeTable {
   /** By part: where it begins in `coordinates`. */
   firstCoordinate: Uint32Array;
   coordinates: Float64Array;
+  /** A Flatbush index of the shapes. */
+  index: ArrayBufferLike;
 }
 
 export function packShapes(shapes: Shape[]): ShapeTable {
@@ -29,6 +32,7 @@ export function packShapes(shapes: Shape[]): ShapeTable {
     firstPart: offsetsOf(shapes.map((shape) => shape.parts.length)),
     firstCoordinate: offsetsOf(parts.map((part) => part.length)),
     coordinates: laidEndToEnd(parts),
+    index: indexBoxes(shapes.map((shape) => boundsOf(shape.parts))).data,
   };
 }
 

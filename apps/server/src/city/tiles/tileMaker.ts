@@ -1,6 +1,7 @@
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import Flatbush from 'flatbush';
 import GeoJSONVT from 'geojson-vt';
-import { boundsOf, indexBoxes, pointsOf, type Bbox } from '../geometry';
+import { pointsOf, type Bbox } from '../geometry';
 import { addTo } from '../lists';
 import type { Shape } from './shape';
 import { lookOf, partsOf, type ShapeTable } from './shapeTable';
@@ -19,7 +20,7 @@ const AREA_LAYERS = new Set<Shape['layer']>(['water', 'green', 'building']);
 
 /** Cuts Mapbox vector tiles on demand, each from the few shapes that touch it. */
 export function createTileMaker(shapes: ShapeTable): (address: TileAddress) => Uint8Array {
-  const index = indexBoxes(shapes.names.map((_, shape) => boundsOf(partsOf(shapes, shape))));
+  const index = Flatbush.from(shapes.index);
   return (address) => {
     const { z, x, y } = address;
     const features = new Map<string, GeoJSON.Feature[]>();

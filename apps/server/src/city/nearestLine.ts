@@ -1,5 +1,6 @@
 import { flatDistanceM, nearestOnSegment, type LatLng } from '@errand/core';
-import { boundsOf, boxAround, indexBoxes, pointAt, type Line } from './geometry';
+import type Flatbush from 'flatbush';
+import { boxAround, pointAt, type Line } from './geometry';
 
 export interface LinePosition {
   /** Which line, which of its segments, and how far from its start. */
@@ -14,15 +15,13 @@ type NearestLine = (at: LatLng, reachM: number) => LinePosition | undefined;
 /** Most pins are beside a road, and a small box holds few lines to measure. */
 const FIRST_LOOK_M = 40;
 
-/** Finds the nearest point on any of `count` lines. */
-export function indexLines(count: number, lineAt: (position: number) => Line): NearestLine {
-  const index = indexBoxes(Array.from({ length: count }, (_, position) => boundsOf([lineAt(position)])));
-
+/** Finds the nearest point on the indexed lines, leaving out those for which `lineAt` gives nothing. */
+export function nearestLineIn(index: Flatbush, lineAt: (position: number) => Line | undefined): NearestLine {
   const nearestWithin: NearestLine = (at, reachM) => {
     let best: LinePosition | undefined;
     let bestM = reachM;
     for (const line of index.search(...boxAround(at, reachM))) {
-      const coordinates = lineAt(line);
+      const coordinates = lineAt(line) ?? [];
       let passedM = 0;
       for (let segment = 0; segment < coordinates.length / 2 - 1; segment++) {
         const start = pointAt(coordinates, segment);
