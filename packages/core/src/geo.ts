@@ -36,7 +36,7 @@ export function straightRoute(from: LatLng, to: LatLng): Route {
 // Within one city the earth is flat enough, and this is many times faster than a great circle.
 export function flatDistanceM(a: LatLng, b: LatLng): number {
   const shrink = Math.cos((a.lat * Math.PI) / 180);
-  return Math.hypot(b.lat - a.lat, (b.lng - a.lng) * shrink) * METRES_PER_DEGREE;
+  return Math.sqrt((b.lat - a.lat) ** 2 + ((b.lng - a.lng) * shrink) ** 2) * METRES_PER_DEGREE;
 }
 
 export function nearestOnSegment(point: LatLng, a: LatLng, b: LatLng): LatLng {

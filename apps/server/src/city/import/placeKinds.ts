@@ -53,14 +53,13 @@ const KINDS: [tag: string, ...Kind][] = [
   ['office', '', 0.25],
   ['building', 'tòa nhà', 0.3],
 ];
+const KIND_TAGS = KINDS.map(([tag]) => tag.split('='));
 const OTHER: Kind = ['', 0.2];
 
 /** What a place is, and how prominent: by its kind, its size, and how much the world has written about it. */
 export function classify(name: string, tags: Tags, areaM2: number): { kind: string; prominence: number } {
-  const match = KINDS.find(([tag]) => {
-    const [key, value] = tag.split('=');
-    return value ? tags[key!] === value : tags[key!] !== undefined;
-  });
+  const match =
+    KINDS[KIND_TAGS.findIndex(([key, value]) => (value ? tags[key!] === value : tags[key!] !== undefined))];
   const [kind, base] = match ? [match[1], match[2]] : OTHER;
   // "Chợ" or "B" alone is a note by the mapper, not a name.
   if (name.length < 3 || nameKey(name) === nameKey(kind)) return { kind, prominence: 0.05 };

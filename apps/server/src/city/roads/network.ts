@@ -28,7 +28,7 @@ export interface Network {
 export const SNAP_REACH_M = 500;
 
 /** Junctions round the city and round its core, whose distances bound every other distance from below. */
-export const BEACONS = 24;
+export const BEACONS = 16;
 
 export const linkOf = (arc: number): number => arc >> 1;
 export const isBackwards = (arc: number): boolean => (arc & 1) === 1;
