@@ -45,11 +45,7 @@ export function MapPage({ map, title, news, head, footer, restingShare, children
 
   const room = measured ?? window.height;
   const heights = useMemo(
-    (): MapSheetProps['heights'] => [
-      PEEK_PX,
-      Math.round(room * restingShare),
-      room - insets.top - CLEAR_TOP_PX,
-    ],
+    (): MapSheetProps['heights'] => [PEEK_PX, room * restingShare, room - insets.top - CLEAR_TOP_PX],
     [room, restingShare, insets.top],
   );
   const name = (
@@ -88,9 +84,10 @@ export function MapPage({ map, title, news, head, footer, restingShare, children
           <IconButton floating icon="chevron-back" label={t`Back`} onPress={goBack} />
           <View style={styles.titlePill}>{name}</View>
         </Row>
-        {map(heights[Math.min(index, 1)]!)}
+        {map(Math.round(heights[Math.min(index, 1)]!))}
         <MapSheet
           heights={heights}
+          room={room}
           index={index}
           onIndexChange={setIndex}
           head={head}

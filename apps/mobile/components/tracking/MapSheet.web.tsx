@@ -22,6 +22,7 @@ function restingIndex(heights: number[], from: number, liftedPx: number): number
 /** Pointer events and a CSS transition, which spare a browser the gesture libraries. */
 export function MapSheet({
   heights,
+  room,
   index,
   onIndexChange,
   head,
@@ -33,6 +34,7 @@ export function MapSheet({
   const grabbedAt = useRef<number>(undefined);
   const [liftedPx, setLiftedPx] = useState<number>();
   const expanded = index === 2;
+  const heightPx = Math.max(heights[0], Math.min(heights[2], heights[index]! + (liftedPx ?? 0)));
 
   function drag(event: PointerEvent): void {
     if (grabbedAt.current === undefined || event.buttons === 0) return;
@@ -55,7 +57,8 @@ export function MapSheet({
         inset: 'auto 0 0',
         display: 'flex',
         flexDirection: 'column',
-        height: Math.max(heights[0], Math.min(heights[2], heights[index]! + (liftedPx ?? 0))),
+        // As a share, so that the sheet does not slide when the page is measured.
+        height: `${(100 * heightPx) / room}%`,
         transition: liftedPx === undefined && !still ? 'height 200ms ease-out' : 'none',
         borderRadius: `${radius.sheet}px ${radius.sheet}px 0 0`,
         borderTop: `1px solid ${colors.border}`,
