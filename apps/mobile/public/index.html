@@ -26,6 +26,26 @@
         position: relative;
         overflow: clip;
       }
+      /* Shown until the script has arrived, which takes seconds on a slow connection. */
+      #root:empty::before {
+        content: 'Errand';
+        margin: auto;
+        font:
+          700 32px system-ui,
+          sans-serif;
+        color: #ff7f50;
+        animation: waiting 0.9s ease-in-out infinite alternate;
+      }
+      @keyframes waiting {
+        to {
+          opacity: 0.4;
+        }
+      }
+      @media (prefers-reduced-motion: reduce) {
+        #root:empty::before {
+          animation: none;
+        }
+      }
       .view,
       .text {
         position: relative;
