@@ -1,12 +1,16 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { removeOldestQuery, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import {
+  removeOldestQuery,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 import { isOnline } from '@/lib/connectivity';
 import { nextTask } from '@/lib/next-task';
 import { QUERY_CACHE_KEY, textStorage } from '@/lib/text-storage';
-import { onUserChange } from '@/stores/session';
+import { onUserChange, useSession } from '@/stores/session';
 
 import { isRetryable } from './errors';
 import { keys } from './keys';
@@ -38,12 +42,20 @@ const cacheStorage = {
   },
 };
 
+/** A user who leaves meanwhile has just had their cache erased, which this must not write back. */
+async function serializeAfterPaint(client: PersistedClient): Promise<string> {
+  const owner = useSession.getState().user?.id;
+  await nextTask();
+  const hasLeft = useSession.getState().user?.id !== owner;
+  return JSON.stringify(hasLeft ? { ...client, clientState: { queries: [], mutations: [] } } : client);
+}
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
     storage: cacheStorage,
     key: QUERY_CACHE_KEY,
     retry: removeOldestQuery,
-    serialize: (client) => nextTask().then(() => JSON.stringify(client)),
+    serialize: serializeAfterPaint,
   }),
   maxAge: 7 * DAY_MS,
   buster: Constants.expoConfig?.version,

@@ -1,0 +1,24 @@
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+
+import { endSession } from '@/stores/session';
+import { storedText } from '@/testing/app';
+import { newCustomer } from '@/testing/session';
+
+import { keys } from './keys';
+import { persistOptions, queryClient } from './query-client';
+
+test('a save of the cache that a sign-out overtakes writes nothing of that user', async () => {
+  await newCustomer();
+  const save = () => {
+    queryClient.setQueryData(keys.order('1'), { note: 'Bí mật' });
+    return persistQueryClientSave({ queryClient, ...persistOptions });
+  };
+  const overtaken = save();
+  endSession('signed_out');
+  await overtaken;
+  expect(storedText()).not.toContain('Bí mật');
+
+  await newCustomer();
+  await save();
+  expect(storedText()).toContain('Bí mật');
+});
