@@ -58,11 +58,13 @@ export function clearOfTrip({ stops, legs }: Trip): (...ways: LabelSymbolizer[])
 
   return (...ways) => ({
     place(layout, geometry, feature) {
+      // A place near a tile's edge comes with both tiles, and would be named on each side.
+      const once = { deduplicationKey: String(feature.props.name), deduplicationDistance: MARKER_SIZE.stop };
       for (const way of ways) {
         const labels = way
           .place(layout, geometry, feature)
           ?.filter(({ bboxes }) => !bboxes.some((box) => isCovered(box, layout.zoom)));
-        if (labels?.length) return labels;
+        if (labels?.length) return labels.map((label) => ({ ...once, ...label }));
       }
       return undefined;
     },
