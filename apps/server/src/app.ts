@@ -21,13 +21,14 @@ import { guardRoutes } from './http/guard';
 import { describeRoutes } from './http/openApi';
 import { Refusal } from './http/refusal';
 import { logRequests } from './http/requestLog';
-import { statusRoutes } from './http/statusRoutes';
+import { statusRoutes } from './status/routes';
 import { takeRequestsInTurns } from './http/turns';
 import { serveWebApp } from './http/webApp';
-import { linkRoutes } from './orders/linkRoutes';
-import { orderRoutes } from './orders/routes';
-import { paymentRoutes } from './payments/routes';
-import { settlementRoutes } from './payments/settlementRoutes';
+import { linkRoutes } from './links/receiverRoutes';
+import { orderRoutes } from './ordering/routes';
+import { paymentRoutes } from './paying/routes';
+import { settlementRoutes } from './paying/settlementRoutes';
+import { identify } from './people/sessions';
 import { photoRoutes } from './photos/routes';
 import { randomToken } from './secrets';
 import type { Parts, Services } from './services';
@@ -101,7 +102,7 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
   await server.register(
     async (api: Api) => {
       takeRequestsInTurns(api);
-      await guardRoutes(api, services, options.rateLimits);
+      await guardRoutes(api, services, identify, options.rateLimits);
       await compressReplies(api);
       await describeRoutes(api);
       for (const routes of [...ROUTES, ...(options.extraRoutes ?? [])]) routes(api, services);

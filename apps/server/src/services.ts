@@ -1,12 +1,9 @@
 import type { Config } from '@errand/core';
-import type { CodePolicy } from './accounts/codePolicy';
-import type { CityService } from './city/city';
+import type { CodePolicy } from './ports/codePolicy';
+import type { CityService } from './ports/city';
+import type { Clock } from './db/commit';
 import type { Database } from './db/database';
-import type { CardGateway } from './payments/gateway';
-
-export interface Clock {
-  now(): number;
-}
+import type { CardGateway } from './ports/gateway';
 
 /** What differs between `serve`, `demo` and `stand-in`. */
 export interface Parts {

@@ -8,13 +8,13 @@ import {
 } from '@errand/core';
 import { wholePage } from '../db/paging';
 import { newId } from '../db/values';
-import { commit } from '../events/change';
+import { commit } from '../db/commit';
 import { OK } from '../http/api';
 import type { Api } from '../http/api';
 import { commitOnce } from '../http/once';
 import { Refusal, found } from '../http/refusal';
 import type { Services } from '../services';
-import { lockUser } from './users';
+import { lockUser } from '../people/users';
 
 export function addressRoutes(api: Api, services: Services): void {
   const config = { access: 'user' } as const;

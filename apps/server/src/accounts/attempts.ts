@@ -1,4 +1,4 @@
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 
 export interface Allowance {
   most: number;

@@ -3,7 +3,7 @@ import type { Lang } from '@errand/core';
 import { createTransport } from 'nodemailer';
 import { callEndpoint, isLoopback } from '../http/outbound';
 import type { Endpoint } from '../http/outbound';
-import type { CodeSender } from './codePolicy';
+import type { CodeSender } from '../ports/codePolicy';
 
 export const SEND_TIMEOUT_MS = 10_000;
 

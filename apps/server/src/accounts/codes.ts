@@ -1,13 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { TIMINGS } from '@errand/core';
 import type { Lang } from '@errand/core';
-import { commit } from '../events/change';
-import type { Change } from '../events/change';
+import { commit } from '../db/commit';
+import type { Change } from '../db/commit';
 import { Refusal } from '../http/refusal';
 import { hasSignature, sign } from '../secrets';
 import type { Services } from '../services';
 import { allowAttempt } from './attempts';
-import type { Account } from './users';
+import type { Account } from '../people/users';
 
 const GUESSES_PER_CODE = 5;
 const SENDS_PER_ACCOUNT = { most: 10, perMs: TIMINGS.dayMs };

@@ -1,10 +1,10 @@
 import { unsettledNet } from '../dispatch/courierAccount';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import { Refusal } from '../http/refusal';
 import { withoutPersonalDetails } from '../orders/present';
 import { parseOrder, saveOrder } from '../orders/store';
-import { lockUser, refuseIfLastOperator, updateUser } from './users';
-import type { UserRow } from './users';
+import { lockUser, refuseIfLastOperator, updateUser } from '../people/users';
+import type { UserRow } from '../people/users';
 
 async function hasOpenBusiness({ sql }: Change, { id, balance }: UserRow): Promise<boolean> {
   const order = await sql

@@ -11,13 +11,13 @@ import {
 import type { ManagedUser } from '@errand/core';
 import { sql } from 'kysely';
 import { newestFirst } from '../db/paging';
-import { commit } from '../events/change';
+import { commit } from '../db/commit';
 import type { Api } from '../http/api';
 import { commitOnce } from '../http/once';
-import { changeWallet } from '../payments/wallet';
+import { changeWallet } from '../paying/wallet';
 import type { Services } from '../services';
-import { lockUser, presentUser, readUser, setRole } from './users';
-import type { UserRow } from './users';
+import { lockUser, presentUser, readUser, setRole } from '../people/users';
+import type { UserRow } from '../people/users';
 
 function presentManaged(row: UserRow): ManagedUser {
   return { ...presentUser(row), balance: row.balance };

@@ -8,7 +8,7 @@ import {
   verifyRequestSchema,
 } from '@errand/core';
 import { goOffline } from '../dispatch/presence';
-import { commit } from '../events/change';
+import { commit } from '../db/commit';
 import { OK, langOf } from '../http/api';
 import type { Api } from '../http/api';
 import { networkOf } from '../http/network';
@@ -16,8 +16,8 @@ import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { issueCode, spendCode } from './codes';
 import { deleteAccount } from './deletion';
-import { endSession, startSession } from './sessions';
-import { accountOf, findOrAddUser, presentUser, readUser, updateUser } from './users';
+import { endSession, startSession } from '../people/sessions';
+import { accountOf, findOrAddUser, presentUser, readUser, updateUser } from '../people/users';
 
 export function accountRoutes(api: Api, services: Services): void {
   api.post(

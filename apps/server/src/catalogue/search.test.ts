@@ -1,7 +1,7 @@
 import { foldText } from '@errand/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { commit } from '../events/change';
+import { commit } from '../db/commit';
 import { gift } from '../testing/requests';
 import { startWorld } from '../testing/world';
 import type { World } from '../testing/world';

@@ -7,7 +7,7 @@ import {
 } from '@errand/core';
 import type { Supplier } from '@errand/core';
 import { newestFirst } from '../db/paging';
-import { commit } from '../events/change';
+import { commit } from '../db/commit';
 import type { Api } from '../http/api';
 import { commitOnce } from '../http/once';
 import { found } from '../http/refusal';

@@ -1,7 +1,7 @@
 import { formatLatLng, straightRoute, type Route } from '@errand/core';
 import Flatbush from 'flatbush';
 import { LRUCache } from 'lru-cache';
-import type { City } from './city';
+import type { City } from '../ports/city';
 import { nearestLineIn } from './nearestLine';
 import { readMap, type CityMap } from './mapFile';
 import { formatAddress, indexBoundaries } from './places/districts';

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { createBirpc } from 'birpc';
 import { CITY_THREAD } from '../programFiles';
-import type { City, CityService } from './city';
+import type { City, CityService } from '../ports/city';
 
 /** Searches leave little behind, and the default would hold tens of megabytes for it. */
 const YOUNG_HEAP_MB = 12;

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { CITY_CENTRE, flatDistanceM } from '@errand/core';
 import { beforeAll, describe, expect, test } from 'vitest';
-import type { City } from './city';
+import type { City } from '../ports/city';
 import { importCity } from './import/importCity';
 import { openCity } from './openCity';
 import { WELL_KNOWN_PLACES } from './testing/wellKnownPlaces';

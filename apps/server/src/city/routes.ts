@@ -6,7 +6,7 @@ import * as z from 'zod';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import type { TileAddress } from './tiles/tileMaker';
+import type { TileAddress } from '../ports/city';
 
 const MAX_QUERY_LENGTH = 200;
 const MAX_TILE_ZOOM = 16;

@@ -1,5 +1,5 @@
 import type { ServiceArea } from '@errand/core';
-import type { CityService } from '../city/city';
+import type { CityService } from '../ports/city';
 import { bboxOfAreas } from '../city/coverage';
 import { isImported } from '../city/import/source';
 import { hasMap, readMapSummary } from '../city/mapFile';

@@ -1,6 +1,6 @@
 import { codeRequestSchema, describeIssue, refusalText } from '@errand/core';
-import { accountOf, findOrAddUser, setRole } from '../accounts/users';
-import { commit } from '../events/change';
+import { accountOf, findOrAddUser, setRole } from '../people/users';
+import { commit } from '../db/commit';
 import { Refusal } from '../http/refusal';
 import { openDatabase } from './installation';
 import { readSettings } from './settings';

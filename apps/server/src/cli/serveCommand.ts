@@ -1,9 +1,9 @@
-import type { CodePolicy } from '../accounts/codePolicy';
+import type { CodePolicy } from '../ports/codePolicy';
 import { SEND_TIMEOUT_MS, mailSender, smsSender } from '../accounts/codeSenders';
 import { activeAreas } from '../areas/areas';
-import { GATEWAY_TIMEOUT_MS } from '../payments/gateway';
-import type { CardGateway } from '../payments/gateway';
-import { httpGateway } from '../payments/httpGateway';
+import { GATEWAY_TIMEOUT_MS } from '../ports/gateway';
+import type { CardGateway } from '../ports/gateway';
+import { httpGateway } from '../paying/httpGateway';
 import { openInstallation } from './installation';
 import { LOOPBACK, checkPort, findWebApp, listenUntilStopped } from './listening';
 import { importIfNew, loadCity } from './loadCity';

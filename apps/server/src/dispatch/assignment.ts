@@ -1,6 +1,6 @@
 import { LIMITS, isOnTheRoad, mayRelease } from '@errand/core';
-import { phoneToCall, readUser } from '../accounts/users';
-import type { Change } from '../events/change';
+import { phoneToCall, readUser } from '../people/users';
+import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { expireOrder, isOverdue } from '../orders/ending';

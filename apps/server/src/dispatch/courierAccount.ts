@@ -2,7 +2,7 @@ import type { CourierAccount, CourierBalance, CourierEntry, Page, PageQuery } fr
 import type { Reader } from '../db/database';
 import { newestFirst } from '../db/paging';
 import { isoTime, newId, optionalIsoTime } from '../db/values';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import { Refusal, found } from '../http/refusal';
 import type { OrderRecord } from '../orders/store';
 

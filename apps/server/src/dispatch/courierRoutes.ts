@@ -12,7 +12,7 @@ import {
   positionReportSchema,
   settleCourierSchema,
 } from '@errand/core';
-import { commit } from '../events/change';
+import { commit } from '../db/commit';
 import { OK } from '../http/api';
 import type { Api } from '../http/api';
 import { commitOnce } from '../http/once';

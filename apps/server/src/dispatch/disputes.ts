@@ -1,14 +1,14 @@
 import { mayUphold } from '@errand/core';
 import type { Problem, StatusRequest } from '@errand/core';
 import { isoTime } from '../db/values';
-import { commit } from '../events/change';
-import type { Change } from '../events/change';
+import { commit } from '../db/commit';
+import type { Change } from '../db/commit';
 import { InvalidInput, Refusal, found } from '../http/refusal';
 import type { OrderRouteRequest } from '../orders/acting';
 import { flagOrder } from '../orders/problems';
 import { changeOrder } from '../orders/store';
 import type { OrderRecord } from '../orders/store';
-import { applyPayment } from '../payments/orderPayment';
+import { applyPayment } from '../paying/orderPayment';
 import { attachPhoto } from '../photos/photos';
 import type { Services } from '../services';
 import { addCourierEntry } from './courierAccount';

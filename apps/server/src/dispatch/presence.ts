@@ -5,7 +5,7 @@ import type { Expression, SqlBool } from 'kysely';
 import type { Reader } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import { Refusal, found, invalidField } from '../http/refusal';
 import { tell } from '../orders/parties';
 import type { OrderRecord } from '../orders/store';

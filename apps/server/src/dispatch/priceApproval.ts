@@ -1,6 +1,6 @@
 import { TIMINGS, isFetching } from '@errand/core';
 import { isoTime } from '../db/values';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { requireParty, tell } from '../orders/parties';

@@ -1,13 +1,13 @@
 import { mayTakeCash, needsApproval, needsPhoto, nextCourierStep, unaskedCeiling } from '@errand/core';
 import type { StatusRequest } from '@errand/core';
 import { isoTime } from '../db/values';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { Refusal, invalidField } from '../http/refusal';
 import { moveOrder, requireMove } from '../orders/moves';
 import { requireParty, tell } from '../orders/parties';
 import type { OrderRecord } from '../orders/store';
-import { recordPayment, settleAgainstReceipt } from '../payments/orderMoney';
+import { recordPayment, settleAgainstReceipt } from '../paying/orderMoney';
 import { attachPhoto } from '../photos/photos';
 import { addCourierEntry } from './courierAccount';
 

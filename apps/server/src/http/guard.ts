@@ -1,6 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
-import { identify } from '../accounts/sessions';
 import type { Services } from '../services';
 import { isHttps } from './api';
 import type { Api, Caller } from './api';
@@ -21,7 +20,12 @@ function knownCaller(request: FastifyRequest): Caller | undefined {
 }
 
 /** Identifies the caller, counts the request, and then holds it to the route's access rule. */
-export async function guardRoutes(api: Api, services: Services, rateLimits: boolean): Promise<void> {
+export async function guardRoutes(
+  api: Api,
+  services: Services,
+  identify: (services: Services, authorization: string | undefined) => Promise<Caller | undefined>,
+  rateLimits: boolean,
+): Promise<void> {
   const headers = isHttps(services)
     ? { ...API_HEADERS, 'strict-transport-security': 'max-age=31536000' }
     : API_HEADERS;

@@ -1,6 +1,6 @@
 import type { Order } from '@errand/core';
 import type { FastifyRequest } from 'fastify';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import { commitOnce } from '../http/once';
 import type { Services } from '../services';
 import { showOrder } from './present';

@@ -1,7 +1,7 @@
 import { customerMayCancel, isCarrying, isFetching, netPaid } from '@errand/core';
 import type { CancelRequest } from '@errand/core';
-import { commit } from '../events/change';
-import type { Change } from '../events/change';
+import { commit } from '../db/commit';
+import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { Refusal, invalidField } from '../http/refusal';
 import type { Services } from '../services';

@@ -2,7 +2,7 @@ import type { OrderItem, OrderType, StopRequest } from '@errand/core';
 import { nextRevision } from '../catalogue/revision';
 import type { Reader } from '../db/database';
 import { prepared } from '../db/prepared';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import { Refusal } from '../http/refusal';
 import type { OrderRecord, StockHold } from './store';
 

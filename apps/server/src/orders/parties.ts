@@ -1,5 +1,5 @@
 import type { UserEvent } from '@errand/core';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { Refusal } from '../http/refusal';
 import type { OrderRecord } from './store';

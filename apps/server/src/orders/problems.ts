@@ -1,7 +1,7 @@
 import { isCarrying } from '@errand/core';
 import type { Problem } from '@errand/core';
 import { isoTime, newId } from '../db/values';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { partyOf, requireParty, tell } from './parties';

@@ -1,11 +1,11 @@
 import { hasEnded } from '@errand/core';
 import type { Order } from '@errand/core';
-import { holdUser } from '../accounts/users';
+import { holdUser } from '../people/users';
 import type { Reader } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { flag, isoTime } from '../db/values';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import { found } from '../http/refusal';
 
 export type StockHold = 'none' | 'reserved' | 'taken';

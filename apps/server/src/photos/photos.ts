@@ -2,7 +2,7 @@ import { LIMITS } from '@errand/core';
 import type { Reader } from '../db/database';
 import type { Tables } from '../db/tables';
 import { newId } from '../db/values';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { Refusal, invalidField } from '../http/refusal';
 

@@ -2,7 +2,7 @@ import { LIMITS, idParamsSchema } from '@errand/core';
 import multipart from '@fastify/multipart';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { identify } from '../accounts/sessions';
+import { identify } from '../people/sessions';
 import type { Api } from '../http/api';
 import { commitOnce } from '../http/once';
 import { Refusal, found, invalidField } from '../http/refusal';

@@ -1,5 +1,5 @@
 import { SANDBOX_CARDS } from '@errand/core';
-import type { ChargeRequest, Verdict } from '../payments/gateway';
+import type { ChargeRequest, Verdict } from '../ports/gateway';
 import { startLocalServer } from './localServer';
 
 /** `lose_request` and `refuse` act before the gateway does its work, the others after it. */

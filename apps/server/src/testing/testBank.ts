@@ -1,4 +1,4 @@
-import type { CardGateway, ChargeRequest, Verdict } from '../payments/gateway';
+import type { CardGateway, ChargeRequest, Verdict } from '../ports/gateway';
 
 export type BankMood = 'charge' | 'decline' | 'loseReply' | 'loseRequest' | 'askBank';
 

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expireOverdueOrders } from '../orders/ending';
-import { checkPendingCharges } from '../payments/verdicts';
+import { checkPendingCharges } from '../paying/verdicts';
 import type { Services } from '../services';
 import { prune } from './prune';
 

@@ -1,5 +1,5 @@
 import { CITY_CENTRE, METRES_PER_DEGREE, foldText, type LatLng, type Place } from '@errand/core';
-import type { City } from '../city';
+import type { City } from '../../ports/city';
 import { locateHouse, splitHouseNumber } from './houseNumbers';
 import type { PlaceRecord } from './placeRecord';
 import { bestPossibleMatch, textMatch } from './textMatch';

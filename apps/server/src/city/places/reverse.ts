@@ -1,5 +1,5 @@
 import { flatDistanceM, type LatLng, type Place } from '@errand/core';
-import type { City } from '../city';
+import type { City } from '../../ports/city';
 import { boxAround, indexBoxes } from '../geometry';
 import type { PlaceRecord } from './placeRecord';
 

@@ -1,6 +1,6 @@
 import { encodePolyline, straightRoute, type LatLng, type Route } from '@errand/core';
 import Flatbush from 'flatbush';
-import type { City } from '../city';
+import type { City } from '../../ports/city';
 import { pointAt } from '../geometry';
 import { nearestLineIn, type LinePosition } from '../nearestLine';
 import { BEACONS, SNAP_REACH_M, isBackwards, linkLine, linkOf, reversed, type Network } from './network';

@@ -1,16 +1,11 @@
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import Flatbush from 'flatbush';
 import GeoJSONVT from 'geojson-vt';
+import type { TileAddress } from '../../ports/city';
 import { pointsOf, type Bbox } from '../geometry';
 import { addTo } from '../lists';
 import type { Shape } from './shape';
 import { lookOf, partsOf, type ShapeTable } from './shapeTable';
-
-export interface TileAddress {
-  z: number;
-  x: number;
-  y: number;
-}
 
 const EXTENT = 4096;
 /** In tile units. Wide roads and labels reach into the next tile. */

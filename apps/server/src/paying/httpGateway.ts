@@ -2,7 +2,7 @@ import { CARD_ERRORS } from '@errand/core';
 import * as z from 'zod';
 import { callEndpoint } from '../http/outbound';
 import type { Endpoint } from '../http/outbound';
-import type { CardGateway, Verdict } from './gateway';
+import type { CardGateway, Verdict } from '../ports/gateway';
 
 const printable = z.string().regex(/^[!-~]{1,2000}$/);
 const webAddress = printable.regex(/^https?:\/\//i).refine(URL.canParse);

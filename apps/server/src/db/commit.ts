@@ -1,8 +1,11 @@
 import type { UserEvent } from '@errand/core';
-import type { Transaction } from '../db/database';
-import { prepared } from '../db/prepared';
-import type { Tables } from '../db/tables';
-import type { Parts } from '../services';
+import type { Database, Transaction } from './database';
+import { prepared } from './prepared';
+import type { Tables } from './tables';
+
+export interface Clock {
+  now(): number;
+}
 
 type EventDetail = Omit<UserEvent, 'seq' | 'at'>;
 
@@ -46,7 +49,7 @@ async function publish(change: Change, outgoing: Map<string, EventDetail[]>): Pr
 }
 
 export function commit<Result>(
-  { db, clock }: Pick<Parts, 'db' | 'clock'>,
+  { db, clock }: { db: Database; clock: Clock },
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
   return db.transact(async (transaction) => {

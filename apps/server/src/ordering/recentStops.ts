@@ -1,7 +1,7 @@
 import { sellsCatalogueGoods } from '@errand/core';
 import type { RecentStop } from '@errand/core';
 import type { Reader } from '../db/database';
-import { parseOrder } from './store';
+import { parseOrder } from '../orders/store';
 
 const ORDERS_READ = 30;
 const STOPS_OFFERED = 12;

@@ -1,11 +1,11 @@
 import type { PageQuery, Wallet, WalletTxn } from '@errand/core';
-import { readUser } from '../accounts/users';
+import { readUser } from '../people/users';
 import type { Reader } from '../db/database';
 import { newestFirst } from '../db/paging';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { isoTime, newId } from '../db/values';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import { Refusal } from '../http/refusal';
 
 type WalletChange = Pick<WalletTxn, 'userId' | 'kind' | 'amount' | 'ref'> &

@@ -19,16 +19,16 @@ import type { Api } from '../http/api';
 import { commitOnce, committedResult } from '../http/once';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { actAndShow } from './acting';
-import { cancelOrder } from './ending';
-import { listOrders } from './listing';
-import { requireParty } from './parties';
+import { actAndShow } from '../orders/acting';
+import { cancelOrder } from '../orders/ending';
+import { listOrders } from '../orders/listing';
+import { requireParty } from '../orders/parties';
 import { placeOrder } from './placing';
-import { showOrder } from './present';
-import { reportProblem, resolveProblems } from './problems';
-import { priceAhead, priceRequest } from './quoting';
+import { showOrder } from '../orders/present';
+import { reportProblem, resolveProblems } from '../orders/problems';
+import { priceAhead, priceRequest } from '../orders/quoting';
 import { recentStops } from './recentStops';
-import { changeOrder } from './store';
+import { changeOrder } from '../orders/store';
 
 export function orderRoutes(api: Api, services: Services): void {
   const params = idParamsSchema;

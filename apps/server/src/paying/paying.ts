@@ -1,7 +1,7 @@
 import type { CardInput, ParsedPaymentRequest, PaymentResult } from '@errand/core';
 import type { FastifyRequest } from 'fastify';
-import { lockUser } from '../accounts/users';
-import type { Change } from '../events/change';
+import { lockUser } from '../people/users';
+import type { Change } from '../db/commit';
 import { commitOnce } from '../http/once';
 import { Refusal } from '../http/refusal';
 import { holdStock } from '../orders/goods';
@@ -11,7 +11,7 @@ import { priceAhead } from '../orders/quoting';
 import { changeOrder } from '../orders/store';
 import type { Services } from '../services';
 import { openCharge, readCharge, resultOf, withoutCardSecrets } from './charges';
-import type { ChargeRequest } from './gateway';
+import type { ChargeRequest } from '../ports/gateway';
 import { amountOwed, applyPayment, prepareDraft, priceAsCash, requireOwing } from './orderPayment';
 import { submitCharge } from './verdicts';
 import { changeWallet } from './wallet';

@@ -1,9 +1,9 @@
 import { PAYMENT_METHODS, configSchema, okSchema } from '@errand/core';
-import { signInMethods } from '../accounts/codePolicy';
+import { signInMethods } from '../ports/codePolicy';
 import { activeAreas } from '../areas/areas';
 import type { Services } from '../services';
-import { OK, originOf } from './api';
-import type { Api } from './api';
+import { OK, originOf } from '../http/api';
+import type { Api } from '../http/api';
 
 export function statusRoutes(api: Api, services: Services): void {
   const { db, city, codes, gateway, sample } = services;

@@ -1,19 +1,19 @@
 import { LIMITS, TIMINGS } from '@errand/core';
 import type { ParsedOrderRequest } from '@errand/core';
 import { sql } from 'kysely';
-import { lockUser, phoneToCall } from '../accounts/users';
+import { lockUser, phoneToCall } from '../people/users';
 import { prepared } from '../db/prepared';
 import { isoTime, newId } from '../db/values';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import { Refusal } from '../http/refusal';
 import { attachPhoto } from '../photos/photos';
 import { randomToken } from '../secrets';
 import type { Services } from '../services';
-import { moveOrder } from './moves';
-import { orderParts, requireAgreed } from './quoting';
-import type { Pricing } from './quoting';
-import { addOrder } from './store';
-import type { OrderRecord } from './store';
+import { moveOrder } from '../orders/moves';
+import { orderParts, requireAgreed } from '../orders/quoting';
+import type { Pricing } from '../orders/quoting';
+import { addOrder } from '../orders/store';
+import type { OrderRecord } from '../orders/store';
 
 // Literals let the database see that its partial indexes apply.
 const selectOpen = prepared((db, { customerId }: { customerId: string }) => {

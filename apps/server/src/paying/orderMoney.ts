@@ -1,8 +1,8 @@
 import { netPaid } from '@errand/core';
 import type { PaymentMethod, ReceiptLine } from '@errand/core';
-import { readUser } from '../accounts/users';
+import { readUser } from '../people/users';
 import { isoTime } from '../db/values';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import type { OrderRecord } from '../orders/store';
 import { changeWallet } from './wallet';
 

@@ -1,5 +1,10 @@
 import type { LatLng, Place, Route } from '@errand/core';
-import type { TileAddress } from './tiles/tileMaker';
+
+export interface TileAddress {
+  z: number;
+  x: number;
+  y: number;
+}
 
 /** What the server knows of the city's ground. Every answer comes from memory. */
 export interface City {

@@ -11,7 +11,7 @@ import {
   walletSchema,
 } from '@errand/core';
 import { newestFirst } from '../db/paging';
-import { commit } from '../events/change';
+import { commit } from '../db/commit';
 import { OK } from '../http/api';
 import type { Api } from '../http/api';
 import { found } from '../http/refusal';

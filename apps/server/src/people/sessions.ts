@@ -1,7 +1,7 @@
 import { TIMINGS } from '@errand/core';
 import { prepared } from '../db/prepared';
-import { commit } from '../events/change';
-import type { Change } from '../events/change';
+import { commit } from '../db/commit';
+import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { digest, randomToken } from '../secrets';
 import type { Services } from '../services';

@@ -5,9 +5,9 @@ import type { Reader } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { isoTime, newId, optionalIsoTime } from '../db/values';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import { Refusal, found } from '../http/refusal';
-import type { SignInMethod } from './codePolicy';
+import type { SignInMethod } from '../ports/codePolicy';
 
 export type UserRow = Tables['users'];
 

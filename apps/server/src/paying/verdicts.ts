@@ -1,16 +1,16 @@
 import { LIMITS } from '@errand/core';
 import type { CardError } from '@errand/core';
-import { holdUser } from '../accounts/users';
+import { holdUser } from '../people/users';
 import { newId } from '../db/values';
-import { commit } from '../events/change';
-import type { Change } from '../events/change';
+import { commit } from '../db/commit';
+import type { Change } from '../db/commit';
 import { holdStock } from '../orders/goods';
 import { tell } from '../orders/parties';
 import { changeOrder } from '../orders/store';
 import type { Services } from '../services';
 import { IN_FLIGHT_MS } from './charges';
 import type { ChargeRow } from './charges';
-import type { CardGateway, ChargeRequest, Verdict } from './gateway';
+import type { CardGateway, ChargeRequest, Verdict } from '../ports/gateway';
 import { applyPayment } from './orderPayment';
 import { changeWallet } from './wallet';
 

@@ -7,17 +7,17 @@ import {
   thanksRequestSchema,
 } from '@errand/core';
 import * as z from 'zod';
-import { commit } from '../events/change';
+import { commit } from '../db/commit';
 import { OK } from '../http/api';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { randomToken } from '../secrets';
 import type { Services } from '../services';
-import { actOnOrder } from './acting';
-import { requireParty, tell } from './parties';
-import { linkUrl } from './present';
-import { orderByLink, receiverView } from './receiverView';
-import { changeOrder } from './store';
+import { actOnOrder } from '../orders/acting';
+import { requireParty, tell } from '../orders/parties';
+import { linkUrl } from '../orders/present';
+import { orderByLink, receiverView } from '../orders/receiverView';
+import { changeOrder } from '../orders/store';
 
 export function linkRoutes(api: Api, services: Services): void {
   const tokenParams = z.object({ token: idField });

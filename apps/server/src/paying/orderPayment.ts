@@ -1,6 +1,6 @@
 import { orderRequestSchema, sellsCatalogueGoods } from '@errand/core';
 import type { ParsedPaymentRequest, PaymentMethod } from '@errand/core';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { InvalidInput, Refusal } from '../http/refusal';
 import { catalogueGoods } from '../orders/goods';

@@ -3,10 +3,10 @@ import type { CardInput, Charge, PaymentResult } from '@errand/core';
 import type { Reader } from '../db/database';
 import type { Tables } from '../db/tables';
 import { flag, newId } from '../db/values';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import { Refusal, found, invalidField } from '../http/refusal';
-import { GATEWAY_TIMEOUT_MS } from './gateway';
-import type { ChargeRequest } from './gateway';
+import { GATEWAY_TIMEOUT_MS } from '../ports/gateway';
+import type { ChargeRequest } from '../ports/gateway';
 
 export type ChargeRow = Tables['charges'];
 

@@ -8,7 +8,7 @@ import {
 import type { NamedSettlement, SettlementReturn } from '@errand/core';
 import { newestFirst } from '../db/paging';
 import { addCourierEntry } from '../dispatch/courierAccount';
-import type { Change } from '../events/change';
+import type { Change } from '../db/commit';
 import type { Api } from '../http/api';
 import { Refusal, found, invalidField } from '../http/refusal';
 import { actOnOrder } from '../orders/acting';
