@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatPhone, parsePhone } from './phone';
+import { formatPhone, parseContactPhone, parsePhone } from './phone';
 
 test.each([
   '0844666531',
@@ -36,4 +36,17 @@ test('a number is the same however its start is written, and reads back as it is
     }),
     { seed: 2 },
   );
+});
+
+test.each([
+  ['+1 415 555 0123', '+14155550123'],
+  ['+44 (0) 20 7946 0958', '+442079460958'],
+  ['+84 (0) 905 550 142', '+84905550142'],
+  ['0905 550 142', '+84905550142'],
+  ['+84 905', undefined],
+  ['+1 415', undefined],
+  ['+0 415 555 0123', undefined],
+])('the contact %s is %s, also as it is shown', (typed, e164) => {
+  expect(parseContactPhone(typed)).toBe(e164);
+  expect(parseContactPhone(formatPhone(e164 ?? ''))).toBe(e164);
 });

@@ -1,18 +1,12 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Reader } from '../db/database';
 import { ProductIndex } from './productIndex';
-import { readRevisions } from './revision';
-import type { Revisions } from './revision';
+import { readRevision } from './revision';
 import { INDEXED_COLUMNS } from './terms';
 
 const PRODUCTS_AT_ONCE = 500;
 /** More changes than this are quicker to index afresh, and in steps that hold up no other request. */
 const MOST_CHANGES = 500;
-
-interface CurrentIndex {
-  index: ProductIndex;
-  revisions: Revisions;
-}
 
 async function indexAll(reader: Reader): Promise<ProductIndex> {
   const index = new ProductIndex();
@@ -30,7 +24,7 @@ async function indexAll(reader: Reader): Promise<ProductIndex> {
 }
 
 /** Returns a function that gives this process's index, holding every change that any process has committed. */
-export function followCatalogue(reader: Reader): () => Promise<CurrentIndex> {
+export function followCatalogue(reader: Reader): () => Promise<ProductIndex> {
   let known: { index: ProductIndex; revision: number } | undefined;
   let catchingUp: Promise<void> | undefined;
 
@@ -56,11 +50,10 @@ export function followCatalogue(reader: Reader): () => Promise<CurrentIndex> {
   }
 
   return async () => {
-    const revisions = await readRevisions(reader);
-    const revision = revisions.catalogueRevision;
+    const revision = await readRevision(reader);
     while (!known || known.revision < revision) {
       await (catchingUp ??= catchUp(revision).finally(() => (catchingUp = undefined)));
     }
-    return { index: known.index, revisions };
+    return known.index;
   };
 }

@@ -44,14 +44,13 @@ export async function addProduct(
   operatorId: string,
   { description = '', tags = [], photos = [], giftable, ...fields }: ProductFields,
 ): Promise<string> {
-  const revision = await nextRevision(transaction, 'catalogueRevision');
+  const revision = await nextRevision(transaction);
   await checkSupplier(transaction, fields.supplierId);
   const row = {
     ...fields,
     id: newId(),
     description,
     reserved: 0,
-    stockRevision: 0,
     tags: tidyTags(tags),
     photos: await publishPhotos(transaction, operatorId, photos),
     giftable: flag(giftable),
@@ -68,7 +67,7 @@ export async function changeProduct(
   { tags, photos, giftable, ...fields }: Partial<ProductFields>,
 ): Promise<void> {
   const { sql, lock } = transaction;
-  const revision = await nextRevision(transaction, 'catalogueRevision');
+  const revision = await nextRevision(transaction);
   const held = sql.selectFrom('products').select('reserved').where('id', '=', id);
   await lock(() => held);
   const { reserved } = found(await held.executeTakeFirst());

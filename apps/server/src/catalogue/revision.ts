@@ -1,41 +1,28 @@
 import { sql } from 'kysely';
-import type { AliasedExpression } from 'kysely';
 import type { Reader, Transaction } from '../db/database';
 import { prepared } from '../db/prepared';
 
-/** Counters that tell every process when what it keeps in memory is behind. */
-export interface Revisions {
-  /** Raised when an operator writes a product or a supplier. */
-  catalogueRevision: number;
-  /** Raised when an order moves stock. */
-  stockRevision: number;
-}
+/** Raised when an operator writes a product or a supplier, to tell every process that its index is behind. */
+const KEY = 'catalogueRevision';
 
-const raise = prepared((db, { key }: { key: keyof Revisions }) =>
+const raise = prepared((db) =>
   db
     .insertInto('meta')
-    .values({ key, value: '1' })
+    .values({ key: KEY, value: '1' })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({ value: sql`cast(cast(meta.value as bigint) + 1 as text)` }),
     )
     .returning('value'),
 );
-const selectRevisions = prepared((db) => {
-  const counter = <Key extends keyof Revisions>(key: Key): AliasedExpression<string, Key> =>
-    db.selectFrom('meta').select('value').where('key', '=', key).$asScalar().as(key);
-  return db.selectNoFrom([counter('catalogueRevision'), counter('stockRevision')]);
-});
+const selectRevision = prepared((db) => db.selectFrom('meta').select('value').where('key', '=', KEY));
 
 /** The counter stays locked, so its revisions commit in order. */
-export async function nextRevision(transaction: Transaction, key: keyof Revisions): Promise<number> {
-  const [counter] = await raise(transaction.sql, { key });
+export async function nextRevision(transaction: Transaction): Promise<number> {
+  const [counter] = await raise(transaction.sql, {});
   return Number(counter?.value);
 }
 
-export async function readRevisions(reader: Reader): Promise<Revisions> {
-  const [row] = await selectRevisions(reader, {});
-  return {
-    catalogueRevision: Number(row?.catalogueRevision ?? 0),
-    stockRevision: Number(row?.stockRevision ?? 0),
-  };
+export async function readRevision(reader: Reader): Promise<number> {
+  const [counter] = await selectRevision(reader, {});
+  return Number(counter?.value ?? 0);
 }

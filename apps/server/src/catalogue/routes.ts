@@ -1,17 +1,14 @@
 import { idParamsSchema, pageSchema, productQuerySchema, productSchema } from '@errand/core';
-import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import type { Api } from '../http/api';
 import { found } from '../http/refusal';
 import type { Services } from '../services';
 import { followCatalogue } from './currentIndex';
-import { productPages } from './pages';
 import { presentProduct, selectListed } from './products';
 
 export function catalogueRoutes(api: Api, services: Services): void {
   const config = { access: 'user' } as const;
   const currentIndex = followCatalogue(services.db.read);
-  const pageOf = productPages(services.db.read);
 
   // A large catalogue takes seconds to index, so that starts before the first search.
   api.addHook('onListen', async () => {
@@ -30,12 +27,11 @@ export function catalogueRoutes(api: Api, services: Services): void {
         response: { 200: pageSchema(productSchema) },
       },
     },
-    async ({ query }, reply) => {
-      const { index, revisions } = await currentIndex();
-      // Fastify sends a buffer as it is, which the reply's type does not allow for.
-      return (reply as FastifyReply)
-        .type('application/json; charset=utf-8')
-        .send(await pageOf(index.search(query), revisions));
+    async ({ query }) => {
+      const { items: ids, nextCursor } = (await currentIndex()).search(query);
+      const rows = ids.length > 0 ? await selectListed(services.db.read, { ids }) : [];
+      rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+      return { items: rows.map(presentProduct), nextCursor };
     },
   );
 
@@ -60,6 +56,6 @@ export function catalogueRoutes(api: Api, services: Services): void {
         response: { 200: z.object({ items: z.array(z.string()) }) },
       },
     },
-    async () => ({ items: (await currentIndex()).index.tags() }),
+    async () => ({ items: (await currentIndex()).tags() }),
   );
 }

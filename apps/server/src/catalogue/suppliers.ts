@@ -13,7 +13,7 @@ export function presentSupplier(row: Tables['suppliers']): Supplier {
 }
 
 export async function addSupplier(transaction: Transaction, fields: SupplierFields): Promise<string> {
-  await nextRevision(transaction, 'catalogueRevision');
+  await nextRevision(transaction);
   const row = { ...fields, id: newId(), approved: flag(fields.approved), suspended: flag(fields.suspended) };
   await transaction.sql.insertInto('suppliers').values(row).execute();
   return row.id;
@@ -24,7 +24,7 @@ export async function changeSupplier(
   id: string,
   patch: Partial<SupplierFields>,
 ): Promise<Supplier> {
-  await nextRevision(transaction, 'catalogueRevision');
+  await nextRevision(transaction);
   const changed = await transaction.sql
     .updateTable('suppliers')
     .set({ ...patch, id, approved: optionalFlag(patch.approved), suspended: optionalFlag(patch.suspended) })

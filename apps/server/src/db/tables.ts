@@ -73,7 +73,6 @@ export interface Tables {
     /** The catalogue's revision when an operator last wrote this product. */
     revision: number;
     /** The stock's revision when an order last moved it. */
-    stockRevision: number;
   };
   /** `record` is the order. The other columns repeat what it is looked up by. */
   orders: {

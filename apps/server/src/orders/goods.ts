@@ -1,5 +1,4 @@
 import type { OrderItem, OrderType, StopRequest } from '@errand/core';
-import { nextRevision } from '../catalogue/revision';
 import type { Reader } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Change } from '../db/commit';
@@ -20,14 +19,10 @@ const selectForSale = prepared((sql, { ids }: { ids: string[] }) =>
 );
 
 const moveStock = prepared(
-  (
-    sql,
-    move: { productId: string; taken: number; reserved: number; needed: number; stockRevision: number },
-  ) =>
+  (sql, move: { productId: string; taken: number; reserved: number; needed: number }) =>
     sql
       .updateTable('products')
       .set((eb) => ({ stock: eb('stock', '-', move.taken), reserved: eb('reserved', '+', move.reserved) }))
-      .set({ stockRevision: move.stockRevision })
       .where('id', '=', move.productId)
       .where((eb) => eb(eb('stock', '-', eb.ref('reserved')), '>=', move.needed))
       .returning('id'),
@@ -73,7 +68,6 @@ export async function holdStock(change: Change, order: OrderRecord, hold: StockH
   if (held === hold) return;
   const step = (kind: StockHold): number => Number(hold === kind) - Number(held === kind);
   const lines = order.items.flatMap(({ productId, qty }) => (productId ? [{ productId, qty }] : []));
-  const stockRevision = lines.length > 0 ? await nextRevision(change, 'stockRevision') : 0;
 
   for (const { productId, qty } of lines.sort((a, b) => (a.productId < b.productId ? -1 : 1))) {
     const taken = step('taken') * qty;
@@ -83,7 +77,6 @@ export async function holdStock(change: Change, order: OrderRecord, hold: StockH
       taken,
       reserved,
       needed: taken + reserved,
-      stockRevision,
     });
     if (!changed) throw new Refusal('out_of_stock', { productId });
   }

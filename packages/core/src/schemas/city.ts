@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { idField, readOr, requiredTextField } from './fields';
+import { idField, pageSchema, readOr, requiredTextField } from './fields';
 
 export const latLngSchema = z.object({
   lat: z.number().min(-90).max(90),
@@ -23,8 +23,36 @@ export function formatLatLng({ lat, lng }: LatLng): string {
   return `${lat},${lng}`;
 }
 
-export const placeSchema = latLngSchema.extend({ name: z.string(), address: z.string() });
+/** The map has that place or number; the pin lies between known numbers; or only the street or area is known. */
+export const precisionSchema = z.enum(['exact', 'estimated', 'street']);
+export type Precision = z.output<typeof precisionSchema>;
+
+export const placeSchema = latLngSchema.extend({
+  name: z.string(),
+  address: z.string(),
+  precision: precisionSchema,
+});
 export type Place = z.output<typeof placeSchema>;
+
+/** What a text holds besides its address. */
+export const pastedSchema = z.object({
+  contactName: z.string().optional(),
+  contactPhone: z.string().optional(),
+  amount: z.int().optional(),
+  directions: z.string().optional(),
+});
+export type Pasted = z.output<typeof pastedSchema>;
+
+export const MAX_PLACE_QUERY = 500;
+
+export const placeSearchSchema = pageSchema(placeSchema).extend({
+  pasted: pastedSchema.optional(),
+  /** The address in the text's own words, for when no item is right. Its pin is where the map should open. */
+  asTyped: placeSchema.optional(),
+  /** The text has a link that holds no position, such as a short one. No link is ever fetched. */
+  unreadLink: z.literal(true).optional(),
+});
+export type PlaceSearch = z.output<typeof placeSearchSchema>;
 
 export const routeSchema = z.object({
   distanceM: z.int(),

@@ -33,10 +33,16 @@ export function splitHouseNumber(text: string): TypedAddress | undefined {
 export function locateHouse(street: PlaceRecord, typed: TypedAddress): { place: Place; certainty: number } {
   const name = `${typed.isAlley ? 'Hẻm ' : ''}${typed.number} ${street.name}`;
   const found = (
-    { address, lat, lng }: Omit<Place, 'name'>,
+    { address, lat, lng }: Omit<House, 'number'>,
     certainty: number,
   ): { place: Place; certainty: number } => ({
-    place: { name, address, lat, lng },
+    place: {
+      name,
+      address,
+      lat,
+      lng,
+      precision: certainty === 1 ? 'exact' : certainty > 0 ? 'estimated' : 'street',
+    },
     certainty,
   });
   const houses = street.houses ?? [];

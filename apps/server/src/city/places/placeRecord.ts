@@ -1,11 +1,11 @@
 import type { Place } from '@errand/core';
 
 /** A known number on a street: a tagged building, or the mouth of the alley that bears that number. */
-export interface House extends Omit<Place, 'name'> {
+export interface House extends Omit<Place, 'name' | 'precision'> {
   number: string;
 }
 
-export interface PlaceRecord extends Place {
+export interface PlaceRecord extends Omit<Place, 'precision'> {
   role: 'spot' | 'street' | 'alley' | 'district' | 'stop';
   /** Other names: English, official, short, former. */
   aliases: string[];

@@ -81,6 +81,7 @@ test('a pin is named by its place, its house, its street, a place nearby, or its
   expect(city.reverse(at(580, 70))).toEqual({
     name: 'Chợ Hoa Sen',
     address: 'Lê Lợi, Phường Mẫu, Quận 1',
+    precision: 'exact',
     ...at(580, 70),
   });
   expect(city.reverse(at(403, 8))).toMatchObject({ name: '101 Lê Lợi', address: 'Phường Mẫu, Quận 1' });

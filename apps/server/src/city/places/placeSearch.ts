@@ -75,7 +75,10 @@ export function createPlaceSearch(table: WordTable): City['searchPlaces'] {
 
   /** A leading number may be a house number or part of a name ("7 Kỳ Quan"), so both readings compete. */
   function readings(query: string, near: LatLng): Scored<Place>[] {
-    const asName = shortlist(query, near);
+    const asName = shortlist(query, near).map(({ place, score }): Scored<Place> => ({
+      place: { ...place, precision: place.role === 'spot' || place.role === 'stop' ? 'exact' : 'street' },
+      score,
+    }));
     const typed = splitHouseNumber(query);
     if (!typed) return asName;
     const asAddress = shortlist(typed.street, near, true).map(({ place: street, score }) => {
@@ -90,9 +93,9 @@ export function createPlaceSearch(table: WordTable): City['searchPlaces'] {
     const results = new Map<string, Place>();
     for (const { place, score } of ranked) {
       if (results.size === RESULTS || score < ranked[0]!.score - SCORE_SPREAD) break;
-      const { name, address, lat, lng } = place;
+      const { name, address, lat, lng, precision } = place;
       const line = foldText(`${name} ${address}`);
-      if (!results.has(line)) results.set(line, { name, address, lat, lng });
+      if (!results.has(line)) results.set(line, { name, address, lat, lng, precision });
     }
     return [...results.values()];
   };

@@ -17,7 +17,7 @@ interface Surroundings {
 
 /** Names a pin by the place or house that it is on, else its street, else a place nearby, else its coordinates. */
 export function createReverse(records: PlaceRecord[], surroundings?: Surroundings): City['reverse'] {
-  const spots: (Place & { radiusM: number })[] = [
+  const spots: (Omit<Place, 'precision'> & { radiusM: number })[] = [
     ...records.filter((record) => record.radiusM > 0),
     ...records.flatMap(({ name, houses = [] }) =>
       houses.map(({ number, address, lat, lng }) => ({
@@ -32,7 +32,7 @@ export function createReverse(records: PlaceRecord[], surroundings?: Surrounding
   const index = indexBoxes(spots.map((spot) => boxAround(spot, 0)));
 
   return ({ lat, lng }) => {
-    const at = { lat, lng };
+    const at = { lat, lng, precision: 'exact' } as const;
     const nearest = index.neighbors(lng, lat, NEIGHBOURS).flatMap((position) => spots[position] ?? []);
     const under = nearest.find((spot) => flatDistanceM(at, spot) <= Math.min(spot.radiusM, WIDEST_RADIUS_M));
     if (under) return { name: under.name, address: under.address, ...at };
