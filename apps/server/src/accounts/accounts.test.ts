@@ -9,7 +9,8 @@ const DAY = 86_400_000;
 async function sendingCodes() {
   const sent: { to: string; code: string }[] = [];
   const world = await startWorld({
-    codes: { kind: 'sent', senders: { phone: async (to, code) => void sent.push({ to, code }) } },
+    codes: { kind: 'sent' },
+    senders: { phone: async ({ to, text }) => void sent.push({ to, code: text.slice(0, 6) }) },
   });
   const ask = (account: object = PHONE) => world.stranger.attempt('/auth/code', account);
   const verify = (code: string) => world.stranger.attempt('/auth/verify', { ...PHONE, code });

@@ -7,6 +7,7 @@ import { Refusal } from '../http/refusal';
 import { hasSignature, sign } from '../secrets';
 import type { Services } from '../services';
 import { allowAttempt } from './attempts';
+import { codeMessage } from './codeMessage';
 import type { Account } from '../people/users';
 
 const GUESSES_PER_CODE = 5;
@@ -42,7 +43,7 @@ export async function issueCode(
   lang: Lang,
   address: string,
 ): Promise<void> {
-  const { codes, secret } = services;
+  const { codes, secret, senders } = services;
   if (codes.kind === 'any') return;
   const code = codes.kind === 'fixed' ? codes.code : String(randomInt(1_000_000)).padStart(6, '0');
   const codeHash = sign(secret, `code ${account.value} ${code}`);
@@ -51,7 +52,7 @@ export async function issueCode(
     return;
   }
 
-  const send = codes.senders[account.method];
+  const send = senders[account.method];
   if (!send) throw new Refusal('sign_in_method_off');
   await commit(services, async (change) => {
     if (!(await storeCode(change, account, codeHash, TIMINGS.codeResendMs)))
@@ -61,7 +62,7 @@ export async function issueCode(
     if (!(await allowAttempt(change, `codes from ${address}`, SENDS_PER_ADDRESS)))
       throw new Refusal('rate_limited');
   });
-  await send(account.value, code, lang).catch(async (error: unknown) => {
+  await send(codeMessage(account.value, code, lang)).catch(async (error: unknown) => {
     services.reportError(error, 'sending a sign-in code');
     // A code that never left must not make the person wait for the next. It still counts towards the day's.
     await commit(services, ({ sql }) =>

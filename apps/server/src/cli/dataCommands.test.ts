@@ -18,7 +18,7 @@ import { DATABASE_FILE } from './installation';
 async function worldIn(folder: string) {
   const db = await openSqlite(join(folder, DATABASE_FILE));
   onTestFinished(db.close);
-  return startWorld({ db, codes: { kind: 'sent', senders: { email: async () => undefined } } });
+  return startWorld({ db, codes: { kind: 'sent' } });
 }
 
 async function installationWithHistory() {

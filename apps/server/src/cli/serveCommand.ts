@@ -1,5 +1,5 @@
-import type { CodePolicy } from '../ports/codePolicy';
-import { SEND_TIMEOUT_MS, mailSender, smsSender } from '../accounts/codeSenders';
+import type { Senders } from '../ports/senders';
+import { SEND_TIMEOUT_MS, mailSender, smsSender } from '../notices/senders';
 import { activeAreas } from '../areas/areas';
 import { GATEWAY_TIMEOUT_MS } from '../ports/gateway';
 import type { CardGateway } from '../ports/gateway';
@@ -11,12 +11,12 @@ import { serveSettingsSchema } from './serveSettings';
 import type { ServeSettings } from './serveSettings';
 import { readEnvironment } from './settings';
 
-function codesOf({ SMTP_URL, MAIL_FROM, SMS_URL, SMS_SECRET }: ServeSettings): CodePolicy {
+function sendersOf({ SMTP_URL, MAIL_FROM, SMS_URL, SMS_SECRET }: ServeSettings): Senders {
   const email = SMTP_URL && MAIL_FROM ? mailSender(SMTP_URL, MAIL_FROM) : undefined;
   const phone = SMS_URL
     ? smsSender({ url: SMS_URL, secret: SMS_SECRET, timeoutMs: SEND_TIMEOUT_MS })
     : undefined;
-  return { kind: 'sent', senders: { email, phone } };
+  return { email, phone };
 }
 
 function gatewayOf({ GATEWAY_URL: url, GATEWAY_SECRET: secret }: ServeSettings): CardGateway | undefined {
@@ -38,7 +38,8 @@ export async function runServe(): Promise<void> {
       db,
       city,
       clock: Date,
-      codes: codesOf(settings),
+      codes: { kind: 'sent' },
+      senders: sendersOf(settings),
       gateway: gatewayOf(settings),
       publicUrl: settings.PUBLIC_URL,
     },

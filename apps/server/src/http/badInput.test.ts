@@ -23,8 +23,7 @@ import type { World } from '../testing/world';
 
 /** A delivery's total, and so also the right amount of cash. */
 const AMOUNT = 35_000;
-const sendsNothing = async () => undefined;
-const codes = { kind: 'sent', senders: { phone: sendsNothing, email: sendsNothing } } as const;
+const codes = { kind: 'sent' } as const;
 
 /** A cancelled order on which its courier then claims to have taken cash. */
 async function disputedOrder(world: World) {

@@ -6,7 +6,7 @@ import { OK, originOf } from '../http/api';
 import type { Api } from '../http/api';
 
 export function statusRoutes(api: Api, services: Services): void {
-  const { db, city, codes, gateway, sample } = services;
+  const { db, city, codes, senders, gateway, sample } = services;
 
   api.get(
     '/health',
@@ -29,7 +29,7 @@ export function statusRoutes(api: Api, services: Services): void {
     async (request) => ({
       demo: sample !== undefined,
       paymentMethods: PAYMENT_METHODS.filter((method) => method !== 'card' || gateway),
-      signInMethods: signInMethods(codes),
+      signInMethods: signInMethods(codes, senders),
       areas: await activeAreas(db.read),
       hasStreets: city.hasStreets,
       publicUrl: originOf(services, request),

@@ -10,6 +10,7 @@ import type { AppOptions } from '../app';
 import type { CityService } from '../ports/city';
 import { openCity } from '../city/openCity';
 import { commit } from '../db/commit';
+import { recordMessages } from '../notices/recorder';
 import type { Parts } from '../services';
 import { runDueWork } from '../upkeep/timers';
 import { auditBooks } from './books';
@@ -28,12 +29,14 @@ const landmarkCity = openCity(undefined).then((city): CityService => ({
 export async function startWorld(parts: Partial<Parts> = {}, options: Partial<AppOptions> = {}) {
   let now = Date.UTC(2027, 0, 6, 3);
   const bank = new TestBank();
+  const { senders, messages } = recordMessages();
   const { server, services } = await buildApp(
     {
       db: parts.db ?? (await testDatabase()),
       clock: { now: () => now },
       city: await landmarkCity,
       codes: { kind: 'any' },
+      senders,
       gateway: bank,
       ...parts,
     },
@@ -90,6 +93,8 @@ export async function startWorld(parts: Partial<Parts> = {}, options: Partial<Ap
     server,
     services,
     bank,
+    /** Every SMS and mail sent so far. */
+    messages,
     stranger,
     operator,
     signIn,

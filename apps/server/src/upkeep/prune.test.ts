@@ -6,7 +6,7 @@ import { startWorld } from '../testing/world';
 import { prune } from './prune';
 
 it('removes each kind of row when its time is up, not before, and never the books', async () => {
-  const world = await startWorld({ codes: { kind: 'sent', senders: { email: async () => undefined } } });
+  const world = await startWorld({ codes: { kind: 'sent' } });
   await makeHistory(world);
   const idle = await world.courier();
   await idle.post('/couriers/location', { ...SHOP, at: new Date(world.now()).toISOString() });

@@ -2,12 +2,12 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { startLocalMail } from '../testing/localMail';
 import { startLocalServer } from '../testing/localServer';
 import { startWorld } from '../testing/world';
-import { mailSender, smsSender } from './codeSenders';
+import { mailSender, smsSender } from '../notices/senders';
 
 async function worldWith(senders) {
   let log = '';
   const logger = { base: null, timestamp: false, stream: { write: (line: string) => void (log += line) } };
-  const world = await startWorld({ codes: { kind: 'sent', senders } }, { logger });
+  const world = await startWorld({ codes: { kind: 'sent' }, senders }, { logger });
   const ask = (account: object, lang = 'en') =>
     world.stranger.call('POST', '/auth/code', account, { 'accept-language': lang });
   return { world, ask, log: () => log };

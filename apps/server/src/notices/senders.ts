@@ -1,0 +1,31 @@
+import { createTransport } from 'nodemailer';
+import { callEndpoint, isLoopback } from '../http/outbound';
+import type { Endpoint } from '../http/outbound';
+import type { Sender } from '../ports/senders';
+
+export const SEND_TIMEOUT_MS = 10_000;
+
+export function smsSender(endpoint: Endpoint): Sender {
+  return async ({ to, text }) => {
+    await callEndpoint(endpoint, { to, text });
+  };
+}
+
+export function mailSender(smtpUrl: string, from: string): Sender {
+  // Given a URL, nodemailer reads every other option from its query.
+  const url = new URL(smtpUrl);
+  if (!isLoopback(url)) url.searchParams.set('requireTLS', 'true');
+  for (const wait of ['dnsTimeout', 'connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+    url.searchParams.set(wait, String(SEND_TIMEOUT_MS));
+  }
+  const transport = createTransport(url.href);
+
+  return async ({ to, subject, text }) => {
+    await transport
+      .sendMail({ from, to: { name: '', address: to }, subject, text })
+      .catch((error: { code?: string; responseCode?: number }) => {
+        // The mail server's own words may quote the message.
+        throw new Error(`${url.host}: ${error.code} ${error.responseCode ?? ''}`.trim());
+      });
+  };
+}
