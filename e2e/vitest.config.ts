@@ -4,8 +4,11 @@ export default defineConfig({
   test: {
     root: import.meta.dirname,
     include: ['**/*.e2e.ts'],
-    // Each journey has a server and a browser of its own, which together want two cores.
-    maxWorkers: '50%',
+    globalSetup: '../scripts/test-setup.mjs',
+    setupFiles: 'support/each-file.ts',
+    // Journeys keep nothing in modules, so a worker need load Playwright only once.
+    isolate: false,
+    maxWorkers: '75%',
     testTimeout: 180_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },

@@ -25,4 +25,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '../../scripts/test-setup.mjs',
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

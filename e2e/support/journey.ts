@@ -1,8 +1,8 @@
-import { chromium } from 'playwright-core';
 import { expect, onTestFinished } from 'vitest';
 
 import type { Account } from './api';
-import { chromiumPath, PROJECT_ROOT, webBuild } from './paths';
+import { sharedBrowser } from './browser';
+import { PROJECT_ROOT, webBuild } from './paths';
 import { Person, type DeviceOptions } from './person';
 import { startStandIn, type StandIn } from './stand-in';
 
@@ -12,15 +12,14 @@ interface OpenOptions extends DeviceOptions {
   path?: string;
 }
 
+type Open = (options?: OpenOptions) => Promise<Person>;
+
 export interface Journey extends Omit<StandIn, 'stop'> {
-  open: (options?: OpenOptions) => Promise<Person>;
+  open: Open;
 }
 
-/** Call inside a test. Starts a fresh stand-in and a browser, and ends both with the test. */
-export async function startJourney(settings: Record<string, string> = {}): Promise<Journey> {
-  const { stop, ...standIn } = await startStandIn(PROJECT_ROOT, { WEB_DIR: webBuild(), ...settings });
-  onTestFinished(stop);
-  const browser = await chromium.launch({ executablePath: chromiumPath() });
+/** Call inside a test. Opens the app of any running server, such as `errand serve`, until the test ends. */
+export function visitorsOf(url: string): Open {
   const people: Person[] = [];
 
   onTestFinished(async ({ task }) => {
@@ -28,16 +27,24 @@ export async function startJourney(settings: Record<string, string> = {}): Promi
       const name = task.name.replace(/\W+/g, '-').slice(0, 40);
       await Promise.allSettled(people.map((person, index) => person.screenshot(`failed-${name}-${index}`)));
     }
-    await browser.close();
+    await Promise.all(people.map(({ page }) => page.context().close()));
     expect(people.flatMap((person) => person.crashes)).toEqual([]);
   });
 
-  async function open({ as, path = '/', ...device }: OpenOptions = {}): Promise<Person> {
-    const person = await Person.create(browser, standIn.url, device, as);
+  return async ({ as, path = '/', ...device } = {}) => {
+    const person = await Person.create(await sharedBrowser(), url, device, as);
     people.push(person);
     await person.page.goto(path);
     return person;
-  }
+  };
+}
 
-  return { ...standIn, open };
+/** Call inside a test. Starts a fresh stand-in, and ends it with the test. */
+export async function startJourney(settings: Record<string, string> = {}): Promise<Journey> {
+  const [{ stop, ...standIn }] = await Promise.all([
+    startStandIn(PROJECT_ROOT, { WEB_DIR: webBuild(), ...settings }),
+    sharedBrowser(),
+  ]);
+  onTestFinished(stop);
+  return { ...standIn, open: visitorsOf(standIn.url) };
 }

@@ -10,8 +10,12 @@ export function webBuild(): string {
   throw new Error(`There is no web build in ${folder}. Run npm run build, or set WEB_DIR.`);
 }
 
+/** The headless shell comes first: it makes no window for each person, which saves a quarter of the work. */
 export function chromiumPath(): string {
-  const onPath = (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, 'chromium'));
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const onPath = ['chromium-headless-shell', 'chromium'].flatMap((name) =>
+    folders.map((folder) => join(folder, name)),
+  );
   const path = process.env.CHROMIUM_PATH ?? onPath.find((candidate) => existsSync(candidate));
   if (path) return path;
   throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');

@@ -1,7 +1,5 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { Api } from './api';
 
@@ -14,60 +12,41 @@ export interface StandIn {
 }
 
 const START_TIMEOUT_MS = 60_000;
+const ADDRESS = /is at (http:\/\/127\.0\.0\.1:\d+)\./;
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
-
-/** Runs `errand stand-in` from source, in a process of its own with a fresh database. */
+/**
+ * Runs the built `errand stand-in` in a process of its own, with a fresh database: in memory, or on the
+ * PostgreSQL server of TEST_DATABASE_URL.
+ */
 export async function startStandIn(
   projectRoot: string,
   settings: Record<string, string> = {},
 ): Promise<StandIn> {
-  const port = await freePort();
-  const url = `http://127.0.0.1:${port}`;
-  const server = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'apps/server/src/cli/main.ts', 'stand-in', '--no-limits'],
-    {
-      cwd: projectRoot,
-      env: {
-        ...process.env,
-        DATABASE_URL: undefined,
-        CITY_OSM_FILE: undefined,
-        PUBLIC_URL: undefined,
-        HOST: undefined,
-        PORT: String(port),
-        ...settings,
-      },
-    },
-  );
-  let output = '';
-  for (const stream of [server.stdout, server.stderr]) stream.on('data', (text) => (output += text));
-  const exited = once(server, 'exit');
-  const api = new Api(url, projectRoot);
+  const env = { PATH: process.env.PATH, PORT: '0', DATABASE_URL: process.env.TEST_DATABASE_URL, ...settings };
+  const server = spawn(process.execPath, ['dist/errand.js', 'stand-in', '--no-limits'], {
+    cwd: projectRoot,
+    env,
+  });
+  const closed = once(server, 'close');
 
   async function stop(): Promise<void> {
-    server.kill('SIGKILL');
-    await exited;
+    // Only an orderly stop drops its PostgreSQL database.
+    server.kill(env.DATABASE_URL ? 'SIGTERM' : 'SIGKILL');
+    await closed;
   }
 
-  const giveUpAt = Date.now() + START_TIMEOUT_MS;
-  while (
-    !(await api.get('/health').then(
-      () => true,
-      () => false,
-    ))
-  ) {
-    if (server.exitCode !== null || Date.now() > giveUpAt) {
-      await stop();
-      throw new Error(`The stand-in did not start:\n${output}`);
+  const giveUp = setTimeout(() => server.kill('SIGKILL'), START_TIMEOUT_MS);
+  const url = await new Promise<string>((resolve, reject) => {
+    let output = '';
+    for (const stream of [server.stdout, server.stderr]) {
+      stream.on('data', (text) => {
+        const address = ADDRESS.exec((output += text))?.[1];
+        if (address) resolve(address);
+      });
     }
-    await sleep(100);
-  }
+    closed.then(() => reject(new Error(`The stand-in did not start:\n${output}`)), reject);
+  }).finally(() => clearTimeout(giveUp));
+
+  const api = new Api(url, projectRoot);
   return { url, api, stop, advanceClock: (advanceMs) => api.post('/test/clock', { advanceMs }) };
 }
