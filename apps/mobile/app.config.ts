@@ -68,7 +68,7 @@ const config: ExpoConfig = {
     ],
     'react-native-edge-to-edge',
   ],
-  experiments: { typedRoutes: true },
+  experiments: { typedRoutes: true, reactCompiler: true },
 };
 
 export default config;

@@ -2,5 +2,5 @@
 import './styles/unistyles';
 import './lib/i18n';
 // The system can wake the app for a position without showing any screen.
-import './lib/background-positions';
+import './components/courier/background-positions';
 import 'expo-router/entry';

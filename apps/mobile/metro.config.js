@@ -5,9 +5,6 @@ const config = getDefaultConfig(__dirname);
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
 config.resolver.sourceExts.push('po');
 
-const STYLED_ELEMENT =
-  /^react-native-unistyles\/components\/native\/(KeyboardAvoidingView|Pressable|ScrollView|Text|TextInput|View)$/;
-
 config.resolver.resolveRequest = (context, name, platform) => {
   // zod's messages in some fifty languages are never shown: @errand/core words every fault.
   if (/\/locales\/index\.c?js$/.test(name) && /node_modules[\\/]zod[\\/]/.test(context.originModulePath)) {
@@ -17,9 +14,6 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (name === '@tanstack/query-core') {
     const originModulePath = require.resolve('@tanstack/react-query');
     return context.resolveRequest({ ...context, originModulePath }, name, platform);
-  }
-  if (platform === 'web' && STYLED_ELEMENT.test(name)) {
-    return { type: 'sourceFile', filePath: require.resolve('./styles/elements.web.tsx') };
   }
   return context.resolveRequest(context, name, platform);
 };

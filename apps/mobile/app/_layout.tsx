@@ -1,2 +1,2 @@
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
-export { AppShell as default } from '@/components/navigation/AppShell';
+export { AppShell as default } from '@/components/shell/AppShell';

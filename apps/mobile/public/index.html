@@ -46,42 +46,12 @@
           animation: none;
         }
       }
-      .view,
-      .text {
-        position: relative;
-        box-sizing: border-box;
-        border: 0 solid black;
-      }
-      .view {
-        display: flex;
-        flex-direction: column;
-        flex-shrink: 0;
-        align-content: flex-start;
-        min-width: 0;
-        min-height: 0;
-        z-index: 0;
-      }
-      .text {
-        display: inline;
-        font:
-          14px -apple-system,
-          BlinkMacSystemFont,
-          'Segoe UI',
-          Roboto,
-          Helvetica,
-          Arial,
-          sans-serif;
-        text-align: start;
-        white-space: pre-wrap;
-        overflow-wrap: break-word;
-      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #151718;
         }
       }
     </style>
-    <style id="unistyles-web" type="text/plain"></style>
   </head>
   <body>
     <noscript>Errand cần JavaScript. Errand needs JavaScript.</noscript>

@@ -8,16 +8,18 @@ import { onUserChange, useSession } from './session';
 
 interface Options<State> {
   name: string;
-  version: number;
   /** Plain JSON data. Write the store's actions as functions beside it. */
   initial: State;
-  /** Without it, what another version saved is dropped. */
-  migrate?: (saved: unknown, version: number) => State;
   /** An expired session always keeps the data; signing out erases it unless this is set. */
   keepOnSignOut?: boolean;
   /** Removes what the data refers to, such as files, when signing out erases it. */
   onErase?: (state: State) => void;
 }
+
+/** A store past its first version must say how to read what earlier ones saved. */
+type Migration<State> =
+  | { version: 1; migrate?: undefined }
+  | { version: number; migrate: (saved: unknown, version: number) => State };
 
 /** When a browser's storage is full, the cache gives way: it can be loaded again, and what a user made cannot. */
 function save(key: string, value: string): void {
@@ -55,10 +57,10 @@ export function createUserStore<State extends object>({
   name,
   version,
   initial,
-  migrate = () => initial,
+  migrate,
   keepOnSignOut,
   onErase,
-}: Options<State>): UseBoundStore<StoreApi<State>> {
+}: Options<State> & Migration<State>): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist(() => initial, {
       name,

@@ -1,1 +1,1 @@
-export { RoleHome as default } from '@/components/navigation/RoleHome';
+export { RoleHome as default } from '@/components/shell/role-tabs';

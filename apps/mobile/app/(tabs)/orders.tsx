@@ -1,1 +1,1 @@
-export { OrdersScreen as default } from '@/components/orders/OrdersScreen';
+export { RoleOrders as default } from '@/components/shell/role-tabs';

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import { useConfig } from '@/api/config';
+import { LanguageSwitch } from '@/components/shared/person/LanguageSwitch';
 import { Banner } from '@/components/ui/Banner';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +13,6 @@ import { Heading, Text } from '@/components/ui/Text';
 import { useSession } from '@/stores/session';
 
 import { ContactForm } from './ContactForm';
-import { LanguageSwitch } from './LanguageSwitch';
 import { SampleAccounts } from './SampleAccounts';
 import { WelcomeArt } from './WelcomeArt';
 

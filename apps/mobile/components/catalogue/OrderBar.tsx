@@ -3,12 +3,12 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { mostOf } from '@/components/shared/draft/basket';
+import { startOrder } from '@/components/shared/draft/entry';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import { mostOf } from '@/components/wizard/basket';
-import { startOrder } from '@/components/wizard/entry';
 import { useFormat } from '@/lib/format';
 import { useLang } from '@/lib/i18n';
 

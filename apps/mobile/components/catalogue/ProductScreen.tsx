@@ -8,6 +8,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useConfig } from '@/api/config';
 import { isRefusal } from '@/api/errors';
 import { useProduct } from '@/api/products';
+import { TileSkeleton } from '@/components/shared/product/ProductTile';
+import { openSearch } from '@/components/shared/product/search-route';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
@@ -22,8 +24,6 @@ import { useUser } from '@/stores/session';
 
 import { OrderBar } from './OrderBar';
 import { PhotoPager } from './PhotoPager';
-import { TileSkeleton } from './ProductTile';
-import { openSearch } from './search-route';
 
 function ShareButton({ product }: { product: Product }): ReactElement {
   const { t } = useLingui();

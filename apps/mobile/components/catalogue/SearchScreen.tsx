@@ -2,16 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 
 import { useProducts } from '@/api/products';
+import { startOrder } from '@/components/shared/draft/entry';
+import { ProductGrid } from '@/components/shared/product/ProductGrid';
+import { noteSearch, useOpenedSearch } from '@/components/shared/product/search-route';
+import { TagChips } from '@/components/shared/product/TagChips';
+import { toggleTag } from '@/components/shared/product/tags';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { startOrder } from '@/components/wizard/entry';
 import { useDebounced } from '@/lib/use-debounced';
-
-import { ProductGrid } from './ProductGrid';
-import { noteSearch, useOpenedSearch } from './search-route';
-import { TagChips } from './TagChips';
-import { toggleTag } from './tags';
 
 export function SearchScreen(): ReactElement {
   const { t } = useLingui();

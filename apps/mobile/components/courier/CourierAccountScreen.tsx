@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCourierEntries, useCourierNet } from '@/api/couriers';
+import { EntryRow } from '@/components/shared/ledger/EntryRow';
 import { Box } from '@/components/ui/Box';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -10,8 +11,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
-
-import { EntryRow } from './EntryRow';
 
 function Net({ net }: { net: number }): ReactElement {
   const { t } = useLingui();

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useConfig } from '@/api/config';
 import { refreshCourier, useAcceptJob, useCourierState, useOpenJobs } from '@/api/couriers';
 import { errorText } from '@/api/errors';
-import { shortCode } from '@/components/tracking/wording';
+import { shortCode } from '@/components/shared/order/wording';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

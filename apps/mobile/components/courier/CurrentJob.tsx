@@ -3,7 +3,6 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { SERVICE_ART } from '@/components/tracking/wording';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Emoji } from '@/components/ui/Emoji';
@@ -11,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Heading } from '@/components/ui/Text';
+import { SERVICE_LOOKS } from '@/lib/services';
 
 import { SyncBadge } from './SyncBadge';
 import { useJob } from './use-job';
@@ -26,7 +26,7 @@ export function CurrentJob({ id }: { id: string }): ReactElement {
         {job ? (
           <ListRow
             strong
-            left={<Emoji name={SERVICE_ART[job.type]} size={40} />}
+            left={<Emoji name={SERVICE_LOOKS[job.type].art} size={40} />}
             title={taskTitle(job)}
             subtitle={job.stops[currentStopIndex(job)]?.placeName}
           />

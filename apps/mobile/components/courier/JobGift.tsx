@@ -5,7 +5,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { GiftCard } from '@/components/gift/GiftCard';
+import { GiftCard } from '@/components/shared/card/GiftCard';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Stack';

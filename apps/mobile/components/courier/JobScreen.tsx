@@ -5,11 +5,12 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { isRefusal } from '@/api/errors';
-import { serviceName, shortCode } from '@/components/tracking/wording';
+import { shortCode } from '@/components/shared/order/wording';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { SERVICE_LOOKS } from '@/lib/services';
 import { useUser } from '@/stores/session';
 
 import { JobEnd } from './JobEnd';
@@ -49,7 +50,7 @@ export function JobScreen(): ReactElement {
 
   return (
     <Screen
-      title={`${job ? serviceName(job.type) : t`Job`} ${shortCode(id)}`}
+      title={`${job ? SERVICE_LOOKS[job.type].name() : t`Job`} ${shortCode(id)}`}
       footer={footer}
       scrollRef={scroll}
     >

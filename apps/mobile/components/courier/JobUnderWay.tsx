@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { RouteMap } from '@/components/map/RouteMap';
-import { statusLabel } from '@/components/tracking/wording';
+import { RouteMap } from '@/components/shared/map/RouteMap';
+import { statusLabel } from '@/components/shared/order/wording';
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
 import { Column } from '@/components/ui/Stack';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 
 import { useConfig } from '@/api/config';
+import { locate, useOutsideArea } from '@/components/shared/location/location';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
-import { locate, useOutsideArea } from '@/lib/location';
 import { standInCentre, useLocation } from '@/stores/location';
 
 async function askAgain(): Promise<void> {

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 
 import { setCourierOnline } from '@/api/couriers';
 import { errorText } from '@/api/errors';
+import { locate } from '@/components/shared/location/location';
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
 import { FieldError } from '@/components/ui/FieldError';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { locate } from '@/lib/location';
 import { standInCentre, useLocation } from '@/stores/location';
 
 import { LocationNotice } from './LocationNotice';

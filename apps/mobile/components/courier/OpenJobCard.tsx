@@ -2,7 +2,6 @@ import { highestTotal, type OpenJob } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import { SERVICE_ART, serviceName } from '@/components/tracking/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { Emoji } from '@/components/ui/Emoji';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
+import { SERVICE_LOOKS } from '@/lib/services';
 
 import { StopLine } from './StopLine';
 import { packageLabel } from './wording';
@@ -24,7 +24,7 @@ interface Props {
 export function OpenJobCard({ job, onAccept, busy, disabled }: Props): ReactElement {
   const { t } = useLingui();
   const { money, distance } = useFormat();
-  const service = serviceName(job.type);
+  const service = SERVICE_LOOKS[job.type].name();
   const away = distance(job.awayM);
   const trip = distance(job.distanceM);
   const outlay = money(highestTotal(job.type, job) - job.fee);
@@ -33,7 +33,7 @@ export function OpenJobCard({ job, onAccept, busy, disabled }: Props): ReactElem
   return (
     <Box role="group" aria-label={service}>
       <Row gap="md">
-        <Emoji name={SERVICE_ART[job.type]} size={40} />
+        <Emoji name={SERVICE_LOOKS[job.type].art} size={40} />
         <Column grow gap="xxs">
           <Text variant="strong">{service}</Text>
           <Text variant="small" tone="muted">{t`${away} away · ${trip} trip`}</Text>

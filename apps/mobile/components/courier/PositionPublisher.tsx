@@ -3,10 +3,10 @@ import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
 import { useCourierState } from '@/api/couriers';
-import { startBackgroundPositions, stopBackgroundPositions } from '@/lib/background-positions';
-import { locate } from '@/lib/location';
-import { noteFix, PACE_CHECK_MS, publishIfDue } from '@/lib/position-pace';
-import { watchPosition } from '@/lib/watch-position';
+import { startBackgroundPositions, stopBackgroundPositions } from '@/components/courier/background-positions';
+import { noteFix, PACE_CHECK_MS, publishIfDue } from '@/components/courier/position-pace';
+import { locate } from '@/components/shared/location/location';
+import { watchPosition } from '@/components/courier/watch-position';
 import { moveDemoSpot } from '@/stores/demo-spot';
 import { useLocation } from '@/stores/location';
 import { useUser } from '@/stores/session';

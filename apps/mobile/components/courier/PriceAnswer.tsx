@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { errorText } from '@/api/errors';
 import { useCancelOrder } from '@/api/orders';
-import { countdown } from '@/components/tracking/wording';
+import { countdown } from '@/components/shared/order/wording';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';

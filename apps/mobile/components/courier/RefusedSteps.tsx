@@ -2,7 +2,7 @@ import type { Order } from '@errand/core';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
-import { statusLabel } from '@/components/tracking/wording';
+import { statusLabel } from '@/components/shared/order/wording';
 import { Banner } from '@/components/ui/Banner';
 import { useFormat } from '@/lib/format';
 import { removeEntry, type QueuedStep } from '@/stores/outbox';

@@ -2,7 +2,7 @@ import { COURIER_STATUSES, isOnTheRoad, type Order, type OrderStatus } from '@er
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useOrder } from '@/api/orders';
-import { failedHandover } from '@/components/tracking/attention';
+import { failedHandover } from '@/components/shared/order/attention';
 import { useQueuedSteps, type QueuedStep } from '@/stores/outbox';
 
 const progressOf = (status: OrderStatus): number => COURIER_STATUSES.findIndex((step) => step === status);

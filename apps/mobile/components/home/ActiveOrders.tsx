@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useOrders } from '@/api/orders';
-import { QueuedOrders } from '@/components/outbox/QueuedOrders';
-import { ActiveOrderCard } from '@/components/tracking/ActiveOrderCard';
+import { ActiveOrderCard } from '@/components/shared/order/ActiveOrderCard';
+import { QueuedOrders } from '@/components/shared/outbox/QueuedOrders';
 import { Button } from '@/components/ui/Button';
 
 /** More would push the services off a small screen. */

@@ -4,9 +4,9 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 
 import { useConfig } from '@/api/config';
+import { locate, useOutsideArea } from '@/components/shared/location/location';
 import { Banner } from '@/components/ui/Banner';
 import { useLang } from '@/lib/i18n';
-import { locate, useOutsideArea } from '@/lib/location';
 import { standInCentre, useLocation } from '@/stores/location';
 
 /** Prompts only someone who has never answered. */

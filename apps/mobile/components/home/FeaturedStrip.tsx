@@ -5,13 +5,13 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useProducts } from '@/api/products';
-import { ProductTile, TileSkeleton } from '@/components/catalogue/ProductTile';
-import { openSearch } from '@/components/catalogue/search-route';
+import { startOrder } from '@/components/shared/draft/entry';
+import { ProductTile, TileSkeleton } from '@/components/shared/product/ProductTile';
+import { openSearch } from '@/components/shared/product/search-route';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading } from '@/components/ui/Text';
-import { startOrder } from '@/components/wizard/entry';
 import { useLang } from '@/lib/i18n';
 
 const FEATURED_COUNT = 10;

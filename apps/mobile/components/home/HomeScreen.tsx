@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { openSearch } from '@/components/catalogue/search-route';
-import { TagChips } from '@/components/catalogue/TagChips';
+import { openSearch } from '@/components/shared/product/search-route';
+import { TagChips } from '@/components/shared/product/TagChips';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column } from '@/components/ui/Stack';

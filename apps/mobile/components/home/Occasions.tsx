@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import { useTags } from '@/api/products';
-import { openSearch } from '@/components/catalogue/search-route';
-import { DESIGNS } from '@/components/gift/designs';
+import { DESIGNS } from '@/components/shared/card/designs';
+import { openSearch } from '@/components/shared/product/search-route';
 
 import { ArtTiles } from './ArtTiles';
 

@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import { useProducts, useTags } from '@/api/products';
-import { openProduct } from '@/components/catalogue/ProductTile';
-import { useTagLabel } from '@/components/catalogue/tags';
+import { openProduct } from '@/components/shared/product/ProductTile';
+import { useTagLabel } from '@/components/shared/product/tags';
 import { ListRow } from '@/components/ui/ListRow';
 import { Picture } from '@/components/ui/Picture';
 import { QueryView } from '@/components/ui/QueryView';

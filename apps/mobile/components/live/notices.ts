@@ -8,9 +8,10 @@ import {
 } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
-import { orderPath } from '@/components/tracking/order-path';
-import { etaMinutes, orderTitle, serviceName } from '@/components/tracking/wording';
+import { orderPath } from '@/components/shared/order/order-path';
+import { etaMinutes, orderTitle } from '@/components/shared/order/wording';
 import type { Notice } from '@/lib/notice';
+import { SERVICE_LOOKS } from '@/lib/services';
 
 import { eventWords, walletWords, wasReleased } from './event-wording';
 
@@ -44,7 +45,7 @@ function noticeFor(topic: string, events: UserEvent[], reader: Reader): Notice[]
   const title = lead && eventWords(lead, order, asCourier);
   if (!title) return [];
 
-  const subject = order ? orderTitle(order) : orderType && serviceName(orderType);
+  const subject = order ? orderTitle(order) : orderType && SERVICE_LOOKS[orderType].name();
   const moved = news.filter((event) => event !== lead).map(walletWords);
   const body = [subject, ...moved].filter(Boolean).join(' · ') || undefined;
   const firstSearch = lead.status === 'searching' && !wasReleased(order);

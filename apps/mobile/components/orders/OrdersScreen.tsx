@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useOrders } from '@/api/orders';
-import { operatorPage } from '@/components/operator/operator-page';
-import { QueuedOrders } from '@/components/outbox/QueuedOrders';
-import { orderPath } from '@/components/tracking/order-path';
-import { OrderRow } from '@/components/tracking/OrderRow';
+import { orderAgain } from '@/components/shared/draft/entry';
+import { orderPath } from '@/components/shared/order/order-path';
+import { OrderRow } from '@/components/shared/order/OrderRow';
+import { QueuedOrders } from '@/components/shared/outbox/QueuedOrders';
 import { Divider } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,11 +17,8 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
-import { orderAgain } from '@/components/wizard/entry';
 import { useQueuedOrders } from '@/stores/outbox';
 import { useUser } from '@/stores/session';
-
-const AllOrders = operatorPage('orders');
 
 function Entry({ order }: { order: Order }): ReactElement {
   const { t } = useLingui();
@@ -93,7 +90,7 @@ function NoOrders(): ReactElement {
   );
 }
 
-function OwnOrders(): ReactElement {
+export function OrdersScreen(): ReactElement {
   const { t } = useLingui();
   const active = useOrders('active');
   const past = useOrders('past');
@@ -129,10 +126,6 @@ function OwnOrders(): ReactElement {
       />
     </Screen>
   );
-}
-
-export function OrdersScreen(): ReactElement {
-  return useUser()?.role === 'operator' ? <AllOrders /> : <OwnOrders />;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -4,13 +4,12 @@ import { useState, type ReactElement } from 'react';
 
 import { signOut } from '@/api/auth';
 import { applyAsCourier, deleteAccount } from '@/api/me';
+import { VehicleSheet } from '@/components/shared/person/VehicleSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Box } from '@/components/ui/Box';
 import { ListRow } from '@/components/ui/ListRow';
 import { toast } from '@/lib/toast';
 import { useUnsentCount } from '@/stores/outbox';
-
-import { VehicleSheet } from './VehicleSheet';
 
 export function AccountActions({ user }: { user: User }): ReactElement {
   const { t } = useLingui();

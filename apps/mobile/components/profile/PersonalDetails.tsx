@@ -4,13 +4,12 @@ import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
 
 import { updateProfile } from '@/api/me';
+import { contactNumber, contactOf } from '@/components/shared/person/identity';
 import { Box } from '@/components/ui/Box';
 import { useSchemaForm } from '@/components/ui/form';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-
-import { contactNumber, contactOf } from './identity';
 
 function DetailsSheet({ user, onClose }: { user: User; onClose: () => void }): ReactElement {
   const { t } = useLingui();

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import { SavedCards } from '@/components/payment/SavedCards';
+import { SavedCards } from '@/components/shared/payment/SavedCards';
 import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/stores/session';
 

@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 
 import { useAddresses, useRemoveAddress, useSaveAddress } from '@/api/addresses';
-import type { ChosenPlace } from '@/components/places/chosen-place';
-import { PlaceField } from '@/components/places/PlaceField';
+import type { ChosenPlace } from '@/components/shared/places/chosen-place';
+import { PlaceField } from '@/components/shared/places/PlaceField';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Box } from '@/components/ui/Box';
 import { useSchemaForm } from '@/components/ui/form';

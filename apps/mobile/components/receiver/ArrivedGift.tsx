@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { GiftCard } from '@/components/gift/GiftCard';
-import { itemLabel } from '@/components/tracking/wording';
+import { GiftCard } from '@/components/shared/card/GiftCard';
+import { itemLabel } from '@/components/shared/order/wording';
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';

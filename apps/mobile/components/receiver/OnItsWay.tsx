@@ -3,14 +3,15 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { RouteMap } from '@/components/map/RouteMap';
-import { CourierRow } from '@/components/tracking/CourierRow';
-import { ageWords, SERVICE_ART } from '@/components/tracking/wording';
+import { RouteMap } from '@/components/shared/map/RouteMap';
+import { CourierRow } from '@/components/shared/order/CourierRow';
+import { ageWords } from '@/components/shared/order/wording';
 import { Banner } from '@/components/ui/Banner';
 import { Emoji } from '@/components/ui/Emoji';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
+import { SERVICE_LOOKS } from '@/lib/services';
 import { useNow } from '@/lib/use-now';
 
 import { Milestones } from './Milestones';
@@ -34,7 +35,7 @@ export function OnItsWay({ view, heardAt }: Props): ReactElement {
   return (
     <>
       <Column center gap="xs">
-        <Emoji name={ended && status !== 'delivered' ? 'barrier' : SERVICE_ART[type]} size={88} />
+        <Emoji name={ended && status !== 'delivered' ? 'barrier' : SERVICE_LOOKS[type].art} size={88} />
         <Heading variant="title" center>
           {receiverTitle(view)}
         </Heading>

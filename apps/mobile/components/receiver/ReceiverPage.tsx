@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { LanguageSwitch } from '@/components/auth/LanguageSwitch';
+import { LanguageSwitch } from '@/components/shared/person/LanguageSwitch';
 import { Screen } from '@/components/ui/Screen';
 
 export function ReceiverPage({

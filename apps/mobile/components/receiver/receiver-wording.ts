@@ -1,7 +1,7 @@
 import { isCarrying, isSignalLost, type ReceiverView } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
-import { ARRIVING_S, etaMinutes } from '@/components/tracking/wording';
+import { ARRIVING_S, etaMinutes } from '@/components/shared/order/wording';
 import { formatsFor } from '@/lib/format';
 import { currentLang } from '@/lib/i18n';
 

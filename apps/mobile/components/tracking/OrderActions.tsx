@@ -5,14 +5,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { orderAgain } from '@/components/shared/draft/entry';
+import { openPriceRequest } from '@/components/shared/order/attention';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { orderAgain } from '@/components/wizard/entry';
 import { useFormat } from '@/lib/format';
-
-import { openPriceRequest } from './attention';
 
 export type OrderSheetName = 'pay' | 'link' | 'problem' | 'cancel';
 

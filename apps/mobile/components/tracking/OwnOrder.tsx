@@ -5,12 +5,11 @@ import type { ReactElement } from 'react';
 
 import { isRefusal } from '@/api/errors';
 import { useOrder } from '@/api/orders';
+import { orderPath } from '@/components/shared/order/order-path';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/stores/session';
-
-import { orderPath } from './order-path';
 
 interface Props {
   /** The page's title until the order is there. */

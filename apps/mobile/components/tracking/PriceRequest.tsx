@@ -5,14 +5,13 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { errorText } from '@/api/errors';
 import { usePriceDecision } from '@/api/tracking';
+import { countdown } from '@/components/shared/order/wording';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { useServerNow } from '@/stores/live';
-
-import { countdown } from './wording';
 
 interface Props {
   order: Order;

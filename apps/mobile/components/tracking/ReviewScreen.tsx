@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { submitReview } from '@/api/tracking';
+import { orderTitle } from '@/components/shared/order/wording';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Emoji } from '@/components/ui/Emoji';
@@ -15,12 +16,12 @@ import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { haptics } from '@/lib/haptics';
 import { goBack } from '@/lib/navigation';
+import { SERVICE_LOOKS } from '@/lib/services';
 import { shareText } from '@/lib/share';
 
 import { OwnOrder } from './OwnOrder';
 import { reviewText } from './review-text';
 import { Stars } from './Stars';
-import { orderTitle, SERVICE_ART } from './wording';
 
 export function ReviewScreen(): ReactElement {
   const { t } = useLingui();
@@ -65,7 +66,7 @@ function ReviewForm({ order }: { order: Order }): ReactElement {
   return (
     <Screen title={t`Your review`} footer={footer}>
       <Column center>
-        <Emoji name={SERVICE_ART[order.type]} size={88} />
+        <Emoji name={SERVICE_LOOKS[order.type].art} size={88} />
         <Heading center>{t`How did ${courier} do?`}</Heading>
         <Text tone="muted" center>
           {orderTitle(order)}

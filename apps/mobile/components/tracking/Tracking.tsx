@@ -3,31 +3,31 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { RouteMap } from '@/components/map/RouteMap';
-import { CheckingPayment } from '@/components/payment/CheckingPayment';
-import { PaySheet } from '@/components/payment/PaySheet';
+import { RouteMap } from '@/components/shared/map/RouteMap';
+import { openPriceRequest } from '@/components/shared/order/attention';
+import { CostBox } from '@/components/shared/order/CostBox';
+import { CourierRow } from '@/components/shared/order/CourierRow';
+import { OrderContents } from '@/components/shared/order/OrderContents';
+import { Receipt } from '@/components/shared/order/Receipt';
+import { Timeline } from '@/components/shared/order/Timeline';
+import { orderTitle } from '@/components/shared/order/wording';
+import { CheckingPayment } from '@/components/shared/payment/CheckingPayment';
+import { PaySheet } from '@/components/shared/payment/PaySheet';
 import { Banner } from '@/components/ui/Banner';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useCourierPosition } from '@/stores/live';
 
-import { openPriceRequest } from './attention';
 import { CancelSheet } from './CancelSheet';
-import { CostBox } from './CostBox';
-import { CourierRow } from './CourierRow';
 import { LinkSheet } from './LinkSheet';
 import { MapPage } from './MapPage';
 import { orderBanners } from './order-banners';
 import { MainAction, OtherActions, type OrderSheetName } from './OrderActions';
-import { OrderContents } from './OrderContents';
 import { PriceRequest } from './PriceRequest';
 import { ProblemSheet } from './ProblemSheet';
-import { Receipt } from './Receipt';
 import { Thanks } from './Thanks';
-import { Timeline } from './Timeline';
 import { TrackingHead } from './TrackingHead';
-import { orderTitle } from './wording';
 
 const RESTING_SHARE = { moving: 0.5, still: 0.68 };
 

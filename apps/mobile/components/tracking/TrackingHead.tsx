@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { failedHandover } from '@/components/shared/order/attention';
+import { isEstimate } from '@/components/shared/order/CostBox';
+import { useProgress } from '@/components/shared/order/use-progress';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 
-import { failedHandover } from './attention';
-import { isEstimate } from './CostBox';
 import { headlineOf } from './headline';
-import { useProgress } from './use-progress';
 
 export function TrackingHead({ order }: { order: Order }): ReactElement {
   const { t } = useLingui();

@@ -1,12 +1,11 @@
 import { currentStopIndex, etaSeconds, isCarrying, type Order, type Position } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
+import { failedHandover } from '@/components/shared/order/attention';
+import type { Progress } from '@/components/shared/order/use-progress';
+import { ageWords, ARRIVING_S, countdown, etaMinutes, statusLabel } from '@/components/shared/order/wording';
 import { formatsFor } from '@/lib/format';
 import { currentLang } from '@/lib/i18n';
-
-import { failedHandover } from './attention';
-import type { Progress } from './use-progress';
-import { ageWords, ARRIVING_S, countdown, etaMinutes, statusLabel } from './wording';
 
 interface Headline {
   title: string;

@@ -8,11 +8,10 @@ import {
 } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
+import { failedHandover } from '@/components/shared/order/attention';
 import { formatsFor } from '@/lib/format';
 import { currentLang } from '@/lib/i18n';
 import type { Mood } from '@/styles/tones';
-
-import { failedHandover } from './attention';
 
 interface OrderBanner {
   title: string;

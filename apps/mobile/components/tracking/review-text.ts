@@ -2,8 +2,7 @@ import { nameIn, sellsCatalogueGoods, type Order, type Review } from '@errand/co
 import { t } from '@lingui/core/macro';
 
 import { currentLang } from '@/lib/i18n';
-
-import { serviceName } from './wording';
+import { SERVICE_LOOKS } from '@/lib/services';
 
 /** For a social network, so it takes nothing from the order but the service and its catalogue products. */
 export function reviewText(
@@ -11,6 +10,6 @@ export function reviewText(
   { stars, comment }: Review,
 ): string {
   const products = sellsCatalogueGoods(type) ? items.map((item) => nameIn(currentLang(), item)) : [];
-  const what = products.join(', ') || serviceName(type);
+  const what = products.join(', ') || SERVICE_LOOKS[type].name();
   return [`${'★'.repeat(stars)} ${t`${stars}/5 for ${what} on Errand`}`, comment].filter(Boolean).join('\n');
 }

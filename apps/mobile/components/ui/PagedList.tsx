@@ -4,7 +4,6 @@ import { FlatList, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { PagedQuery } from '@/api/paging';
-import { reused } from '@/styles/reuse';
 
 import { Button } from './Button';
 import { QueryView } from './QueryView';
@@ -31,7 +30,6 @@ function DrawnItem<Item>({
 
 // The list draws all its rows again whenever it adds a batch.
 const Cell = memo(DrawnItem) as typeof DrawnItem;
-const cellStyle = reused((columns: number, column: number) => styles.cell(columns, column));
 
 /** Fills a `<Screen scroll={false}>`, and brings the side padding itself. */
 export function PagedList<Item>({
@@ -68,7 +66,7 @@ export function PagedList<Item>({
       maxToRenderPerBatch={columns > 1 ? 3 : 10}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
-        <View style={columns > 1 ? cellStyle(columns, index % columns) : styles.line}>
+        <View style={columns > 1 ? styles.cell(columns, index % columns) : styles.line}>
           <Cell item={item} renderItem={renderItem} />
         </View>
       )}

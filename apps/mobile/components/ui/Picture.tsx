@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { onOnlineChange } from '@/lib/connectivity';
 import { absoluteUrl } from '@/lib/server';
-import { reused } from '@/styles/reuse';
 
 import { Icon } from './Icon';
 
@@ -22,7 +21,6 @@ interface Props {
 }
 
 const fill = { width: '100%', height: '100%' } as const;
-const frameStyle = reused((size: number | undefined, aspectRatio: number) => styles.frame(size, aspectRatio));
 
 export function Picture({
   source,
@@ -35,7 +33,7 @@ export function Picture({
   const [failed, setFailed] = useState<string>();
   useEffect(() => (failed ? onOnlineChange(() => setFailed(undefined)) : undefined), [failed]);
   return (
-    <View style={[frameStyle(size, aspectRatio), style]}>
+    <View style={[styles.frame(size, aspectRatio), style]}>
       {source && source !== failed ? (
         <Image
           source={{ uri: absoluteUrl(source) }}

@@ -4,8 +4,6 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { reused } from '@/styles/reuse';
-
 import { OfflineNotice } from './OfflineNotice';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -21,8 +19,6 @@ interface Props extends Partial<ScreenHeaderProps> {
   wide?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
-
-const columnStyle = reused((wide: boolean) => styles.column(wide));
 
 export function Screen({
   title,
@@ -44,21 +40,21 @@ export function Screen({
   const bottom = inTabs ? (scrollsUnderTabBar ? 0 : underTabBar) : insets.bottom;
   const foot = footer && (
     <View style={styles.footerRule}>
-      <View style={[columnStyle(wide), styles.footer]}>{footer}</View>
+      <View style={[styles.column(wide), styles.footer]}>{footer}</View>
     </View>
   );
 
   return (
     <View role="main" style={styles.page(insets.top, insets.right, bottom, insets.left)}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={columnStyle(wide)}>
+        <View style={styles.column(wide)}>
           {title !== undefined && <ScreenHeader title={title} back={back ?? !inTabs} right={right} />}
           <OfflineNotice />
           {top && <View style={styles.top}>{top}</View>}
         </View>
         {scroll ? (
           <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" tabIndex={0} style={styles.fill}>
-            <View style={[columnStyle(wide), styles.content(scrollsUnderTabBar ? underTabBar : 0)]}>
+            <View style={[styles.column(wide), styles.content(scrollsUnderTabBar ? underTabBar : 0)]}>
               {children}
             </View>
           </ScrollView>
@@ -66,7 +62,7 @@ export function Screen({
           // A list may have no end, so a keyboard or a screen reader meets the footer first.
           <View style={styles.footerFirst}>
             {foot}
-            <View style={[columnStyle(wide), styles.fill]}>{children}</View>
+            <View style={[styles.column(wide), styles.fill]}>{children}</View>
           </View>
         )}
         {scroll && foot}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { reused } from '@/styles/reuse';
 import type { Theme } from '@/styles/theme';
 
 type Space = keyof Theme['space'];
@@ -19,10 +18,8 @@ interface RowProps extends Omit<ColumnProps, 'center'> {
   wrap?: boolean;
 }
 
-const gapStyle = reused((gap: Space) => styles.gap(gap));
-
 export function Column({ gap = 'sm', grow, center, style, ...rest }: ColumnProps): ReactElement {
-  return <View {...rest} style={[gapStyle(gap), grow && styles.grow, center && styles.center, style]} />;
+  return <View {...rest} style={[styles.gap(gap), grow && styles.grow, center && styles.center, style]} />;
 }
 
 export function Row({ gap = 'sm', grow, between, wrap, style, ...rest }: RowProps): ReactElement {
@@ -31,7 +28,7 @@ export function Row({ gap = 'sm', grow, between, wrap, style, ...rest }: RowProp
       {...rest}
       style={[
         styles.row,
-        gapStyle(gap),
+        styles.gap(gap),
         grow && styles.grow,
         between && styles.between,
         wrap && styles.wrap,

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { reused } from '@/styles/reuse';
 import type { Theme } from '@/styles/theme';
 import { toneColor, type Tone } from '@/styles/tones';
 
@@ -14,10 +13,8 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-const textStyle = reused((variant: Variant, tone: Tone) => styles.text(variant, tone));
-
 export function Text({ variant = 'body', tone = 'text', center, style, ...rest }: Props): ReactElement {
-  return <NativeText {...rest} style={[textStyle(variant, tone), center && styles.center, style]} />;
+  return <NativeText {...rest} style={[styles.text(variant, tone), center && styles.center, style]} />;
 }
 
 /** A section title that screen readers can jump to. */

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useTakesCards } from '@/api/payments';
 import { useBalance, useWalletTransactions } from '@/api/wallet';
-import { TopUpSheet } from '@/components/payment/TopUpSheet';
+import { TopUpSheet } from '@/components/shared/payment/TopUpSheet';
 import { Button } from '@/components/ui/Button';
 import { Emoji } from '@/components/ui/Emoji';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,27 +1,19 @@
-import { ORDER_TYPES, type OrderType } from '@errand/core';
+import { ORDER_TYPES } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import { SERVICE_ART } from '@/components/tracking/wording';
+import { switchService } from '@/components/shared/draft/entry';
 import { Box } from '@/components/ui/Box';
 import { Emoji } from '@/components/ui/Emoji';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SERVICE_LOOKS } from '@/lib/services';
 
-import { switchService } from './entry';
 import { StepScreen } from './StepScreen';
 
 export function ServiceStep(): ReactElement {
   const { t } = useLingui();
-  const words: Record<OrderType, [string, string]> = {
-    gift: [t`Send a gift`, t`Pick a present, and write the card that goes with it`],
-    purchase: [t`Buy for me`, t`A courier buys your list at any store you name`],
-    shop: [t`Shop`, t`Goods from our checked suppliers, brought to you`],
-    delivery: [t`Deliver`, t`A package from one place to another`],
-    collect: [t`Collect cash`, t`A courier collects money and returns it to you`],
-  };
-
   return (
     <StepScreen step="service" title={t`What do you need?`}>
       <Column>
@@ -29,9 +21,9 @@ export function ServiceStep(): ReactElement {
           <Box key={type} rows>
             <ListRow
               strong
-              left={<Emoji name={SERVICE_ART[type]} />}
-              title={words[type][0]}
-              subtitle={words[type][1]}
+              left={<Emoji name={SERVICE_LOOKS[type].art} />}
+              title={SERVICE_LOOKS[type].action()}
+              subtitle={SERVICE_LOOKS[type].pitch()}
               onPress={() => switchService(type)}
             />
           </Box>

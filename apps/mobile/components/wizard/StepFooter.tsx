@@ -3,12 +3,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement, ReactNode } from 'react';
 import type { ZodType } from 'zod';
 
+import { openStep, type Step } from '@/components/shared/draft/steps';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useLang } from '@/lib/i18n';
 
-import { openStep, type Step } from './steps';
 import type { DraftForm } from './use-draft-form';
 
 interface Props {

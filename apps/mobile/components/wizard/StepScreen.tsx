@@ -3,12 +3,11 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { STEPS, useExits, type Step } from '@/components/shared/draft/steps';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-
-import { STEPS, useExits, type Step } from './steps';
 
 interface Props extends Omit<ComponentProps<typeof Screen>, 'back' | 'right'> {
   step: Step;

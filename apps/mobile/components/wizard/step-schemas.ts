@@ -15,9 +15,8 @@ import {
 } from '@errand/core';
 import * as z from 'zod';
 
+import { carriesPackage, signatureOf } from '@/components/shared/draft/request';
 import type { Draft } from '@/stores/draft';
-
-import { carriesPackage, signatureOf } from './request';
 
 // A step checks the fields that it shows for this service, so a fault elsewhere can never jam it.
 

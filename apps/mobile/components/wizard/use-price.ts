@@ -16,9 +16,8 @@ import { useMemo } from 'react';
 import { useConfig } from '@/api/config';
 import { isRefusal, isRetryable, type ApiError } from '@/api/errors';
 import { useQuote } from '@/api/quotes';
+import { priceable, requestOf } from '@/components/shared/draft/request';
 import { useDraft, type Draft, type NamedPoint } from '@/stores/draft';
-
-import { priceable, requestOf } from './request';
 
 export interface Price {
   /** Undefined while the draft lacks something that the price depends on. */

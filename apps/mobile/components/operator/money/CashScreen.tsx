@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useSettlements } from '@/api/operator';
-import { shortCode } from '@/components/tracking/wording';
+import { shortCode } from '@/components/shared/order/wording';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 
 import { isRefusal } from '@/api/errors';
 import { settleCourier, useCourierBalances, useCourierLedger } from '@/api/operator';
-import { EntryRow } from '@/components/courier/EntryRow';
+import { EntryRow } from '@/components/shared/ledger/EntryRow';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';

@@ -4,8 +4,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useAllOrders, type OrderFilter } from '@/api/operator';
-import { OrderRow } from '@/components/tracking/OrderRow';
-import { serviceName, statusLabel } from '@/components/tracking/wording';
+import { OrderRow } from '@/components/shared/order/OrderRow';
+import { statusLabel } from '@/components/shared/order/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SERVICE_LOOKS } from '@/lib/services';
 
 export function AllOrdersScreen(): ReactElement {
   const { t } = useLingui();
@@ -36,7 +37,12 @@ export function AllOrdersScreen(): ReactElement {
         <Chip selected icon="close" label={statusLabel(status)} onPress={() => setNarrowed({ type })} />
       )}
       {type && (
-        <Chip selected icon="close" label={serviceName(type)} onPress={() => setNarrowed({ status })} />
+        <Chip
+          selected
+          icon="close"
+          label={SERVICE_LOOKS[type].name()}
+          onPress={() => setNarrowed({ status })}
+        />
       )}
       {views.map(({ name, label }) => (
         <Chip
@@ -107,7 +113,7 @@ export function AllOrdersScreen(): ReactElement {
             {ORDER_TYPES.map((each) => (
               <Chip
                 key={each}
-                label={serviceName(each)}
+                label={SERVICE_LOOKS[each].name()}
                 selected={each === type}
                 onPress={() => setNarrowed({ status, type: each === type ? undefined : each })}
               />

@@ -4,12 +4,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { resolveProblems, useWatchedOrder } from '@/api/operator';
-import { CostBox } from '@/components/tracking/CostBox';
-import { OrderContents } from '@/components/tracking/OrderContents';
-import { Receipt } from '@/components/tracking/Receipt';
-import { StatusBadge } from '@/components/tracking/StatusBadge';
-import { Timeline } from '@/components/tracking/Timeline';
-import { shortCode } from '@/components/tracking/wording';
+import { CostBox } from '@/components/shared/order/CostBox';
+import { OrderContents } from '@/components/shared/order/OrderContents';
+import { Receipt } from '@/components/shared/order/Receipt';
+import { StatusBadge } from '@/components/shared/order/StatusBadge';
+import { Timeline } from '@/components/shared/order/Timeline';
+import { shortCode } from '@/components/shared/order/wording';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 
 import { upholdClaim } from '@/api/operator';
-import { PhotoThumb } from '@/components/tracking/PhotoThumb';
+import { PhotoThumb } from '@/components/shared/order/PhotoThumb';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';

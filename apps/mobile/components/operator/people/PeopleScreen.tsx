@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { usePeople, type PeopleFilter } from '@/api/operator';
-import { contactOf, RoleBadge } from '@/components/profile/identity';
+import { contactOf, RoleBadge } from '@/components/shared/person/identity';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';

@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 
 import { setRole } from '@/api/operator';
-import { contactOf, RoleBadge } from '@/components/profile/identity';
-import { VehicleSheet } from '@/components/profile/VehicleSheet';
+import { contactOf, RoleBadge } from '@/components/shared/person/identity';
+import { VehicleSheet } from '@/components/shared/person/VehicleSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { addProduct, changeProduct } from '@/api/operator';
 import { uploadPhoto } from '@/api/photos';
-import { toggleTag, TRANSLATED_TAGS, useTagLabel } from '@/components/catalogue/tags';
+import { toggleTag, TRANSLATED_TAGS, useTagLabel } from '@/components/shared/product/tags';
 import { Chip } from '@/components/ui/Chip';
 import { useSchemaForm } from '@/components/ui/form';
 import { FormSheet } from '@/components/ui/FormSheet';

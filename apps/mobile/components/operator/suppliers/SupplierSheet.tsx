@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import { addSupplier, changeSupplier } from '@/api/operator';
-import type { ChosenPlace } from '@/components/places/chosen-place';
-import { PlaceField } from '@/components/places/PlaceField';
+import type { ChosenPlace } from '@/components/shared/places/chosen-place';
+import { PlaceField } from '@/components/shared/places/PlaceField';
 import { useSchemaForm } from '@/components/ui/form';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';

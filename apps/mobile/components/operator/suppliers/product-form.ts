@@ -1,7 +1,7 @@
 import { formatCount, parseAmount, productInputSchema, readOr, type Product } from '@errand/core';
 import * as z from 'zod';
 
-import { TRANSLATED_TAGS } from '@/components/catalogue/tags';
+import { TRANSLATED_TAGS } from '@/components/shared/product/tags';
 import { currentLang } from '@/lib/i18n';
 
 export interface ProductValues {

@@ -4,6 +4,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { setQuantity } from '@/components/shared/draft/basket';
+import { openStep } from '@/components/shared/draft/steps';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,9 +18,6 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { useLang } from '@/lib/i18n';
 import { useDraft } from '@/stores/draft';
-
-import { setQuantity } from '../basket';
-import { openStep } from '../steps';
 
 export function BasketBar({ type }: { type: OrderType }): ReactElement {
   const { t } = useLingui();

@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 
 import { useProducts, useTags } from '@/api/products';
-import { ProductGrid } from '@/components/catalogue/ProductGrid';
-import { useTagLabel } from '@/components/catalogue/tags';
+import { ProductGrid } from '@/components/shared/product/ProductGrid';
+import { useTagLabel } from '@/components/shared/product/tags';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';

@@ -3,6 +3,15 @@ import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import {
+  dropOffer,
+  mostOf,
+  putInBasket,
+  quantityIn,
+  setQuantity,
+  suggestDesign,
+  useOffer,
+} from '@/components/shared/draft/basket';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Picture } from '@/components/ui/Picture';
@@ -15,8 +24,6 @@ import { useFormat } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
 import { useLang } from '@/lib/i18n';
 import { editDraft, useDraft } from '@/stores/draft';
-
-import { dropOffer, mostOf, putInBasket, quantityIn, setQuantity, suggestDesign, useOffer } from '../basket';
 
 interface Props {
   type: OrderType;

@@ -4,10 +4,11 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { DESIGNS } from '@/components/gift/designs';
-import { RouteMap } from '@/components/map/RouteMap';
-import { contactLine } from '@/components/places/chosen-place';
-import { SERVICE_ART } from '@/components/tracking/wording';
+import { DESIGNS } from '@/components/shared/card/designs';
+import { carriesPackage, requestOf, signatureOf } from '@/components/shared/draft/request';
+import { useExits } from '@/components/shared/draft/steps';
+import { RouteMap } from '@/components/shared/map/RouteMap';
+import { contactLine } from '@/components/shared/places/chosen-place';
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Box } from '@/components/ui/Box';
 import { Emoji } from '@/components/ui/Emoji';
@@ -15,10 +16,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Heading } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
+import { SERVICE_LOOKS } from '@/lib/services';
 import type { Draft } from '@/stores/draft';
 
-import { carriesPackage, requestOf, signatureOf } from '../request';
-import { useExits } from '../steps';
 import { StopNumber } from '../stops/StopNumber';
 import { routeStops } from '../use-price';
 
@@ -40,7 +40,9 @@ function Contents({ type, draft }: Pick<Props, 'type' | 'draft'>): ReactElement 
   const amount = format.money(parseAmount(draft.collectAmount) ?? 0);
   const list = draft.list.flatMap(({ text, qty }) => (text.trim() ? `${text.trim()} × ${qty}` : []));
   const signature = from ? t`From ${from}` : t`Anonymous`;
-  const art = <Emoji name={type === 'gift' ? DESIGNS[draft.design].art : SERVICE_ART[type]} size={24} />;
+  const art = (
+    <Emoji name={type === 'gift' ? DESIGNS[draft.design].art : SERVICE_LOOKS[type].art} size={24} />
+  );
 
   return (
     <>

@@ -9,14 +9,13 @@ import {
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
+import { carriesPackage } from '@/components/shared/draft/request';
 import { Column } from '@/components/ui/Stack';
 import { SummaryBox, type SummaryLine } from '@/components/ui/SummaryBox';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { useLang } from '@/lib/i18n';
 import type { Draft } from '@/stores/draft';
-
-import { carriesPackage } from '../request';
 
 interface Props {
   type: OrderType;

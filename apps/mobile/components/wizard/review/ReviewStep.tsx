@@ -5,12 +5,13 @@ import type { ScrollView } from 'react-native';
 
 import { errorText } from '@/api/errors';
 import { cancelOrder } from '@/api/orders';
-import { whoPaysCash } from '@/components/payment/cash-wording';
-import { CheckingPayment } from '@/components/payment/CheckingPayment';
-import { METHOD_ICONS, PaymentChoices } from '@/components/payment/PaymentChoices';
-import { PaySheet } from '@/components/payment/PaySheet';
-import { SenderPlace } from '@/components/payment/SenderPlace';
-import { TopUpSheet } from '@/components/payment/TopUpSheet';
+import { useExits } from '@/components/shared/draft/steps';
+import { locate } from '@/components/shared/location/location';
+import { CheckingPayment } from '@/components/shared/payment/CheckingPayment';
+import { METHOD_ICONS, PaymentChoices } from '@/components/shared/payment/PaymentChoices';
+import { PaySheet } from '@/components/shared/payment/PaySheet';
+import { SenderPlace } from '@/components/shared/payment/SenderPlace';
+import { TopUpSheet } from '@/components/shared/payment/TopUpSheet';
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -19,12 +20,11 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
-import { locate } from '@/lib/location';
+import { SERVICE_LOOKS } from '@/lib/services';
 import { useSingleFlight } from '@/lib/use-single-flight';
 import { choosePayWith, type PayWith } from '@/stores/draft';
 import { standInCentre } from '@/stores/location';
 
-import { useExits } from '../steps';
 import { StepScreen } from '../StepScreen';
 import { pickStop } from '../stops/pick-stop';
 import { ContactSheet } from './ContactSheet';
@@ -141,7 +141,7 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
         <PaymentChoices
           payer={payer}
           onChange={choose}
-          cashHint={whoPaysCash(type)}
+          cashHint={SERVICE_LOOKS[type].whoPaysCash()}
           disabled={busy || unpaid?.pendingPayment !== undefined}
         />
         {type === 'gift' && payer.method === 'cash' && (

@@ -13,10 +13,10 @@ import { t } from '@lingui/core/macro';
 import type { ZodType } from 'zod';
 
 import { errorText, isRefusal } from '@/api/errors';
+import { requestOf } from '@/components/shared/draft/request';
 import { formatsFor } from '@/lib/format';
 import type { Draft } from '@/stores/draft';
 
-import { requestOf } from '../request';
 import { itemsSchema, stopsSchema } from '../step-schemas';
 import { routeStops } from '../use-price';
 

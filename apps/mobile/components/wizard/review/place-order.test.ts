@@ -7,7 +7,7 @@ import { useOutbox } from '@/stores/outbox';
 import { balanceOf, ordersOf, PHONES } from '@/testing/app';
 import { loseNextReplyFrom, newCustomer, restart, signIn } from '@/testing/session';
 
-import { settleAttempt } from '../attempt';
+import { settleAttempt } from '@/components/shared/draft/attempt';
 import { placeOrder } from './place-order';
 
 const submit = (terms = {}) => placeOrder('delivery', { method: 'cash', agreedTotal: 50_000, ...terms });

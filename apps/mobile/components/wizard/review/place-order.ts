@@ -3,13 +3,12 @@ import type { CardInput, Order, OrderType, PaymentMethod } from '@errand/core';
 import { cancelOrder, fetchOrder } from '@/api/orders';
 import { queueOrder } from '@/api/outbox';
 import { payOrder } from '@/api/payments';
-import { openBankPage } from '@/components/payment/CheckingPayment';
+import { useSending, wentAhead } from '@/components/shared/draft/attempt';
+import { carriesPackage, contentsOf, requestOf } from '@/components/shared/draft/request';
+import { openBankPage } from '@/components/shared/payment/CheckingPayment';
 import { newId } from '@/lib/ids';
 import { copyPhoto, discardPhoto } from '@/lib/photo-files';
 import { noteAttempt, readDraft, replaceOrderKey, useDrafts, type Attempt } from '@/stores/draft';
-
-import { useSending, wentAhead } from '../attempt';
-import { carriesPackage, contentsOf, requestOf } from '../request';
 
 interface Terms {
   method: PaymentMethod;

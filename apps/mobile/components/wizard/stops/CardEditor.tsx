@@ -2,9 +2,10 @@ import { cardDesignSchema, countCharacters, LIMITS } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 
-import { DESIGNS } from '@/components/gift/designs';
-import { GiftCard } from '@/components/gift/GiftCard';
-import { WishSheet } from '@/components/gift/WishSheet';
+import { DESIGNS } from '@/components/shared/card/designs';
+import { GiftCard } from '@/components/shared/card/GiftCard';
+import { WishSheet } from '@/components/shared/card/WishSheet';
+import { signatureOf } from '@/components/shared/draft/request';
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -13,7 +14,6 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Heading } from '@/components/ui/Text';
 import { useDraft } from '@/stores/draft';
 
-import { signatureOf } from '../request';
 import type { DraftForm } from '../use-draft-form';
 
 function Preview(): ReactElement {

@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useConfig } from '@/api/config';
-import { contactLine, type ChosenPlace } from '@/components/places/chosen-place';
-import { CurrentLocationRow, useLocationDenied } from '@/components/places/CurrentLocationRow';
-import { KnownPlaces } from '@/components/places/KnownPlaces';
-import { PlaceSheet } from '@/components/places/PlaceSheet';
+import { contactLine, type ChosenPlace } from '@/components/shared/places/chosen-place';
+import { CurrentLocationRow, useLocationDenied } from '@/components/shared/places/CurrentLocationRow';
+import { KnownPlaces } from '@/components/shared/places/KnownPlaces';
+import { PlaceSheet } from '@/components/shared/places/PlaceSheet';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';

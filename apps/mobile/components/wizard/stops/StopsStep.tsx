@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
+import { SERVICE_LOOKS } from '@/lib/services';
 import { useDraft } from '@/stores/draft';
 
 import { stopsSchema } from '../step-schemas';
@@ -44,7 +45,7 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
   return (
     <StepScreen
       step="stops"
-      title={type === 'gift' ? t`Receiver and note` : t`Stops`}
+      title={SERVICE_LOOKS[type].stopsStepTitle()}
       footer={
         <StepFooter
           form={form}

@@ -1,9 +1,8 @@
 import type { OrderType, StopKind } from '@errand/core';
 
-import type { ChosenPlace } from '@/components/places/chosen-place';
+import { draftStopOf } from '@/components/shared/draft/request';
+import type { ChosenPlace } from '@/components/shared/places/chosen-place';
 import { editStop } from '@/stores/draft';
-
-import { draftStopOf } from '../request';
 
 /** A recent stop brings its contact and directions. Any other place leaves alone what it does not bring. */
 export function pickStop(type: OrderType, kind: StopKind, chosen: ChosenPlace): void {

@@ -1,0 +1,78 @@
+import { formatPhone, type Order, type Stop } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+
+import { GiftCard } from '@/components/shared/card/GiftCard';
+import { StopMarker } from '@/components/shared/map/Markers';
+import { Box } from '@/components/ui/Box';
+import { ListRow } from '@/components/ui/ListRow';
+import { Column } from '@/components/ui/Stack';
+import { Heading, Text } from '@/components/ui/Text';
+import { useFormat } from '@/lib/format';
+
+import { PhotoThumb } from './PhotoThumb';
+import { itemLabel, shortCode } from './wording';
+
+function contactOf({ contactName, contactPhone, directions }: Stop): string {
+  const contact = [contactName, contactPhone && formatPhone(contactPhone)].filter(Boolean).join(' · ');
+  return [contact, directions].filter(Boolean).join('\n');
+}
+
+/** What was ordered and where it goes. */
+export function OrderContents({ order }: { order: Order }): ReactElement {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { gift, package: parcel, collectAmount } = order;
+  const [size, weight] = [parcel?.size, format.decimal(parcel?.weightKg ?? 0)];
+
+  return (
+    <Column>
+      <Column gap="xxs">
+        <Heading>{t`Order details`}</Heading>
+        <Text variant="small" tone="muted" selectable>
+          {`${shortCode(order.id)} · ${format.dateTime(order.createdAt)}`}
+        </Text>
+      </Column>
+      <Box rows>
+        {order.stops.map((stop, index) => (
+          <ListRow
+            key={stop.id}
+            left={<StopMarker number={index + 1} />}
+            title={stop.placeName}
+            subtitle={contactOf(stop)}
+          />
+        ))}
+        {order.type === 'purchase' && (
+          <ListRow
+            icon="list-outline"
+            title={t`Shopping list`}
+            subtitle={order.items.map(itemLabel).join('\n')}
+          />
+        )}
+        {parcel && (
+          <ListRow
+            icon="cube-outline"
+            title={t`Package`}
+            subtitle={t`Size ${size} · ${weight} kg`}
+            right={
+              parcel.photo !== undefined && (
+                <PhotoThumb source={parcel.photo} label={t`Photo of the package`} />
+              )
+            }
+          />
+        )}
+        {collectAmount !== undefined && (
+          <ListRow icon="cash-outline" title={t`Amount to collect`} subtitle={format.money(collectAmount)} />
+        )}
+        {gift?.surprise && (
+          <ListRow
+            icon="eye-off-outline"
+            title={t`A surprise`}
+            subtitle={t`The courier calls you, not the receiver`}
+          />
+        )}
+      </Box>
+      {gift && <GiftCard design={gift.design} note={order.note} from={gift.from} />}
+    </Column>
+  );
+}
