@@ -41,9 +41,11 @@ function mappedCity({ network, wordTable, boundaries, shapes }: CityMap): City {
     shapes.names[shape] && lookOf(shapes, shape).layer === 'road' ? partsOf(shapes, shape)[0] : undefined,
   );
   const localityAt = indexBoundaries(boundaries);
+  const { route, distances } = createRouter(network);
   return {
     hasStreets: true,
-    route: remembering(createRouter(network)),
+    route: remembering(route),
+    distances,
     searchPlaces: createPlaceSearch(wordTable),
     reverse: createReverse(places, {
       streetAt(at) {
@@ -60,6 +62,7 @@ function landmarkCity(): City {
   return {
     hasStreets: false,
     route: straightRoute,
+    distances: (points) => points.map((from) => points.map((to) => straightRoute(from, to).distanceM)),
     searchPlaces: createPlaceSearch(buildWordTable(landmarks)),
     reverse: createReverse(landmarks),
     tile: createTileMaker(packShapes(landmarkLabels(landmarks))),

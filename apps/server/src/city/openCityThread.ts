@@ -17,7 +17,7 @@ export async function openCityThread(dataDir: string): Promise<CityService> {
     resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
   });
   await once(thread, 'message');
-  const { route, searchPlaces, reverse, tile } = createBirpc<City>(
+  const { route, distances, searchPlaces, reverse, tile } = createBirpc<City>(
     {},
     {
       post: (question) => thread.postMessage(question),
@@ -25,5 +25,5 @@ export async function openCityThread(dataDir: string): Promise<CityService> {
       timeout: -1,
     },
   );
-  return { hasStreets: true, route, searchPlaces, reverse, tile };
+  return { hasStreets: true, route, distances, searchPlaces, reverse, tile };
 }

@@ -31,6 +31,11 @@ describe.skipIf(!CITY_OSM_FILE || !CITY_ROUTES_FILE)('on a real extract of Ho Ch
     }
   });
 
+  test('a table of distances holds what each route gives', async () => {
+    const pins = JSON.parse(await readFile(CITY_ROUTES_FILE!, 'utf8')).map(({ from }) => from);
+    expect(city.distances(pins)).toEqual(pins.map((a) => pins.map((b) => city.route(a, b).distanceM)));
+  });
+
   test.each(['cho ben thanh', 'ben thanh market', 'cho ben thnah'])('"%s" is the market', (query) => {
     const [first] = city.searchPlaces(query);
     expect(first.name).toBe('Chợ Bến Thành');

@@ -6,11 +6,16 @@ export interface TileAddress {
   y: number;
 }
 
+export interface Roads {
+  route(from: LatLng, to: LatLng): Route;
+  /** The `distanceM` of the route between every two points, as `[from][to]`. Far quicker than asking for each. */
+  distances(points: LatLng[]): number[][];
+}
+
 /** What the server knows of the city's ground. Every answer comes from memory. */
-export interface City {
+export interface City extends Roads {
   /** False until an extract is loaded: routes are then straight lines, and places a list of landmarks. */
   hasStreets: boolean;
-  route(from: LatLng, to: LatLng): Route;
   /** Best first. Without `near`, nearness is measured from the city's centre. */
   searchPlaces(query: string, near?: LatLng): Place[];
   /** A readable name and address for a pin, at the pin's own position. */

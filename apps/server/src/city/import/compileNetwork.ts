@@ -110,7 +110,8 @@ function measureBeacons(
     const nearest = maxBy(links, ({ line }) => -((line[0]! - lng) ** 2) - (line[1]! - lat) ** 2)!;
     const origin = arcStart[2 * links.indexOf(nearest)]!;
     towards = beacon % 2 === 1;
-    search.find(origin, nowhere);
+    search.startAt(origin);
+    search.searchTo(nowhere);
     for (let junction = 0; junction < nowhere; junction++)
       table[junction * BEACONS + beacon] = (towards ? -1 : 1) * search.reachedM(junction);
   }

@@ -1,5 +1,4 @@
-import type { Graph, Link, Node } from 'ngraph.graph';
-import { aStar } from 'ngraph.path';
+import FlatQueue from 'flatqueue';
 
 interface SearchGraph {
   size: number;
@@ -9,56 +8,71 @@ interface SearchGraph {
 }
 
 interface PathFinder {
-  /** The nodes from start to goal, or none. */
-  find(start: number, goal: number): number[];
-  /** How far the last search rode to this node: the shortest ride, if it went on from there. */
+  /** Forgets the last search. */
+  startAt(node: number): void;
+  /** Searches until the goal is reached, and gives the shortest ride to it, or Infinity. */
+  searchTo(goal: number): number;
+  /** Keeps what is known from the start, for a goal that has moved and is now a step from `neighbours`. */
+  moveGoal(goal: number, neighbours: number[]): void;
+  /** The nodes from the start to one that was reached. */
+  pathTo(node: number): number[];
+  /** How far the search rode to this node: the shortest ride, if it went on from there. */
   reachedM(node: number): number;
 }
 
-/**
- * A* over numbered nodes.
- * ngraph.path reads a graph through two methods only. Answering them from typed arrays spares the server
- * a few hundred thousand objects, and the time to build them at every start.
- */
+const NONE = -1;
+
+/** A* over numbered nodes. */
 export function createPathFinder(graph: SearchGraph): PathFinder {
-  const nodes = Array.from({ length: graph.size }, (_, id): Node<number> => ({ id, data: id, links: null }));
-  const link: Link<number> = { id: '', fromId: 0, toId: 0, data: 0 };
-  const bestM = new Float64Array(graph.size);
-  const reachedBy = new Float64Array(graph.size);
-  let searches = 0;
-  const reachedM = (node: number): number => (reachedBy[node] === searches ? bestM[node]! : Infinity);
+  const bestM = new Float64Array(graph.size).fill(Infinity);
+  const previous = new Int32Array(graph.size);
+  const isOpen = new Uint8Array(graph.size);
+  const queue = new FlatQueue<number>();
+  let reached: number[] = [];
+  let current = NONE;
 
   function reach(node: number, metres: number): void {
-    reachedBy[node] = searches;
+    if (bestM[node] === Infinity) reached.push(node);
     bestM[node] = metres;
+    previous[node] = current;
+    isOpen[node] = 1;
+    queue.push(node, metres + graph.lowerBoundM(node));
   }
 
-  const view: Pick<Graph<number, number>, 'getNode' | 'forEachLinkedNode'> = {
-    getNode: (id) => nodes[id as number],
-    forEachLinkedNode(id, visit) {
-      const fromM = bestM[id as number]!;
-      graph.forEachStep(id as number, (to, lengthM) => {
-        // Half of all steps gain nothing, and the library takes far longer to see that.
-        if (fromM + lengthM >= reachedM(to)) return;
-        reach(to, fromM + lengthM);
-        link.data = lengthM;
-        visit(nodes[to]!, link);
-      });
+  function step(to: number, lengthM: number): void {
+    const metres = bestM[current]! + lengthM;
+    if (metres < bestM[to]!) reach(to, metres);
+  }
+
+  return {
+    startAt(node) {
+      for (const known of reached) bestM[known] = Infinity;
+      reached = [];
+      queue.clear();
+      current = NONE;
+      reach(node, 0);
     },
+    searchTo(goal) {
+      while (queue.length > 0 && (current = queue.pop()!) !== goal) {
+        // A node is queued again for each shorter way to it.
+        if (!isOpen[current]) continue;
+        isOpen[current] = 0;
+        graph.forEachStep(current, step);
+      }
+      return bestM[goal]!;
+    },
+    moveGoal(goal, neighbours) {
+      bestM[goal] = Infinity;
+      isOpen[goal] = 0;
+      for (const node of neighbours) isOpen[node] = 1;
+      queue.clear();
+      for (const node of reached) if (isOpen[node]) queue.push(node, bestM[node]! + graph.lowerBoundM(node));
+    },
+    pathTo(node) {
+      const path: number[] = [];
+      for (let at = node; at !== NONE; at = previous[at]!) path.push(at);
+      return path.reverse();
+    },
+    reachedM: (node) => bestM[node]!,
   };
-  const finder = aStar(view as Graph<number, number>, {
-    oriented: true,
-    distance: (_to, _from, { data }) => data,
-    heuristic: ({ data }) => graph.lowerBoundM(data),
-  });
-
-  function find(start: number, goal: number): number[] {
-    searches++;
-    reach(start, 0);
-    return finder
-      .find(start, goal)
-      .map(({ data }) => data)
-      .reverse();
-  }
-  return { find, reachedM };
 }

@@ -162,6 +162,9 @@ test('on a random grid of one-way streets, routes are as short as an exhaustive 
         }),
       );
       expect(errors).toEqual([]);
+
+      const pins = [at(130, 5), at(190, 5), at(420, 300), at(5, 700), at(0, 0), at(900, 900), at(9000, 0)];
+      expect(city.distances(pins)).toEqual(pins.map((a) => pins.map((b) => city.route(a, b).distanceM)));
     }),
     { seed: 3, numRuns: 5 },
   );

@@ -1,7 +1,8 @@
 import { encodePolyline, straightRoute, type LatLng, type Route } from '@errand/core';
 import Flatbush from 'flatbush';
-import type { City } from '../../ports/city';
+import type { Roads } from '../../ports/city';
 import { pointAt } from '../geometry';
+import { addTo } from '../lists';
 import { nearestLineIn, type LinePosition } from '../nearestLine';
 import { BEACONS, SNAP_REACH_M, isBackwards, linkLine, linkOf, reversed, type Network } from './network';
 import { createPathFinder } from './pathFinder';
@@ -17,12 +18,15 @@ interface End extends LinePosition {
 type Step = (to: number, lengthM: number, arc: number) => void;
 
 /** Shortest legal routes. The two pins join the network as two extra search nodes. */
-export function createRouter(network: Network): City['route'] {
+export function createRouter(network: Network): Roads {
   const { arcStart, arcLeadsTo, nodeJunction, firstExit, exits, lengthM, speedKmh, beaconM, firstPoint } =
     network;
   const START = nodeJunction.length;
   const GOAL = START + 1;
   const nearestLink = nearestLineIn(Flatbush.from(network.linkIndex), (link) => linkLine(network, link));
+
+  const copiesOf = new Map<number, number[]>();
+  nodeJunction.forEach((junction, node) => node !== junction && addTo(copiesOf, junction, node));
 
   // The search in progress. Searches are synchronous, so there is only ever one.
   let start: End;
@@ -74,7 +78,8 @@ export function createRouter(network: Network): City['route'] {
     return bound;
   }
 
-  function aimAtGoal(): void {
+  function aimAt(end: End): void {
+    goal = end;
     for (let beacon = 0; beacon < BEACONS; beacon++) {
       const at = (junction: number): number => beaconM[junction * BEACONS + beacon]!;
       const via = (arc: number): number =>
@@ -129,12 +134,34 @@ export function createRouter(network: Network): City['route'] {
     lowerBoundM,
   });
 
-  return (from, to) => {
+  function route(from: LatLng, to: LatLng): Route {
     const [first, last] = [snap(from), snap(to)];
     if (!first || !last) return straightRoute(from, to);
-    [start, goal] = [first, last];
-    aimAtGoal();
-    const path = paths.find(START, GOAL);
-    return path.length > 0 ? describe(path) : straightRoute(from, to);
-  };
+    start = first;
+    aimAt(last);
+    paths.startAt(START);
+    return paths.searchTo(GOAL) < Infinity ? describe(paths.pathTo(GOAL)) : straightRoute(from, to);
+  }
+
+  /** One search from each point serves all the others, as it goes on from where the last goal left it. */
+  function distances(points: LatLng[]): number[][] {
+    const ends = points.map(snap);
+    return ends.map((first, from) => {
+      paths.startAt(START);
+      return ends.map((last, to) => {
+        const metres = first && last ? searchOn(first, last) : Infinity;
+        return metres < Infinity ? Math.round(metres) : straightRoute(points[from]!, points[to]!).distanceM;
+      });
+    });
+  }
+
+  function searchOn(first: End, last: End): number {
+    start = first;
+    aimAt(last);
+    const junctions = [arcStart[2 * goal.line]!, arcStart[2 * goal.line + 1]!];
+    paths.moveGoal(GOAL, [START, ...junctions, ...junctions.flatMap((at) => copiesOf.get(at) ?? [])]);
+    return paths.searchTo(GOAL);
+  }
+
+  return { route, distances };
 }
