@@ -167,7 +167,6 @@ test.each([
     await p.page.goto(path);
     await p.sees(words);
     await fitsWindow(p);
-    await p.page.waitForTimeout(300);
     await p.screenshot(`${size}-${name}`);
   }
 });

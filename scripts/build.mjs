@@ -15,7 +15,7 @@ const SHARED_SOURCES = ['packages/core', 'package-lock.json', 'scripts/build.mjs
  * @param {string} path A file or folder, from the project's root.
  * @returns {string[]}
  */
-function sourceFiles(path) {
+export function sourceFiles(path) {
   if (!statSync(join(ROOT, path)).isDirectory()) return [path];
   const names = readdirSync(join(ROOT, path)).filter((name) => !NOT_SOURCE.test(name));
   return names.sort().flatMap((name) => sourceFiles(join(path, name)));

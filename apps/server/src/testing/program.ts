@@ -4,13 +4,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
 const MAIN = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
+/** TEST_PROGRAM names a fresh build, which starts at a third of the cost. */
+const PROGRAM = process.env.TEST_PROGRAM ? [process.env.TEST_PROGRAM] : ['--import', 'tsx', MAIN];
 const START_MS = 60_000;
 
 export type Env = Record<string, string | undefined>;
 
-/** Runs `errand` from its source as one process, with no settings but these. */
+/** Runs `errand` as one process, with no settings but these. */
 export function runErrand(args: string[], env: Env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+  const child = spawn(process.execPath, [...PROGRAM, ...args], {
     env: { PATH: process.env.PATH, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
