@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { addressRoutes } from './accounts/addressRoutes';
 import { operatorAccountRoutes } from './accounts/operatorRoutes';
 import { accountRoutes } from './accounts/routes';
+import { AREAS_REVISION } from './areas/areas';
 import { areaRoutes } from './areas/routes';
 import { operatorProductRoutes } from './catalogue/operatorRoutes';
 import { catalogueRoutes } from './catalogue/routes';
@@ -19,6 +20,7 @@ import { compressReplies } from './http/compression';
 import { answerError, loggable } from './http/errors';
 import { guardRoutes } from './http/guard';
 import { describeRoutes } from './http/openApi';
+import { refuseUnnamedProxies } from './http/proxies';
 import { Refusal } from './http/refusal';
 import { logRequests } from './http/requestLog';
 import { statusRoutes } from './status/routes';
@@ -88,6 +90,8 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
     reportError: (error, doing) => server.log.error(loggable(error), `${doing} failed`),
   };
 
+  await settleMeta(parts.db, AREAS_REVISION, randomToken());
+
   let upkeep: Promise<void> | undefined;
   server.addHook('onListen', async () => void (upkeep ??= keepUp(services)));
   server.addHook('preClose', async () => {
@@ -102,6 +106,7 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
   await server.register(
     async (api: Api) => {
       takeRequestsInTurns(api);
+      if (options.trustProxy) refuseUnnamedProxies(api);
       await guardRoutes(api, services, identify, options.rateLimits);
       await compressReplies(api);
       await describeRoutes(api);

@@ -4,6 +4,7 @@ import type { CityService } from './ports/city';
 import type { Clock } from './db/commit';
 import type { Database } from './db/database';
 import type { CardGateway } from './ports/gateway';
+import type { SmsTexts } from './ports/messageTexts';
 import type { Senders } from './ports/senders';
 
 /** What differs between `serve`, `demo` and `stand-in`. */
@@ -13,6 +14,7 @@ export interface Parts {
   city: CityService;
   codes: CodePolicy;
   senders: Senders;
+  smsTexts?: SmsTexts;
   /** Without one, cards and top-ups are off. */
   gateway?: CardGateway;
   /** The start of shared links. Without it, the address that the request came to. */

@@ -74,21 +74,35 @@ export function splitAt(path: LatLng[], position: LatLng): PathSplit {
   };
 }
 
-/** The border counts as inside. */
-export function isInsidePolygon(point: LatLng, polygon: ServiceArea['polygon']): boolean {
-  const ring = polygon.map(([lat, lng]) => ({ lat, lng }));
-  // Only edges that cross the point's meridian count, and geolib is slow on each corner that it is given.
-  const isEast = (index: number): boolean => (ring.at(index % ring.length)?.lng ?? 0) > point.lng;
-  const crossings = ring.filter(
-    (_, index) => isEast(index) !== isEast(index - 1) || isEast(index) !== isEast(index + 1),
-  );
-  return (
-    isPointInPolygon(point, crossings) ||
-    splitAt([...ring, ...ring.slice(0, 1)], point).offPathM <= BORDER_TOLERANCE_M
-  );
+/** The border counts as inside, and so does whatever is within `toleranceM` of it. */
+export function isInsidePolygon(
+  point: LatLng,
+  polygon: ServiceArea['polygon'],
+  toleranceM = BORDER_TOLERANCE_M,
+): boolean {
+  const reach = toleranceM / METRES_PER_DEGREE / Math.cos((point.lat * Math.PI) / 180);
+  const [west, east] = [point.lng - reach, point.lng + reach];
+  // Only edges at the point's meridian count, and geolib is slow on each corner that it is given.
+  const ends: LatLng[] = [];
+  let last = polygon.at(-1)!;
+  for (const corner of polygon) {
+    if ((last[1] >= west || corner[1] >= west) && (last[1] <= east || corner[1] <= east)) {
+      const [from, to] = [
+        { lat: last[0], lng: last[1] },
+        { lat: corner[0], lng: corner[1] },
+      ];
+      if (flatDistanceM(point, nearestOnSegment(point, from, to)) <= toleranceM) return true;
+      ends.push(from, to);
+    }
+    last = corner;
+  }
+  return isPointInPolygon(point, ends);
 }
 
-/** Whether one active area holds every point. */
+/** Whether one active area holds every point. Near a simplified border the answer is yes, and the server's quote decides. */
 export function isServed(points: LatLng[], areas: ServiceArea[]): boolean {
-  return areas.some((area) => area.active && points.every((point) => isInsidePolygon(point, area.polygon)));
+  return areas.some(
+    ({ active, polygon, toleranceM }) =>
+      active && points.every((point) => isInsidePolygon(point, polygon, toleranceM)),
+  );
 }

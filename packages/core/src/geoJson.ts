@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from './limits';
+import { crossesItself, roundCorner, withoutRepeats } from './outlines';
 import type { ServiceArea } from './schemas/city';
 import type { InputFault } from './wording/inputFaults';
 
@@ -7,8 +8,6 @@ type Polygon = ServiceArea['polygon'];
 export type GeoJsonReading = { polygon: Polygon; name?: string } | { fault: InputFault };
 
 const WGS_84 = /(?:CRS:?84h?|\b4326|\b4979)$/i;
-/** Six decimals of a degree are about 10 cm. */
-const DECIMALS = 6;
 
 const ringsSchema = z.array(z.array(z.tuple([z.number(), z.number()], z.unknown())));
 const crsSchema = z.object({ crs: z.object({ properties: z.object({ name: z.string() }) }) });
@@ -52,13 +51,10 @@ function readShape({ rings, name }: Shape): GeoJsonReading {
     };
   if (holes.length > 0) return { fault: 'geojson_holes' };
 
-  const polygon = outline
-    .map(([lng, lat]): Polygon[number] => [Number(lat.toFixed(DECIMALS)), Number(lng.toFixed(DECIMALS))])
-    // Drops repeated corners, among them the one that closes the ring.
-    .filter((corner, index, all) => String(corner) !== String(all[index + 1]))
-    .filter((corner, index, all) => index < all.length - 1 || String(corner) !== String(all[0]));
+  const polygon = withoutRepeats(outline.map(([lng, lat]) => roundCorner(lat, lng)));
   if (polygon.length < 3) return { fault: 'geojson' };
-  return polygon.length > LIMITS.areaCorners ? { fault: 'geojson_corners' } : { polygon, name };
+  if (polygon.length > LIMITS.areaCorners) return { fault: 'geojson_corners' };
+  return crossesItself(polygon) ? { fault: 'outline_crosses' } : { polygon, name };
 }
 
 /** Finds the one polygon in GeoJSON text, as `[lat, lng]` corners, with its feature's name if it has one. */

@@ -4,6 +4,7 @@ export * from './geo';
 export * from './geoJson';
 export * from './job';
 export * from './limits';
+export * from './outlines';
 export * from './phone';
 export * from './pricing';
 export * from './services';

@@ -20,6 +20,7 @@ export const LIMITS = {
   releases: 3,
   jobRadiusM: 5_000,
   areaCorners: 5_000,
+  areaRadiusM: { min: 100, max: 100_000 },
   productPhotos: 8,
   savedAddresses: 50,
   savedCards: 10,

@@ -44,10 +44,12 @@ describe('codes by e-mail', () => {
 describe('codes by SMS', () => {
   async function setUp() {
     const sent: { to: string; text: string; authorization?: string }[] = [];
-    const service = { status: 202 };
+    const service = { status: 202, answer: {} };
     const server = await startLocalServer(({ headers: { authorization } }, response, body: object) => {
       sent.push({ ...body, authorization });
-      response.writeHead(service.status, { location: '/elsewhere' }).end(JSON.stringify(body));
+      response
+        .writeHead(service.status, { location: '/elsewhere' })
+        .end(JSON.stringify({ ...body, ...service.answer }));
     });
     onTestFinished(server.close);
     const phone = smsSender({ url: server.url, secret: 'sms-secret', timeoutMs: 10_000 });
@@ -66,6 +68,12 @@ describe('codes by SMS', () => {
     expect(sent[0].text.length).toBeLessThanOrEqual(70);
     const person = await world.signIn({ phone: '0905550142' }, sent[0].text.slice(0, 6));
     expect((await person.get('/me')).phone).toBe('+84905550142');
+  });
+
+  it('believes a bridge that reports a failure with a 200', async () => {
+    const { service, ask } = await setUp();
+    Object.assign(service, { status: 200, answer: { sent: false } });
+    expect((await ask({ phone: '0905550142' })).body.code).toBe('code_not_sent');
   });
 
   it.each([500, 307])('takes a %i as not sent, and lets the person ask again at once', async (status) => {

@@ -4,84 +4,93 @@ import type { Lang } from '@errand/core';
 import { commit } from '../db/commit';
 import type { Change } from '../db/commit';
 import { Refusal } from '../http/refusal';
-import { hasSignature, sign } from '../secrets';
-import type { Services } from '../services';
-import { allowAttempt } from './attempts';
-import { codeMessage } from './codeMessage';
+import { sendMessage } from '../people/messages';
 import type { Account } from '../people/users';
+import { SMS_SIGN_UPS_PER_HOUR } from '../ports/codePolicy';
+import { digest, hasSignature, sign } from '../secrets';
+import type { Services } from '../services';
+import { countAttempt, uncountAttempt } from './attempts';
+import type { Allowance } from './attempts';
 
 const GUESSES_PER_CODE = 5;
-const SENDS_PER_ACCOUNT = { most: 10, perMs: TIMINGS.dayMs };
-// A mobile carrier puts many people behind one address.
-const SENDS_PER_ADDRESS = { most: 100, perMs: 60 * 60_000 };
+const HOUR_MS = 60 * 60_000;
 
-/** False when the last code is younger than `waitMs`. */
-async function storeCode(
-  change: Change,
-  account: Account,
-  codeHash: string,
-  waitMs: number,
-): Promise<boolean> {
-  const fresh = { codeHash, guesses: 0, sentAt: change.now };
-  const stored = await change.sql
-    .insertInto('signInCodes')
-    .values({ account: account.value, ...fresh })
-    .onConflict((conflict) =>
-      conflict
-        .column('account')
-        .doUpdateSet(fresh)
-        .where('signInCodes.sentAt', '<=', waitMs ? change.now - waitMs : Number.MAX_SAFE_INTEGER),
-    )
-    .returning('account')
-    .executeTakeFirst();
-  return stored !== undefined;
+function storeCode(services: Services, account: Account, code: string): Promise<unknown> {
+  return commit(services, ({ sql, now }) => {
+    const fresh = {
+      codeHash: sign(services.secret, `code ${account.value} ${code}`),
+      guesses: 0,
+      sentAt: now,
+    };
+    return sql
+      .insertInto('signInCodes')
+      .values({ account: account.value, ...fresh })
+      .onConflict((conflict) => conflict.column('account').doUpdateSet(fresh))
+      .execute();
+  });
+}
+
+async function allowancesFor(
+  { db }: Services,
+  { method, value }: Account,
+  network: string,
+  signUpsPerHour: number,
+): Promise<Allowance[]> {
+  const allowances: Allowance[] = [
+    { key: `last code to ${value}`, most: 1, perMs: TIMINGS.codeResendMs, refusal: 'resend_too_soon' },
+    { key: `codes to ${value}`, most: 10, perMs: TIMINGS.dayMs, refusal: 'too_many_codes' },
+    // A mobile carrier puts many people behind one address.
+    { key: `codes from ${network}`, most: 500, perMs: HOUR_MS, refusal: 'rate_limited' },
+  ];
+  const known = db.read.selectFrom('users').select('id').where('phone', '=', value);
+  if (method !== 'phone' || (await known.executeTakeFirst())) return allowances;
+  // Addresses and numbers are plentiful, so only this bounds the bill. It never locks out those who have an account.
+  return [
+    ...allowances,
+    { key: 'codes to new numbers', most: signUpsPerHour, perMs: HOUR_MS, refusal: 'rate_limited' },
+  ];
 }
 
 export async function issueCode(
   services: Services,
   account: Account,
   lang: Lang,
-  address: string,
+  network: string,
 ): Promise<void> {
-  const { codes, secret, senders } = services;
+  const { codes, senders } = services;
   if (codes.kind === 'any') return;
-  const code = codes.kind === 'fixed' ? codes.code : String(randomInt(1_000_000)).padStart(6, '0');
-  const codeHash = sign(secret, `code ${account.value} ${code}`);
-  if (codes.kind === 'fixed') {
-    await commit(services, (change) => storeCode(change, account, codeHash, 0));
-    return;
-  }
+  if (codes.kind === 'fixed') return void (await storeCode(services, account, codes.code));
+  if (!senders[account.method]) throw new Refusal('sign_in_method_off');
 
-  const send = senders[account.method];
-  if (!send) throw new Refusal('sign_in_method_off');
-  await commit(services, async (change) => {
-    if (!(await storeCode(change, account, codeHash, TIMINGS.codeResendMs)))
-      throw new Refusal('resend_too_soon');
-    if (!(await allowAttempt(change, `codes to ${account.value}`, SENDS_PER_ACCOUNT)))
-      throw new Refusal('too_many_codes');
-    if (!(await allowAttempt(change, `codes from ${address}`, SENDS_PER_ADDRESS)))
-      throw new Refusal('rate_limited');
-  });
-  await send(codeMessage(account.value, code, lang)).catch(async (error: unknown) => {
+  const signUpsPerHour = codes.smsSignUpsPerHour ?? SMS_SIGN_UPS_PER_HOUR;
+  const allowances = await allowancesFor(services, account, network, signUpsPerHour);
+  const apply = (change: typeof countAttempt): Promise<void> =>
+    commit(services, async (transaction) => {
+      for (const allowance of allowances) await change(transaction, allowance);
+    });
+  await apply(countAttempt);
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  try {
+    await sendMessage(services, { ...account, lang }, { kind: 'code', code });
+  } catch (error) {
     services.reportError(error, 'sending a sign-in code');
-    // A code that never left must not make the person wait for the next. It still counts towards the day's.
-    await commit(services, ({ sql }) =>
-      sql
-        .deleteFrom('signInCodes')
-        .where('account', '=', account.value)
-        .where('codeHash', '=', codeHash)
-        .execute(),
-    );
+    await apply(uncountAttempt);
     throw new Refusal('code_not_sent');
-  });
+  }
+  // Only now: an unsent code is not counted, so if it could be guessed at, an outage would give endless guesses.
+  await storeCode(services, account, code);
 }
 
-/** Spends the code. A refusal is returned, not thrown, so that the wrong guess is committed. */
+/**
+ * Spends the code. A repeat under the same `retryKey` succeeds again, since only the device whose reply was lost knows
+ * that key. A refusal is returned, not thrown, so that the wrong guess is committed.
+ */
 export async function spendCode(
   { codes, secret }: Services,
   { sql, now }: Change,
   account: Account,
   code: string,
+  retryKey: string | undefined,
 ): Promise<Refusal | undefined> {
   if (codes.kind === 'any') return undefined;
   const stored = sql.updateTable('signInCodes').where('account', '=', account.value);
@@ -91,8 +100,10 @@ export async function spendCode(
     .where('sentAt', '>', now - TIMINGS.codeMs)
     .returning('codeHash')
     .executeTakeFirst();
-  if (!live?.codeHash) return new Refusal('code_expired');
-  if (!hasSignature(secret, `code ${account.value} ${code}`, live.codeHash)) return new Refusal('wrong_code');
-  await stored.set({ codeHash: null }).execute();
+  const [signature, spentBy] = live?.codeHash?.split(' ') ?? [];
+  const spender = retryKey && digest(retryKey);
+  if (!signature || (spentBy && spentBy !== spender)) return new Refusal('code_expired');
+  if (!hasSignature(secret, `code ${account.value} ${code}`, signature)) return new Refusal('wrong_code');
+  await stored.set({ codeHash: spender ? `${signature} ${spender}` : null, guesses: 0 }).execute();
   return undefined;
 }

@@ -44,8 +44,9 @@ export function accountRoutes(api: Api, services: Services): void {
     },
     async (request) => {
       const account = accountOf(request.body);
+      const retryKey = request.headers['idempotency-key']?.toString();
       const outcome = await commit(services, async (change) => {
-        const refusal = await spendCode(services, change, account, request.body.code);
+        const refusal = await spendCode(services, change, account, request.body.code, retryKey);
         if (refusal) return refusal;
         const user = await findOrAddUser(change, account, langOf(request));
         return { token: await startSession(change, user.id), user: presentUser(user) };

@@ -1,12 +1,14 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Database } from '../db/database';
+import { takeLock } from '../db/folderLock';
 import { settleMeta } from '../db/meta';
 import { openSqlite } from '../db/sqlite';
 import { failWith } from './failure';
 import type { Settings } from './settings';
 
 export const DATABASE_FILE = 'errand.sqlite';
+const LOCK_FILE = 'server.lock';
 
 type InstallationKind = 'demo' | 'production';
 
@@ -30,9 +32,23 @@ export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promis
   return openSqlite(file).catch(failWith(`Cannot open ${file}`));
 }
 
-/** The first command to open a database stamps it, so that the demo's fixed code never opens real accounts. */
-export async function openInstallation(settings: Settings, kind: InstallationKind): Promise<Database> {
+/** Two servers on one SQLite file would not hear of each other's events, and would wait on each other's writes. */
+async function openAsOnlyServer(settings: Settings): Promise<Database> {
+  const { DATA_DIR: folder } = settings;
+  await prepareDataDir(folder);
+  const release = takeLock(join(folder, LOCK_FILE));
+  if (!release) {
+    throw new Error(
+      `Another Errand server is using ${folder}. Stop it, or set another DATA_DIR. Several servers need PostgreSQL.`,
+    );
+  }
   const db = await openDatabase(settings);
+  return { ...db, close: () => db.close().finally(release) };
+}
+
+/** For a server. The first command to open a database stamps it, so that the demo's fixed code never opens real accounts. */
+export async function openInstallation(settings: Settings, kind: InstallationKind): Promise<Database> {
+  const db = await (settings.DATABASE_URL ? openDatabase(settings) : openAsOnlyServer(settings));
   const stamp = (await settleMeta(db, 'installation', kind)) as InstallationKind;
   if (stamp === kind) return db;
   await db.close();

@@ -12,6 +12,8 @@ export const LOOPBACK = '127.0.0.1';
 
 /** How long a request that is still running may hold up a shutdown. */
 const GRACE_MS = 15_000;
+/** Then a stalled database is left behind. Nothing that was acknowledged depends on closing it. */
+const LAST_WAIT_MS = 5000;
 const IDLE_SWEEP_MS = 50;
 
 /** Undefined when the program runs from its source, with no web app beside it. */
@@ -39,6 +41,7 @@ async function shutDown({ server, services }: App): Promise<void> {
   // A held poll is answered on a kept-alive connection, which is idle only after the close has begun.
   setInterval(() => server.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
   setTimeout(() => server.server.closeAllConnections(), GRACE_MS).unref();
+  setTimeout(() => exitWith('The database did not answer while stopping.'), GRACE_MS + LAST_WAIT_MS).unref();
   await server.close();
   await services.db.close();
 }

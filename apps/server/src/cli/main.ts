@@ -50,6 +50,8 @@ program
   .argument('<PostgreSQL URL>')
   .action(async (url) => (await import('./dataCommands')).runCopyTo(url));
 
+// Output that a full disk refuses is lost, and must not end the program.
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
 // Whatever a command writes may hold sessions and private photos.
 process.umask(0o077);
 await program.parseAsync().catch(exitWith);

@@ -7,9 +7,11 @@ import { httpGateway } from '../paying/httpGateway';
 import { openInstallation } from './installation';
 import { LOOPBACK, checkPort, findWebApp, listenUntilStopped } from './listening';
 import { importIfNew, loadCity } from './loadCity';
+import { droppingLog } from './log';
 import { serveSettingsSchema } from './serveSettings';
 import type { ServeSettings } from './serveSettings';
 import { readEnvironment } from './settings';
+import { readSmsTexts } from './smsTexts';
 
 function sendersOf({ SMTP_URL, MAIL_FROM, SMS_URL, SMS_SECRET }: ServeSettings): Senders {
   const email = SMTP_URL && MAIL_FROM ? mailSender(SMTP_URL, MAIL_FROM) : undefined;
@@ -25,6 +27,7 @@ function gatewayOf({ GATEWAY_URL: url, GATEWAY_SECRET: secret }: ServeSettings):
 
 export async function runServe(): Promise<void> {
   const settings = readEnvironment(serveSettingsSchema);
+  const smsTexts = settings.SMS_TEXTS_FILE ? await readSmsTexts(settings.SMS_TEXTS_FILE) : undefined;
   const host = settings.HOST ?? LOOPBACK;
   await checkPort(host, settings.PORT);
   const webDir = findWebApp(settings);
@@ -38,12 +41,19 @@ export async function runServe(): Promise<void> {
       db,
       city,
       clock: Date,
-      codes: { kind: 'sent' },
+      codes: { kind: 'sent', smsSignUpsPerHour: settings.SMS_SIGN_UPS_PER_HOUR },
+      smsTexts,
       senders: sendersOf(settings),
       gateway: gatewayOf(settings),
       publicUrl: settings.PUBLIC_URL,
     },
-    { rateLimits: true, webDir, logger: true, logRequests: true, trustProxy: settings.TRUST_PROXY },
+    {
+      rateLimits: true,
+      webDir,
+      logger: { stream: droppingLog() },
+      logRequests: true,
+      trustProxy: settings.TRUST_PROXY,
+    },
   );
   await listenUntilStopped(app, host, settings.PORT);
 }

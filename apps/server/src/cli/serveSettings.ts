@@ -22,7 +22,7 @@ const shape = settingsSchema.extend({
       (proxies) => proxies.every((entry) => proxy.safeParse(entry).success && !entry.endsWith('/0')),
       "must list the proxies' addresses, such as loopback or 10.0.0.0/24",
     )
-    .optional(),
+    .default(['loopback']),
   SMTP_URL: z
     .url({
       protocol: /^smtps?$/,
@@ -36,6 +36,8 @@ const shape = settingsSchema.extend({
     .optional(),
   SMS_URL: endpointUrl.optional(),
   SMS_SECRET: secret.optional(),
+  SMS_TEXTS_FILE: z.string().optional(),
+  SMS_SIGN_UPS_PER_HOUR: z.coerce.number('must be a whole number').int().min(0).optional(),
   GATEWAY_URL: endpointUrl.optional(),
   GATEWAY_SECRET: secret.optional(),
 });

@@ -1,7 +1,8 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { sql } from 'kysely';
+import type { Kysely } from 'kysely';
 import { migrate } from './migrate';
-import { connectionPool } from './postgres';
+import { connectPatiently } from './postgres';
 import type { Tables } from './tables';
 
 const BATCH = 500;
@@ -82,7 +83,7 @@ async function fill(source: Sqlite.Database, target: Kysely<Tables>): Promise<nu
 /** Copies a fully migrated SQLite file into an empty database, all or nothing. Returns the number of rows. */
 export async function copyToPostgres(path: string, url: string): Promise<number> {
   const source = openAlone(path);
-  const target = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: connectionPool(url) }) });
+  const target = connectPatiently(url);
   try {
     return await target.connection().execute((connection) => fill(source, connection));
   } finally {

@@ -1,12 +1,16 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Database, Transaction } from './database';
 import { migrate } from './migrate';
+import { PipelinedDialect } from './postgresDriver';
+import { relaySignals } from './postgresSignals';
+import { shareCompiled, unawaited } from './prepared';
 import { Signals } from './signals';
 import type { Tables } from './tables';
+import { DatabaseUnavailable, WRITE_REFUSED } from './unavailable';
 
-const CHANNEL = 'errand';
-const RELISTEN_MS = 500;
+/** Together they stay under the 15 s for which the app waits. */
+const PATIENCE = { connectionTimeoutMillis: 5000, query_timeout: 8000 };
 
 // Every bigint of ours is a time, a count or an amount, far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -15,76 +19,47 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // A lost connection also fails its query, which is where it is reported. Unheard, it would end the process.
 function ignore(): void {}
 
-/** Keeps one connection listening for every process's signals. Returns the function that stops it. */
-async function relaySignals(connection: pg.ClientConfig, signals: Signals): Promise<() => Promise<void>> {
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  let stopped = false;
-
-  async function listen(): Promise<void> {
-    const next = (client = new pg.Client(connection));
-    next.on('error', ignore);
-    next.on('notification', ({ payload }) => signals.wake(JSON.parse(payload ?? '[]') as string[]));
-    next.once('end', () => {
-      if (!stopped) retry = setTimeout(listen, RELISTEN_MS);
-    });
-    try {
-      await next.connect();
-      await next.query(`LISTEN ${CHANNEL}`);
-      // Whatever was signalled while nobody listened.
-      signals.wakeAll();
-    } catch {
-      await next.end();
-    }
-  }
-
-  await listen();
-  return async () => {
-    stopped = true;
-    clearTimeout(retry);
-    await client.end();
-  };
-}
-
-export function connectionPool(url: string): pg.Pool {
-  return new pg.Pool({
-    connectionString: url,
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true,
-    // A server that vanishes in mid-transaction must not keep its customers' rows locked.
-    idle_in_transaction_session_timeout: 60_000,
-  })
+function connectionPool(url: string, options: pg.PoolConfig): pg.Pool {
+  return new pg.Pool({ connectionString: url, keepAlive: true, ...options })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
 }
 
-export async function openPostgres(url: string): Promise<Database> {
-  const pool = connectionPool(url);
-  const kysely = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  await migrate(kysely, 'postgres').catch(async (error: unknown) => {
-    await kysely.destroy();
-    throw error;
-  });
-  const signals = new Signals();
-  const stopRelay = await relaySignals(pool.options, signals);
+/** For migrating and copying, whose statements may take any time. */
+export function connectPatiently(url: string): Kysely<Tables> {
+  const pool = connectionPool(url, { connectionTimeoutMillis: 10_000 });
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
 
-  function transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    return kysely.transaction().execute(async (inner) => {
-      const topics = new Set<string>();
-      const result = await work({
-        sql: inner,
-        // The weaker lock lets other transactions' foreign keys refer to the row meanwhile.
-        lock: async (rows) => void (await rows().forNoKeyUpdate().execute()),
-        signal: (topic) => topics.add(topic),
-      });
-      if (topics.size > 0)
-        await sql`select pg_notify(${CHANNEL}, ${JSON.stringify([...topics])})`.execute(inner);
+export async function openPostgres(url: string, patience = PATIENCE): Promise<Database> {
+  const migrating = connectPatiently(url);
+  await migrate(migrating, 'postgres').finally(() => migrating.destroy());
+  const pool = connectionPool(url, { ...patience, pipeline: true });
+  const kysely = new Kysely<Tables>({ dialect: new PipelinedDialect(pool) });
+  const signals = new Signals();
+  const relay = await relaySignals(pool, signals);
+
+  async function transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    const topics = new Set<string>();
+    try {
+      const result = await kysely.transaction().execute((inner) =>
+        work({
+          sql: shareCompiled(inner, kysely),
+          // The weaker lock lets other transactions' foreign keys refer to the row meanwhile.
+          lock: async (rows) => void (await inner.executeQuery(unawaited(rows().forNoKeyUpdate().compile()))),
+          signal: (topic) => topics.add(topic),
+        }),
+      );
+      relay.spread(topics);
       return result;
-    });
+    } catch (error) {
+      if (error instanceof DatabaseUnavailable && error.refusesWrites) signals.wake([WRITE_REFUSED]);
+      throw error;
+    }
   }
 
   async function close(): Promise<void> {
-    await stopRelay();
+    await relay.stop();
     await kysely.destroy();
   }
 

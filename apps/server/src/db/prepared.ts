@@ -1,3 +1,4 @@
+import { DeleteQueryNode, InsertQueryNode, UpdateQueryNode } from 'kysely';
 import type { Compilable, CompiledQuery, Kysely } from 'kysely';
 import type { Reader } from './database';
 import type { Tables } from './tables';
@@ -24,10 +25,36 @@ function listLengths(values: object): string {
   );
 }
 
+const originals = new WeakMap<Reader, Reader>();
+
+/** Lets a short-lived handle, such as a transaction's, use what was compiled for the handle that it came from. */
+export function shareCompiled<Handle extends Reader>(handle: Handle, original: Reader): Handle {
+  originals.set(handle, original);
+  return handle;
+}
+
+const unawaitedNodes = new WeakSet<CompiledQuery['query']>();
+
+/** Marks a query whose answer nobody reads, so that a transaction on PostgreSQL need not wait for it. */
+export function unawaited<Query extends CompiledQuery>(compiled: Query): Query {
+  unawaitedNodes.add(compiled.query);
+  return compiled;
+}
+
+export function isUnawaited({ query }: CompiledQuery): boolean {
+  return unawaitedNodes.has(query);
+}
+
+function givesNoRows({ query }: CompiledQuery): boolean {
+  return (
+    (InsertQueryNode.is(query) || UpdateQueryNode.is(query) || DeleteQueryNode.is(query)) && !query.returning
+  );
+}
+
 /**
  * For hot paths, where building a query costs several times more than running it. `build` runs once, on stand-ins
  * for the values: it may pass them to the query, but not look at them. Calls may differ in the lengths of the
- * top-level lists, and in nothing else but the values.
+ * top-level lists, and in nothing else but the values. A write that returns no rows costs a transaction no round trip.
  */
 export function prepared<Values extends object, Row>(
   build: (sql: Kysely<Tables>, values: Values) => Compilable<Row>,
@@ -35,13 +62,14 @@ export function prepared<Values extends object, Row>(
   const compiledFor = new WeakMap<Reader, Map<string, CompiledQuery<Row>>>();
 
   return async (db, values) => {
-    let compiled = compiledFor.get(db);
-    if (!compiled) compiledFor.set(db, (compiled = new Map()));
+    const original = originals.get(db) ?? db;
+    let compiled = compiledFor.get(original);
+    if (!compiled) compiledFor.set(original, (compiled = new Map()));
     const shape = listLengths(values);
     let query = compiled.get(shape);
     if (!query) {
       query = build(db as Kysely<Tables>, slotsFor(values, (all) => all) as Values).compile();
-      compiled.set(shape, query);
+      compiled.set(shape, givesNoRows(query) ? unawaited(query) : query);
     }
     const parameters = query.parameters.map((given) => (given instanceof Slot ? given.read(values) : given));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;

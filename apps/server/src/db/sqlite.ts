@@ -4,15 +4,25 @@ import type { Database, Transaction } from './database';
 import { migrate } from './migrate';
 import { Signals } from './signals';
 import type { Tables } from './tables';
+import { DatabaseUnavailable, WRITE_REFUSED } from './unavailable';
 
 const CACHED_STATEMENTS = 1000;
 const CACHED_KB = 48_000;
 const MOST_PER_COMMIT = 64;
+/** How long a write waits for another process's lock. A proxy waits 30 s for its answer. */
+const LOCK_WAIT_MS = 25_000;
+const LOCK_RETRY_MS = 10;
+const REFUSES_WRITES = /^SQLITE_(FULL|IOERR|READONLY)/;
 
 interface Write {
+  askedAt: number;
   work(transaction: Transaction): Promise<unknown>;
   resolve(result: unknown): void;
   reject(error: unknown): void;
+}
+
+function hasCode(error: unknown, code: RegExp): error is Error {
+  return error instanceof Sqlite.SqliteError && code.test(error.code);
 }
 
 function cachedPrepare(file: Sqlite.Database): (sql: string) => Sqlite.Statement {
@@ -37,12 +47,33 @@ export async function openSqlite(path: string): Promise<Database> {
   file.pragma(`cache_size = -${CACHED_KB}`);
   // A checkpoint copies each page once however often it changed, so rarer ones cost less, but pause for longer.
   file.pragma('wal_autocheckpoint = 2000');
+  // SQLite's own waiting would stop the whole process, reads and pages included.
+  file.pragma('busy_timeout = 0');
   const prepare = cachedPrepare(file);
   const sql = new Kysely<Tables>({
     dialect: new SqliteDialect({ database: { prepare, close: (): void => void file.close() } }),
   });
   const signals = new Signals();
   const waiting: Write[] = [];
+
+  function fail(write: Write, error: unknown): void {
+    if (!hasCode(error, REFUSES_WRITES)) return write.reject(error);
+    signals.wake([WRITE_REFUSED]);
+    write.reject(new DatabaseUnavailable(error, true));
+  }
+
+  /** False while another process holds the write lock. Those who cannot wait for it, or for anything else, fail. */
+  function begin(): boolean {
+    try {
+      prepare('BEGIN IMMEDIATE').run();
+      return true;
+    } catch (error) {
+      if (!hasCode(error, /^SQLITE_BUSY/)) for (const write of waiting.splice(0)) fail(write, error);
+      while (waiting[0] && performance.now() - waiting[0].askedAt > LOCK_WAIT_MS)
+        waiting.shift()?.reject(new DatabaseUnavailable(error as Error));
+      return false;
+    }
+  }
 
   async function attempt(write: Write): Promise<() => void> {
     const topics = new Set<string>();
@@ -62,29 +93,33 @@ export async function openSqlite(path: string): Promise<Database> {
       // A full disk ends the whole transaction, and with it the batch.
       if (!file.inTransaction) throw error;
       file.exec('ROLLBACK TO work; RELEASE work');
-      return () => write.reject(error);
+      return () => fail(write, error);
     }
   }
 
   async function commitBatch(): Promise<void> {
+    if (!begin()) {
+      if (waiting.length > 0) setTimeout(commitBatch, LOCK_RETRY_MS);
+      return;
+    }
     const batch = waiting.splice(0, MOST_PER_COMMIT);
     if (waiting.length > 0) setImmediate(commitBatch);
     try {
-      prepare('BEGIN IMMEDIATE').run();
       const answers = [];
       for (const write of batch) answers.push(await attempt(write));
       prepare('COMMIT').run();
       for (const answer of answers) answer();
     } catch (error) {
       if (file.inTransaction) file.exec('ROLLBACK');
-      for (const write of batch) write.reject(error);
+      for (const write of batch) fail(write, error);
     }
   }
 
   function transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
       if (file.inTransaction) throw new Error('A transaction was started inside another.');
-      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(commitBatch);
+      if (waiting.push({ askedAt: performance.now(), work, resolve, reject }) === 1)
+        setImmediate(commitBatch);
     });
   }
 

@@ -98,6 +98,8 @@ async function setScene(world: World) {
     net: [(await courier.get('/couriers/account')).net],
     ...{
       polygon: [AREA],
+      centre: [undefined],
+      radiusM: [undefined],
       stops: [[PICKUP, DROPOFF]],
       applied: ['true'],
       flagged: ['true'],

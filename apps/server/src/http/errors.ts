@@ -1,6 +1,7 @@
 import { describeIssues, refusalStatus, refusalText } from '@errand/core';
 import type { Lang } from '@errand/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailable } from '../db/unavailable';
 import { langOf } from './api';
 import { InvalidInput, Refusal } from './refusal';
 
@@ -13,6 +14,7 @@ export function loggable(error: unknown): { stack: string } {
 
 function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
+  if (error instanceof DatabaseUnavailable) return new Refusal('unavailable');
   const status = error.statusCode ?? 500;
   if (status === 404 || status === 414) return new Refusal('not_found');
   if (status === 413) return new Refusal('too_large');
@@ -34,9 +36,10 @@ export function answerError(
   reply: FastifyReply,
 ): void {
   const refusal = asRefusal(error);
-  if (refusal.code === 'server_error') {
+  if (refusal.code === 'server_error' || error instanceof DatabaseUnavailable) {
     request.log.error({ route: request.routeOptions.url, ...loggable(error) }, 'request failed');
   }
+  if (refusal.details?.retryAfterS) void reply.header('retry-after', refusal.details.retryAfterS);
   void reply
     .code(refusalStatus(refusal.code))
     .send({ code: refusal.code, ...wording(refusal, langOf(request)) });

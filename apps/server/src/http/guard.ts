@@ -48,7 +48,8 @@ export async function guardRoutes(
       cache: 50_000,
       max: (request) => REQUESTS_PER_MINUTE[knownCaller(request) ? 'user' : 'address'],
       keyGenerator: (request) => knownCaller(request)?.id ?? networkOf(request),
-      errorResponseBuilder: () => new Refusal('rate_limited'),
+      errorResponseBuilder: (_request, { ttl }) =>
+        new Refusal('rate_limited', { retryAfterS: Math.ceil(ttl / 1000) }),
     });
   }
 

@@ -92,7 +92,7 @@ describe('rates', () => {
 
   it('limits strangers by network, with or without a made-up token', async () => {
     const { server } = await startWorld({}, { rateLimits: true });
-    const left = async (remoteAddress: string, url = '/api/health') => {
+    const left = async (remoteAddress: string, url = '/api/config') => {
       const reply = await server.inject({
         url,
         remoteAddress,
@@ -106,6 +106,30 @@ describe('rates', () => {
     const request = { url: '/api/track/!', remoteAddress: '2001:db8::3' };
     for (let sent = 2; sent < 6000; sent += 1) expect((await server.inject(request)).statusCode).toBe(404);
     expect((await server.inject(request)).statusCode).toBe(429);
+    expect((await server.inject({ ...request, url: '/api/health' })).statusCode).toBe(200);
+  });
+
+  it('refuses what an unnamed proxy forwards, and ignores what a visitor claims', async () => {
+    const { server } = await startWorld({}, { rateLimits: true, trustProxy: ['loopback'] });
+    const from = (remoteAddress: string, claimed?: string) =>
+      server.inject({
+        url: '/api/config',
+        remoteAddress,
+        headers: claimed ? { 'x-forwarded-for': claimed } : {},
+      });
+    expect((await from('172.17.0.1', '203.0.113.1')).json()).toMatchObject({
+      code: 'proxy_unknown',
+      message: expect.stringContaining('TRUST_PROXY'),
+    });
+    const visits = [
+      await from('172.17.0.1'),
+      await from('127.0.0.1', '203.0.113.1'),
+      await from('127.0.0.1', '203.0.113.2'),
+      await from('203.0.113.2', '203.0.113.3'),
+    ];
+    expect(visits.map(({ headers }) => Number(headers['x-ratelimit-remaining']))).toEqual([
+      5999, 5999, 5999, 5998,
+    ]);
   });
 });
 

@@ -19,13 +19,18 @@ function reasonOf(error: Error): string {
  * GETs, or POSTs `body` as JSON, and returns the text of a 2xx reply. A redirect is a failure: following it would send
  * the body elsewhere. An error is in our own words, since a reply may quote the card or code that it was sent.
  */
-export async function callEndpoint({ url, secret, timeoutMs }: Endpoint, body?: object): Promise<string> {
+export async function callEndpoint(
+  { url, secret, timeoutMs }: Endpoint,
+  body?: object,
+  headers?: Record<string, string>,
+): Promise<string> {
   const fail = (reason: string): never => {
     throw new Error(`${new URL(url).host}: ${reason}`);
   };
   const reply = await fetch(url, {
     method: body ? 'POST' : 'GET',
     headers: {
+      ...headers,
       ...(secret && { authorization: `Bearer ${secret}` }),
       ...(body && { 'content-type': 'application/json' }),
     },

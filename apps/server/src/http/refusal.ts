@@ -4,7 +4,7 @@ import type { InputFault, InputIssue, RefusalCode } from '@errand/core';
 export class Refusal extends Error {
   constructor(
     readonly code: RefusalCode,
-    readonly details?: { amount?: number; [detail: string]: unknown },
+    readonly details?: { amount?: number; retryAfterS?: number; [detail: string]: unknown },
   ) {
     super(code);
   }

@@ -5,9 +5,13 @@ import type { Sender } from '../ports/senders';
 
 export const SEND_TIMEOUT_MS = 10_000;
 
+/** For a bridge that cannot choose its status. */
+const SAYS_NOT_SENT = /"sent"\s*:\s*false/;
+
 export function smsSender(endpoint: Endpoint): Sender {
-  return async ({ to, text }) => {
-    await callEndpoint(endpoint, { to, text });
+  return async ({ to, text, id }) => {
+    const answer = await callEndpoint(endpoint, { to, text }, id ? { 'idempotency-key': id } : {});
+    if (SAYS_NOT_SENT.test(answer)) throw new Error(`${new URL(endpoint.url).host}: not sent`);
   };
 }
 
@@ -20,9 +24,9 @@ export function mailSender(smtpUrl: string, from: string): Sender {
   }
   const transport = createTransport(url.href);
 
-  return async ({ to, subject, text }) => {
+  return async ({ to, subject, text, id }) => {
     await transport
-      .sendMail({ from, to: { name: '', address: to }, subject, text })
+      .sendMail({ from, to: { name: '', address: to }, subject, text, messageId: id && `<${id}@errand>` })
       .catch((error: { code?: string; responseCode?: number }) => {
         // The mail server's own words may quote the message.
         throw new Error(`${url.host}: ${error.code} ${error.responseCode ?? ''}`.trim());

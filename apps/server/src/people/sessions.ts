@@ -1,8 +1,8 @@
 import { TIMINGS } from '@errand/core';
 import { prepared } from '../db/prepared';
-import { commit } from '../db/commit';
 import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
+import { commitAside } from '../http/aside';
 import { digest, randomToken } from '../secrets';
 import type { Services } from '../services';
 
@@ -48,7 +48,7 @@ export async function identify(
 
   const { id, role, lastUsedAt, heardAt } = session;
   if (now - lastUsedAt > SESSION_TOUCH_MS || now - (heardAt ?? now) > COURIER_TOUCH_MS) {
-    await commit(services, async ({ sql }) => {
+    await commitAside(services, tokenHash, async ({ sql }) => {
       await sql.updateTable('couriers').set({ heardAt: now }).where('userId', '=', id).execute();
       await sql.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
     });

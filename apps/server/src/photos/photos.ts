@@ -1,36 +1,9 @@
-import { LIMITS } from '@errand/core';
 import type { Reader } from '../db/database';
-import type { Tables } from '../db/tables';
 import { newId } from '../db/values';
 import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
-import { Refusal, invalidField } from '../http/refusal';
-
-const LONGEST_SIDE_PX = 1600;
-const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif'];
-
-export type Picture = Pick<Tables['photos'], 'bytes' | 'contentType'>;
-
-/** Upright, shrunk and without metadata, which sharp drops unless asked to keep it. */
-export async function cleanPicture(upload: Buffer): Promise<Picture> {
-  const unreadable = (): never => {
-    throw new Refusal('bad_photo');
-  };
-  if (upload.length === 0) unreadable();
-  const { default: sharp } = await import('sharp');
-  const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
-  const { format, width, height, hasAlpha } = await image.metadata().catch(unreadable);
-  if (!PHOTO_FORMATS.includes(format)) unreadable();
-  if (width * height > LIMITS.photoPixels) throw new Refusal('too_large');
-  const kept = hasAlpha ? 'webp' : 'jpeg';
-  const bytes = await image
-    .autoOrient()
-    .resize(LONGEST_SIDE_PX, LONGEST_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
-    .toFormat(kept)
-    .toBuffer()
-    .catch(unreadable);
-  return { bytes, contentType: `image/${kept}` };
-}
+import { invalidField } from '../http/refusal';
+import type { Picture } from './pictures';
 
 export async function storePhoto({ sql, now }: Change, ownerId: string, picture: Picture): Promise<string> {
   const id = newId();

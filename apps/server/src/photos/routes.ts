@@ -1,26 +1,16 @@
 import { LIMITS, idParamsSchema } from '@errand/core';
 import multipart from '@fastify/multipart';
-import type { FastifyError, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { identify } from '../people/sessions';
 import type { Api } from '../http/api';
 import { commitOnce } from '../http/once';
-import { Refusal, found, invalidField } from '../http/refusal';
+import { Refusal, found } from '../http/refusal';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { isSignedFor } from './paths';
-import { cleanPicture, maySeePhoto, storePhoto } from './photos';
-
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  const upload = await request
-    .file()
-    .then((file) => (file?.fieldname === 'file' ? file.toBuffer() : undefined))
-    .catch((error: FastifyError) => {
-      if (error.statusCode === 413) throw error;
-    });
-  if (!upload) throw invalidField('file', 'required');
-  return upload;
-}
+import { maySeePhoto, storePhoto } from './photos';
+import { PICTURE_BYTES, cleanPicture } from './pictures';
+import { withUpload } from './uploads';
 
 export function photoRoutes(api: Api, services: Services): void {
   void api.register(async (scope: Api) => {
@@ -38,15 +28,19 @@ export function photoRoutes(api: Api, services: Services): void {
         },
       },
       async (request) => {
-        const upload = await readUpload(request);
-        const picture = await cleanPicture(upload);
-        const store = commitOnce(
-          services,
-          request,
-          (change) => storePhoto(change, request.caller.id, picture),
-          digest(upload),
-        );
-        return { id: await store };
+        const { id: ownerId, role } = request.caller;
+        const { picture, fingerprint } = await withUpload(request, async (upload) => ({
+          picture: await cleanPicture(upload, PICTURE_BYTES[role === 'operator' ? 'product' : 'order']),
+          fingerprint: digest(upload),
+        }));
+        return {
+          id: await commitOnce(
+            services,
+            request,
+            (change) => storePhoto(change, ownerId, picture),
+            fingerprint,
+          ),
+        };
       },
     );
   });

@@ -1,21 +1,24 @@
 import { PAYMENT_METHODS, configSchema, okSchema } from '@errand/core';
 import { signInMethods } from '../ports/codePolicy';
-import { activeAreas } from '../areas/areas';
+import { sketchedAreas } from '../areas/areas';
 import type { Services } from '../services';
 import { OK, originOf } from '../http/api';
 import type { Api } from '../http/api';
+import { Refusal } from '../http/refusal';
+import { watchHealth } from './health';
 
 export function statusRoutes(api: Api, services: Services): void {
   const { db, city, codes, senders, gateway, sample } = services;
+  const isHealthy = watchHealth(db);
 
   api.get(
     '/health',
     {
-      config: { access: 'public' },
-      schema: { summary: 'Whether the server and its database answer', response: { 200: okSchema } },
+      config: { access: 'public', rateLimit: false },
+      schema: { summary: 'Whether the database answers reads and takes writes', response: { 200: okSchema } },
     },
     async () => {
-      await db.read.selectFrom('meta').select('key').limit(1).execute();
+      if (!(await isHealthy())) throw new Refusal('unavailable');
       return OK;
     },
   );
@@ -30,7 +33,7 @@ export function statusRoutes(api: Api, services: Services): void {
       demo: sample !== undefined,
       paymentMethods: PAYMENT_METHODS.filter((method) => method !== 'card' || gateway),
       signInMethods: signInMethods(codes, senders),
-      areas: await activeAreas(db.read),
+      areas: await sketchedAreas(db.read),
       hasStreets: city.hasStreets,
       publicUrl: originOf(services, request),
       ...sample,

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { crossesItself } from '../outlines';
+import { fault } from '../wording/inputFaults';
 import { idField, pageSchema, readOr, requiredTextField } from './fields';
 
 export const latLngSchema = z.object({
@@ -72,12 +74,33 @@ export const serviceAreaSchema = z.object({
   name: z.string(),
   polygon: polygonSchema,
   active: z.boolean(),
+  toleranceM: z
+    .int()
+    .optional()
+    .describe('On an outline that `/config` has simplified: how far the true border may be from it.'),
 });
 export type ServiceArea = z.output<typeof serviceAreaSchema>;
 
-export const areaInputSchema = z.object({
+const areaFields = z.object({
   name: requiredTextField(100),
-  polygon: polygonSchema,
+  polygon: polygonSchema
+    .refine((outline) => !crossesItself(outline), {
+      ...fault('outline_crosses'),
+      when: ({ issues }) => issues.length === 0,
+    })
+    .optional(),
+  centre: latLngSchema.optional(),
+  radiusM: z.number().min(LIMITS.areaRadiusM.min).max(LIMITS.areaRadiusM.max).optional(),
   active: z.boolean().optional(),
 });
+
+function givesAtMostOneShape({ polygon, centre, radiusM }: Partial<z.output<typeof areaFields>>): boolean {
+  return !centre === !radiusM && !(polygon && centre);
+}
+
+export const areaPatchSchema = areaFields.partial().refine(givesAtMostOneShape, fault('outline_or_circle'));
+export const areaInputSchema = areaFields.refine(
+  (area) => givesAtMostOneShape(area) && (area.polygon ?? area.centre),
+  fault('outline_or_circle'),
+);
 export type AreaInput = z.input<typeof areaInputSchema>;

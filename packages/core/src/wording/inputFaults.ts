@@ -75,6 +75,14 @@ const INPUT_FAULTS = {
     `An area has at most ${formatCount(LIMITS.areaCorners, 'en')} corners. Simplify its outline.`,
     `Khu vực có tối đa ${formatCount(LIMITS.areaCorners, 'vi')} đỉnh. Hãy giản lược đường viền.`,
   ],
+  outline_crosses: [
+    'This outline crosses or touches itself. Put its corners in order round the area.',
+    'Đường viền này tự cắt hoặc tự chạm. Hãy xếp các đỉnh theo thứ tự quanh khu vực.',
+  ],
+  outline_or_circle: [
+    'Give either an outline, or a centre and a radius.',
+    'Hãy nhập đường viền, hoặc tâm và bán kính.',
+  ],
   geojson_holes: [
     'An area cannot have holes. Split it into several areas.',
     'Khu vực không được có lỗ. Hãy tách thành nhiều khu vực.',

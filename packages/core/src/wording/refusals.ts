@@ -2,7 +2,7 @@ import { formatMoney } from '../amounts';
 import { LIMITS } from '../limits';
 import type { Lang } from '../text';
 
-/** Each refusal's HTTP status, English and Vietnamese. `{amount}` is filled from its details. */
+/** Each refusal's HTTP status, English and Vietnamese. `{amount}` and `{wait}` are filled from its details. */
 const REFUSALS = {
   invalid_input: [400, 'Some of what was sent is not valid.', 'Có thông tin chưa hợp lệ.'],
   wrong_code: [
@@ -130,23 +130,33 @@ const REFUSALS = {
   ],
   rate_limited: [
     429,
-    'Too many tries. Wait a moment and try again.',
-    'Bạn thao tác quá nhiều lần. Hãy đợi một lát rồi thử lại.',
+    'Too many tries. Wait {wait} and try again.',
+    'Bạn thao tác quá nhiều lần. Hãy đợi {wait} rồi thử lại.',
   ],
   resend_too_soon: [
     429,
-    'Wait a minute before asking for another code.',
-    'Hãy đợi một phút trước khi lấy mã mới.',
+    'Wait {wait} before asking for another code.',
+    'Hãy đợi {wait} trước khi lấy mã mới.',
   ],
   too_many_codes: [
     429,
-    'Too many codes today. Try again tomorrow.',
-    'Hôm nay bạn đã lấy quá nhiều mã. Hãy thử lại vào ngày mai.',
+    'Too many codes today. Try again in {wait}.',
+    'Hôm nay bạn đã lấy quá nhiều mã. Hãy thử lại sau {wait}.',
   ],
   server_error: [
     500,
     'Something went wrong on our side. Please try again.',
     'Hệ thống đang gặp sự cố. Vui lòng thử lại.',
+  ],
+  unavailable: [
+    503,
+    'Errand cannot do that just now. Please try again shortly.',
+    'Errand tạm thời chưa xử lý được. Vui lòng thử lại sau ít phút.',
+  ],
+  proxy_unknown: [
+    503,
+    'This server does not know the proxy in front of it. Its operator must name it in TRUST_PROXY.',
+    'Máy chủ chưa nhận biết proxy phía trước. Người vận hành cần khai báo proxy trong TRUST_PROXY.',
   ],
   code_not_sent: [
     503,
@@ -161,6 +171,23 @@ export function refusalStatus(code: RefusalCode): number {
   return REFUSALS[code][0];
 }
 
-export function refusalText(code: RefusalCode, lang: Lang, details?: { amount?: number }): string {
-  return REFUSALS[code][lang === 'en' ? 1 : 2].replace('{amount}', formatMoney(details?.amount ?? 0, lang));
+function waitText(seconds: number | undefined, lang: Lang): string {
+  if (!seconds) return lang === 'en' ? 'a moment' : 'một lát';
+  const [count, en, vi] =
+    seconds <= 60
+      ? [seconds, 'second', 'giây']
+      : seconds <= 3600
+        ? [Math.ceil(seconds / 60), 'minute', 'phút']
+        : [Math.ceil(seconds / 3600), 'hour', 'giờ'];
+  return lang === 'en' ? `${count} ${en}${count === 1 ? '' : 's'}` : `${count} ${vi}`;
+}
+
+export function refusalText(
+  code: RefusalCode,
+  lang: Lang,
+  details?: { amount?: number; retryAfterS?: number },
+): string {
+  return REFUSALS[code][lang === 'en' ? 1 : 2]
+    .replace('{wait}', waitText(details?.retryAfterS, lang))
+    .replace('{amount}', formatMoney(details?.amount ?? 0, lang));
 }
