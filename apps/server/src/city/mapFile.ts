@@ -1,12 +1,14 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { deserialize, serialize } from 'node:v8';
 import { CityError } from './cityError';
 import type { Bbox } from './geometry';
 import type { Boundary } from './places/districts';
+import { streetKey } from './places/vocabulary';
 import type { WordTable } from './places/wordTable';
+import { replaceFile } from './replaceFile';
 import type { Network } from './roads/network';
 import type { ShapeTable } from './tiles/shapeTable';
 
@@ -14,7 +16,9 @@ import type { ShapeTable } from './tiles/shapeTable';
 export const MAP_FILE = 'city.map';
 
 /** Raise it whenever what is stored changes its shape or meaning, as it does with the search vocabulary. */
-const SIGNATURE = 'errand-map 4';
+const SIGNATURE = 'errand-map 5';
+/** Maps of this format have no source beside them to compile again, so they are still read. */
+const SOURCELESS_SIGNATURE = 'errand-map 4';
 const MAX_HEAD_BYTES = 4096;
 
 export interface MapSummary {
@@ -25,50 +29,81 @@ export interface MapSummary {
   covered: Bbox;
   roadKm: number;
   places: number;
+  /** It is in the older format, which holds fewer house numbers. */
+  isSourceless?: boolean;
 }
 
-export interface CityMap {
-  network: Network;
+/** All of a map but its roads. */
+export interface Ground {
   wordTable: WordTable;
   boundaries: Boundary[];
   shapes: ShapeTable;
 }
 
-/** A line of text, a line of JSON, and the map. It is renamed into place, so a reader sees the old or the new. */
-export async function writeMap(dataDir: string, summary: MapSummary, map: CityMap): Promise<void> {
-  await mkdir(dataDir, { recursive: true });
-  const draft = join(dataDir, `${MAP_FILE}.${process.pid}.tmp`);
-  try {
-    await writeFile(draft, [`${SIGNATURE}\n${JSON.stringify(summary)}\n`, serialize(map)], { flush: true });
-    await rename(draft, join(dataDir, MAP_FILE));
-  } finally {
-    await rm(draft, { force: true });
-  }
+export interface CityMap {
+  network: Network;
+  /** It takes far longer to unpack than the roads, and routing has no use for it. */
+  unpackGround(): Ground;
+}
+
+/** A line of text, a line of JSON, and the map. */
+export function writeMap(
+  dataDir: string,
+  summary: MapSummary,
+  network: Network,
+  ground: Ground,
+): Promise<void> {
+  const body = serialize({ network, ground: serialize(ground) });
+  return replaceFile(join(dataDir, MAP_FILE), [`${SIGNATURE}\n${JSON.stringify(summary)}\n`, body]);
 }
 
 export function hasMap(dataDir: string): boolean {
   return existsSync(join(dataDir, MAP_FILE));
 }
 
-/** Nothing when there is no map, or one of another format. */
+/** Nothing when there is no map, or one that cannot be read. */
 export async function readMapSummary(dataDir: string): Promise<MapSummary | undefined> {
-  const path = join(dataDir, MAP_FILE);
   if (!hasMap(dataDir)) return undefined;
-  const [signature, summary, body] = (await text(createReadStream(path, { end: MAX_HEAD_BYTES }))).split(
-    '\n',
-  );
-  return signature === SIGNATURE && body !== undefined ? (JSON.parse(summary!) as MapSummary) : undefined;
+  const head = await text(createReadStream(join(dataDir, MAP_FILE), { end: MAX_HEAD_BYTES }));
+  const [signature, line, body] = head.split('\n');
+  if (body === undefined || (signature !== SIGNATURE && signature !== SOURCELESS_SIGNATURE)) return undefined;
+  return { ...(JSON.parse(line!) as MapSummary), isSourceless: signature === SOURCELESS_SIGNATURE };
 }
 
 export async function readMap(dataDir: string): Promise<CityMap | undefined> {
   const path = join(dataDir, MAP_FILE);
   if (!hasMap(dataDir)) return undefined;
   const unreadable = `${path} is damaged, or from another version of Errand. Load the extract again with "errand city <file or URL>", or delete it.`;
-  if (!(await readMapSummary(dataDir))) throw new CityError(unreadable);
+  const unpack = (bytes: Uint8Array): unknown => {
+    try {
+      return deserialize(bytes);
+    } catch (cause) {
+      throw new CityError(unreadable, { cause });
+    }
+  };
+  const summary = await readMapSummary(dataDir);
+  if (!summary) throw new CityError(unreadable);
   const bytes = await readFile(path);
-  try {
-    return deserialize(bytes.subarray(bytes.indexOf('\n', SIGNATURE.length + 1) + 1)) as CityMap;
-  } catch (cause) {
-    throw new CityError(unreadable, { cause });
+  const body = unpack(bytes.subarray(bytes.indexOf('\n', bytes.indexOf('\n') + 1) + 1));
+  if (summary.isSourceless) {
+    const { network, ...ground } = body as Ground & { network: Network };
+    return { network, unpackGround: () => withMouthsMarked(ground) };
   }
+  const { network, ground } = body as { network: Network; ground: Uint8Array };
+  return { network, unpackGround: () => unpack(ground) as Ground };
+}
+
+/** The older format does not tell an alley's mouth from a door, and only a door is exact. */
+function withMouthsMarked(ground: Ground): Ground {
+  const records = ground.wordTable.places.map(({ record }) => record);
+  const alleys = new Set(
+    records.flatMap(({ role, name }) =>
+      role === 'alley' ? streetKey(name).replace(/^\S+ (\S+) (?:duong )?/, '$1 ') : [],
+    ),
+  );
+  for (const { name, houses = [] } of records) {
+    for (const house of houses)
+      house.isMouth = alleys.has(streetKey(`${house.number} ${name.replace(/^Đường /, '')}`));
+  }
+  return ground;
 }

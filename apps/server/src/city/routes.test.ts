@@ -2,7 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import { formatLatLng } from '@errand/core';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import type { Person } from '../testing/person';
 import { startWorld } from '../testing/world';
 import { sampleTown } from './testing/sampleTown';
@@ -52,7 +52,7 @@ test('bad coordinates and overlong queries are refused', async () => {
     '/route?from=91,0&to=0,0',
     '/places/reverse?at=a,b',
     '/places?q=a&near=10',
-    `/places?q=${'a'.repeat(201)}`,
+    `/places?q=${'a'.repeat(501)}`,
   ]) {
     expect((await customer.call('GET', path)).body.code, path).toBe('invalid_input');
   }
@@ -85,4 +85,32 @@ test('without a map, tiles hold the landmarks and routes are approximate', async
   );
   const route = await (await world.customer()).get('/route?from=10.77,106.7&to=10.78,106.7');
   expect(route).toMatchObject({ distanceM: 1447, approximate: true });
+});
+
+test('a pasted message gives its place and its details, and a short link says that it holds none', async () => {
+  const customer = await (await startWorld({ city: await sampleTown().open() })).customer();
+  const search = (text: string) => customer.get(`/places?q=${encodeURIComponent(text)}`);
+  const found = await search('Chị Mai 0905 550 142\nLầu 3, 101 Lê Lợi Q1 (gọi trước)\nthu 350k');
+  expect(found.items[0]).toMatchObject({ name: '101 Lê Lợi', precision: 'exact' });
+  expect(found.pasted).toEqual({
+    contactName: 'Chị Mai',
+    contactPhone: '+84905550142',
+    amount: 350_000,
+    directions: 'Lầu 3, gọi trước',
+  });
+  expect(found.asTyped).toMatchObject({ name: '101 Lê Lợi', address: 'Quận 1', precision: 'street' });
+  expect(await search('https://maps.app.goo.gl/AbC123')).toEqual({
+    items: [],
+    nextCursor: null,
+    unreadLink: true,
+  });
+});
+
+test('40 requests for one cold tile build it once', async () => {
+  const city = await sampleTown().open();
+  const tile = vi.fn(city.tile);
+  const { stranger } = await startWorld({ city: { ...city, tile } });
+  const ask = async () => (await stranger.call('GET', tilePath(at(500, 0), 13))).status;
+  expect(await Promise.all(Array.from({ length: 40 }, ask))).toEqual(Array(40).fill(200));
+  expect(tile).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,14 @@
 import { createHash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
-import { latLngParam, pageSchema, placeSchema, routeSchema, textField } from '@errand/core';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import {
+  MAX_PLACE_QUERY,
+  latLngParam,
+  placeSchema,
+  placeSearchSchema,
+  routeSchema,
+  textField,
+} from '@errand/core';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 import type { Api } from '../http/api';
@@ -8,7 +16,6 @@ import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import type { TileAddress } from '../ports/city';
 
-const MAX_QUERY_LENGTH = 200;
 const MAX_TILE_ZOOM = 16;
 const TILE_CACHE_BYTES = 24_000_000;
 
@@ -27,12 +34,13 @@ export function cityRoutes(api: Api, services: Services): void {
     {
       config,
       schema: {
-        summary: 'Places, streets and addresses that match a text, best first',
-        querystring: z.object({ q: textField(MAX_QUERY_LENGTH).default(''), near: latLngParam.optional() }),
-        response: { 200: pageSchema(placeSchema) },
+        summary:
+          'Places, streets and addresses that match a typed or pasted text, best first, and what else it holds',
+        querystring: z.object({ q: textField(MAX_PLACE_QUERY).default(''), near: latLngParam.optional() }),
+        response: { 200: placeSearchSchema },
       },
     },
-    async ({ query }) => ({ items: await services.city.searchPlaces(query.q, query.near), nextCursor: null }),
+    async ({ query }) => ({ ...(await services.city.searchPlaces(query.q, query.near)), nextCursor: null }),
   );
 
   api.get(
@@ -65,22 +73,17 @@ export function cityRoutes(api: Api, services: Services): void {
 }
 
 function tileRoute(api: Api, services: Services): void {
-  const tiles = new LRUCache<string, Tile>({
+  // Requests for a tile that is being built wait for that one.
+  const tiles = new LRUCache<string, Tile, TileAddress>({
     max: 10_000,
     maxSize: TILE_CACHE_BYTES,
     sizeCalculation: ({ gzipped }) => gzipped.length,
+    ignoreFetchAbort: true,
+    async fetchMethod(_key, _stale, { context }): Promise<Tile> {
+      const gzipped = await promisify(gzip)(await services.city.tile(context));
+      return { gzipped, etag: `"${createHash('sha1').update(gzipped).digest('base64url')}"` };
+    },
   });
-
-  async function tileAt(address: TileAddress): Promise<Tile> {
-    const key = `${address.z}/${address.x}/${address.y}`;
-    let tile = tiles.get(key);
-    if (!tile) {
-      const gzipped = gzipSync(await services.city.tile(address));
-      tile = { gzipped, etag: `"${createHash('sha1').update(gzipped).digest('base64url')}"` };
-      tiles.set(key, tile);
-    }
-    return tile;
-  }
 
   api.get(
     '/map/:z/:x/:y',
@@ -94,7 +97,9 @@ function tileRoute(api: Api, services: Services): void {
     },
     async ({ params, headers }, reply) => {
       if (Math.max(params.x, params.y) >= 2 ** params.z) throw new Refusal('not_found');
-      const { gzipped, etag } = await tileAt(params);
+      const { gzipped, etag } = await tiles.forceFetch(`${params.z}/${params.x}/${params.y}`, {
+        context: params,
+      });
       void reply.headers({ etag, 'cache-control': 'public, max-age=3600, stale-while-revalidate=604800' });
       if (headers['if-none-match'] === etag) return reply.code(304).send();
       return reply

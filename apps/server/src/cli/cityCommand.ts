@@ -1,7 +1,7 @@
 import cliProgress from 'cli-progress';
 import { activeAreas } from '../areas/areas';
 import { bboxOfAreas, parseBbox } from '../city/coverage';
-import { importCity } from '../city/import/importCity';
+import { importCity, recompileCity } from '../city/import/importCity';
 import type { ImportRequest } from '../city/import/source';
 import type { MapSummary } from '../city/mapFile';
 import { describeMap } from './describeMap';
@@ -23,21 +23,22 @@ export async function runCity(source: string, options: { bbox?: string }): Promi
   console.log('A server that is running uses the new map once it restarts.');
 }
 
-export async function importWithBar(request: ImportRequest): Promise<MapSummary> {
+/** With only a folder, it compiles the source that is kept there. */
+export async function importWithBar(request: ImportRequest | { dataDir: string }): Promise<MapSummary> {
   const bar = new cliProgress.SingleBar(
     { format: 'Loading the map {bar} {percentage}%  {stage}', barsize: 24, noTTYOutput: true },
     cliProgress.Presets.shades_classic,
   );
   bar.start(1, 0, { stage: '' });
+  const onProgress = (share: number, stage: string): void => {
+    bar.update(share, { stage });
+    // Compiling holds the thread, so the bar's own timer would not get a turn.
+    if (!stage.startsWith('Reading')) bar.render();
+  };
   try {
-    return await importCity({
-      ...request,
-      onProgress(share, stage) {
-        bar.update(share, { stage });
-        // Compiling holds the thread, so the bar's own timer would not get a turn.
-        if (!stage.startsWith('Reading')) bar.render();
-      },
-    });
+    return await ('source' in request
+      ? importCity({ ...request, onProgress })
+      : recompileCity({ ...request, onProgress }));
   } finally {
     bar.stop();
   }

@@ -15,6 +15,11 @@ export function describeMap(
   const [roadKm, places] = [summary.roadKm, summary.places].map((count) => formatCount(count, 'en'));
   return [
     `Map: ${roadKm} km of roads and ${places} places. © OpenStreetMap contributors`,
+    ...(summary.isSourceless
+      ? [
+          'An earlier Errand compiled this map, and it still works. Run "errand city" again to find more house numbers.',
+        ]
+      : []),
     ...areasOffMap(areas, summary).map(
       ({ name }) =>
         `The area "${name}" has outgrown the map, and distances beyond the map's edge are straight lines × 1.3. Run "errand city" with an extract that covers it.`,

@@ -1,20 +1,24 @@
 import type { ServiceArea } from '@errand/core';
 import type { CityService } from '../ports/city';
 import { bboxOfAreas } from '../city/coverage';
+import { hasKeptSource } from '../city/import/keptSource';
 import { isImported } from '../city/import/source';
 import { hasMap, readMapSummary } from '../city/mapFile';
-import { openCityThread } from '../city/openCityThread';
+import { openCityThreads } from '../city/openCityThreads';
 import { describeMap } from './describeMap';
 import { prepareDataDir } from './installation';
 import type { Settings } from './settings';
 
 type Areas = Pick<ServiceArea, 'name' | 'polygon'>[];
 
-/** Compiles CITY_OSM_FILE for these areas into DATA_DIR, if it is set and new. */
+/** Compiles into DATA_DIR what is due: a map of another format from its kept source, and CITY_OSM_FILE if it is new. */
 export async function importIfNew(
   { CITY_OSM_FILE: source, DATA_DIR: dataDir }: Settings,
   areas: Areas,
 ): Promise<void> {
+  if (hasMap(dataDir) && hasKeptSource(dataDir) && !(await readMapSummary(dataDir))) {
+    await (await import('./cityCommand')).importWithBar({ dataDir });
+  }
   if (!source) return;
   const request = { source, dataDir, bbox: bboxOfAreas(areas) };
   await prepareDataDir(dataDir);
@@ -24,7 +28,7 @@ export async function importIfNew(
 /** The map in DATA_DIR, or else the built-in landmarks. */
 export async function loadCity({ DATA_DIR: dataDir }: Settings, areas: Areas): Promise<CityService> {
   const city = hasMap(dataDir)
-    ? await openCityThread(dataDir)
+    ? await openCityThreads(dataDir)
     : await (await import('../city/openCity')).openCity(undefined);
   console.error(describeMap(await readMapSummary(dataDir), areas));
   return city;

@@ -1,4 +1,4 @@
-import type { LatLng, Place, Route } from '@errand/core';
+import type { LatLng, Place, PlaceSearch, Route } from '@errand/core';
 
 export interface TileAddress {
   z: number;
@@ -16,8 +16,8 @@ export interface Roads {
 export interface City extends Roads {
   /** False until an extract is loaded: routes are then straight lines, and places a list of landmarks. */
   hasStreets: boolean;
-  /** Best first. Without `near`, nearness is measured from the city's centre. */
-  searchPlaces(query: string, near?: LatLng): Place[];
+  /** Reads a typed or pasted text, and finds its address. Best first. Without `near`, nearness is measured from the city's centre. */
+  searchPlaces(text: string, near?: LatLng): Omit<PlaceSearch, 'nextCursor'>;
   /** A readable name and address for a pin, at the pin's own position. */
   reverse(at: LatLng): Place;
   /** A Mapbox vector tile of the web map. */

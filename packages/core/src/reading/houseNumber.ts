@@ -2,8 +2,8 @@ import { foldText } from '../text';
 import { LETTER, loose } from './parts';
 
 /** 12, 12A, 47 bis, 8A/11D1, C18, 72-74, B1.47. */
-const PIECE = String.raw`[a-z]{0,2}\d{1,4}(?: ?(?:bis|ter)|[a-z]{1,2}\d{0,2}[a-z]?)?`;
-const NUMBER = String.raw`${PIECE}(?: ?[/-] ?${PIECE}|\.${PIECE}|/[a-z]{1,2})*(?: [a-h](?= \S+ \S))?`;
+const PIECE = String.raw`[a-z]{0,2}\d{1,9}(?: ?(?:bis|ter)|[a-z]{1,4}(?:\d{1,3}[a-z]?)?)?`;
+const NUMBER = String.raw`${PIECE}(?: ?[/-] ?${PIECE}|\.${PIECE}|/[a-z]{1,2})*[/-]?(?: [a-h](?= \S+ \S))?`;
 const LABEL = loose('nhà số|số nhà|số|nhà|sn|no');
 const ADDRESS = new RegExp(
   `^(?:(?:${LABEL})[.: ]*|#)?(${loose('hẻm|lô')})? ?(${NUMBER})(?:(?: ${loose('hẻm')} (${NUMBER}))? (.+))?$`,

@@ -41,7 +41,7 @@ const MARKED_DISTRICT = words(
 const BARE_DISTRICT = words(`(${NAMES})$`);
 const NUMBERED_WARD = words(`(?:${loose('phường')}|ward|p|f)${GAP}0?([12]\\d|[1-9])`);
 const NAMED_WARD = words(
-  `((?:${loose('phường|xã|thị trấn')}|p)[.: ]+|tt\\.)([${LETTER}]{2,}(?: [${LETTER}]+){1,4}?(?: \\d)?)(?: (${NAMES}))?$`,
+  `((?:${loose('phường|xã|thị trấn')}|p)[.: ]+|tt\\.)([${LETTER}]{2,}(?: [${LETTER}]+){0,4}?(?: \\d)?)(?: (${NAMES}))?$`,
 );
 const ENGLISH_WARD = words(`^([${LETTER} ]+) ward$`);
 const CITY = words(
@@ -85,7 +85,10 @@ export function cutClosingLocalities(whole: Part[]): Part[] {
     const isPlain = /^(?:phuong|xa|p) $/i.test(title);
     const isInName =
       before !== '' && (wordCount(before) < 3 || /(?:^| )(?:tri|cu|lien) $/.test(foldText(before)));
-    if ((isPlain && (isInName || /^xa lo/i.test(text))) || /(?:cư|liên|túc) $/i.test(before))
+    if (
+      (isPlain && (isInName || wordCount(name) < 2 || /^xa lo/i.test(text))) ||
+      /(?:cư|liên|túc) $/i.test(before)
+    )
       return undefined;
     const length = text.length - (district?.length ?? 0);
     return { kind: 'ward', text: `${WARD_TITLES[title[0]!.toLowerCase()]} ${name}`, length };

@@ -1,4 +1,4 @@
-import { decode, expand } from 'pluscodes';
+import * as plusCodes from 'pluscodes';
 import { CITY_CENTRE } from '../geo';
 import { latLngSchema, type LatLng, type Precision } from '../schemas/city';
 import { cut, words, type Part } from './parts';
@@ -6,6 +6,9 @@ import { cut, words, type Part } from './parts';
 export interface Position extends LatLng {
   precision: Precision;
 }
+
+// Node cannot see this CommonJS package's names, and gives them as its default. Metro gives no default.
+const { decode, expand } = (plusCodes as { default?: typeof plusCodes }).default ?? plusCodes;
 
 const LINK = words(String.raw`(?:https?://|www\.|geo:|maps\.|goo\.gl/|google\.com/)\S+`);
 const PAIR = String.raw`(-?\d{1,3}\.\d+),[ +]*(-?\d{1,3}\.\d+)`;

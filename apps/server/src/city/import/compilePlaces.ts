@@ -1,18 +1,18 @@
 import type { LatLng } from '@errand/core';
+import { readAddress } from '@errand/core/reading';
 import { boundsOf, boxHolds, indexLines, ringAreaM2, type Bbox } from '../geometry';
 import { nearestLineIn } from '../nearestLine';
-import { formatAddress, indexBoundaries, type Boundary } from '../places/districts';
+import { formatAddress, indexBoundaries, isWardName, type Boundary } from '../places/districts';
 import { landmarks } from '../places/landmarks';
 import type { PlaceRecord } from '../places/placeRecord';
-import { compileStreets, type NumberedPoint } from './compileStreets';
+import type { NumberedPoint } from './compileHouses';
+import { compileStreets } from './compileStreets';
 import type { Extract, Tags } from './extract';
 import { mergeDuplicates } from './mergeDuplicates';
 import { aliasesOf, cleanName, nameOf, streetName } from './names';
 import type { Outline } from './outlines';
 import { classify, isBusStop } from './placeKinds';
 
-const WARD = /^(?:Phường|Xã|Thị trấn) /;
-const HOUSE_NUMBER = /^\d[\da-z/-]{0,15}$/i;
 const STREET_REACH_M = 150;
 const LEAST_RADIUS_M = 12;
 
@@ -24,7 +24,7 @@ interface Site extends LatLng {
 export function compileBoundaries(outlines: Outline[]): Boundary[] {
   return outlines.flatMap(({ tags, rings }): Boundary[] => {
     const name = tags.boundary === 'administrative' && nameOf(tags);
-    if (name && WARD.test(name)) return [{ level: 'ward', name, rings }];
+    if (name && isWardName(name)) return [{ level: 'ward', name, rings }];
     return name && tags.admin_level === '6' ? [{ level: 'district', name, rings }] : [];
   });
 }
@@ -80,9 +80,14 @@ export function compilePlaces(
 
   const numbered = sites.flatMap(({ tags, lat, lng }): NumberedPoint[] => {
     const { 'addr:housenumber': number, 'addr:street': street } = tags;
-    return number && street && HOUSE_NUMBER.test(number)
-      ? [{ number, street: cleanName(street), lat, lng }]
-      : [];
+    if (!number || !street) return [];
+    // Mappers fill these tags as people write addresses: with a floor, a ward, or two numbers.
+    return number.split(';').flatMap((one) => {
+      const read = readAddress(`${one} ${streetName(cleanName(street))}`);
+      return read.number && !read.numberOf?.startsWith('H')
+        ? [{ number: read.number, street: read.street, lat, lng }]
+        : [];
+    });
   });
 
   // The built-in landmarks stay, since an older extract lacks the newer ones.

@@ -1,9 +1,10 @@
 import { flatDistanceM, type LatLng } from '@errand/core';
 import { between, boundsOf, boxesMeet, boxHolds, pointsOf, widen, type Bbox } from '../geometry';
 import { formatAddress, type Locality } from '../places/districts';
-import { standardNumber } from '../places/houseNumbers';
-import type { PlaceRecord } from '../places/placeRecord';
-import { nameKey, standardWords, writtenWords } from '../places/vocabulary';
+import type { Located, PlaceRecord } from '../places/placeRecord';
+import { streetKey, standardWords, writtenWords } from '../places/vocabulary';
+import { nearestWard, type Ward } from '../places/wards';
+import { ALLEY, SAME_STREET_M, addHouses, type NumberedPoint } from './compileHouses';
 import type { OsmWay } from './extract';
 import { addTo, maxBy } from '../lists';
 import { aliasesOf, nameOf, streetName } from './names';
@@ -12,18 +13,17 @@ import { roadClass } from './roadRules';
 const SAMPLE_EVERY_M = 100;
 /** A street that is a border belongs to the districts on both sides. */
 const KERB_M = 12;
-/** Ways of one name this close together are one street. */
-const SAME_STREET_M = 400;
 const MAIN_ROAD_PROMINENCE: Partial<Record<string, number>> = {
   trunk: 0.55,
   primary: 0.55,
   secondary: 0.5,
   tertiary: 0.45,
 };
-const ALLEY = /^(?:hẻm|hem|ngõ|kiệt) (\d[\dA-Z/]*) (.+)$/i;
 
 interface Sample extends LatLng, Locality {
   way: OsmWay;
+  /** Where the map has no district, the built-in ward that is nearest. */
+  guessed?: Ward;
 }
 
 interface Cluster {
@@ -31,13 +31,7 @@ interface Cluster {
   reach: Bbox;
 }
 
-/** Something with a number on a named street. */
-export interface NumberedPoint extends LatLng {
-  number: string;
-  street: string;
-}
-
-/** One record for each street in each district that it crosses, holding its known house numbers. */
+/** One record for each street in each district that it crosses, or once did, holding its known house numbers. */
 export function compileStreets(
   ways: OsmWay[],
   numbered: NumberedPoint[],
@@ -48,41 +42,17 @@ export function compileStreets(
   for (const way of ways) {
     const byDistrict = new Map<string | undefined, Sample[]>();
     for (const sample of sampleWay(way, localityAt)) {
-      if (boxHolds(bbox, sample)) addTo(byDistrict, sample.district, sample);
+      if (boxHolds(bbox, sample)) addTo(byDistrict, sample.district ?? sample.guessed?.district, sample);
     }
-    const key = nameKey(nameOf(way.tags)!);
+    const key = streetKey(nameOf(way.tags)!);
     for (const [district, samples] of byDistrict) addTo(groups, `${key}|${district}`, samples);
   }
 
   const streets = [...groups.values()]
     .flatMap(cluster)
     .map(({ samples, reach }) => ({ samples, reach, record: toRecord(samples) }));
-  const byName = new Map<string, typeof streets>();
-  for (const street of streets) addTo(byName, nameKey(street.record.name), street);
-
-  const alleyMouths = ways.flatMap((way) => {
-    const [, number, street] = ALLEY.exec(nameOf(way.tags)!) ?? [];
-    const ends = pointsOf([...way.line.slice(0, 2), ...way.line.slice(-2)]);
-    return number && street ? [{ number, street, ends }] : [];
-  });
-  const known = [
-    ...numbered.map(({ number, street, ...at }) => ({ number, street, ends: [at] })),
-    ...alleyMouths,
-  ];
-  for (const { number, street, ends } of known) {
-    const options = (byName.get(nameKey(street)) ?? []).flatMap(({ record, samples, reach }) =>
-      ends
-        .filter((at) => boxHolds(reach, at))
-        .map((at) => ({ record, at, gapM: Math.min(...samples.map((sample) => flatDistanceM(at, sample))) })),
-    );
-    const best = maxBy(options, ({ gapM }) => -gapM);
-    if (!best || best.gapM > SAME_STREET_M) continue;
-    const houses = (best.record.houses ??= []);
-    const label = standardNumber(number);
-    if (houses.some((house) => house.number === label)) continue;
-    houses.push({ number: label, address: formatAddress(localityAt(best.at)), ...best.at });
-  }
-  return streets.map(({ record }) => record);
+  const unmapped = addHouses(streets, ways, numbered, localityAt);
+  return [...streets.map(({ record }) => record), ...unmapped];
 }
 
 function sampleWay(way: OsmWay, localityAt: (at: LatLng) => Locality): Sample[] {
@@ -103,7 +73,14 @@ function sampleWay(way: OsmWay, localityAt: (at: LatLng) => Locality): Sample[] 
           lng: at.lng - (end.lat - start.lat) * side,
         };
         const { ward, district } = localityAt(kerb);
-        samples.push({ lat: at.lat, lng: at.lng, ward, district, way });
+        samples.push({
+          lat: at.lat,
+          lng: at.lng,
+          ward,
+          district,
+          way,
+          guessed: district ? undefined : nearestWard(at),
+        });
       }
     }
   });
@@ -126,10 +103,23 @@ function boxOf(samples: Sample[]): Bbox {
   return boundsOf(samples.map(({ lat, lng }) => [lng, lat]));
 }
 
-function toRecord(samples: Sample[]): PlaceRecord {
+function middleOf(samples: Sample[]): Sample {
   const [west, south, east, north] = boxOf(samples);
   const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  const middle = maxBy(samples, (sample) => -flatDistanceM(sample, centre))!;
+  return maxBy(samples, (sample) => -flatDistanceM(sample, centre))!;
+}
+
+function stretchesOf(samples: Sample[]): Located[] | undefined {
+  const byWard = new Map<string | undefined, Sample[]>();
+  for (const sample of samples) addTo(byWard, sample.ward ?? sample.guessed?.name, sample);
+  if (byWard.size < 2) return undefined;
+  return [...byWard.values()]
+    .map(middleOf)
+    .map((at) => ({ address: formatAddress(at), lat: at.lat, lng: at.lng }));
+}
+
+function toRecord(samples: Sample[]): PlaceRecord {
+  const middle = middleOf(samples);
   const ways = [...new Set(samples.map(({ way }) => way))];
   const wards = [...new Set(samples.flatMap(({ ward }) => ward ?? []))];
   const name = streetName(nameOf(middle.way.tags)!);
@@ -140,7 +130,9 @@ function toRecord(samples: Sample[]): PlaceRecord {
     role: isAlley ? 'alley' : 'street',
     name,
     aliases: [...new Set(ways.flatMap(({ tags }) => aliasesOf(tags))), ...(rank > 0 ? initialsOf(name) : [])],
-    address: formatAddress({ district: middle.district, ward: wards.length === 1 ? wards[0] : undefined }),
+    // With no district, only a ward tells it from its namesakes.
+    address: middle.district && wards.length > 1 ? middle.district : formatAddress(middle),
+    stretches: stretchesOf(samples),
     wards: wards.length > 1 ? wards.join(', ') : undefined,
     kind: 'đường',
     lat: middle.lat,

@@ -91,7 +91,7 @@ test('only what is inside the box is kept', async () => {
   const request = { ...(await sampleTown().save()), bbox: boxAround(at(500, 500), 1200) };
   await importCity(request);
   const city = await openCity(request.dataDir);
-  expect(city.searchPlaces('ministop')).toHaveLength(1);
+  expect(city.searchPlaces('ministop').items).toHaveLength(1);
   expect(city.route(at(0, 0), at(4000, 0)).approximate).toBe(true);
 });
 

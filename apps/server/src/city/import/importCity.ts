@@ -7,12 +7,15 @@ import { packShapes } from '../tiles/shapeTable';
 import { compileNetwork } from './compileNetwork';
 import { compileBoundaries, compilePlaces } from './compilePlaces';
 import { compileShapes } from './compileShapes';
+import { keepSource, readKeptSource, type KeptSource } from './keptSource';
 import { outlinesOf } from './outlines';
 import { readExtract } from './readExtract';
 import { connectedLinks, roadLinks } from './roadLinks';
 import { identifySource, openSource, type ImportRequest } from './source';
 
 const READING_SHARE = 0.6;
+
+type Target = Pick<ImportRequest, 'dataDir' | 'onProgress'>;
 
 /** Compiles an extract into the data folder. A failure is a `CityError`, and leaves the previous map in place. */
 export async function importCity({ source, dataDir, bbox, onProgress }: ImportRequest): Promise<MapSummary> {
@@ -29,8 +32,17 @@ export async function importCity({ source, dataDir, bbox, onProgress }: ImportRe
       yield chunk;
     }
   }
-  const extract = await readExtract(reported(), bbox);
+  const kept = { sourceId, bbox, extract: await readExtract(reported(), bbox) };
+  return compile(kept, { dataDir, onProgress });
+}
 
+/** Compiles the map again from the source that is kept beside it. */
+export async function recompileCity(target: Target): Promise<MapSummary> {
+  return compile(await readKeptSource(target.dataDir), target);
+}
+
+async function compile(kept: KeptSource, { dataDir, onProgress }: Target): Promise<MapSummary> {
+  const { sourceId, bbox, extract } = kept;
   onProgress?.(READING_SHARE, 'Joining roads');
   const links = connectedLinks(roadLinks(extract, bbox));
   if (links.length === 0) {
@@ -54,7 +66,8 @@ export async function importCity({ source, dataDir, bbox, onProgress }: ImportRe
   ]);
   const roadKm = Math.round(network.lengthM.reduce((sum, metres) => sum + metres) / 1000);
   const summary = { sourceId, bbox, covered: boundsOf([network.points]), roadKm, places: places.length };
-  await writeMap(dataDir, summary, { network, wordTable, boundaries, shapes });
+  await keepSource(dataDir, kept);
+  await writeMap(dataDir, summary, network, { wordTable, boundaries, shapes });
   onProgress?.(1, 'Done');
   return summary;
 }

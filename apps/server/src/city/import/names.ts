@@ -39,5 +39,6 @@ export function aliasesOf(tags: Tags): string[] {
 /** Streets are called by their names alone, except those named by a number: Lê Lợi, but Đường 3 Tháng 2. */
 export function streetName(name: string): string {
   if (/^\d\w*(?:\/\d+| tháng \d+)?$/i.test(name)) return `Đường ${name}`;
+  if (/^số \d\w*$/i.test(name)) return `Đường s${name.slice(1)}`;
   return name.replace(/^Đường (?!(?:số|sắt|hầm|nội|vào|dẫn|cao tốc) )(?=\p{L}+ \p{L})/iu, '');
 }

@@ -1,5 +1,6 @@
 import type { LatLng } from '@errand/core';
 import { boundsOf, boxAround, indexBoxes, ringsHold } from '../geometry';
+import { WARDS } from './wards';
 
 export interface Boundary {
   level: 'ward' | 'district';
@@ -24,4 +25,24 @@ export function indexBoundaries(boundaries: Boundary[]): (at: LatLng) => Localit
 /** "12 Lê Lợi, Phường Bến Nghé, Quận 1", with whichever parts are known. */
 export function formatAddress({ ward, district }: Locality, street?: string): string {
   return [street, ward, district].filter(Boolean).join(', ');
+}
+
+const WARD_TITLE = /^(?:Phường|Xã|Thị trấn) /;
+const DISTRICT_TITLE = /^(?:Quận|Huyện|Thành phố|Thị xã) /;
+
+export const isWardName = (name: string): boolean => WARD_TITLE.test(name);
+
+/** Without "Phường" or "Quận". */
+export const untitled = (name: string): string => name.replace(WARD_TITLE, '').replace(DISTRICT_TITLE, '');
+
+// Some boundaries are named without their title.
+const KNOWN_DISTRICTS = new Set(WARDS.map(({ district }) => untitled(district)));
+const isDistrictName = (name: string): boolean => DISTRICT_TITLE.test(name) || KNOWN_DISTRICTS.has(name);
+
+/** The reverse of `formatAddress`. */
+export function parseAddress(address: string): Locality & { street: string } {
+  const parts = address.split(', ');
+  const district = isDistrictName(parts.at(-1)!) || isWardName(parts.at(-2) ?? '') ? parts.pop() : undefined;
+  const ward = isWardName(parts.at(-1) ?? '') ? parts.pop() : undefined;
+  return { street: parts.join(', '), ward, district };
 }

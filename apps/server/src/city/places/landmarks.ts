@@ -1,3 +1,5 @@
+import { splitHouseNumber } from '@errand/core/reading';
+import { parseAddress } from './districts';
 import type { PlaceRecord } from './placeRecord';
 
 type Landmark = [names: string, address: string, lat: number, lng: number, prominence: number];
@@ -51,4 +53,11 @@ const LANDMARKS: Landmark[] = [
 export const landmarks: PlaceRecord[] = LANDMARKS.map(([names, address, lat, lng, prominence]) => {
   const [name, ...aliases] = names.split('|');
   return { name: name!, aliases, address, lat, lng, prominence, role: 'spot', kind: '', radiusM: 60 };
+});
+
+/** The streets that they stand on, for a city with no others. */
+export const landmarkStreets: PlaceRecord[] = landmarks.map((landmark) => {
+  const { street, district = '' } = parseAddress(landmark.address);
+  const name = splitHouseNumber(street)?.street ?? street;
+  return { ...landmark, name, aliases: [], address: district, role: 'street', prominence: 0.3, radiusM: 0 };
 });

@@ -1,11 +1,18 @@
-import type { Place } from '@errand/core';
+import type { LatLng } from '@errand/core';
 
-/** A known number on a street: a tagged building, or the mouth of the alley that bears that number. */
-export interface House extends Omit<Place, 'name' | 'precision'> {
-  number: string;
+export interface Located extends LatLng {
+  /** As `formatAddress` writes it. */
+  address: string;
 }
 
-export interface PlaceRecord extends Omit<Place, 'precision'> {
+/** A known number on a street: a tagged building, or the mouth of the alley that bears that number. */
+export interface House extends Located {
+  number: string;
+  isMouth?: boolean;
+}
+
+export interface PlaceRecord extends Located {
+  name: string;
   role: 'spot' | 'street' | 'alley' | 'district' | 'stop';
   /** Other names: English, official, short, former. */
   aliases: string[];
@@ -15,7 +22,8 @@ export interface PlaceRecord extends Omit<Place, 'precision'> {
   prominence: number;
   /** About half its width; 0 for what a pin is never named after. */
   radiusM: number;
-  /** Streets only: the wards that it runs through, and its known numbers. */
+  /** Streets only: the wards that it runs through, a point of it in each, and its known numbers. */
   wards?: string;
+  stretches?: Located[];
   houses?: House[];
 }

@@ -1,133 +1,166 @@
-import { CITY_CENTRE, METRES_PER_DEGREE, foldText, type LatLng, type Place } from '@errand/core';
+import { CITY_CENTRE, flatDistanceM, foldText, type LatLng, type Pasted, type Place } from '@errand/core';
+import { readAddress, type ReadAddress } from '@errand/core/reading';
 import type { City } from '../../ports/city';
-import { locateHouse, splitHouseNumber } from './houseNumbers';
-import type { PlaceRecord } from './placeRecord';
-import { bestPossibleMatch, textMatch } from './textMatch';
-import { FILLERS, standardWords, writtenWords } from './vocabulary';
-import { WordIndex } from './wordIndex';
+import { maxBy } from '../lists';
+import {
+  MISFIT_WEIGHT,
+  createAddressSearch,
+  numberedName,
+  type Answer,
+  type Question,
+} from './addressSearch';
+import { formatAddress, parseAddress, untitled, type Locality } from './districts';
+import { alongStreet } from './houseNumbers';
+import { bestFirst, createShortlist, standingOf, type Match } from './shortlist';
+import { steeringOf, type Steering } from './steering';
+import { writtenWords } from './vocabulary';
 import type { WordTable } from './wordTable';
 
 const RESULTS = 8;
-const SHORTLIST = 30;
-const MAX_WORDS = 16;
-/** Nearness counts half at this distance. */
-const NEAR_M = 3000;
 /** A result this far behind the best is noise. */
 const SCORE_SPREAD = 2;
-const LEAST_MATCH = 2.4;
-/** One word in this many may match nothing: a ward's new name, a branch that the map does not know. */
-const WORDS_PER_FORGIVEN = 3;
+/** Up to this misfit, a place counts as lying where the text says. */
+const FITS = 0.55;
+/** Two doors with one address this far apart leave the pin in doubt. */
+const OTHER_DOOR_M = 300;
 
-const WEIGHT = {
-  prominence: 1.5,
-  busStop: -0.4,
-  nearness: 0.8,
-  accents: 1.5,
-  numbered: 0.3,
-  numberKnown: 0.35,
-};
-
-interface Scored<T> {
-  place: T;
-  score: number;
+interface Ground {
+  localityAt(at: LatLng): Locality;
+  reverse: City['reverse'];
 }
 
-export function createPlaceSearch(table: WordTable): City['searchPlaces'] {
-  const index = new WordIndex(table);
-  // Thousands of candidates are weighed for one keystroke, which is far quicker from columns than from records.
-  const column = (read: (place: PlaceRecord) => number): Float64Array =>
-    Float64Array.from(table.places, ({ record }) => read(record));
-  const lats = column((place) => place.lat);
-  const lngs = column((place) => place.lng);
-  const merits = column(meritOf);
-  const isStreet = column((place) => Number(place.role === 'street'));
+const listed = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(', ');
 
-  function shortlist(text: string, near: LatLng, streetsOnly = false): Scored<PlaceRecord>[] {
-    const words = standardWords(writtenWords(text)).slice(0, MAX_WORDS);
-    const terms = index.terms(words);
-    const telling = words.filter((word) => !FILLERS.has(word) && !/^\D$/.test(word));
-    const forgiven = Math.floor(telling.length / WORDS_PER_FORGIVEN);
-    let scored: Scored<PlaceRecord>[] = [];
-    let floor = -Infinity;
-    const eastM = METRES_PER_DEGREE * Math.cos((near.lat * Math.PI) / 180);
-    const { found, worth, answered } = index.candidates(terms, forgiven);
-    for (const position of found) {
-      if (streetsOnly && !isStreet[position]) continue;
-      const north = (lats[position]! - near.lat) * METRES_PER_DEGREE;
-      const east = (lngs[position]! - near.lng) * eastM;
-      const nearness = NEAR_M / (NEAR_M + Math.sqrt(north * north + east * east));
-      const standing = WEIGHT.nearness * nearness + merits[position]!;
-      if (standing + bestPossibleMatch(worth[position]!, answered[position]!, terms.length) <= floor)
-        continue;
-      const candidate = table.places[position]!;
-      const match = textMatch(candidate, terms);
-      if (match < LEAST_MATCH || standing + match <= floor) continue;
-      // One letter matches thousands of places, so the list is trimmed as it grows.
-      if (scored.push({ place: candidate.record, score: standing + match }) < 2 * SHORTLIST) continue;
-      scored = bestFirst(scored).slice(0, SHORTLIST);
-      floor = scored.at(-1)!.score;
-    }
-    const accented = accentedWords(text);
-    return bestFirst(scored)
-      .slice(0, SHORTLIST)
-      .map(({ place, score }) => ({ place, score: score - WEIGHT.accents * accentClash(accented, place) }));
-  }
+export function createPlaceSearch(table: WordTable, { localityAt, reverse }: Ground): City['searchPlaces'] {
+  const shortlist = createShortlist(table);
+  const steer = (read: ReadAddress): Steering => steeringOf(read, localityAt);
+  const records = table.places.map(({ record }) => record);
+  const findAddress = createAddressSearch(records, shortlist, steer);
 
-  /** A leading number may be a house number or part of a name ("7 Kỳ Quan"), so both readings compete. */
-  function readings(query: string, near: LatLng): Scored<Place>[] {
-    const asName = shortlist(query, near).map(({ place, score }): Scored<Place> => ({
-      place: { ...place, precision: place.role === 'spot' || place.role === 'stop' ? 'exact' : 'street' },
-      score,
-    }));
-    const typed = splitHouseNumber(query);
-    if (!typed) return asName;
-    const asAddress = shortlist(typed.street, near, true).map(({ place: street, score }) => {
-      const { place, certainty } = locateHouse(street, typed);
-      return { place, score: score + WEIGHT.numbered + WEIGHT.numberKnown * certainty };
+  function answerOf({ read, near, steering }: Question, { record, match }: Match, steered: boolean): Answer {
+    const isPoint = record.role === 'spot' || record.role === 'stop';
+    const answers = alongStreet({ pieces: [record] }, read.ward !== undefined).map((at): Answer => {
+      const misfit = record.role === 'district' ? undefined : steering.misfit(at);
+      const { address, lat, lng } = at;
+      return {
+        place: { name: record.name, address, lat, lng, precision: isPoint ? 'exact' : 'street' },
+        misfit,
+        score: match + standingOf(record, at, near) - (steered ? MISFIT_WEIGHT * (misfit ?? 0.5) : 0),
+      };
     });
-    return [...asAddress, ...asName];
+    return maxBy(answers, ({ score }) => score)!;
   }
 
-  return (query, near = CITY_CENTRE) => {
-    const ranked = bestFirst(readings(query, near));
-    const results = new Map<string, Place>();
-    for (const { place, score } of ranked) {
-      if (results.size === RESULTS || score < ranked[0]!.score - SCORE_SPREAD) break;
-      const { name, address, lat, lng, precision } = place;
-      const line = foldText(`${name} ${address}`);
-      if (!results.has(line)) results.set(line, { name, address, lat, lng, precision });
+  function findName(question: Question, text: string, steered = true): Answer[] {
+    const matches = shortlist(text, (steered && question.steering.middle) || question.near);
+    return matches.map((match) => answerOf(question, match, steered));
+  }
+
+  /** A district may say where a place is, or be in its name ("chợ Tân Bình"), so both readings compete. */
+  function withoutNumber(question: Question): Answer[] {
+    const { street, quarter, ward, district, directions = '' } = question.read;
+    const name = listed(street, quarter);
+    if (!ward && !district) return findName(question, name || directions);
+    // A number with no street is no place's name.
+    if (/^\d+[a-z]?$/i.test(name)) return [];
+    const whole = listed(
+      name,
+      ward,
+      district && (/\d/.test(district) || !name ? district : untitled(district)),
+    );
+    return [...(name ? findName(question, name) : []), ...findName(question, whole, false)];
+  }
+
+  /** A leading number may be a house's, part of a name ("7 Kỳ Quan"), or a flat's in a named building. */
+  function withNumber(question: Question): Answer[] {
+    const { read } = question;
+    const houses = findAddress(question);
+    const isSpot = ({ place }: Answer): boolean => place.precision === 'exact';
+    const named = findName(question, `${read.number} ${read.street}`).filter(
+      (answer) => isSpot(answer) && writtenWords(answer.place.name)[0] === foldText(read.number!),
+    );
+    if (houses.length + named.length > 0) return [...houses, ...named];
+    return findName(question, read.street)
+      .filter((answer) => isSpot(answer) && holdsWords(answer.place.name, read.street))
+      .map(({ place, ...answer }) => ({
+        ...answer,
+        place: { ...place, name: numberedName(read, place.name), precision: 'estimated' },
+      }));
+  }
+
+  return (text, near = CITY_CENTRE) => {
+    const read = readAddress(text);
+    const told = { ...pastedIn(read), ...(read.unreadLink && { unreadLink: true as const }) };
+    if (read.position) {
+      const place = read.street ? typedPlace(read, read.position) : reverse(read.position);
+      return { items: [{ ...place!, precision: read.position.precision }], ...told };
     }
-    return [...results.values()];
+    const question = { read, near, steering: steer(read) };
+    const answers = bestFirst(read.number ? withNumber(question) : withoutNumber(question));
+    const fitting = answers.find(({ misfit = 0 }) => misfit <= FITS);
+    const asTyped = typedPlace(read, fitting?.place ?? question.steering.middle ?? near);
+    return { items: resultsOf(answers, read), ...told, ...(asTyped && { asTyped }) };
   };
 }
 
-/** What a place scores whatever was typed, and wherever. */
-function meritOf(place: PlaceRecord): number {
-  return place.role === 'stop' ? WEIGHT.busStop : WEIGHT.prominence * place.prominence;
+function holdsWords(name: string, text: string): boolean {
+  const words = writtenWords(name).join(' ');
+  return writtenWords(text).every((word) => words.includes(word));
 }
 
-function bestFirst<T>(scored: Scored<T>[]): Scored<T>[] {
-  return scored.sort((a, b) => b.score - a.score);
+function pastedIn({ contactName, contactPhone, amount, directions }: ReadAddress): { pasted?: Pasted } {
+  const details = Object.entries({ contactName, contactPhone, amount, directions });
+  const given = details.filter(([, value]) => value !== undefined);
+  return given.length > 0 ? { pasted: Object.fromEntries(given) } : {};
 }
 
-/** Each word that carries accents, by its plain form. Its marks are sorted, since hoà and hòa are one word. */
-function accentedWords(text: string): Map<string, string> {
-  const words =
-    text
-      .normalize('NFD')
-      .toLowerCase()
-      .match(/[\p{L}\p{M}]+/gu) ?? [];
-  return new Map(
-    words
-      .filter((word) => /\p{M}/u.test(word))
-      .map((word) => [foldText(word), word.match(/\p{M}/gu)!.sort().join('')]),
+function typedPlace(read: ReadAddress, { lat, lng }: LatLng): Place | undefined {
+  const [name, ...rest] = [numberedName(read, read.street), read.quarter, read.ward, read.district].filter(
+    Boolean,
   );
+  return name ? { name, address: listed(...rest), lat, lng, precision: 'street' } : undefined;
 }
 
-/** The share of the query's accented words that the name spells with other accents: Bình Thạnh is not Bình Thành. */
-function accentClash(typed: Map<string, string>, place: PlaceRecord): number {
-  if (typed.size === 0) return 0;
-  const named = accentedWords(place.name);
-  const clashes = [...typed].filter(([word, marks]) => (named.get(word) ?? marks) !== marks);
-  return clashes.length / typed.size;
+/** The typed ward and district stand in place of the map's, which may be older, newer or across the street. */
+function worded({ place, misfit, quarter }: Answer, read: ReadAddress, isBest: boolean): Place {
+  const { street, ...mapped } = parseAddress(place.address);
+  const fits = (misfit ?? 0) <= FITS;
+  // Of the others, one that lies elsewhere says so, and can be chosen by someone who mistook the district.
+  if (misfit === undefined || (!fits && !(isBest && read.number))) return place;
+  // A guessed pin may be in the next ward, so it names the ward only where there is no district to tell it by.
+  const isGuess = read.number !== undefined && place.precision !== 'exact';
+  const ownWard =
+    !quarter && (isGuess ? !mapped.district && !read.district : misfit === 0) ? mapped.ward : undefined;
+  const locality = {
+    ward: read.ward ?? ownWard,
+    district: read.district ?? (read.ward ? undefined : mapped.district),
+  };
+  const precision = fits || place.precision === 'street' ? place.precision : 'estimated';
+  return { ...place, address: formatAddress(locality, listed(street, quarter)), precision };
+}
+
+function resultsOf(answers: Answer[], read: ReadAddress): Place[] {
+  const results: Place[] = [];
+  const lineOf = ({ name, address }: Place): string => foldText(`${name} ${address}`);
+  const lines: string[] = [];
+  const answered = new Set<string>();
+  for (const answer of answers) {
+    if (results.length === RESULTS || answer.score < answers[0]!.score - SCORE_SPREAD) break;
+    const place = worded(answer, read, results.length === 0);
+    // One guess is enough for a street in a district, and none beside the house itself.
+    const stretch = `${place.name} ${parseAddress(answer.place.address).district ?? answer.place.address}`;
+    if (read.number && place.precision !== 'exact' && answered.has(stretch)) continue;
+    answered.add(stretch);
+    const twin = results[lines.indexOf(lineOf(place))];
+    if (!twin) lines[results.push(place) - 1] = lineOf(place);
+    else if (
+      read.number &&
+      place.precision === 'exact' &&
+      twin.precision === 'exact' &&
+      flatDistanceM(twin, place) > OTHER_DOOR_M
+    ) {
+      twin.precision = 'estimated';
+    }
+  }
+  return results;
 }

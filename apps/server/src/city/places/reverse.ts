@@ -1,49 +1,77 @@
-import { flatDistanceM, type LatLng, type Place } from '@errand/core';
+import { flatDistanceM, type LatLng } from '@errand/core';
 import type { City } from '../../ports/city';
 import { boxAround, indexBoxes } from '../geometry';
-import type { PlaceRecord } from './placeRecord';
+import { formatAddress, type Locality } from './districts';
+import type { Located, PlaceRecord } from './placeRecord';
 
 const HOUSE_RADIUS_M = 12;
+/** A market, a hospital or a block of flats is an address in itself. A shop that a pin falls beside is not. */
+const GROUNDS = { leastRadiusM: 25, leastProminence: 0.3 };
 /** In a large park or campus, the street beside the pin tells a courier more than the name does. */
 const WIDEST_RADIUS_M = 80;
+const ON_STREET_M = 15;
+const STREET_REACH_M = 120;
 const NEARBY_M = 2000;
 const NEIGHBOURS = 24;
 
-interface Surroundings {
-  streetAt(at: LatLng): string | undefined;
-  /** "Phường Bến Nghé, Quận 1", or nothing where no boundary is known. */
-  districtAt(at: LatLng): string;
+export interface Surroundings {
+  streetAt(at: LatLng, reachM: number): string | undefined;
+  localityAt(at: LatLng): Locality;
 }
 
-/** Names a pin by the place or house that it is on, else its street, else a place nearby, else its coordinates. */
-export function createReverse(records: PlaceRecord[], surroundings?: Surroundings): City['reverse'] {
-  const spots: (Omit<Place, 'precision'> & { radiusM: number })[] = [
-    ...records.filter((record) => record.radiusM > 0),
-    ...records.flatMap(({ name, houses = [] }) =>
-      houses.map(({ number, address, lat, lng }) => ({
-        name: `${number} ${name}`,
-        address,
-        lat,
-        lng,
-        radiusM: HOUSE_RADIUS_M,
-      })),
+interface Named extends Located {
+  name: string;
+}
+
+function indexed<T extends LatLng>(all: T[]): (at: LatLng, reachM: (one: T) => number) => T | undefined {
+  const index = indexBoxes(all.map((one) => boxAround(one, 0)));
+  return (at, reachM) =>
+    index
+      .neighbors(at.lng, at.lat, NEIGHBOURS)
+      .flatMap((position) => all[position] ?? [])
+      .find((one) => flatDistanceM(at, one) <= reachM(one));
+}
+
+/** Names a pin by its house, else the grounds that it is in, its street, a place nearby, or its coordinates. */
+export function createReverse(
+  records: PlaceRecord[],
+  { streetAt, localityAt }: Surroundings,
+): City['reverse'] {
+  const spots = records.filter(({ radiusM }) => radiusM > 0);
+  const spotAt = indexed(spots);
+  const groundsAt = indexed(
+    spots.filter(
+      (spot) => spot.radiusM >= GROUNDS.leastRadiusM && spot.prominence >= GROUNDS.leastProminence,
     ),
-  ];
-  const index = indexBoxes(spots.map((spot) => boxAround(spot, 0)));
+  );
+  const houseAt = indexed(
+    records.flatMap(({ name, houses = [] }) =>
+      houses.flatMap((house): Named[] =>
+        house.isMouth ? [] : [{ ...house, name: `${house.number} ${name}` }],
+      ),
+    ),
+  );
+
+  function nameAt(at: LatLng): Pick<Named, 'name' | 'address'> {
+    const under =
+      houseAt(at, () => HOUSE_RADIUS_M) ??
+      (streetAt(at, ON_STREET_M)
+        ? undefined
+        : groundsAt(at, ({ radiusM }) => Math.min(radiusM, WIDEST_RADIUS_M)));
+    if (under) return under;
+
+    const locality = formatAddress(localityAt(at));
+    const coordinates = `${at.lat.toFixed(5)}, ${at.lng.toFixed(5)}`;
+    const street = streetAt(at, STREET_REACH_M);
+    if (street) return { name: street, address: locality || coordinates };
+    const nearby = spotAt(at, () => NEARBY_M);
+    return nearby
+      ? { name: `Gần ${nearby.name}`, address: locality || coordinates }
+      : { name: coordinates, address: locality };
+  }
 
   return ({ lat, lng }) => {
-    const at = { lat, lng, precision: 'exact' } as const;
-    const nearest = index.neighbors(lng, lat, NEIGHBOURS).flatMap((position) => spots[position] ?? []);
-    const under = nearest.find((spot) => flatDistanceM(at, spot) <= Math.min(spot.radiusM, WIDEST_RADIUS_M));
-    if (under) return { name: under.name, address: under.address, ...at };
-
-    const coordinates = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-    const address = surroundings?.districtAt(at) || coordinates;
-    const street = surroundings?.streetAt(at);
-    if (street) return { name: street, address, ...at };
-
-    const nearby = nearest.find((spot) => flatDistanceM(at, spot) <= NEARBY_M);
-    if (nearby) return { name: `Gần ${nearby.name}`, address, ...at };
-    return { name: coordinates, address: address === coordinates ? '' : address, ...at };
+    const { name, address } = nameAt({ lat, lng });
+    return { name, address, lat, lng, precision: 'exact' };
   };
 }

@@ -36,6 +36,7 @@ const SPELLINGS: Record<string, string[]> = {
   'ca phe': ['cafe', 'coffee', 'caphe'],
   'quoc lo': ['ql'],
   'thang 8': ['thang tam'],
+  'cach mang thang 8': ['cmt8', 'cmt 8', 'cmtt'],
   '3/2': ['ba thang hai'],
   thpt: ['trung hoc pho thong', 'pho thong trung hoc', 'high school', 'ptth'],
   thcs: ['trung hoc co so', 'secondary school'],
@@ -45,7 +46,8 @@ const SPELLINGS: Record<string, string[]> = {
   cau: ['bridge'],
   ga: ['railway station', 'train station', 'nha ga'],
   truong: ['school'],
-  duong: ['street', 'road'],
+  duong: ['street', 'st', 'road', 'boulevard', 'dg'],
+  'duong so': ['ds'],
   hem: ['alley'],
   quan: ['district', 'dist', 'q'],
   phuong: ['ward', 'p'],
@@ -80,6 +82,8 @@ export function writtenWords(text: string): string[] {
 export function standardWords(written: string[]): string[] {
   const text = written
     .join(' ')
+    .replace(/\bng (?=\D)/g, 'nguyen ')
+    .replace(/^d (?=[a-z]{2})/, 'duong ')
     .replace(OTHER_SPELLING, (other) => STANDARD.get(other)!)
     .replace(/\b(q|p)(?:uan |huong )?0?(\d{1,2})(?![^ ])/g, '$1$2')
     .replace(/\b(\d{1,2}) thang (\d{1,2})\b/g, '$1/$2')
@@ -92,4 +96,11 @@ export function nameKey(name: string): string {
   return standardWords(writtenWords(name))
     .join(' ')
     .replace(/^(?:duong|truong) (?=\D)/, '');
+}
+
+/** Equal for two spellings of one street: Đường số 7, Số 7 and Street 7. */
+export function streetKey(name: string): string {
+  return standardWords(writtenWords(name))
+    .join(' ')
+    .replace(/^(?:duong )?so (?=\d)|^duong | duong$/g, '');
 }
