@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@formatjs',
   '@gorhom',
+  'nanoid',
 ];
 
 function project(platform) {

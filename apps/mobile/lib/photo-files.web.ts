@@ -1,4 +1,4 @@
-import { SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import type { ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import { storage } from './storage';
 
@@ -7,9 +7,9 @@ const PROBE_KEY = 'room-probe';
 const SPARE_CHARACTERS = 500_000;
 
 /** A data URI holds the photo itself, so it lasts as long as whatever stores it. */
-export async function keepPhoto(image: ImageRef): Promise<string> {
-  const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.6, base64: true });
-  return `data:image/jpeg;base64,${base64}`;
+export async function keepPhoto(image: ImageRef, format: SaveFormat): Promise<string> {
+  const { base64 } = await image.saveAsync({ format, compress: 0.6, base64: true });
+  return `data:image/${format};base64,${base64}`;
 }
 
 /** A browser gives about 5 MB in all, and for a moment a photo is in both its draft and the queue. */

@@ -8,7 +8,7 @@ interface Options {
   news?: boolean;
 }
 
-/** A sheet draws its own toasts, so one that is just closing would take the toast with it. */
+/** An open sheet decides where a toast is drawn, so one that is just closing is waited for. */
 const SHEET_CLOSE_MS = 60;
 
 function show(type: 'success' | 'error', text: string, { detail, onPress, news }: Options): void {

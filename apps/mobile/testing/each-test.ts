@@ -18,6 +18,12 @@ console.error = (...details) => {
   if (!/not wrapped in act|not configured to support act/.test(String(details[0]))) logError(...details);
 };
 
+// The test renderer has no native views, so a sheet cannot find its scroller's.
+const warn = console.warn;
+console.warn = (...details) => {
+  if (!/scrollable node handle/.test(String(details[0]))) warn(...details);
+};
+
 // Nothing is collected by a timer, which would keep the test process alive.
 const defaults = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcTime: Infinity } });

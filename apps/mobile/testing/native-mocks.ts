@@ -10,7 +10,11 @@ axios.defaults.adapter = (request) =>
     : Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK', request));
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => {
+  const mock = require('react-native-reanimated/mock');
+  // What the sheets need, and the library's own mock leaves out.
+  return { ...mock, makeMutable: mock.useSharedValue, useReducedMotion: () => false };
+});
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -109,12 +113,14 @@ jest.mock('expo-image-picker', () => {
   const pick = async () => ({ assets: [{ uri: 'file:///picked.jpg' }] });
   return {
     requestCameraPermissionsAsync: async () => ({ granted: device.cameraAllowed }),
-    launchCameraAsync: pick,
+    launchCameraAsync: jest.fn(pick),
+    getPendingResultAsync: jest.fn(async () => null),
     launchImageLibraryAsync: pick,
   };
 });
 
 jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
   ImageManipulator: { manipulate: () => ({ renderAsync: async () => ({ width: 640, height: 480 }) }) },
 }));
 

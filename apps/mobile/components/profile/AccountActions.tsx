@@ -20,12 +20,10 @@ export function AccountActions({ user }: { user: User }): ReactElement {
 
   return (
     <Box rows>
-      {user.role === 'courier' && (
-        <ListRow icon="bicycle-outline" title={t`Vehicle`} subtitle={user.vehicle} />
-      )}
+      {user.role === 'courier' && <ListRow icon="motorbike" title={t`Vehicle`} subtitle={user.vehicle} />}
       {user.role === 'customer' && (
         <ListRow
-          icon="bicycle-outline"
+          icon="motorbike"
           title={applied ? t`Courier application sent` : t`Apply as a courier`}
           subtitle={applied ? t`An operator will look at it.` : undefined}
           onPress={() => setStep('apply')}

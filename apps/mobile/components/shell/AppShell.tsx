@@ -11,6 +11,9 @@ import { useMe } from '@/api/me';
 import { persistOptions, queryClient } from '@/api/query-client';
 import { SignInGate } from '@/components/navigation/SignInGate';
 import { LiveServices } from '@/components/shell/LiveServices';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { SheetHost } from '@/components/ui/Sheet';
+import { TapGuard } from '@/components/ui/tap-guard';
 import { Toasts } from '@/components/ui/Toasts';
 import { keepAppOffline } from '@/lib/offline-app';
 import { useSignedIn, useUser } from '@/stores/session';
@@ -41,12 +44,19 @@ export function AppShell(): ReactElement {
       <I18nProvider i18n={i18n}>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <ThemeProvider value={navigationTheme}>
-            <Stack
-              screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
-              screenLayout={({ route, children }) => <SignInGate route={route.name}>{children}</SignInGate>}
-            />
-            {signedIn && <SignedInServices key={userId} />}
-            <Toasts />
+            <TapGuard>
+              <SheetHost>
+                <Stack
+                  screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+                  screenLayout={({ route, children }) => (
+                    <SignInGate route={route.name}>{children}</SignInGate>
+                  )}
+                />
+                {signedIn && <SignedInServices key={userId} />}
+                <OfflineNotice />
+              </SheetHost>
+              <Toasts />
+            </TapGuard>
             <StatusBar style="auto" />
           </ThemeProvider>
         </PersistQueryClientProvider>

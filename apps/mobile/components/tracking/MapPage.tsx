@@ -13,7 +13,7 @@ import type { MapSheetProps, Scroller } from './map-sheet';
 import { MapSheet } from './MapSheet';
 
 interface Props extends Pick<MapSheetProps, 'head' | 'children'> {
-  map: (bottomInset: number) => ReactNode;
+  map: (covered: { topInset: number; bottomInset: number }) => ReactNode;
   /** Lies over the map, beside the back button. */
   title: string;
   /** Names what stands at the top of the content. When it changes, that is brought into sight. */
@@ -26,6 +26,7 @@ interface Props extends Pick<MapSheetProps, 'head' | 'children'> {
 const SIDE_BY_SIDE_PX = 700;
 const PANEL_PX = 400;
 const PEEK_PX = 104;
+const TITLE_BAR_PX = 56;
 /** Leaves the back button in sight above the open sheet. */
 const CLEAR_TOP_PX = 68;
 
@@ -69,7 +70,7 @@ export function MapPage({ map, title, news, head, footer, restingShare, children
           </ScrollView>
           {footer}
         </View>
-        <View style={styles.fill}>{map(0)}</View>
+        <View style={styles.fill}>{map({ topInset: insets.top, bottomInset: 0 })}</View>
       </View>
     );
   }
@@ -84,7 +85,7 @@ export function MapPage({ map, title, news, head, footer, restingShare, children
           <IconButton floating icon="chevron-back" label={t`Back`} onPress={goBack} />
           <View style={styles.titlePill}>{name}</View>
         </Row>
-        {map(Math.round(heights[Math.min(index, 1)]!))}
+        {map({ topInset: insets.top + TITLE_BAR_PX, bottomInset: Math.round(heights[Math.min(index, 1)]!) })}
         <MapSheet
           heights={heights}
           room={room}

@@ -14,7 +14,6 @@ import { orderTitle } from '@/components/shared/order/wording';
 import { CheckingPayment } from '@/components/shared/payment/CheckingPayment';
 import { PaySheet } from '@/components/shared/payment/PaySheet';
 import { Banner } from '@/components/ui/Banner';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useCourierPosition } from '@/stores/live';
@@ -31,7 +30,14 @@ import { TrackingHead } from './TrackingHead';
 
 const RESTING_SHARE = { moving: 0.5, still: 0.68 };
 
-function OrderMap({ order, bottomInset }: { order: Order; bottomInset: number }): ReactElement {
+function OrderMap({
+  order,
+  ...covered
+}: {
+  order: Order;
+  topInset: number;
+  bottomInset: number;
+}): ReactElement {
   const position = useCourierPosition(order.id);
   return (
     <RouteMap
@@ -40,7 +46,7 @@ function OrderMap({ order, bottomInset }: { order: Order; bottomInset: number })
       legs={order.legs}
       courier={isOnTheRoad(order.status) ? position : undefined}
       ridingLeg={currentStopIndex(order) - 1}
-      bottomInset={bottomInset}
+      {...covered}
       style={styles.map}
     />
   );
@@ -58,14 +64,13 @@ export function Tracking({ order }: { order: Order }): ReactElement {
   return (
     <>
       <MapPage
-        map={(bottomInset) => <OrderMap order={order} bottomInset={bottomInset} />}
+        map={(covered) => <OrderMap order={order} {...covered} />}
         title={orderTitle(order)}
         news={news.filter(Boolean).join()}
         restingShare={draft || hasEnded(order.status) ? RESTING_SHARE.still : RESTING_SHARE.moving}
         head={<TrackingHead order={order} />}
         footer={<MainAction order={order} onOpen={setSheet} />}
       >
-        <OfflineNotice />
         {order.pendingPayment && <CheckingPayment confirmUrl={order.pendingPayment.confirmUrl} />}
         {priceRequest && <PriceRequest order={order} request={priceRequest} />}
         {banners.map((banner) => (

@@ -9,7 +9,6 @@ export function AfterFirstPaint({
   placeholder?: ReactNode;
 }): ReactNode {
   const [due, setDue] = useState(false);
-  // An effect, so that it also waits in a step that is drawn ahead of time.
   useEffect(() => startTransition(() => setDue(true)), []);
   return due ? children : placeholder;
 }

@@ -4,7 +4,9 @@ import { useUnistyles } from 'react-native-unistyles';
 
 import { toneColor, type Tone } from '@/styles/tones';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import { Motorbike } from './Motorbike';
+
+export type IconName = keyof typeof Ionicons.glyphMap | 'motorbike';
 
 interface Props {
   name: IconName;
@@ -16,5 +18,6 @@ interface Props {
 
 export function Icon({ name, size = 22, tone = 'text', color }: Props): ReactElement {
   const { theme } = useUnistyles();
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? toneColor(theme, tone)} />;
+  const look = { size, color: color ?? toneColor(theme, tone) };
+  return name === 'motorbike' ? <Motorbike {...look} /> : <Ionicons aria-hidden name={name} {...look} />;
 }

@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactElement } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 
 import { useConfig } from '@/api/config';
-import { getPhoto, type PhotoResult, type PhotoSource } from '@/lib/photos';
+import { getPhoto, recoverPhoto, type PhotoResult, type PhotoSource } from '@/lib/photos';
 
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -27,13 +28,20 @@ export function PhotoField({ label, hint, error, value, onChange, required }: Pr
   const demo = useConfig().data?.demo;
   const [busy, setBusy] = useState<PhotoSource>();
   const [outcome, setOutcome] = useState<PhotoResult['status']>();
+  const asker = `${usePathname()} ${label}`;
 
-  async function add(source: PhotoSource): Promise<void> {
-    setBusy(source);
-    const result = await getPhoto(source);
+  function receive(result: PhotoResult): void {
     setBusy(undefined);
     setOutcome(result.status);
     if (result.status === 'taken') onChange(result.uri);
+  }
+
+  const receiveLost = useEffectEvent(receive);
+  useEffect(() => void recoverPhoto(asker)?.then((result) => receiveLost(result)), [asker]);
+
+  async function add(source: PhotoSource): Promise<void> {
+    setBusy(source);
+    receive(await getPhoto(source, asker));
   }
 
   function offer(source: PhotoSource, icon: IconName, text: string): ReactElement {

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { OfflineNotice } from './OfflineNotice';
+import { AboveKeyboard } from './AboveKeyboard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface Props extends Partial<ScreenHeaderProps> {
@@ -46,10 +46,9 @@ export function Screen({
 
   return (
     <View role="main" style={styles.page(insets.top, insets.right, bottom, insets.left)}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard>
         <View style={styles.column(wide)}>
           {title !== undefined && <ScreenHeader title={title} back={back ?? !inTabs} right={right} />}
-          <OfflineNotice />
           {top && <View style={styles.top}>{top}</View>}
         </View>
         {scroll ? (
@@ -66,7 +65,7 @@ export function Screen({
           </View>
         )}
         {scroll && foot}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

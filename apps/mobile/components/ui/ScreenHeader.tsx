@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { goBack } from '@/lib/navigation';
 
 import { IconButton } from './IconButton';
+import { useAnySheetOpen } from './open-sheets';
 import { Heading } from './Text';
 
 export interface ScreenHeaderProps {
@@ -32,9 +33,12 @@ function HardwareBack({ onPress }: { onPress: () => void }): null {
 
 export function ScreenHeader({ title, back, right }: ScreenHeaderProps): ReactElement {
   const { t } = useLingui();
+  const underSheet = useAnySheetOpen();
   return (
     <View style={styles.header}>
-      {Platform.OS === 'android' && typeof back === 'function' && <HardwareBack onPress={back} />}
+      {Platform.OS === 'android' && !underSheet && typeof back === 'function' && (
+        <HardwareBack onPress={back} />
+      )}
       {back && (
         <IconButton
           icon="chevron-back"

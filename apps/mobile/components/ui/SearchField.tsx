@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Input } from './Input';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** Shown as the placeholder, and read out as the field's name. */
@@ -20,7 +21,7 @@ export function SearchField({ label, ...input }: Props): ReactElement {
   return (
     <View style={[styles.pill, focused && styles.focused]}>
       <Icon name="search" size={20} tone="muted" />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -1,108 +1,131 @@
-import { useLingui } from '@lingui/react/macro';
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import { Portal, PortalProvider } from '@gorhom/portal';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import { IconButton } from './IconButton';
-import { ReturnFocus } from './ReturnFocus';
-import { SheetDrag } from './SheetDrag';
-import { Heading } from './Text';
-import { Toasts } from './Toasts';
+import { useAnySheetOpen, useCovered } from './open-sheets';
+import { Scrim, SheetContent, SheetFoot, SheetHead, type SheetProps } from './sheet-parts';
 
-interface Props {
-  open: boolean;
-  onClose: () => void;
-  title: string;
-  children: ReactNode;
-  footer?: ReactNode;
+// The library takes its handle and footer as components, which must keep their identity, so their props come this way.
+const Current = createContext<SheetProps | null>(null);
+
+function Handle(): ReactElement {
+  const { title, onClose } = use(Current)!;
+  return <SheetHead title={title} onClose={onClose} />;
 }
 
-/** Tells a sheet that another lies over it. */
-const Cover = createContext<((covered: boolean) => void) | undefined>(undefined);
-
-/** Its content is mounted only while it is open. */
-export function Sheet({ open, onClose, title, children, footer }: Props): ReactElement | null {
-  const { t } = useLingui();
-  const insets = useSafeAreaInsets();
-  const [covered, setCovered] = useState(false);
-  const coverOuter = use(Cover);
-  useEffect(() => {
-    if (!open) return;
-    coverOuter?.(true);
-    return () => coverOuter?.(false);
-  }, [open, coverOuter]);
-  if (!open) return null;
-
-  const handle = (
-    <View style={styles.head}>
-      <Heading style={styles.title}>{title}</Heading>
-      <IconButton icon="close" label={t`Close`} onPress={onClose} />
-    </View>
+function Footer(position: BottomSheetFooterProps): ReactElement {
+  const { footer } = use(Current)!;
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...position}>
+      <SheetFoot homeBar={bottom}>{footer}</SheetFoot>
+    </BottomSheetFooter>
   );
+}
+
+function OpenSheet(props: SheetProps): ReactElement {
+  const { onClose, children } = props;
+  const { colors, radius, space } = useUnistyles().theme;
+  const { top } = useSafeAreaInsets();
+  const covered = useCovered();
+  const sheet = useRef<BottomSheet>(null);
+
+  const closeByBack = useEffectEvent(onClose);
+  useEffect(() => {
+    if (covered) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeByBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [covered]);
+
+  function draggedAway(): void {
+    onClose();
+    // It comes back unless its owner takes it away.
+    sheet.current?.expand();
+  }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      // On web, focus is trapped only once an animation has ended.
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      aria-label={title}
-      // On web a covered sheet stops being a dialog, but stays in the page.
-      aria-hidden={Platform.OS === 'web' && covered}
-      onRequestClose={onClose}
-    >
-      <View
-        aria-hidden
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-        style={styles.scrim}
-      />
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.stage}>
-        <View style={styles.panel(insets.top)}>
-          <SheetDrag handle={handle} onDismiss={onClose}>
-            <View style={styles.body(insets.bottom)}>
-              <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-                <View style={styles.content}>
-                  <Cover value={setCovered}>{children}</Cover>
-                </View>
-              </ScrollView>
-              {footer && <View style={styles.footer}>{footer}</View>}
-            </View>
-          </SheetDrag>
-        </View>
-      </KeyboardAvoidingView>
-      <ReturnFocus />
-      <Toasts position="top" />
-    </Modal>
+    <View aria-hidden={covered} style={styles.stage}>
+      <Scrim onClose={onClose} />
+      <View pointerEvents="box-none" style={styles.column}>
+        <Current value={props}>
+          <BottomSheet
+            ref={sheet}
+            topInset={top + space.xl}
+            enablePanDownToClose
+            // Only the head drags, which leaves a map or a row of chips in the sheet its own gestures.
+            enableContentPanningGesture={false}
+            keyboardBlurBehavior="restore"
+            // Otherwise a screen reader takes the whole sheet for one control.
+            accessible={false}
+            handleComponent={Handle}
+            footerComponent={Footer}
+            backgroundStyle={{ backgroundColor: colors.background, borderRadius: radius.sheet }}
+            onClose={draggedAway}
+          >
+            <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+              <SheetContent>{children}</SheetContent>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </Current>
+      </View>
+    </View>
+  );
+}
+
+/** The keyboard of a field under a new sheet would cover it. This runs before the sheet's own fields exist. */
+function PutKeyboardAway(): null {
+  useEffect(() => Keyboard.dismiss(), []);
+  return null;
+}
+
+/**
+ * Its content is mounted only while it is open, under `SheetHost`: it sees the app's contexts, not its screen's.
+ * It is no Modal, because iOS cannot dismiss one while a browser, a picker or another Modal lies over it.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  if (!props.open) return null;
+  return (
+    <>
+      <PutKeyboardAway />
+      <Portal>
+        <OpenSheet {...props} />
+      </Portal>
+    </>
+  );
+}
+
+/** Draws open sheets over its children. */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const covered = useAnySheetOpen();
+  return (
+    <PortalProvider>
+      <View collapsable={false} aria-hidden={covered} style={styles.fill}>
+        {children}
+      </View>
+    </PortalProvider>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: theme.colors.scrim },
-  stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
-  panel: (top: number) => ({
-    width: '100%',
-    maxWidth: theme.size.content,
-    flexShrink: 1,
-    marginTop: top + theme.space.xl,
-  }),
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: theme.space.sm,
-    paddingLeft: theme.space.lg,
-    borderTopLeftRadius: theme.radius.sheet,
-    borderTopRightRadius: theme.radius.sheet,
-    backgroundColor: theme.colors.background,
-  },
-  title: { flex: 1 },
-  body: (bottom: number) => ({
-    flexShrink: 1,
-    paddingBottom: bottom,
-    backgroundColor: theme.colors.background,
-  }),
-  content: { paddingHorizontal: theme.space.lg, paddingBottom: theme.space.lg, gap: theme.space.lg },
-  footer: { paddingHorizontal: theme.space.lg, paddingBottom: theme.space.lg, gap: theme.space.sm },
+  fill: { flex: 1 },
+  stage: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: theme.size.content },
 }));

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 
-import { Pulse } from './Pulse';
+import { Shimmer } from './Shimmer';
 import { Column, Row } from './Stack';
 
 interface Props {
@@ -13,10 +13,9 @@ interface Props {
 }
 
 export function Skeleton({ width = '100%', height = 16, square }: Props): ReactElement {
-  const { theme } = useUnistyles();
   return (
     <View style={[styles.block, square ? styles.square(width) : styles.sized(width, height)]}>
-      <Pulse color={theme.colors.surface} />
+      <Shimmer />
     </View>
   );
 }

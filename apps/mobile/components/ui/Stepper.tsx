@@ -33,6 +33,7 @@ export function Stepper({ name, value, onChange, min = 0, max }: Props): ReactEl
         icon={removes ? 'trash-outline' : 'remove'}
         label={removes ? t`Remove ${name}` : t`One less ${name}`}
         tone="onAccent"
+        repeats={!removes}
         disabled={value <= min}
         onPress={() => step(-1)}
       />
@@ -43,6 +44,7 @@ export function Stepper({ name, value, onChange, min = 0, max }: Props): ReactEl
         icon="add"
         label={t`One more ${name}`}
         tone="onAccent"
+        repeats
         disabled={value >= max}
         onPress={() => step(1)}
       />

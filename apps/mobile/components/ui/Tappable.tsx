@@ -1,22 +1,22 @@
 import type { KeyboardEvent, ReactElement } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
-import { themes } from '@/styles/theme';
+import { guardSpot } from './tap-guard';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** For a control that is meant to be tapped quickly again, such as a stepper's. Others take a double tap as one. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
-
-// Plain objects: on web, a sheet's style would add a rule, and restyle the page, under the finger.
-const PRESSED = { opacity: themes.light.opacity.pressed };
-const DISABLED = { opacity: themes.light.opacity.disabled };
 
 /** Anything that can be tapped: a button to screen readers, dimmed while pressed or disabled. */
 export function Tappable({
   role = 'button',
   style,
   onPress,
+  repeats,
   disabled,
   ...rest
 }: TappableProps): ReactElement {
@@ -34,8 +34,16 @@ export function Tappable({
       {...(needsSpace && { onKeyDown: pressOnSpace })}
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && PRESSED, disabled && DISABLED]}
+      onPress={(event) => {
+        if (!repeats && event) guardSpot(event.nativeEvent);
+        onPress();
+      }}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  pressed: { opacity: theme.opacity.pressed },
+  disabled: { opacity: theme.opacity.disabled },
+}));

@@ -1,8 +1,9 @@
 import { useId, useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { FieldError } from './FieldError';
+import { Input } from './Input';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -35,7 +36,7 @@ export function TextField({
     <Column gap="xs">
       <Text variant="label">{label}</Text>
       <View style={[styles.frame, focused && styles.focused, Boolean(error) && styles.invalid]}>
-        <TextInput
+        <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={help ? helpId : undefined}

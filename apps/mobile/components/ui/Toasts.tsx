@@ -5,6 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from './Icon';
+import { useAnySheetOpen } from './open-sheets';
 import { Column } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -63,7 +64,8 @@ const config: ToastConfig = {
   error: (params) => <Message {...params} />,
 };
 
-export function Toasts({ position = 'bottom' }: { position?: 'top' | 'bottom' }): ReactElement {
+export function Toasts(): ReactElement {
+  const position = useAnySheetOpen() ? 'top' : 'bottom';
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Toast

@@ -2,21 +2,37 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+
+import type { MapStop } from './types';
 
 export const MARKER_SIZE = { stop: 28, courier: 56 };
 export const ROUTE_STROKE = { width: 5, dashes: [2, 10] };
+export const OUTLINE = { width: 2, fillOpacity: 0.15 };
 
 const COURIER_DISC = 36;
 const PIN = { head: 28, stem: 16 };
 
-/** A map's only stop is the door that the courier is heading for, and has no number. */
-export function StopMarker({ number }: { number: number | undefined }): ReactElement {
+interface StopMarkerProps extends Pick<MapStop, 'state' | 'kind'> {
+  /** A map's only stop is the door that the courier is heading for, and has none. */
+  number: number | undefined;
+}
+
+function iconOf({ number, state, kind }: StopMarkerProps): IconName | undefined {
+  if (state === 'done') return 'checkmark';
+  if (state === 'failed') return 'close';
+  if (kind === 'return') return 'arrow-undo';
+  return number === undefined ? 'home' : undefined;
+}
+
+export function StopMarker(props: StopMarkerProps): ReactElement {
+  const { number, state } = props;
+  const icon = iconOf(props);
   return (
-    <View style={styles.stop}>
-      {number === undefined ? (
-        <Icon name="home" size={14} tone="inverse" />
+    <View style={[styles.stop, state === 'done' && styles.done, state === 'failed' && styles.failed]}>
+      {icon ? (
+        <Icon name={icon} size={14} tone="inverse" />
       ) : (
         <Text variant="label" tone="inverse" allowFontScaling={false}>
           {number}
@@ -34,7 +50,7 @@ export function CourierMarker({ heading }: { heading: number }): ReactElement {
         <View style={styles.pointer} />
       </View>
       <View style={styles.disc}>
-        <Icon name="bicycle" size={20} tone="onAccent" />
+        <Icon name="motorbike" size={22} tone="onAccent" />
       </View>
     </View>
   );
@@ -67,6 +83,8 @@ const styles = StyleSheet.create((theme) => {
       borderWidth: 2,
       borderColor: theme.colors.background,
     },
+    done: { backgroundColor: theme.colors.muted },
+    failed: { backgroundColor: theme.colors.danger },
     courier: { ...circle, width: MARKER_SIZE.courier, height: MARKER_SIZE.courier },
     halo: { ...cover, ...circle, backgroundColor: theme.colors.accent, opacity: 0.28 },
     compass: { ...cover, alignItems: 'center' },

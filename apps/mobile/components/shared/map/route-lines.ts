@@ -32,6 +32,14 @@ export function routeLines(legs: Leg[], courier: LatLng | undefined, ridingLeg?:
   });
 }
 
+/** What is left of the way to the first stop: by road while the courier keeps to it, else straight. */
+export function approachLine(courier: LatLng, stop: LatLng, road: Leg | undefined): RouteLine {
+  const rest = road && splitAt(road.points, courier);
+  return rest && rest.offPathM <= ON_ROUTE_M
+    ? { points: rest.ahead, dashed: road.dashed, ridden: false }
+    : { points: [courier, stop], dashed: true, ridden: false };
+}
+
 /** The way between two positions: along a leg where both lie on one, so the marker turns corners. */
 export function wayBetween(legs: Leg[], from: LatLng, to: LatLng): LatLng[] {
   const leg = legs[nearestLeg(legs, from)];

@@ -1,22 +1,33 @@
-import { CITY_CENTRE, decodePolyline, flatDistanceM, type LatLng } from '@errand/core';
+import { CITY_CENTRE, decodePolyline, flatDistanceM, type LatLng, type Route } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { pointAlong, routeLines, wayBetween, type Leg, type RouteLine, type Trip } from './route-lines';
-import type { RouteMapProps } from './types';
+import {
+  approachLine,
+  pointAlong,
+  routeLines,
+  wayBetween,
+  type Leg,
+  type RouteLine,
+  type Trip,
+} from './route-lines';
+import type { MapStop, RouteMapProps } from './types';
 
 /** A motorbike crosses only a few pixels a second, so this is smooth. */
 const FRAME_MS = 80;
 const LONGEST_GLIDE_MS = 5000;
 /** Farther than this, the signal was lost and found again. */
 const JUMP_M = 1000;
-const PADDING = { still: 28, interactive: 48, underButtons: 72 };
+const PADDING = { still: 28, interactive: 40 };
 
 interface RouteScene {
   /** Keeps its identity until the stops or legs change. */
   trip: Trip;
   lines: RouteLine[];
+  outlines: LatLng[][];
+  /** The stops as they are drawn. `layer` puts the next one on top where several share a spot. */
+  markers: (MapStop & { number: number | undefined; layer: number })[];
   /** Where to draw the courier now. */
   rider: LatLng | undefined;
   /** What the view should hold: the trip, and both ends of the courier's glide. It changes only with those. */
@@ -25,44 +36,65 @@ interface RouteScene {
   description: string;
 }
 
+function legOf({ polyline, approximate }: Route): Leg {
+  return { points: decodePolyline(polyline), dashed: approximate };
+}
+
+/** Callers build their arrays as they render, so it is the content that tells a change. */
+function useSteady<Data>(data: Data): Data {
+  const content = JSON.stringify([data]);
+  return useMemo(() => (JSON.parse(content) as [Data])[0] ?? (undefined as Data), [content]);
+}
+
 /** What a route map draws, whichever library draws it. */
 export function useRouteScene(props: RouteMapProps): RouteScene {
-  const { stops, courier, ridingLeg, interactive, bottomInset = 0 } = props;
+  const { stops, courier, ridingLeg, interactive, topInset = 0, bottomInset = 0 } = props;
   const { t } = useLingui();
 
-  // Callers build these arrays as they render, so it is their content that tells a change.
-  const content = JSON.stringify([stops, props.legs]);
-  const trip = useMemo((): Trip => {
-    const [stopPoints, routes] = JSON.parse(content) as [LatLng[], RouteMapProps['legs']];
-    const legs = routes.map((route) => ({
-      points: decodePolyline(route.polyline),
-      dashed: route.approximate,
-    }));
-    return { stops: stopPoints, legs };
-  }, [content]);
+  const points = useSteady(stops.map(({ lat, lng }) => ({ lat, lng })));
+  const routes = useSteady(props.legs);
+  const approach = useSteady(props.approach);
+  const outlines = useSteady(props.outlines ?? []);
+  const trip = useMemo((): Trip => ({ stops: points, legs: routes.map(legOf) }), [points, routes]);
+  const road = useMemo(() => approach && legOf(approach), [approach]);
+  const ways = useMemo(() => (road ? [road, ...trip.legs] : trip.legs), [road, trip]);
 
-  const rider = useGlide(courier, trip.legs);
+  const rider = useGlide(courier, ways);
   const glideEnds = useGlideEnds(rider, courier);
   const extent = useMemo(() => {
-    const all = [...trip.stops, ...trip.legs.flatMap(({ points }) => points), ...glideEnds];
+    const all = [
+      ...trip.stops,
+      ...trip.legs.flatMap(({ points }) => points),
+      ...outlines.flat(),
+      ...glideEnds,
+    ];
     return all.length > 0 ? all : [CITY_CENTRE];
-  }, [trip, glideEnds]);
-  const lines = useMemo(() => routeLines(trip.legs, rider, ridingLeg), [trip, rider, ridingLeg]);
+  }, [trip, outlines, glideEnds]);
+  const lines = useMemo(() => {
+    const legs = routeLines(trip.legs, rider, ridingLeg);
+    const [first] = trip.stops;
+    return rider && first && ridingLeg === -1 ? [...legs, approachLine(rider, first, road)] : legs;
+  }, [trip, road, rider, ridingLeg]);
   const padding = useMemo(() => {
     const side = interactive ? PADDING.interactive : PADDING.still;
     return {
-      top: interactive ? PADDING.underButtons : side,
+      top: side + topInset,
       right: side,
       bottom: side + bottomInset,
       left: side,
     };
-  }, [interactive, bottomInset]);
+  }, [interactive, topInset, bottomInset]);
+
+  const markers = stops.map((stop, index) => ({
+    ...stop,
+    number: stops.length > 1 ? index + 1 : undefined,
+    layer: stop.state === 'done' || stop.state === 'failed' ? 0 : stops.length - index,
+  }));
 
   const places = stops.map(({ label }, index) => `${index + 1}. ${label}`).join(', ');
-  const description = courier
-    ? t`Map of the route and the courier: ${places}`
-    : t`Map of the route: ${places}`;
-  return { trip, lines, rider, extent, padding, description };
+  const route = courier ? t`Map of the route and the courier: ${places}` : t`Map of the route: ${places}`;
+  const description = stops.length === 0 && outlines.length > 0 ? t`Map of the area` : route;
+  return { trip, lines, outlines, markers, rider, extent, padding, description };
 }
 
 /** The newest position, then where the marker stood when it came, unless the marker will jump. */

@@ -7,12 +7,16 @@ interface Props {
   map: LeafletMap;
   at: LatLng;
   size: number;
-  onTop?: boolean;
+  /** A higher one covers a lower one. */
+  layer: number;
   children: ReactNode;
 }
 
+/** Leaflet adds a marker's height on the screen to its offset, and this outweighs that. */
+const LAYER_STEP = 1000;
+
 /** Pins a React view to the map. Leaflet is handed an element, never a string of HTML. */
-export function LeafletMarker({ map, at: { lat, lng }, size, onTop, children }: Props): ReactElement {
+export function LeafletMarker({ map, at: { lat, lng }, size, layer, children }: Props): ReactElement {
   const [{ element, pin }] = useState(() => {
     const element = document.createElement('div');
     const icon = divIcon({ html: element, className: '', iconSize: [size, size] });
@@ -20,7 +24,6 @@ export function LeafletMarker({ map, at: { lat, lng }, size, onTop, children }: 
       icon,
       interactive: false,
       keyboard: false,
-      zIndexOffset: onTop ? 1000 : 0,
     });
     return { element, pin };
   });
@@ -29,5 +32,6 @@ export function LeafletMarker({ map, at: { lat, lng }, size, onTop, children }: 
     return () => void pin.remove();
   }, [map, pin]);
   useEffect(() => void pin.setLatLng([lat, lng]), [pin, lat, lng]);
+  useEffect(() => void pin.setZIndexOffset(layer * LAYER_STEP), [pin, layer]);
   return createPortal(children, element);
 }

@@ -54,8 +54,8 @@ export function LeafletPin({ initial, onMove }: PinMapProps): ReactElement {
         style={CANVAS_STYLE}
       />
       <MapButtons>
-        <IconButton floating icon="add" label={t`Zoom in`} onPress={() => map?.zoomIn()} />
-        <IconButton floating icon="remove" label={t`Zoom out`} onPress={() => map?.zoomOut()} />
+        <IconButton floating repeats icon="add" label={t`Zoom in`} onPress={() => map?.zoomIn()} />
+        <IconButton floating repeats icon="remove" label={t`Zoom out`} onPress={() => map?.zoomOut()} />
       </MapButtons>
     </>
   );

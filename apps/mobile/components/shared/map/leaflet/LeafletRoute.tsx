@@ -1,8 +1,9 @@
-import { latLngBounds, layerGroup, polyline, type Map as LeafletMap } from 'leaflet';
+import type { LatLng } from '@errand/core';
+import { latLngBounds, layerGroup, polygon, polyline, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { CourierMarker, MARKER_SIZE, ROUTE_STROKE, StopMarker } from '../Markers';
+import { CourierMarker, MARKER_SIZE, OUTLINE, ROUTE_STROKE, StopMarker } from '../Markers';
 import type { RouteLine } from '../route-lines';
 import type { RouteMapProps } from '../types';
 import { useRouteScene } from '../use-route-scene';
@@ -23,8 +24,8 @@ const STILL = {
 };
 
 export function LeafletRoute(props: RouteMapProps): ReactElement {
-  const { stops, courier, interactive, bottomInset } = props;
-  const { trip, lines, rider, extent, padding, description } = useRouteScene(props);
+  const { courier, interactive, bottomInset } = props;
+  const { trip, lines, outlines, markers, rider, extent, padding, description } = useRouteScene(props);
   const [map, ref] = useLeaflet({ zoomSnap: 0.25, ...(!interactive && STILL) });
   const [movedByHand, setMovedByHand] = useState(false);
   const fitting = useRef(false);
@@ -51,25 +52,36 @@ export function LeafletRoute(props: RouteMapProps): ReactElement {
   }, [map, movedByHand, extent, padding]);
 
   useGround(map, trip);
+  useOutlines(map, outlines);
   useLines(map, lines);
 
   return (
     <>
       <div ref={ref} role={interactive ? 'group' : 'img'} aria-label={description} style={CANVAS_STYLE} />
       {map &&
-        stops.map((stop, index) => (
-          <LeafletMarker key={index} map={map} at={stop} size={MARKER_SIZE.stop}>
-            <StopMarker number={stops.length > 1 ? index + 1 : undefined} />
+        markers.map((stop, index) => (
+          <LeafletMarker key={index} map={map} at={stop} size={MARKER_SIZE.stop} layer={stop.layer}>
+            <StopMarker {...stop} />
           </LeafletMarker>
         ))}
       {map && courier && rider && (
-        <LeafletMarker map={map} at={rider} size={MARKER_SIZE.courier} onTop>
+        <LeafletMarker map={map} at={rider} size={MARKER_SIZE.courier} layer={markers.length + 1}>
           <CourierMarker heading={courier.heading} />
         </LeafletMarker>
       )}
       {movedByHand && <WholeRouteButton bottomInset={bottomInset} onPress={() => setMovedByHand(false)} />}
     </>
   );
+}
+
+function useOutlines(map: LeafletMap | undefined, outlines: LatLng[][]): void {
+  const color = useUnistyles().theme.colors.map.route;
+  useEffect(() => {
+    if (!map) return;
+    const look = { interactive: false, color, weight: OUTLINE.width, fillOpacity: OUTLINE.fillOpacity };
+    const drawn = layerGroup(outlines.map((corners) => polygon(corners, look))).addTo(map);
+    return () => void drawn.remove();
+  }, [map, outlines, color]);
 }
 
 function useLines(map: LeafletMap | undefined, lines: RouteLine[]): void {
@@ -84,7 +96,7 @@ function useLines(map: LeafletMap | undefined, lines: RouteLine[]): void {
       );
     const strokes = lines.map(({ points, dashed, ridden }) =>
       // Dashes count from a line's first point, so they stand still if that is the end which does not move.
-      polyline(ridden ? points : points.toReversed(), {
+      polyline(ridden ? points : [...points].reverse(), {
         interactive: false,
         color: ridden ? colors.travelled : colors.route,
         weight: width,

@@ -49,7 +49,7 @@ export function useGround(map: LeafletMap | undefined, trip?: Trip): void {
   }, [map, hasStreets, colors, label, trip]);
 
   // A route along streets needs no other frame of reference.
-  const outlined = !trip || !hasStreets;
+  const outlined = !trip || (!hasStreets && trip.stops.length > 0);
   useEffect(() => {
     if (!map || !outlined || !areas?.length) return;
     const outline = servedOutline(areas, theme).addTo(map).bringToBack();
