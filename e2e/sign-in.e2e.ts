@@ -42,8 +42,10 @@ test('a signed-out visitor comes back to the page that they wanted, and again af
   await visitor.signInWithPhone(PHONES.customer);
   await expect.poll(path, { timeout: 10_000 }).toBe('/wallet');
 
+  // An open page might meet the 401 first, and a reload would then wipe its notice.
+  await visitor.page.goto('about:blank');
   await journey.advanceClock(91 * 24 * 60 * 60 * 1000);
-  await visitor.page.reload();
+  await visitor.page.goto('/wallet');
   await visitor.sees('Your session has ended.');
   await visitor.tap(/^Customer/);
   await expect.poll(path, { timeout: 10_000 }).toBe('/wallet');

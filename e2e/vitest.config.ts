@@ -1,3 +1,5 @@
+import { resolve } from 'node:path';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,7 +7,7 @@ export default defineConfig({
     root: import.meta.dirname,
     include: ['**/*.e2e.ts'],
     globalSetup: '../scripts/test-setup.mjs',
-    setupFiles: 'support/each-file.ts',
+    setupFiles: resolve(import.meta.dirname, 'support/each-file.ts'),
     // Journeys keep nothing in modules, so a worker need load Playwright only once.
     isolate: false,
     maxWorkers: '75%',

@@ -18,6 +18,13 @@ export interface Journey extends Omit<StandIn, 'stop'> {
   open: Open;
 }
 
+/** Copying the whole app is costly, so the service worker waits for `readyForOffline`. */
+const HOLD_OFFLINE_COPY = `if ('serviceWorker' in navigator) {
+  const register = navigator.serviceWorker.register.bind(navigator.serviceWorker);
+  const allowed = new Promise((resolve) => (window.allowOfflineCopy = resolve));
+  navigator.serviceWorker.register = (...details) => allowed.then(() => register(...details));
+}`;
+
 /** Call inside a test. Opens the app of any running server, such as `errand serve`, until the test ends. */
 export function visitorsOf(url: string): Open {
   const people: Person[] = [];
@@ -34,6 +41,7 @@ export function visitorsOf(url: string): Open {
   return async ({ as, path = '/', ...device } = {}) => {
     const person = await Person.create(await sharedBrowser(), url, device, as);
     people.push(person);
+    await person.page.addInitScript(HOLD_OFFLINE_COPY);
     await person.page.goto(path);
     return person;
   };

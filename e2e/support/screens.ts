@@ -56,6 +56,7 @@ export async function fitsWindow({ page }: Person): Promise<void> {
 
 /** Waits until the browser holds the whole app, and the query cache has been written. */
 export async function readyForOffline({ page }: Person): Promise<void> {
+  await page.evaluate('window.allowOfflineCopy()');
   await expect
     .poll(() => page.evaluate('navigator.serviceWorker.controller !== null'), { timeout: 60_000 })
     .toBe(true);
