@@ -31,3 +31,30 @@ export function isStorableText(text: string): boolean {
 export function nameIn(lang: Lang, named: { name: string; nameEn?: string }): string {
   return (lang === 'en' && named.nameEn) || named.name;
 }
+
+/** The words on the chips of the tags that Errand knows. Product search finds a tag by them too. */
+export const TAG_LABELS: ReadonlyMap<string, Record<Lang, string>> = new Map([
+  ['gift', { en: 'Gift', vi: 'Quà tặng' }],
+  ['tea', { en: 'Tea', vi: 'Trà' }],
+  ['flowers', { en: 'Flowers', vi: 'Hoa' }],
+  ['cake', { en: 'Cake', vi: 'Bánh ngọt' }],
+  ['coffee', { en: 'Coffee', vi: 'Cà phê' }],
+  ['fruit', { en: 'Fruit', vi: 'Trái cây' }],
+  ['sweets', { en: 'Sweets', vi: 'Bánh kẹo' }],
+  ['drinks', { en: 'Drinks', vi: 'Đồ uống' }],
+  ['bread', { en: 'Bread', vi: 'Bánh mì' }],
+  ['pantry', { en: 'Pantry', vi: 'Thực phẩm' }],
+  ['meat', { en: 'Meat', vi: 'Thịt' }],
+  ['seafood', { en: 'Seafood', vi: 'Hải sản' }],
+  ['vegetables', { en: 'Vegetables', vi: 'Rau củ' }],
+  ['home', { en: 'Homeware', vi: 'Đồ gia dụng' }],
+  ['plants', { en: 'Plants', vi: 'Cây cảnh' }],
+  ['fashion', { en: 'Fashion', vi: 'Thời trang' }],
+  ['stationery', { en: 'Stationery', vi: 'Văn phòng phẩm' }],
+  ['toys', { en: 'Toys', vi: 'Đồ chơi' }],
+  ['birthday', { en: 'Birthday', vi: 'Sinh nhật' }],
+  ['thanks', { en: 'Thanks', vi: 'Cảm ơn' }],
+  ['love', { en: 'Love', vi: 'Yêu thương' }],
+  ['congratulations', { en: 'Congrats', vi: 'Chúc mừng' }],
+  ['tet', { en: 'Tết', vi: 'Tết' }],
+]);

@@ -31,7 +31,7 @@ export function followCatalogue(reader: Reader): () => Promise<ProductIndex> {
   async function catchUp(revision: number): Promise<void> {
     const suppliers = await reader
       .selectFrom('suppliers')
-      .select('id')
+      .select(['id', 'name'])
       .where('approved', '=', 1)
       .where('suspended', '=', 0)
       .execute();
@@ -45,7 +45,7 @@ export function followCatalogue(reader: Reader): () => Promise<ProductIndex> {
     let index = known?.index;
     if (!index || changed.length > MOST_CHANGES || !index.hasRoomFor(changed)) index = await indexAll(reader);
     else index.write(changed.sort((a, b) => (a.id < b.id ? -1 : 1)));
-    index.list(suppliers.map(({ id }) => id));
+    index.list(suppliers);
     known = { index, revision };
   }
 

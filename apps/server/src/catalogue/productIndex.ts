@@ -4,7 +4,7 @@ import { invalidField } from '../http/refusal';
 import { NO_BITS, addBit, hasBit, highestBelow, intersection } from './bits';
 import type { Bits } from './bits';
 import { TermIndex, firstFrom } from './termIndex';
-import { TERM, termsOf } from './terms';
+import { TERM, stemOf, tagCalled, termsOf } from './terms';
 import type { IndexedProduct } from './terms';
 
 const MOST_TAGS = 30;
@@ -24,7 +24,9 @@ export class ProductIndex {
   private readonly terms = new TermIndex();
   private readonly tagSpellings = new Map<string, string>();
   private listed: Bits = NO_BITS;
-  private spaces = { matches: NO_BITS, rank: NO_BITS };
+  private space = NO_BITS;
+  /** The listed suppliers, each with a space before every word of its name, and after the last. */
+  private shops: { id: string; line: string }[] = [];
   private commonTags?: string[];
 
   /** False when a new product is older than the newest one here, and so has no position. */
@@ -49,10 +51,11 @@ export class ProductIndex {
   }
 
   /** Sets whose products can be found. */
-  list(supplierIds: string[]): void {
+  list(suppliers: { id: string; name: string }[]): void {
     this.listed = new Int32Array(Math.ceil(this.ids.length / 32));
-    this.spaces = { matches: this.listed.slice(), rank: this.listed.slice() };
-    for (const id of supplierIds) {
+    this.space = this.listed.slice();
+    this.shops = suppliers.map(({ id, name }) => ({ id, line: ` ${wordsOf(name).join(' ')} ` }));
+    for (const { id } of suppliers) {
       for (const position of this.terms.holders(TERM.supplier(id))) addBit(this.listed, position);
     }
     this.commonTags = undefined;
@@ -62,25 +65,23 @@ export class ProductIndex {
   search(query: ProductQuery): Page<string> {
     const { minPrice = 0, maxPrice = LIMITS.price.max, limit } = query;
     const from = readCursor(query.cursor);
-    const ranks = this.ranks(query.q);
-    const matches = intersection(
-      [...this.filters(query), ...(ranks.at(-1) ?? [NO_BITS])],
-      this.spaces.matches,
-    );
+    const filters = this.filters(query);
+    const better: Bits[][] = [];
     const items: string[] = [];
     let lastRank = 0;
-    for (let rank = from.rank; rank < ranks.length; rank++) {
-      const wanted =
-        rank === ranks.length - 1 ? matches : intersection([matches, ...ranks[rank]!], this.spaces.rank);
-      const better = ranks[rank - 1];
+    for (const sets of this.ranks(query.q)) {
+      const rank = better.length;
+      const wanted = rank < from.rank ? NO_BITS : intersection([...sets, ...filters], this.space);
       let position = rank === from.rank && from.id ? firstFrom(this.ids, from.id) : this.ids.length;
+      const holdsIt = (all: Bits[]): boolean => all.every((set) => hasBit(set, position));
       while ((position = highestBelow(wanted, position)) >= 0) {
         const price = this.prices[position]!;
-        if (price < minPrice || price > maxPrice || better?.every((set) => hasBit(set, position))) continue;
+        if (price < minPrice || price > maxPrice || better.some(holdsIt)) continue;
         if (items.length === limit) return { items, nextCursor: `${lastRank}.${items.at(-1)}` };
         items.push(this.ids[position]!);
         lastRank = rank;
       }
+      better.push(sets);
     }
     return { items, nextCursor: null };
   }
@@ -109,14 +110,30 @@ export class ProductIndex {
     return [...filters, this.listed];
   }
 
-  /** Whole words of the name, then starts of its words, then starts of any. Each rank holds the one before. */
-  private ranks(text = ''): Bits[][] {
-    const words = [...new Set(wordsOf(text))];
-    if (words.length === 0) return text ? [] : [[]];
-    return [
-      words.map((word) => this.terms.exactly(TERM.inName(word))),
-      words.map((word) => this.terms.startingWith(TERM.inName(word))),
-      words.map((word) => this.terms.startingWith(TERM.anywhere(word))),
-    ];
+  /** The tag that the text names, whole words of the name, starts of its words, starts of any, then a shop's name. */
+  private *ranks(text = ''): Generator<Bits[]> {
+    const typed = wordsOf(text);
+    if (!text) yield [];
+    if (typed.length === 0) return;
+    const words = [...new Set(typed)];
+    const starts = words.map(stemOf);
+    const knownTag = tagCalled(typed);
+    yield [this.terms.exactly(knownTag ?? TERM.tag(typed.join(' ')))];
+    yield words.map((word) => this.terms.exactly(TERM.inName(word)));
+    yield starts.map((start) => this.terms.startingWith(TERM.inName(start)));
+    yield starts.map((start) => this.terms.startingWith(TERM.anywhere(start)));
+    // Whoever asks for tea does not want all that the Tea House sells.
+    if (!knownTag) yield [this.goodsOfShopsCalled(words)];
+  }
+
+  private goodsOfShopsCalled(words: string[]): Bits {
+    const wanted = words.length > 1 ? words.map((word) => ` ${word}`) : [` ${words[0]} `];
+    const shops = this.shops.filter(({ line }) => wanted.every((word) => line.includes(word)));
+    if (shops.length === 0) return NO_BITS;
+    const goods = new Int32Array(this.listed.length);
+    for (const { id } of shops) {
+      for (const position of this.terms.holders(TERM.supplier(id))) addBit(goods, position);
+    }
+    return goods;
   }
 }

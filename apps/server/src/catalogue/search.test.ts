@@ -1,7 +1,8 @@
-import { foldText } from '@errand/core';
+import { TAG_LABELS, wordsOf } from '@errand/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { commit } from '../db/commit';
+import { addSampleData } from '../demo/sampleData';
 import { gift } from '../testing/requests';
 import { startWorld } from '../testing/world';
 import type { World } from '../testing/world';
@@ -37,7 +38,7 @@ test('ignores case, accents and Unicode form, and matches only the starts of wor
   for (const q of ['tra da lat', 'TRÀ ĐÀ', 'Trà Đà Lạt'.normalize('NFD'), ' lat,  tr ', 'oolo', 'tet']) {
     expect(await names(world, { q }), q).toEqual(['Trà Đà Lạt']);
   }
-  expect(await names(world, { q: 'tea' })).toEqual(['Trà Đà Lạt', 'Trà sữa']);
+  expect(await names(world, { q: 'tea' })).toEqual(['Trà sữa', 'Trà Đà Lạt']);
   expect(await names(world, { q: 'bo sirl' })).toEqual(['Steak']);
   for (const q of ['%', '_', '*', '"', '🎁', 'eak', 'tra steak', 'xyzzy']) {
     expect(await names(world, { q }), q).toEqual([]);
@@ -58,6 +59,29 @@ test('whole words of the name come first, then starts of them, then other text',
   for (const name of ['Trà xanh', 'Trái cây']) await world.product({ name });
   await world.product({ name: 'Ấm sứ', description: 'Để pha trà' });
   expect(await names(world, { q: 'tra' })).toEqual(['Trà xanh', 'Trái cây', 'Ấm sứ']);
+});
+
+test("the sample catalogue is found in people's words", async () => {
+  const world = await startWorld();
+  await addSampleData(world.services);
+  const all = (query: Record<string, string>) => names(world, { ...query, limit: '100' });
+  expect(await all({ tags: 'thanks' })).not.toEqual([]);
+  for (const [tag, labels] of TAG_LABELS) {
+    const ofChip = await all({ tags: tag });
+    for (const q of Object.values(labels))
+      expect((await all({ q })).slice(0, ofChip.length), q).toEqual(ofChip);
+  }
+  for (const [q, name] of [
+    ['hoa hồng', /^Hồng đỏ/],
+    ['birthday cakes', /sinh nhật/],
+    ['socola', /^Sô-cô-la/],
+    ['chocolates', /^Sô-cô-la/],
+  ] as const) {
+    expect((await all({ q }))[0], q).toMatch(name);
+  }
+  const { items } = await world.operator.get('/products?q=tiem hoa nang som&limit=100');
+  expect(items.map(({ name }) => name)).toEqual(await all({ supplierId: items[0].supplierId }));
+  expect(items[0].supplier.name).toContain('Nắng Sớm');
 });
 
 test('a page goes on from its cursor while products are added, and a made-up cursor is refused', async () => {
@@ -88,6 +112,7 @@ test("every process sees another's edits, orders and suspensions at once", async
 
   await writer.operator.patch(`/operator/suppliers/${supplierId}`, { name: 'Renamed' });
   expect((await reader.operator.get('/products')).items[0].supplier.name).toBe('Renamed');
+  expect(await names(reader, { q: 'renamed' })).toEqual(['Trà lài']);
   await writer.operator.patch(`/operator/suppliers/${supplierId}`, { suspended: true });
   expect(await names(reader, {})).toEqual([]);
   expect((await reader.operator.get('/tags')).items).toEqual([]);
@@ -114,8 +139,8 @@ test('paging through any search gives what reading every product gives', async (
 
   const world = await startWorld();
   const suppliers = [
-    await world.supplier(),
-    await world.supplier(),
+    await world.supplier({ name: 'One' }),
+    await world.supplier({ name: 'Other' }),
     await world.supplier({ approved: false }),
   ];
   await names(world, {});
@@ -146,7 +171,11 @@ test('paging through any search gives what reading every product gives', async (
 
       const { words, tags, bounds, supplier, limit } = asked;
       const expected = products.filter((product) => {
-        const own = foldText(`${product.name} ${product.description} ${product.tags.join(' ')}`).split(' ');
+        const chips = [...product.tags, ...(product.giftable ? ['gift'] : [])].flatMap((tag) => [
+          tag,
+          ...Object.values(TAG_LABELS.get(tag)!),
+        ]);
+        const own = wordsOf(`${product.name} ${product.description} ${chips}`);
         return (
           product.supplierId !== suppliers[2].id &&
           product.supplierId === (supplier.supplierId ?? product.supplierId) &&
