@@ -12,6 +12,7 @@ const SERVER_ROWS = [
     'dispatch/',
     'paying/',
     'links/',
+    'messages/',
     'accounts/',
     'notices/',
     'console/',

@@ -9,9 +9,14 @@ import { operatorProductRoutes } from './catalogue/operatorRoutes';
 import { catalogueRoutes } from './catalogue/routes';
 import { supplierRoutes } from './catalogue/supplierRoutes';
 import { cityRoutes } from './city/routes';
-import { settleMeta } from './db/meta';
+import { moneyRoutes } from './console/moneyRoutes';
+import { operatorOrderRoutes } from './console/orderRoutes';
+import { firstValueOf } from './db/meta';
+import { timerRunner } from './db/timers';
 import { courierRoutes } from './dispatch/courierRoutes';
 import { jobRoutes } from './dispatch/jobRoutes';
+import { troubleRoutes } from './dispatch/troubleRoutes';
+import { hearCourierAgain, orderTimer } from './dispatch/waiting';
 import { eventRoutes } from './events/routes';
 import { isHttps } from './http/api';
 import type { Api, Routes } from './http/api';
@@ -26,35 +31,38 @@ import { logRequests } from './http/requestLog';
 import { statusRoutes } from './status/routes';
 import { takeRequestsInTurns } from './http/turns';
 import { serveWebApp } from './http/webApp';
-import { linkRoutes } from './links/receiverRoutes';
+import { receiverRoutes } from './links/receiverRoutes';
+import { senderRoutes } from './links/senderRoutes';
+import { messageRoutes } from './messages/routes';
+import { placingRoutes } from './ordering/placingRoutes';
 import { orderRoutes } from './ordering/routes';
 import { paymentRoutes } from './paying/routes';
-import { settlementRoutes } from './paying/settlementRoutes';
+import { chargeTimer } from './paying/verdicts';
 import { identify } from './people/sessions';
 import { photoRoutes } from './photos/routes';
 import { randomToken } from './secrets';
 import type { Parts, Services } from './services';
-import { keepUp } from './upkeep/timers';
+import { settingsRoutes } from './settings/routes';
+import { pruneTimer } from './upkeep/prune';
 
-const ROUTES: Routes[] = [
-  statusRoutes,
-  accountRoutes,
-  addressRoutes,
-  operatorAccountRoutes,
-  areaRoutes,
-  catalogueRoutes,
-  supplierRoutes,
-  operatorProductRoutes,
-  cityRoutes,
-  orderRoutes,
-  linkRoutes,
-  jobRoutes,
-  courierRoutes,
-  paymentRoutes,
-  settlementRoutes,
-  eventRoutes,
-  photoRoutes,
-];
+/** Grouped by who they are for. Each route still states its own access rule. */
+const ROUTES: Record<string, Routes[]> = {
+  anyone: [statusRoutes, accountRoutes, catalogueRoutes, cityRoutes, receiverRoutes],
+  everyParty: [eventRoutes, photoRoutes, orderRoutes, troubleRoutes, messageRoutes],
+  customers: [addressRoutes, placingRoutes, paymentRoutes, senderRoutes],
+  couriers: [jobRoutes, courierRoutes],
+  operators: [
+    operatorAccountRoutes,
+    areaRoutes,
+    supplierRoutes,
+    operatorProductRoutes,
+    operatorOrderRoutes,
+    moneyRoutes,
+    settingsRoutes,
+  ],
+};
+
+const TIMERS = [orderTimer, chargeTimer, pruneTimer];
 
 export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   rateLimits: boolean;
@@ -85,15 +93,20 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
   const closing = new AbortController();
   const services: Services = {
     ...parts,
-    secret: await settleMeta(parts.db, 'secret', randomToken()),
+    secret: await firstValueOf(parts.db, 'secret', randomToken()),
     closing: closing.signal,
+    runDueTimers: () => timers.runDue(),
     reportError: (error, doing) => server.log.error(loggable(error), `${doing} failed`),
   };
+  const timers = timerRunner(
+    services,
+    TIMERS.map((timer) => timer(services)),
+  );
 
-  await settleMeta(parts.db, AREAS_REVISION, randomToken());
+  await firstValueOf(parts.db, AREAS_REVISION, randomToken());
 
   let upkeep: Promise<void> | undefined;
-  server.addHook('onListen', async () => void (upkeep ??= keepUp(services)));
+  server.addHook('onListen', async () => void (upkeep ??= timers.keepRunning(closing.signal)));
   server.addHook('preClose', async () => {
     closing.abort();
     parts.db.signals.wakeAll();
@@ -107,10 +120,16 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
     async (api: Api) => {
       takeRequestsInTurns(api);
       if (options.trustProxy) refuseUnnamedProxies(api);
-      await guardRoutes(api, services, identify, options.rateLimits);
+      await guardRoutes(
+        api,
+        services,
+        (_, authorization) => identify(services, authorization, hearCourierAgain),
+        options.rateLimits,
+      );
       await compressReplies(api);
       await describeRoutes(api);
-      for (const routes of [...ROUTES, ...(options.extraRoutes ?? [])]) routes(api, services);
+      for (const routes of [...Object.values(ROUTES).flat(), ...(options.extraRoutes ?? [])])
+        routes(api, services);
     },
     { prefix: '/api' },
   );

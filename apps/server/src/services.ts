@@ -28,5 +28,7 @@ export interface Services extends Parts {
   secret: string;
   /** Aborted when the server starts to shut down. */
   closing: AbortSignal;
+  /** Runs every timer that is due, and resolves once none is left running. */
+  runDueTimers(): Promise<void>;
   reportError(error: unknown, doing: string): void;
 }

@@ -6,6 +6,10 @@ const DAY = 24 * 60 * MINUTE;
 export const LIMITS = {
   activeOrders: 10,
   orderLines: 50,
+  suppliers: 3,
+  dropoffs: 10,
+  lineNoteCharacters: 100,
+  messageCharacters: 500,
   quantity: 99,
   weightKg: 30,
   noteCharacters: 300,
@@ -17,7 +21,13 @@ export const LIMITS = {
   topUp: { min: 10_000, max: 5_000_000 },
   price: { min: 1_000, max: 50_000_000 },
   anyAmount: { min: 0, max: 1_000_000_000_000 },
+  tip: { min: 1_000, max: 500_000 },
   releases: 3,
+  /** For each person on one order. */
+  reports: 20,
+  claims: 30,
+  /** A hand-over further than this from its pin asks the courier to confirm. */
+  handOverM: 500,
   jobRadiusM: 5_000,
   areaCorners: 5_000,
   areaRadiusM: { min: 100, max: 100_000 },
@@ -33,6 +43,21 @@ export const TIMINGS = {
   searchMs: 10 * MINUTE,
   draftMs: 30 * MINUTE,
   priceAnswerMs: 5 * MINUTE,
+  /** For the customer's choice after a failed hand-over. */
+  decisionMs: 10 * MINUTE,
+  silentMs: 5 * MINUTE,
+  /** After leaving a job, a courier may still file a receipt or a report. */
+  lateFilingMs: DAY,
+  /** After an order ends, its customer and courier can still write to each other. */
+  messagesMs: 60 * MINUTE,
+  tipMs: 7 * DAY,
+  /** For a gift's receiver to give an address. */
+  addressMs: 7 * DAY,
+  windowMs: 60 * MINUTE,
+  windowStepMs: 30 * MINUTE,
+  /** A scheduled search starts this long, plus the ride, before its window. */
+  searchLeadMs: 20 * MINUTE,
+  scheduleAheadMs: 30 * DAY,
   positionEveryMs: 5 * SECOND,
   signalLostMs: 60 * SECOND,
   pollWaitMs: 5 * SECOND,

@@ -1,34 +1,56 @@
 import type { Route } from './schemas/city';
 import type { OrderType, PackageSize } from './schemas/orderRequest';
-import type { Order, Quote } from './schemas/orders';
+import type { Order, PriceLine, Quote } from './schemas/orders';
+import { SERVICES } from './services';
 
 const BASE_FEE = 15_000;
 const BASE_DISTANCE_M = 2_000;
 const FEE_PER_EXTRA_KM = 5_000;
 const LARGE_PACKAGE_FEE = 10_000;
+const FEE_PER_EXTRA_STOP = 5_000;
 
-export interface FeeParts {
-  base: number;
-  distance: number;
-  largePackage: number;
+/** The lines that pay for the ride. The courier's pay is a share of them. */
+const FEE_KINDS: PriceLine['kind'][] = [
+  'base',
+  'distance',
+  'large_package',
+  'extra_stops',
+  'redirect',
+  'return',
+];
+
+function sum(lines: { amount: number }[]): number {
+  return lines.reduce((total, line) => total + line.amount, 0);
 }
 
-export function feeParts(distanceM: number, size?: PackageSize): FeeParts {
-  return {
-    base: BASE_FEE,
-    distance: FEE_PER_EXTRA_KM * Math.ceil(Math.max(0, distanceM - BASE_DISTANCE_M) / 1000),
-    largePackage: size === 'L' ? LARGE_PACKAGE_FEE : 0,
-  };
+function distanceFee(distanceM: number): number {
+  return FEE_PER_EXTRA_KM * Math.ceil(Math.max(0, distanceM - BASE_DISTANCE_M) / 1000);
 }
 
 /** Every part is a multiple of 1,000, so the fee needs no rounding. */
 export function deliveryFee(distanceM: number, size?: PackageSize): number {
-  const { base, distance, largePackage } = feeParts(distanceM, size);
-  return base + distance + largePackage;
+  return BASE_FEE + distanceFee(distanceM) + (size === 'L' ? LARGE_PACKAGE_FEE : 0);
+}
+
+export function returnFeeFor(distanceM: number): number {
+  return Math.ceil(deliveryFee(distanceM) / 2 / 1000) * 1000;
+}
+
+export function routeLengthM(legs: Route[]): number {
+  return legs.reduce((total, leg) => total + leg.distanceM, 0);
+}
+
+/** An order's fee and total always follow from its lines. */
+export function pricedBy(priceLines: PriceLine[]): Pick<Quote, 'priceLines' | 'fee' | 'total'> {
+  return {
+    priceLines,
+    fee: sum(priceLines.filter(({ kind }) => FEE_KINDS.includes(kind))),
+    total: sum(priceLines),
+  };
 }
 
 export function goodsTotal(lines: { qty: number; unitPrice?: number }[]): number {
-  return lines.reduce((sum, line) => sum + line.qty * (line.unitPrice ?? 0), 0);
+  return lines.reduce((total, line) => total + line.qty * (line.unitPrice ?? 0), 0);
 }
 
 /** The most that a courier may spend on a purchase without asking: the estimate plus 20%. */
@@ -41,17 +63,62 @@ export function highestTotal(
   type: OrderType,
   { fee, goodsEstimate }: Pick<Quote, 'fee' | 'goodsEstimate'>,
 ): number {
-  return fee + (type === 'purchase' ? unaskedCeiling(goodsEstimate) : goodsEstimate);
+  return fee + (SERVICES[type].cargo === 'list' ? unaskedCeiling(goodsEstimate) : goodsEstimate);
 }
 
-export function quoteFor(legs: Route[], goodsEstimate: number, size?: PackageSize): Quote {
-  const distanceM = legs.reduce((sum, leg) => sum + leg.distanceM, 0);
-  const fee = deliveryFee(distanceM, size);
-  const approximate = legs.some((leg) => leg.approximate);
-  return { distanceM, fee, goodsEstimate, total: fee + goodsEstimate, approximate, legs };
+export interface Ride {
+  /** In riding order. */
+  stops: { kind: string }[];
+  /** One route between each stop and the next. */
+  legs: Route[];
+  /** From the last drop-off to where the cargo came from. Empty if it would not be brought back. */
+  wayBack: Route[];
+  goodsEstimate: number;
+  size?: PackageSize;
+}
+
+export function quoteRide({ stops, legs, wayBack, goodsEstimate, size }: Ride): Quote {
+  const distanceM = routeLengthM(legs);
+  const afterFirst = (kind: string): number =>
+    Math.max(0, stops.filter((stop) => stop.kind === kind).length - 1);
+  const lines: PriceLine[] = [
+    { kind: 'goods', amount: goodsEstimate },
+    { kind: 'base', amount: BASE_FEE },
+    { kind: 'distance', amount: distanceFee(distanceM) },
+    { kind: 'large_package', amount: size === 'L' ? LARGE_PACKAGE_FEE : 0 },
+    { kind: 'extra_stops', amount: FEE_PER_EXTRA_STOP * (afterFirst('buy') + afterFirst('dropoff')) },
+  ];
+  return {
+    ...pricedBy(lines.filter(({ amount }) => amount > 0)),
+    distanceM,
+    goodsEstimate,
+    returnFee: wayBack.length > 0 ? returnFeeFor(routeLengthM(wayBack)) : 0,
+    approximate: legs.some((leg) => leg.approximate),
+    legs,
+  };
+}
+
+/** What is left of an amount after Errand's share, which is rounded down. */
+export function lessShare(amount: number, sharePercent: number): number {
+  return amount - Math.floor((amount * sharePercent) / 100);
 }
 
 /** What was paid, less what was refunded. */
 export function netPaid({ receipt }: Pick<Order, 'receipt'>): number {
-  return receipt.reduce((sum, line) => sum + line.amount, 0);
+  return sum(receipt);
+}
+
+// TRANSITION: the two below go once the app has stopped using them.
+export function feeParts(
+  distanceM: number,
+  size?: PackageSize,
+): { base: number; distance: number; largePackage: number } {
+  return {
+    base: BASE_FEE,
+    distance: distanceFee(distanceM),
+    largePackage: size === 'L' ? LARGE_PACKAGE_FEE : 0,
+  };
+}
+export function quoteFor(legs: Route[], goodsEstimate: number, size?: PackageSize): Quote {
+  return quoteRide({ stops: [], legs, wayBack: [], goodsEstimate, size });
 }

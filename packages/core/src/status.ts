@@ -1,5 +1,6 @@
 export const ORDER_STATUSES = [
   'draft',
+  'scheduled',
   'searching',
   'accepted',
   'at_pickup',
@@ -15,13 +16,15 @@ export const COURIER_STATUSES = ['accepted', 'at_pickup', 'picked_up', 'deliveri
 export type CourierStatus = (typeof COURIER_STATUSES)[number];
 
 const MOVES: Record<OrderStatus, OrderStatus[]> = {
-  draft: ['searching', 'cancelled'],
+  draft: ['scheduled', 'searching', 'cancelled'],
+  scheduled: ['searching', 'cancelled', 'failed'],
   searching: ['accepted', 'cancelled', 'failed'],
   // A release goes back to `searching`, or to `failed` the third time.
   accepted: ['at_pickup', 'cancelled', 'searching', 'failed'],
   at_pickup: ['picked_up', 'cancelled', 'searching', 'failed'],
   picked_up: ['delivering', 'cancelled'],
-  delivering: ['delivered', 'cancelled'],
+  // It fails when nothing could be handed over.
+  delivering: ['delivered', 'cancelled', 'failed'],
   delivered: [],
   cancelled: [],
   failed: [],
@@ -51,8 +54,4 @@ export function isOnTheRoad(status: OrderStatus): boolean {
 
 export function customerMayCancel(status: OrderStatus): boolean {
   return !hasEnded(status) && !isCarrying(status);
-}
-
-export function needsPhoto(status: OrderStatus): boolean {
-  return status === 'picked_up' || status === 'delivered';
 }

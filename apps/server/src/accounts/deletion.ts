@@ -1,54 +1,88 @@
-import { unsettledNet } from '../dispatch/courierAccount';
+import type { AccountUse } from '@errand/core';
 import type { Change } from '../db/commit';
 import { Refusal } from '../http/refusal';
-import { withoutPersonalDetails } from '../orders/present';
-import { parseOrder, saveOrder } from '../orders/store';
+import { balanceOf } from '../ledger/balances';
+import { courierAccount } from '../ledger/postings';
+import { erasePerson } from '../orders/record';
+import { changeOrder } from '../orders/store';
 import { lockUser, refuseIfLastOperator, updateUser } from '../people/users';
 import type { UserRow } from '../people/users';
 
-async function hasOpenBusiness({ sql }: Change, { id, balance }: UserRow): Promise<boolean> {
-  const order = await sql
+async function openBusiness({ sql }: Change, { id, balance }: UserRow): Promise<AccountUse | undefined> {
+  const orders = await sql
     .selectFrom('orders')
-    .select('id')
+    .select(['customerId', 'active', 'flagged', 'amountDue', 'settlementStatus', 'goodsOut'])
     .where((eb) => eb.or([eb('customerId', '=', id), eb('courierId', '=', id)]))
-    .where((eb) =>
-      eb.or([
-        eb('active', '=', 1),
-        eb('flagged', '=', 1),
-        eb.and([eb('customerId', '=', id), eb('amountDue', '>', 0)]),
-        eb('settlementStatus', 'in', ['held', 'disputed']),
-      ]),
-    )
-    .executeTakeFirst();
+    .execute();
   const charge = await sql
     .selectFrom('charges')
     .select('id')
-    .where('checkAt', 'is not', null)
     .where('userId', '=', id)
+    .where('status', '=', 'pending')
     .executeTakeFirst();
-  return balance > 0 || order !== undefined || charge !== undefined || (await unsettledNet(sql, id)) !== 0;
+  const uses: Record<AccountUse, boolean> = {
+    active_order: orders.some(({ active }) => active),
+    goods_to_return: orders.some(({ goodsOut }) => goodsOut),
+    open_report: orders.some(({ flagged }) => flagged),
+    due: orders.some(({ customerId, amountDue }) => customerId === id && amountDue > 0),
+    collected: orders.some(
+      ({ settlementStatus }) => settlementStatus === 'held' || settlementStatus === 'disputed',
+    ),
+    payment: charge !== undefined,
+    wallet: balance > 0,
+    courier: (await balanceOf(sql, courierAccount(id))) !== 0,
+  };
+  return (Object.keys(uses) as AccountUse[]).find((use) => uses[use]);
 }
 
-/** Removes who the person was. The amounts of past orders stay, for the books. */
+async function eraseFromOrders(change: Change, userId: string): Promise<void> {
+  const orders = change.sql.selectFrom('orders').select('id');
+  const theirs = await orders
+    .where('customerId', '=', userId)
+    .union(orders.where('courierId', '=', userId))
+    .union(change.sql.selectFrom('formerJobs').select('orderId as id').where('courierId', '=', userId))
+    .execute();
+  for (const { id } of theirs) await changeOrder(change, id, (order) => erasePerson(order, userId));
+}
+
+/** A courier's photos of a step are proof for other people's orders, and stay. */
+async function erasePhotosAndMessages({ sql }: Change, userId: string): Promise<void> {
+  const sent = sql
+    .selectFrom('messages')
+    .select('photoId')
+    .where('byUserId', '=', userId)
+    .where('photoId', 'is not', null);
+  await sql
+    .deleteFrom('photos')
+    .where('ownerId', '=', userId)
+    .where('public', '=', 0)
+    .where((eb) => {
+      const proof = eb
+        .selectFrom('orderPhotos')
+        .innerJoin('orders', 'orders.id', 'orderId')
+        .select('orderId')
+        .whereRef('photoId', '=', 'photos.id')
+        .where('customerId', '!=', userId);
+      return eb.or([eb.not(eb.exists(proof)), eb('photos.id', 'in', sent.$castTo<{ photoId: string }>())]);
+    })
+    .execute();
+  await sql.deleteFrom('messages').where('byUserId', '=', userId).execute();
+}
+
+/** Removes who the person was, and all that they wrote. The amounts of past orders stay, for the books. */
 export async function deleteAccount(change: Change, userId: string): Promise<void> {
   const { sql } = change;
   const user = await lockUser(change, userId);
   await refuseIfLastOperator(change, user);
   await sql.deleteFrom('couriers').where('userId', '=', userId).execute();
-  if (await hasOpenBusiness(change, user)) throw new Refusal('account_in_use');
+  const cause = await openBusiness(change, user);
+  if (cause) throw new Refusal('account_in_use', { cause });
 
-  for (const row of await sql
-    .selectFrom('orders')
-    .select('record')
-    .where('customerId', '=', userId)
-    .execute()) {
-    const order = withoutPersonalDetails(parseOrder(row));
-    await saveOrder(change, { ...order, internal: { ...order.internal, linkToken: undefined } });
-  }
+  await eraseFromOrders(change, userId);
+  await erasePhotosAndMessages(change, userId);
   for (const table of ['sessions', 'addresses', 'savedCards', 'events'] as const) {
     await sql.deleteFrom(table).where('userId', '=', userId).execute();
   }
-  await sql.deleteFrom('photos').where('ownerId', '=', userId).where('public', '=', 0).execute();
   await updateUser(change, userId, {
     role: 'customer',
     name: '',

@@ -14,13 +14,13 @@ import { newestFirst } from '../db/paging';
 import { commit } from '../db/commit';
 import type { Api } from '../http/api';
 import { commitOnce } from '../http/once';
-import { changeWallet } from '../paying/wallet';
+import { BANK, moving, post, walletOf } from '../ledger/postings';
 import type { Services } from '../services';
-import { lockUser, presentUser, readUser, setRole } from '../people/users';
+import { holdUser, presentUser, readUser, setRole } from '../people/users';
 import type { UserRow } from '../people/users';
 
 function presentManaged(row: UserRow): ManagedUser {
-  return { ...presentUser(row), balance: row.balance };
+  return { ...presentUser(row), balance: row.balance, deleted: row.deletedAt !== null || undefined };
 }
 
 export function operatorAccountRoutes(api: Api, services: Services): void {
@@ -39,7 +39,10 @@ export function operatorAccountRoutes(api: Api, services: Services): void {
     ({ query }) => {
       const { q, role, applied } = query;
       const phone = q && parsePhone(q);
-      let users = services.db.read.selectFrom('users').selectAll().where('deletedAt', 'is', null);
+      let users = services.db.read
+        .selectFrom('users')
+        .selectAll()
+        .where((eb) => eb.or([eb('deletedAt', 'is', null), eb('balance', '>', 0)]));
       if (role) users = users.where('role', '=', role);
       if (applied) users = users.where('courierAppliedAt', 'is not', null);
       if (phone) users = users.where('phone', '=', phone);
@@ -79,12 +82,12 @@ export function operatorAccountRoutes(api: Api, services: Services): void {
     async (request) => {
       const { params, body } = request;
       await commitOnce(services, request, async (change) => {
-        await lockUser(change, params.id);
-        await changeWallet(change, {
-          userId: params.id,
-          kind: 'payout',
-          amount: -body.amount,
-          ref: body.reference,
+        await holdUser(change, params.id);
+        await post(change, {
+          cause: 'payout',
+          byUserId: request.caller.id,
+          note: body.reference,
+          lines: moving(body.amount, walletOf(params.id), BANK),
         });
       });
       return presentManaged(await readUser(services.db.read, params.id));

@@ -7,8 +7,9 @@ import {
   userSchema,
   verifyRequestSchema,
 } from '@errand/core';
-import { goOffline } from '../dispatch/presence';
+import { goOffline } from '../people/couriers';
 import { commit } from '../db/commit';
+import { optionalFlag } from '../db/values';
 import { OK, langOf } from '../http/api';
 import type { Api } from '../http/api';
 import { networkOf } from '../http/network';
@@ -84,7 +85,9 @@ export function accountRoutes(api: Api, services: Services): void {
       },
     },
     ({ caller, body }) =>
-      commit(services, async (change) => presentUser(await updateUser(change, caller.id, body))),
+      commit(services, async (change) =>
+        presentUser(await updateUser(change, caller.id, { ...body, notices: optionalFlag(body.notices) })),
+      ),
   );
 
   api.delete(

@@ -42,7 +42,7 @@ async function checkSupplier({ sql }: Transaction, id: string): Promise<void> {
 export async function addProduct(
   transaction: Transaction,
   operatorId: string,
-  { description = '', tags = [], photos = [], giftable, ...fields }: ProductFields,
+  { description = '', tags = [], photos = [], giftable, hidden, ...fields }: ProductFields,
 ): Promise<string> {
   const revision = await nextRevision(transaction);
   await checkSupplier(transaction, fields.supplierId);
@@ -54,6 +54,7 @@ export async function addProduct(
     tags: tidyTags(tags),
     photos: await publishPhotos(transaction, operatorId, photos),
     giftable: flag(giftable),
+    hidden: flag(hidden),
     revision,
   };
   await transaction.sql.insertInto('products').values(row).execute();
@@ -64,7 +65,7 @@ export async function changeProduct(
   transaction: Transaction,
   operatorId: string,
   id: string,
-  { tags, photos, giftable, ...fields }: Partial<ProductFields>,
+  { tags, photos, giftable, hidden, ...fields }: Partial<ProductFields>,
 ): Promise<void> {
   const { sql, lock } = transaction;
   const revision = await nextRevision(transaction);
@@ -80,6 +81,7 @@ export async function changeProduct(
       tags: tags && tidyTags(tags),
       photos: photos && (await publishPhotos(transaction, operatorId, photos)),
       giftable: optionalFlag(giftable),
+      hidden: optionalFlag(hidden),
       revision,
     })
     .where('id', '=', id)

@@ -3,9 +3,12 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Reader } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
+import { openingOf } from './suppliers';
 
 type ProductRow = Tables['products'] &
-  Pick<Tables['suppliers'], 'originRegion' | 'placeName' | 'lat' | 'lng'> & { supplierName: string };
+  Pick<Tables['suppliers'], 'originRegion' | 'placeName' | 'lat' | 'lng' | 'opening'> & {
+    supplierName: string;
+  };
 
 type ProductsQuery = SelectQueryBuilder<Tables, 'products' | 'suppliers', ProductRow>;
 
@@ -14,11 +17,15 @@ export function allProducts(reader: Reader): ProductsQuery {
     .selectFrom('products')
     .innerJoin('suppliers', 'suppliers.id', 'supplierId')
     .selectAll('products')
-    .select(['suppliers.name as supplierName', 'originRegion', 'placeName', 'lat', 'lng']);
+    .select(['suppliers.name as supplierName', 'originRegion', 'placeName', 'lat', 'lng', 'opening']);
 }
 
 export const selectListed = prepared((sql, { ids }: { ids: string[] }) =>
-  allProducts(sql).where('products.id', 'in', ids).where('approved', '=', 1).where('suspended', '=', 0),
+  allProducts(sql)
+    .where('products.id', 'in', ids)
+    .where('approved', '=', 1)
+    .where('suspended', '=', 0)
+    .where('hidden', '=', 0),
 );
 
 export function presentProduct(row: ProductRow): Product {
@@ -26,7 +33,7 @@ export function presentProduct(row: ProductRow): Product {
   return {
     id: row.id,
     supplierId,
-    supplier: { id: supplierId, name: supplierName, originRegion, placeName, lat, lng },
+    supplier: { id: supplierId, name: supplierName, originRegion, placeName, lat, lng, ...openingOf(row) },
     name: row.name,
     nameEn: row.nameEn || undefined,
     description: row.description,
@@ -37,5 +44,6 @@ export function presentProduct(row: ProductRow): Product {
     tags: JSON.parse(row.tags) as string[],
     photos: JSON.parse(row.photos) as string[],
     giftable: row.giftable === 1,
+    hidden: row.hidden === 1 || undefined,
   };
 }

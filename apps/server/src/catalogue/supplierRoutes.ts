@@ -5,23 +5,17 @@ import {
   supplierInputSchema,
   supplierSchema,
 } from '@errand/core';
-import type { Supplier } from '@errand/core';
 import { newestFirst } from '../db/paging';
 import { commit } from '../db/commit';
 import type { Api } from '../http/api';
 import { commitOnce } from '../http/once';
-import { found } from '../http/refusal';
 import type { Services } from '../services';
-import { addSupplier, changeSupplier, presentSupplier } from './suppliers';
+import { addSupplier, changeSupplier, presentSupplier, readSupplier } from './suppliers';
 
 export function supplierRoutes(api: Api, services: Services): void {
   const config = { access: 'operator' } as const;
   const response = { 200: supplierSchema };
   const suppliers = services.db.read.selectFrom('suppliers').selectAll();
-
-  async function readSupplier(id: string): Promise<Supplier> {
-    return presentSupplier(found(await suppliers.where('id', '=', id).executeTakeFirst()));
-  }
 
   api.get(
     '/operator/suppliers',
@@ -47,13 +41,16 @@ export function supplierRoutes(api: Api, services: Services): void {
       },
     },
     async (request) =>
-      readSupplier(await commitOnce(services, request, (change) => addSupplier(change, request.body))),
+      readSupplier(
+        services.db.read,
+        await commitOnce(services, request, (change) => addSupplier(change, request.body)),
+      ),
   );
 
   api.get(
     '/operator/suppliers/:id',
     { config, schema: { summary: 'A supplier', params: idParamsSchema, response } },
-    ({ params }) => readSupplier(params.id),
+    ({ params }) => readSupplier(services.db.read, params.id),
   );
 
   api.patch(

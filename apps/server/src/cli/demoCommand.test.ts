@@ -2,7 +2,7 @@ import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { settleMeta } from '../db/meta';
+import { firstValueOf } from '../db/meta';
 import { openSqlite } from '../db/sqlite';
 import { emptyPostgres, postgresUrl } from '../testing/databases';
 import { freePort, startLocalServer } from '../testing/localServer';
@@ -75,7 +75,7 @@ test('a failed start names its cause on one line', async () => {
   const occupant = await startLocalServer(() => undefined);
   onTestFinished(occupant.close);
   const production = await openSqlite(join(env.WEB_DIR, DATABASE_FILE));
-  await settleMeta(production, 'installation', 'production');
+  await firstValueOf(production, 'installation', 'production');
   await production.close();
 
   for (const [change, cause] of [

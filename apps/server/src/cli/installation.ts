@@ -2,7 +2,7 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Database } from '../db/database';
 import { takeLock } from '../db/folderLock';
-import { settleMeta } from '../db/meta';
+import { firstValueOf } from '../db/meta';
 import { openSqlite } from '../db/sqlite';
 import { failWith } from './failure';
 import type { Settings } from './settings';
@@ -49,7 +49,7 @@ async function openAsOnlyServer(settings: Settings): Promise<Database> {
 /** For a server. The first command to open a database stamps it, so that the demo's fixed code never opens real accounts. */
 export async function openInstallation(settings: Settings, kind: InstallationKind): Promise<Database> {
   const db = await (settings.DATABASE_URL ? openDatabase(settings) : openAsOnlyServer(settings));
-  const stamp = (await settleMeta(db, 'installation', kind)) as InstallationKind;
+  const stamp = (await firstValueOf(db, 'installation', kind)) as InstallationKind;
   if (stamp === kind) return db;
   await db.close();
   const setting = settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';

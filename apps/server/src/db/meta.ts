@@ -1,7 +1,7 @@
 import type { Database } from './database';
 
 /** The value stored under a key: `initial`, if this is the first time that any process has asked. */
-export function settleMeta(db: Database, key: string, initial: string): Promise<string> {
+export function firstValueOf(db: Database, key: string, initial: string): Promise<string> {
   return db.transact(async ({ sql }) => {
     await sql
       .insertInto('meta')

@@ -3,6 +3,7 @@ import type { Kysely, Migration } from 'kysely';
 import type { Database } from './database';
 import { firstSchema } from './migrations/001-first-schema';
 import { addressDirections } from './migrations/002-address-directions';
+import { stopsLedgerTimers } from './migrations/003-stops-ledger-timers';
 import { dropStockRevision } from './migrations/004-drop-stock-revision';
 import type { Tables } from './tables';
 
@@ -14,6 +15,7 @@ export async function migrate(
   const migrations: Record<string, Migration> = {
     '001-first-schema': firstSchema(dialect),
     '002-address-directions': addressDirections,
+    '003-stops-ledger-timers': stopsLedgerTimers,
     '004-drop-stock-revision': dropStockRevision,
   };
   const migrator = new Migrator({

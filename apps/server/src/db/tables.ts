@@ -1,20 +1,45 @@
 import type {
+  AccountKind,
   CardBrand,
   CardError,
   CashSettlement,
   Charge,
-  CourierEntry,
   Lang,
   OrderStatus,
   OrderType,
+  PaymentLine,
+  PaymentMethod,
+  QuickReply,
   Role,
-  WalletTxn,
 } from '@errand/core';
 
 // Only types that SQLite and PostgreSQL read alike: times are epoch milliseconds, flags 0 or 1, JSON is text.
 type Millis = number;
 export type Flag = 0 | 1;
 type Json = string;
+
+/** Why money moved. */
+export type Cause =
+  | 'topup'
+  | 'payout'
+  | 'payment'
+  | 'refund'
+  /** An amount became due, or stopped being so. */
+  | 'due'
+  | 'goods_paid'
+  | 'goods_returned'
+  /** What an order held went to its courier, its suppliers and Errand. */
+  | 'earned'
+  | 'tip'
+  | 'collection'
+  | 'collection_return'
+  | 'collection_handed'
+  | 'collection_written_off'
+  | 'courier_settled'
+  | 'supplier_paid'
+  | 'adjustment';
+
+export type TimerKind = 'order' | 'charge' | 'notice' | 'prune';
 
 export interface Tables {
   meta: { key: string; value: string };
@@ -29,6 +54,8 @@ export interface Tables {
     lang: Lang;
     vehicle: string | null;
     courierAppliedAt: Millis | null;
+    notices: Flag;
+    /** The wallet's, and the only running balance. */
     balance: number;
     createdAt: Millis;
     deletedAt: Millis | null;
@@ -56,6 +83,10 @@ export interface Tables {
     phone: string;
     approved: Flag;
     suspended: Flag;
+    /** Hours, closed dates and time to prepare. */
+    opening: Json;
+    sharePercent: number;
+    linkToken: string | null;
   };
   products: {
     id: string;
@@ -70,6 +101,7 @@ export interface Tables {
     tags: Json;
     photos: Json;
     giftable: Flag;
+    hidden: Flag;
     /** The catalogue's revision when an operator last wrote this product. */
     revision: number;
     /** The stock's revision when an order last moved it. */
@@ -84,12 +116,29 @@ export interface Tables {
     active: Flag;
     flagged: Flag;
     amountDue: number;
-    deadlineAt: Millis | null;
     settlementStatus: CashSettlement['status'] | null;
-    linkToken: string | null;
+    /** It was cancelled, and its courier has yet to bring the goods back. */
+    goodsOut: Flag;
+    /** Separated by spaces, and null without products. */
+    supplierIds: string | null;
     startLat: number;
     startLng: number;
     record: Json;
+  };
+  /** Finds an order by a link's token. The order's record says whether the link still works. */
+  links: { token: string; orderId: string };
+  /** Jobs that a courier released, or was taken off. */
+  formerJobs: { courierId: string; orderId: string };
+  messages: {
+    id: string;
+    orderId: string;
+    /** The courier whom the conversation is with. */
+    courierId: string;
+    byUserId: string;
+    text: string;
+    quickReply: QuickReply | null;
+    photoId: string | null;
+    at: Millis;
   };
   couriers: {
     userId: string;
@@ -103,16 +152,27 @@ export interface Tables {
     positionAt: Millis | null;
     /** 0 for the place given on going online, which has no time of its own and yields to any report. */
     reported: Flag;
+    stars: number;
+    reviews: number;
   };
-  courierEntries: {
+  /** One row for each line of a posting. Rows are never changed or deleted. */
+  ledger: {
+    /** The posting's. Its lines sum to zero. */
     id: string;
-    courierId: string;
-    orderId: string;
-    kind: CourierEntry['kind'];
+    account: AccountKind;
+    /** A user, a supplier or an order, and empty for an account of which there is only one. */
+    ownerId: string;
     amount: number;
+    cause: Cause;
+    orderId: string | null;
+    byUserId: string | null;
+    method: PaymentMethod | null;
+    purpose: PaymentLine['cause'] | null;
+    /** A reason or a reference. */
+    note: string | null;
     at: Millis;
-    settledAt: Millis | null;
   };
+  timers: { kind: TimerKind; key: string; runAt: Millis; tries: number };
   charges: {
     id: string;
     userId: string;
@@ -126,10 +186,8 @@ export interface Tables {
     last4: string;
     saveCard: Flag;
     createdAt: Millis;
-    checkAt: Millis | null;
   };
   savedCards: { id: string; userId: string; token: string; brand: CardBrand; last4: string };
-  walletTxns: Omit<WalletTxn, 'at'> & { at: Millis };
   eventCursors: { userId: string; seq: number };
   events: { userId: string; seq: number; at: Millis; detail: Json };
   idempotencyKeys: { key: string; bodyHash: string; result: Json; createdAt: Millis };

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { testDatabase } from '../testing/databases';
-import { settleMeta } from './meta';
+import { firstValueOf } from './meta';
 import { openSqlite } from './sqlite';
 
 test('a failed transaction undoes its own work and signals, and no one else’s', async () => {
@@ -46,7 +46,7 @@ test('a read never sees work that is then undone', async () => {
 
 test('on SQLite, a transaction inside another fails at once and does not hang', async () => {
   const db = await openSqlite(':memory:');
-  await expect(db.transact(() => settleMeta(db, 'inner', ''))).rejects.toThrow('inside another');
-  expect(await settleMeta(db, 'later', 'works')).toBe('works');
+  await expect(db.transact(() => firstValueOf(db, 'inner', ''))).rejects.toThrow('inside another');
+  expect(await firstValueOf(db, 'later', 'works')).toBe('works');
   await db.close();
 });

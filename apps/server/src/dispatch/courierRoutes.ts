@@ -16,8 +16,8 @@ import { commit } from '../db/commit';
 import { OK } from '../http/api';
 import type { Api } from '../http/api';
 import { commitOnce } from '../http/once';
+import { courierBalances, readCourierAccount, settleCourier } from '../ledger/couriers';
 import type { Services } from '../services';
-import { courierAccount, courierBalances, settleCourier } from './courierAccount';
 import { openJobs } from './openJobs';
 import { reportPosition } from './positions';
 import { courierState, setOnline } from './presence';
@@ -51,7 +51,7 @@ export function courierRoutes(api: Api, services: Services): void {
       },
     },
     async ({ caller, body }) => {
-      await commit(services, (change) => setOnline(change, caller.id, body));
+      await commit(services, (change) => setOnline(services, change, caller.id, body));
       return courierState(read, caller.id);
     },
   );
@@ -84,7 +84,7 @@ export function courierRoutes(api: Api, services: Services): void {
   api.get(
     '/couriers/account',
     { config, schema: { summary: 'Cash taken, goods paid for and fees earned', ...account } },
-    ({ caller, query }) => courierAccount(read, caller.id, query),
+    ({ caller, query }) => readCourierAccount(services, caller.id, query),
   );
 
   api.get(
@@ -103,7 +103,7 @@ export function courierRoutes(api: Api, services: Services): void {
   api.get(
     '/operator/couriers/:id/account',
     { config: operator, schema: { summary: "A courier's account", params: idParamsSchema, ...account } },
-    ({ params, query }) => courierAccount(read, params.id, query),
+    ({ params, query }) => readCourierAccount(services, params.id, query),
   );
 
   api.post(
@@ -119,7 +119,7 @@ export function courierRoutes(api: Api, services: Services): void {
     },
     async (request) => {
       await commitOnce(services, request, (change) =>
-        settleCourier(change, request.params.id, request.body.net),
+        settleCourier(change, request.params.id, request.body.net, request.caller.id),
       );
       return OK;
     },

@@ -1,7 +1,7 @@
 import {
   cashRequestSchema,
-  idField,
   idParamsSchema,
+  lateReceiptSchema,
   okSchema,
   orderSchema,
   positionSchema,
@@ -16,12 +16,13 @@ import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { actAndShow, actOnOrder } from '../orders/acting';
 import { partyOf } from '../orders/parties';
+import { positionOf } from '../orders/positions';
 import { showOrder } from '../orders/present';
+import { hasPrivateAddress } from '../orders/standing';
 import { readOrder } from '../orders/store';
 import type { Services } from '../services';
-import { acceptJob, releaseJob } from './assignment';
-import { claimOf, keepClaimIfRefused, upholdClaim } from './disputes';
-import { positionOf } from './positions';
+import { acceptJob, reassignJob, releaseJob } from './assignment';
+import { claimIn, fileReceipt, keepClaimIfRefused } from './claims';
 import { decidePrice, requestPrice } from './priceApproval';
 import { takeCash, takeStep } from './steps';
 
@@ -45,7 +46,7 @@ export function jobRoutes(api: Api, services: Services): void {
         if (!inTime) throw new Refusal('wrong_status', { status: 'failed' });
       } else {
         const step = actOnOrder(services, request, (change, order) => takeStep(change, order, caller, body));
-        await keepClaimIfRefused(services, request, claimOf(body), step);
+        await keepClaimIfRefused(services, request, claimIn(body), step);
       }
       return showOrder(services, request, request.params.id);
     },
@@ -63,11 +64,9 @@ export function jobRoutes(api: Api, services: Services): void {
       },
     },
     async (request) => {
-      const { amount } = request.body;
-      const step = actOnOrder(services, request, (change, order) =>
-        takeCash(change, order, request.caller, amount),
-      );
-      await keepClaimIfRefused(services, request, { kind: 'refused_cash', amount }, step);
+      const { caller, body } = request;
+      const step = actOnOrder(services, request, (change, order) => takeCash(change, order, caller, body));
+      await keepClaimIfRefused(services, request, { kind: 'cash', amount: body.amount, times: body }, step);
       return showOrder(services, request, request.params.id);
     },
   );
@@ -116,18 +115,29 @@ export function jobRoutes(api: Api, services: Services): void {
   );
 
   api.post(
-    '/operator/orders/:id/uphold',
+    '/orders/:id/reassign',
     {
-      config: { access: 'operator' },
+      config: { access: 'user' },
+      schema: { summary: 'Take a job from its courier, and search again', params, response },
+    },
+    (request) => actAndShow(services, request, (change, order) => reassignJob(change, order, request.caller)),
+  );
+
+  api.post(
+    '/orders/:id/claims',
+    {
+      config,
       schema: {
-        summary: "Book a courier's disputed amount on a cancelled order",
+        summary: 'File a receipt, up to a day after leaving a job',
         params,
-        body: z.object({ problemId: idField }),
+        body: lateReceiptSchema,
         response,
       },
     },
     (request) =>
-      actAndShow(services, request, (change, order) => upholdClaim(change, order, request.body.problemId)),
+      actAndShow(services, request, (change, order) =>
+        fileReceipt(change, order, request.caller, request.body),
+      ),
   );
 
   api.get(
@@ -142,8 +152,8 @@ export function jobRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const order = await readOrder(services.db.read, request.params.id);
-      partyOf(order, request.caller);
-      return (await positionOf(services.db.read, order, services.clock.now())) ?? reply.code(204).send();
+      const hidden = partyOf(order, request.caller) === 'customer' && hasPrivateAddress(order);
+      return (hidden ? undefined : await positionOf(services, order)) ?? reply.code(204).send();
     },
   );
 }

@@ -1,21 +1,52 @@
-import { straightDistanceM } from '@errand/core';
 import type { LatLng, OpenJob, Page, PageQuery } from '@errand/core';
+import { sql } from 'kysely';
 import type { Reader } from '../db/database';
-import { found, invalidField } from '../http/refusal';
-import { parseOrder } from '../orders/store';
-import type { OrderRecord } from '../orders/store';
+import { invalidField } from '../http/refusal';
+import { hasWorkedOn } from '../orders/parties';
+import { hasPassed } from '../orders/standing';
+import { mapReadable } from '../orders/store';
+import { openJobView } from '../orders/views/courier';
+import { readCourier } from '../people/couriers';
+import { centredOn, squaredDistance, withinJobRadius } from '../people/nearby';
 import type { Services } from '../services';
-import { centredOn, readCourier, squaredDistance, withinJobRadius } from './presence';
 
-/** Built field by field: contacts, directions and the note are for the courier who holds the job. */
-function presentJob(order: OrderRecord, near: LatLng): OpenJob {
-  const { id, type, paymentMethod, fee, total, goodsEstimate, collectAmount, distanceM, deadlineAt } = order;
-  return {
-    ...{ id, type, paymentMethod, fee, total, goodsEstimate, collectAmount, distanceM, deadlineAt },
-    stops: order.stops.map(({ seq, kind, placeName, lat, lng }) => ({ seq, kind, placeName, lat, lng })),
-    package: order.package && { size: order.package.size, weightKg: order.package.weightKg },
-    awayM: straightDistanceM(near, found(order.stops[0])),
-  };
+interface JobSearch {
+  courierId: string;
+  near: LatLng;
+  now: number;
+  skip: number;
+  limit: number;
+}
+
+/** Nearest first. */
+export async function jobsNear(
+  log: Pick<Services, 'reportError'>,
+  reader: Reader,
+  { courierId, near, now, skip, limit }: JobSearch,
+): Promise<{ jobs: OpenJob[]; more: boolean }> {
+  const distance = squaredDistance('startLat', 'startLng', centredOn(near));
+  // The index holds all that is sorted by, so only the page's own records are read.
+  const nearest = reader
+    .selectFrom('orders')
+    .select(['id', sql<number>`${distance}`.as('distance')])
+    .where('status', '=', sql.lit('searching'))
+    .where('customerId', '!=', courierId)
+    .where(withinJobRadius(distance))
+    .orderBy('distance')
+    .orderBy('id')
+    .limit(sql.lit(limit + 1))
+    .offset(sql.lit(skip));
+  const rows = await reader
+    .selectFrom(nearest.as('nearest'))
+    .innerJoin('orders', 'orders.id', 'nearest.id')
+    .select(['orders.id', 'record'])
+    .orderBy('distance')
+    .orderBy('orders.id')
+    .execute();
+  const jobs = mapReadable(log, rows.slice(0, limit), (order) =>
+    hasPassed(order.deadlineAt, now) || hasWorkedOn(order, courierId) ? undefined : openJobView(order, near),
+  );
+  return { jobs, more: rows.length > limit };
 }
 
 async function lastPlace(reader: Reader, courierId: string): Promise<LatLng> {
@@ -24,33 +55,21 @@ async function lastPlace(reader: Reader, courierId: string): Promise<LatLng> {
   return { lat, lng };
 }
 
-/** Nearest first. The cursor counts the jobs already seen. */
+/** The cursor counts the jobs already seen. */
 export async function openJobs(
-  { db, clock }: Services,
+  services: Services,
   courierId: string,
   query: PageQuery & { near?: LatLng },
 ): Promise<Page<OpenJob>> {
+  const { db, clock } = services;
   const near = query.near ?? (await lastPlace(db.read, courierId));
-  const seen = Number(/^\d{1,6}$/.exec(query.cursor ?? '')?.[0] ?? 0);
-  const distance = squaredDistance('startLat', 'startLng', centredOn(near));
-  const rows = await db.read
-    .selectFrom('orders')
-    .select('record')
-    .where('status', '=', 'searching')
-    .where('deadlineAt', '>', clock.now())
-    .where('customerId', '!=', courierId)
-    .where(withinJobRadius(distance))
-    .orderBy(distance)
-    .orderBy('id')
-    .limit(query.limit + 1)
-    .offset(seen)
-    .execute();
-  return {
-    items: rows
-      .slice(0, query.limit)
-      .map(parseOrder)
-      .filter((order) => !order.internal.releasedBy.includes(courierId))
-      .map((order) => presentJob(order, near)),
-    nextCursor: rows.length > query.limit ? String(seen + query.limit) : null,
-  };
+  const skip = Number(/^\d{1,6}$/.exec(query.cursor ?? '')?.[0] ?? 0);
+  const { jobs, more } = await jobsNear(services, db.read, {
+    courierId,
+    near,
+    now: clock.now(),
+    skip,
+    limit: query.limit,
+  });
+  return { items: jobs, nextCursor: more ? String(skip + query.limit) : null };
 }

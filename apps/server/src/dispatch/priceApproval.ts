@@ -1,20 +1,27 @@
-import { TIMINGS, isFetching } from '@errand/core';
+import { TIMINGS, isFetching, needsApproval, unaskedCeiling } from '@errand/core';
 import { isoTime } from '../db/values';
 import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { Refusal } from '../http/refusal';
-import { requireParty, tell } from '../orders/parties';
-import type { OrderRecord } from '../orders/store';
+import { requireParty } from '../orders/parties';
+import type { OrderRecord } from '../orders/record';
+import { sendLater, tell } from '../orders/telling';
 
-function requireUnbought({ type, status }: OrderRecord): void {
-  if (type !== 'purchase' || !isFetching(status)) throw new Refusal('wrong_status', { status });
+function requireUnbought({ stops, status }: OrderRecord): void {
+  if (!stops.some(({ tasks }) => tasks.includes('buy')) || !isFetching(status))
+    throw new Refusal('wrong_status', { status });
 }
 
 export function requestPrice(change: Change, order: OrderRecord, caller: Caller, amount: number): void {
   requireParty(order, caller, 'courier');
   requireUnbought(order);
+  if (!needsApproval(order, amount)) {
+    const unasked = Math.max(unaskedCeiling(order.goodsEstimate), order.approvedGoods ?? 0);
+    throw new Refusal('no_approval_needed', { amount: unasked });
+  }
   order.priceRequest = { amount, status: 'pending', mayEndAt: isoTime(change.now + TIMINGS.priceAnswerMs) };
   tell(change, order, order.customerId, { kind: 'price_request', amount });
+  sendLater(change, order, 'price');
 }
 
 /** The answer names its amount, so it can never approve a later, higher request. A decline can still turn into a yes. */

@@ -1,39 +1,149 @@
-import { mayTakeCash, needsApproval, needsPhoto, nextCourierStep, unaskedCeiling } from '@errand/core';
-import type { StatusRequest } from '@errand/core';
-import { isoTime } from '../db/values';
+import {
+  LIMITS,
+  TIMINGS,
+  applyStep,
+  goodsTotal,
+  isLoading,
+  isPlaced,
+  isUnloading,
+  needsPhoto,
+  pricedBy,
+  straightDistanceM,
+} from '@errand/core';
+import type { LatLng, ProblemRequest, StatusRequest, Step, StepTimes } from '@errand/core';
 import type { Change } from '../db/commit';
+import { isoTime } from '../db/values';
 import type { Caller } from '../http/api';
-import { Refusal, invalidField } from '../http/refusal';
-import { moveOrder, requireMove } from '../orders/moves';
-import { requireParty, tell } from '../orders/parties';
-import type { OrderRecord } from '../orders/store';
-import { recordPayment, settleAgainstReceipt } from '../paying/orderMoney';
+import { Refusal, found, invalidField } from '../http/refusal';
+import { collectedFor, courierAccount, moving } from '../ledger/postings';
+import { recordPayment, squareUp } from '../orders/charging';
+import { completeOrder } from '../orders/ending';
+import { postForOrder, purseOf } from '../orders/money';
+import { moveOrder } from '../orders/moves';
+import type { Move } from '../orders/moves';
+import { requireParty } from '../orders/parties';
+import type { OrderRecord, StopRecord } from '../orders/record';
+import { addReport, closeHandOverReports } from '../orders/reports';
+import { holdStock } from '../orders/stock';
+import { sendLater, tell, tellBoth, tellOperators } from '../orders/telling';
+import { findCourier } from '../people/couriers';
 import { attachPhoto } from '../photos/photos';
-import { addCourierEntry } from './courierAccount';
+import { serverTimeOf } from './deviceTime';
 
-async function recordPurchase(
-  change: Change,
-  order: OrderRecord,
-  goodsActual: number | undefined,
-): Promise<void> {
-  if (goodsActual === undefined) throw invalidField('goodsActual', 'required');
-  if (needsApproval(order, goodsActual)) {
-    throw new Refusal('approval_needed', { amount: unaskedCeiling(order.goodsEstimate) });
-  }
-  await settleAgainstReceipt(change, order, goodsActual);
-  await addCourierEntry(change, order, 'goods_paid', goodsActual);
+/** Never before the step before it. */
+function stepTime({ now }: Change, order: OrderRecord, times: StepTimes): string {
+  const earlier = [
+    order.events.at(-1)?.at,
+    ...order.stops.flatMap((stop) => [stop.doneAt, stop.cashTakenAt, stop.failure?.at]),
+  ];
+  return isoTime(
+    Math.min(now, Math.max(serverTimeOf(times, now), ...earlier.map((at) => (at ? Date.parse(at) : 0)))),
+  );
 }
 
-export function recordCollection(
-  { now }: Change,
+interface Taken {
+  status: OrderRecord['status'];
+  stop?: StopRecord;
+}
+
+/** Changes the stops and the price. The status is given back, to be moved once the step's money is booked. */
+function apply(order: OrderRecord, caller: Caller, step: Step): Taken {
+  requireParty(order, caller, 'courier');
+  const result = applyStep(order, step);
+  if (result.refusal) {
+    const { code, amount } = result.refusal;
+    throw new Refusal(code, amount === undefined ? { status: order.status } : { amount });
+  }
+  Object.assign(order, result.job, { status: order.status });
+  return { status: result.job.status, stop: result.stop };
+}
+
+/** Moves the order to the status that its stops now give it. */
+export async function follow(
+  change: Change,
+  order: OrderRecord,
+  { status, stop }: Taken,
+  move: Move,
+): Promise<void> {
+  if (closeHandOverReports(change, order)) await tellOperators(change, order, 'changed');
+  if (status === order.status) return tellBoth(change, order, { kind: 'stop', stopId: stop?.id });
+  if (status === 'delivered' || status === 'failed') return completeOrder(change, order, status, move);
+  await moveOrder(change, order, status, move);
+}
+
+export function bookCollection(
+  change: Change,
   order: OrderRecord,
   courierId: string,
-  amount: number | undefined,
-): void {
-  if (amount === undefined) throw invalidField('collectedAmount', 'required');
-  const askedAmount = order.collectAmount ?? 0;
-  const status = amount === askedAmount ? 'held' : 'disputed';
-  order.settlement = { orderId: order.id, courierId, amount, askedAmount, status, at: isoTime(now) };
+  amount: number,
+  byUserId = courierId,
+): Promise<void> {
+  const lines = moving(amount, courierAccount(courierId), collectedFor(order.customerId));
+  return postForOrder(change, order, { cause: 'collection', byUserId, lines });
+}
+
+export function bookGoodsPaid(
+  change: Change,
+  order: OrderRecord,
+  courierId: string,
+  amount: number,
+  byUserId = courierId,
+): Promise<void> {
+  const lines = moving(amount, purseOf(order), courierAccount(courierId));
+  return postForOrder(change, order, { cause: 'goods_paid', byUserId, lines });
+}
+
+/** Products go back into stock, and off the bill. A cancel has done both already. */
+async function takeBack(change: Change, order: OrderRecord, { supplierId }: StopRecord): Promise<void> {
+  const items = order.items.filter((item) => item.hold === 'taken' && item.supplierId === supplierId);
+  if (items.length === 0) return;
+  Object.assign(
+    order,
+    pricedBy([...order.priceLines, { kind: 'goods_returned', amount: -goodsTotal(items) }]),
+  );
+  await holdStock(change, order, 'none', (item) => items.includes(item));
+}
+
+async function whereTaken(
+  change: Change,
+  courierId: string,
+  step: StatusRequest,
+  at: string,
+): Promise<LatLng | undefined> {
+  if (step.position) return step.position;
+  const { lat, lng, positionAt, reported } = (await findCourier(change.sql, courierId)) ?? {};
+  const fresh = reported && Math.abs(Date.parse(at) - (positionAt ?? 0)) <= TIMINGS.signalLostMs;
+  return fresh && lat && lng ? { lat, lng } : undefined;
+}
+
+/** The money, stock and news that each of a finished stop's tasks brings. */
+async function finishTasks(
+  change: Change,
+  order: OrderRecord,
+  stop: StopRecord,
+  step: StatusRequest,
+): Promise<void> {
+  const courierId = found(order.courierId);
+  if (needsPhoto(stop) && !step.photoId) throw invalidField('photoId', 'photo_needed');
+  if (stop.tasks.includes('buy')) {
+    if (step.goodsActual === undefined) throw invalidField('goodsActual', 'required');
+    await bookGoodsPaid(change, order, courierId, step.goodsActual);
+    await squareUp(change, order, 'receipt');
+  }
+  if (stop.tasks.includes('collect')) {
+    if (step.collectedAmount === undefined) throw invalidField('collectedAmount', 'required');
+    await bookCollection(change, order, courierId, step.collectedAmount);
+  }
+  if (stop.tasks.includes('give_back')) await takeBack(change, order, stop);
+
+  const position = isUnloading(stop) && (await whereTaken(change, courierId, step, found(stop.doneAt)));
+  const offPinM = position && isPlaced(stop) ? straightDistanceM(position, stop) : 0;
+  if (offPinM > LIMITS.handOverM) stop.offPinM = offPinM;
+
+  const allLoaded = isLoading(stop) && order.stops.filter(isLoading).every(({ state }) => state === 'done');
+  if (allLoaded && order.gift?.textReceiver && !order.gift.surprise) {
+    sendLater(change, order, 'receiver_link', order.stops.find(({ parcelId }) => parcelId)?.parcelId);
+  }
 }
 
 export async function takeStep(
@@ -42,33 +152,47 @@ export async function takeStep(
   caller: Caller,
   step: StatusRequest,
 ): Promise<void> {
-  const { status, photoId } = step;
-  requireParty(order, caller, 'courier');
-  requireMove(order, status);
-  if (nextCourierStep(order) === 'cash') throw new Refusal('cash_needed', { amount: order.total });
-  if (needsPhoto(status) && !photoId) throw invalidField('photoId', 'photo_needed');
+  const { photoId } = step;
+  const at = stepTime(change, order, step);
+  const taken = apply(order, caller, { ...step, kind: 'status', at });
   if (photoId) await attachPhoto(change, photoId, caller.id, order.id);
-
-  if (status === 'picked_up' && order.type === 'purchase')
-    await recordPurchase(change, order, step.goodsActual);
-  if (status === 'delivered') {
-    if (order.type === 'collect') recordCollection(change, order, caller.id, step.collectedAmount);
-    await addCourierEntry(change, order, 'fee_earned', order.fee);
-  }
-  await moveOrder(change, order, status, { byUserId: caller.id, photoId });
+  if (taken.stop?.state === 'done') await finishTasks(change, order, taken.stop, step);
+  await follow(change, order, taken, { byUserId: caller.id, at, photoId });
 }
 
 export async function takeCash(
   change: Change,
   order: OrderRecord,
   caller: Caller,
-  amount: number,
+  step: StepTimes & { amount: number },
 ): Promise<void> {
-  requireParty(order, caller, 'courier');
-  if (!mayTakeCash(order)) throw new Refusal('wrong_status', { status: order.status });
-  if (amount !== order.total) throw new Refusal('wrong_amount', { amount: order.total });
-  order.cashTakenAt = isoTime(change.now);
-  await recordPayment(change, order, { cause: 'order', method: 'cash', amount });
-  await addCourierEntry(change, order, 'cash_taken', amount);
+  const { amount } = step;
+  const { stop } = apply(order, caller, { kind: 'cash', amount, at: stepTime(change, order, step) });
+  const purpose = stop?.kind === 'return' ? 'return' : 'order';
+  await recordPayment(change, order, {
+    purpose,
+    method: 'cash',
+    amount,
+    from: courierAccount(caller.id),
+    byUserId: caller.id,
+  });
   tell(change, order, order.customerId, { kind: 'cash', amount });
+}
+
+export async function failHandOver(
+  change: Change,
+  order: OrderRecord,
+  caller: Caller,
+  step: ProblemRequest,
+): Promise<void> {
+  const at = stepTime(change, order, step);
+  const taken = apply(order, caller, { kind: 'problem', reason: step.reason, stopId: step.stopId, at });
+  const { id: stopId, failure } = found(taken.stop);
+  // The customer's ten minutes start when she can hear of it, however long the step was queued.
+  found(failure).decideBy = isoTime(change.now + TIMINGS.decisionMs);
+  if (taken.status !== order.status)
+    await moveOrder(change, order, taken.status, { byUserId: caller.id, at });
+  await addReport(change, order, { kind: 'cant_deliver', byUserId: caller.id, reason: step.reason, stopId });
+  tell(change, order, order.customerId, { kind: 'cant_deliver', stopId });
+  sendLater(change, order, 'held', stopId);
 }

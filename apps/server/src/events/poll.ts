@@ -2,7 +2,7 @@ import type { EventsQuery, EventsReply, UserEvent } from '@errand/core';
 import { sql } from 'kysely';
 import { prepared } from '../db/prepared';
 import { isoTime } from '../db/values';
-import { positionsForCustomer } from '../dispatch/positions';
+import { positionsForCustomer } from '../orders/positions';
 import type { Services } from '../services';
 
 const EVENTS_PER_REPLY = 100;
@@ -20,12 +20,13 @@ const selectEvents = prepared((db, { userId, since }: { userId: string; since: n
     .limit(sql.lit(EVENTS_PER_REPLY)),
 );
 
-async function readNews({ db, clock }: Services, userId: string, since: number): Promise<EventsReply> {
+async function readNews(services: Services, userId: string, since: number): Promise<EventsReply> {
+  const { db, clock } = services;
   const [newest] = await selectCursor(db.read, { userId });
   const newestSeq = newest?.seq ?? 0;
   const rows = newestSeq > since ? await selectEvents(db.read, { userId, since }) : [];
   const now = clock.now();
-  const positions = await positionsForCustomer(db.read, userId, now);
+  const positions = await positionsForCustomer(services, userId);
   return {
     items: rows.map(({ seq, at, detail }) => ({
       ...(JSON.parse(detail) as UserEvent),

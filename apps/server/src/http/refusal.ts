@@ -1,10 +1,15 @@
-import type { InputFault, InputIssue, RefusalCode } from '@errand/core';
+import type { AccountUse, InputFault, InputIssue, RefusalCode } from '@errand/core';
 
 /** A request that is answered with a 4xx. Thrown inside a transaction, it also rolls that back. */
 export class Refusal extends Error {
   constructor(
     readonly code: RefusalCode,
-    readonly details?: { amount?: number; retryAfterS?: number; [detail: string]: unknown },
+    readonly details?: {
+      amount?: number;
+      retryAfterS?: number;
+      cause?: AccountUse;
+      [detail: string]: unknown;
+    },
   ) {
     super(code);
   }

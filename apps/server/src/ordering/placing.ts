@@ -1,19 +1,23 @@
-import { LIMITS, TIMINGS } from '@errand/core';
+import { LIMITS, SERVICES, TIMINGS } from '@errand/core';
 import type { ParsedOrderRequest } from '@errand/core';
 import { sql } from 'kysely';
-import { lockUser, phoneToCall } from '../people/users';
+import type { Change } from '../db/commit';
 import { prepared } from '../db/prepared';
 import { isoTime, newId } from '../db/values';
-import type { Change } from '../db/commit';
 import { Refusal } from '../http/refusal';
-import { attachPhoto } from '../photos/photos';
-import { randomToken } from '../secrets';
-import type { Services } from '../services';
-import { moveOrder } from '../orders/moves';
-import { orderParts, requireAgreed } from '../orders/quoting';
-import type { Pricing } from '../orders/quoting';
+import { firstParcelId, openLink } from '../orders/links';
+import { NO_MONEY } from '../orders/money';
+import { confirmOrder } from '../orders/moves';
+import { plannedParts, requireAgreed } from '../orders/planning';
+import type { Plan } from '../orders/planning';
+import type { OrderRecord } from '../orders/record';
+import type { Ahead } from '../orders/riding';
 import { addOrder } from '../orders/store';
-import type { OrderRecord } from '../orders/store';
+import { requireTimely, tripOf } from '../orders/timing';
+import { lockUser, phoneToCall } from '../people/users';
+import { attachPhoto } from '../photos/photos';
+import type { Services } from '../services';
+import { paymentMethodsOn, readSettings } from '../settings/settings';
 
 // Literals let the database see that its partial indexes apply.
 const selectOpen = prepared((db, { customerId }: { customerId: string }) => {
@@ -31,52 +35,82 @@ async function requireRoomForOrder(change: Change, customerId: string): Promise<
   if (due) throw new Refusal('amount_due', { amount: due.amountDue, orderId: due.id });
 }
 
-/** A cash order starts its search at once. Any other waits as a draft for its payment. */
+/** A note of only spaces is no note. Any other is kept exactly as typed. */
+export function noteOf(typed: string | undefined): string | undefined {
+  return typed?.trim() ? typed : undefined;
+}
+
+function giftOf({ type, gift }: ParsedOrderRequest): OrderRecord['gift'] {
+  if (!SERVICES[type].hasCard) return undefined;
+  return {
+    design: 'plain',
+    surprise: false,
+    ...gift,
+    from: gift?.from || undefined,
+    to: gift?.to || undefined,
+  };
+}
+
+export function planTrip({ stops, quote, shops }: Plan): ReturnType<typeof tripOf> {
+  return tripOf({ stops, legs: quote.legs }, shops);
+}
+
+/** Until its receiver gives an address, a gift has no time to check. */
+export function requireTimelyPlan(plan: Plan, deliverAt: string | undefined, now: number): void {
+  if (!plan.quote.upTo) requireTimely(planTrip(plan), deliverAt, now, { quote: plan.quote });
+}
+
+/** A cash order is set going at once. Any other waits as a draft for its payment. */
 export async function placeOrder(
-  { gateway }: Pick<Services, 'gateway'>,
+  services: Services,
   change: Change,
   customerId: string,
   request: ParsedOrderRequest,
-  pricing: Pricing,
+  planned: Ahead<Plan>,
 ): Promise<string> {
-  if (request.paymentMethod === 'card' && !gateway) throw new Refusal('payment_method_off');
+  const settings = await readSettings(change.sql);
+  if (!paymentMethodsOn(services, settings).includes(request.paymentMethod))
+    throw new Refusal('payment_method_off');
   const customer = await lockUser(change, customerId);
   const phone = phoneToCall(customer);
   if (!phone) throw new Refusal('contact_needed');
   await requireRoomForOrder(change, customerId);
-  const priced = pricing();
-  requireAgreed(priced.quote, request.agreedTotal);
+  const plan = planned();
+  requireTimelyPlan(plan, request.deliverAt, change.now);
+  requireAgreed(plan.quote, request.agreedTotal);
 
-  const id = newId();
   const at = isoTime(change.now);
-  const isGift = request.type === 'gift';
   const order: OrderRecord = {
-    id,
-    customerId,
-    customer: { name: customer.name, phone },
+    id: newId(),
     type: request.type,
     status: 'draft',
-    paymentMethod: request.paymentMethod,
-    ...orderParts(id, priced),
-    package: request.package,
-    collectAmount: request.collectAmount,
-    note: request.note || undefined,
-    gift: isGift
-      ? { design: 'plain', surprise: false, ...request.gift, from: request.gift?.from || undefined }
-      : undefined,
-    amountDue: 0,
     createdAt: at,
     updatedAt: at,
     revision: 1,
-    deadlineAt: isoTime(change.now + TIMINGS.draftMs),
     events: [],
-    receipt: [],
-    problems: [],
-    internal: { stockHold: 'none', releasedBy: [], linkToken: isGift ? randomToken() : undefined },
+    customerId,
+    customer: { name: customer.name, phone },
+    formerCouriers: [],
+    ...plannedParts(plan),
+    package: request.package,
+    gift: giftOf(request),
+    note: noteOf(request.note),
+    feeSharePercent: settings.feeSharePercent,
+    paymentMethod: request.paymentMethod,
+    money: NO_MONEY,
+    deliverAt: request.deliverAt && isoTime(Date.parse(request.deliverAt)),
+    deadlineAt: isoTime(change.now + TIMINGS.draftMs),
+    reports: [],
+    claims: [],
+    links: [],
+    thanks: [],
   };
-  if (request.package?.photoId) await attachPhoto(change, request.package.photoId, customerId, id);
-  if (request.paymentMethod === 'cash') await moveOrder(change, order, 'searching', { byUserId: customerId });
-  else order.events.push({ id: newId(), orderId: id, status: 'draft', at, byUserId: customerId });
+  for (const photoId of [order.package?.photoId, order.gift?.photoId]) {
+    if (photoId) await attachPhoto(change, photoId, customerId, order.id);
+  }
+  if (order.gift) await openLink(change, order, firstParcelId(order));
+  if (request.paymentMethod === 'cash') await confirmOrder(change, order);
+  else order.events.push({ id: newId(), status: 'draft', at, byUserId: customerId });
   await addOrder(change, order);
-  return id;
+  return order.id;
 }

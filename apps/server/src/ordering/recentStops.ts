@@ -1,35 +1,39 @@
-import { sellsCatalogueGoods } from '@errand/core';
+import { isPlaced } from '@errand/core';
 import type { RecentStop } from '@errand/core';
-import type { Reader } from '../db/database';
-import { parseOrder } from '../orders/store';
+import type { OrderRecord } from '../orders/record';
+import { hasPrivateAddress } from '../orders/standing';
+import { mapReadable } from '../orders/store';
+import type { Services } from '../services';
 
 const ORDERS_READ = 30;
-const STOPS_OFFERED = 12;
+const OFFERED_OF_A_KIND = 12;
+
+function namedStops(order: OrderRecord): RecentStop[] {
+  if (hasPrivateAddress(order)) return [];
+  return order.stops
+    .filter(isPlaced)
+    .reverse()
+    .flatMap(({ kind, supplierId, placeName, lat, lng, precision, contactName, contactPhone, directions }) =>
+      kind === 'return' || supplierId
+        ? []
+        : { kind, placeName, lat, lng, precision, contactName, contactPhone, directions },
+    );
+}
 
 /** The places and receivers that the customer has named lately, newest first, each once. */
-export async function recentStops(reader: Reader, customerId: string): Promise<RecentStop[]> {
-  const rows = await reader
+export async function recentStops(services: Services, customerId: string): Promise<RecentStop[]> {
+  const rows = await services.db.read
     .selectFrom('orders')
-    .select('record')
+    .select(['id', 'record'])
     .where('customerId', '=', customerId)
     .orderBy('id', 'desc')
     .limit(ORDERS_READ)
     .execute();
-  const distinct = new Map<string, RecentStop>();
-  for (const order of rows.map(parseOrder)) {
-    for (const {
-      kind,
-      placeName,
-      lat,
-      lng,
-      contactName,
-      contactPhone,
-      directions,
-    } of order.stops.toReversed()) {
-      const key = [kind, lat, lng, contactPhone].join();
-      if (distinct.has(key) || (kind === 'buy' && sellsCatalogueGoods(order.type))) continue;
-      distinct.set(key, { kind, placeName, lat, lng, contactName, contactPhone, directions });
-    }
+  const offered = new Map<string, RecentStop>();
+  const counts = { buy: 0, pickup: 0, dropoff: 0 };
+  for (const stop of mapReadable(services, rows, namedStops).flat()) {
+    const key = [stop.kind, stop.lat, stop.lng, stop.contactPhone].join();
+    if (!offered.has(key) && counts[stop.kind]++ < OFFERED_OF_A_KIND) offered.set(key, stop);
   }
-  return [...distinct.values()].slice(0, STOPS_OFFERED);
+  return [...offered.values()];
 }

@@ -3,11 +3,18 @@ import type { FastifyRequest } from 'fastify';
 import type { Change } from '../db/commit';
 import { commitOnce } from '../http/once';
 import type { Services } from '../services';
-import { showOrder } from './present';
-import { changeOrder } from './store';
-import type { OrderRecord } from './store';
+import { findParty, hasWorkedOn } from './parties';
+import { presentOrder, viewerOf } from './present';
+import type { OrderRecord } from './record';
+import { changeOrder, readOrder } from './store';
+import { formerCourierView } from './views/courier';
 
 export type OrderRouteRequest = FastifyRequest & { params: { id: string } };
+
+/** A step's times and position differ from one try to the next, and make it no other request. */
+function sameRequestIf({ body }: FastifyRequest): object {
+  return { ...(body as object), at: undefined, sentAt: undefined, position: undefined };
+}
 
 /** Changes the order that a request names, once for each idempotency key. */
 export function actOnOrder<Result>(
@@ -15,9 +22,9 @@ export function actOnOrder<Result>(
   request: OrderRouteRequest,
   act: (change: Change, order: OrderRecord) => Result | Promise<Result>,
 ): Promise<Result> {
-  return commitOnce(services, request, (change) =>
-    changeOrder(change, request.params.id, (order) => act(change, order)),
-  );
+  const work = (change: Change): Promise<Result> =>
+    changeOrder(change, request.params.id, (order) => act(change, order));
+  return commitOnce(services, request, work, sameRequestIf(request));
 }
 
 /** The same, answered with the order as it now stands. */
@@ -27,5 +34,9 @@ export async function actAndShow(
   act: (change: Change, order: OrderRecord) => void | Promise<void>,
 ): Promise<Order> {
   await actOnOrder(services, request, act);
-  return showOrder(services, request, request.params.id);
+  const { caller, params } = request;
+  const order = await readOrder(services.db.read, params.id);
+  const viewer = viewerOf(services, request);
+  const hasLeft = !findParty(order, caller) && hasWorkedOn(order, caller.id);
+  return hasLeft ? formerCourierView(viewer, order, caller.id) : presentOrder(viewer, caller, order);
 }

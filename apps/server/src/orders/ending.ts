@@ -1,81 +1,88 @@
-import { customerMayCancel, isCarrying, isFetching, netPaid } from '@errand/core';
-import type { CancelRequest } from '@errand/core';
-import { commit } from '../db/commit';
+import { goodsTotal, isCarrying } from '@errand/core';
+import type { CancelRequest, EndCause } from '@errand/core';
 import type { Change } from '../db/commit';
-import type { Caller } from '../http/api';
-import { Refusal, invalidField } from '../http/refusal';
-import type { Services } from '../services';
-import { moveOrder, requireMove } from './moves';
-import { partyOf } from './parties';
-import { changeOrder } from './store';
-import type { OrderRecord } from './store';
+import { courierAccount, moving } from '../ledger/postings';
+import { changeDue, paidFor, refund, squareUp } from './charging';
+import type { Signature } from './charging';
+import { shareOut } from './earnings';
+import { closeLinks } from './links';
+import { postForOrder, purseOf } from './money';
+import { moveOrder, requireMove, tellShops } from './moves';
+import type { Move } from './moves';
+import type { OrderRecord } from './record';
+import { closeHandOverReports } from './reports';
+import { holdStock, isOnTheBike } from './stock';
+import { sendLater } from './telling';
+import { planReturnAfterCancel } from './wayBack';
 
-const EXPIRED_PER_ROUND = 100;
-const CAUSES = { customer: 'customer', operator: 'operator', courier: 'price_not_agreed' } as const;
-
-function checkRefund(order: OrderRecord, { refundAmount, reason }: CancelRequest): void {
-  const paid = netPaid(order);
-  if (refundAmount === undefined || refundAmount === paid) return;
-  if (refundAmount > paid) throw new Refusal('refund_too_high', { amount: paid });
-  if (!isCarrying(order.status)) throw new Refusal('wrong_amount', { amount: paid });
-  if (!reason) throw invalidField('reason', 'required');
-}
-
-/** A courier may end only a purchase whose higher price was declined, or left unanswered, five minutes ago. */
-function checkCourierMayEnd({ priceRequest, status }: OrderRecord, now: number): void {
-  if (!priceRequest) throw new Refusal('forbidden');
-  if (!isFetching(status) || priceRequest.status === 'approved' || now < Date.parse(priceRequest.mayEndAt)) {
-    throw new Refusal('wrong_status', { status });
-  }
-}
-
-export async function cancelOrder(
+/** Its last stop is done: it was delivered, at least in part, or else it came back. */
+export async function completeOrder(
   change: Change,
   order: OrderRecord,
-  caller: Caller,
-  request: CancelRequest,
+  status: 'delivered' | 'failed',
+  move: Move,
 ): Promise<void> {
-  const party = partyOf(order, caller);
-  requireMove(order, 'cancelled');
-  if (party === 'operator') checkRefund(order, request);
-  else if (request.refundAmount !== undefined) throw new Refusal('forbidden');
-  if (party === 'courier') checkCourierMayEnd(order, change.now);
-  if (party === 'customer' && !customerMayCancel(order.status))
-    throw new Refusal('wrong_status', { status: order.status });
-
-  await moveOrder(change, order, 'cancelled', {
-    byUserId: caller.id,
-    ending: { cause: CAUSES[party], reason: request.reason, refund: request.refundAmount },
-  });
+  await squareUp(change, order, 'return');
+  const sold = order.items.filter(({ hold }) => hold === 'taken');
+  await shareOut(change, order, { courierId: order.courierId, sold });
+  if (status === 'failed') order.endCause = 'returned';
+  await moveOrder(change, order, status, move);
+  if (status === 'failed') sendLater(change, order, 'ended');
+  else if (order.gift) sendLater(change, order, 'gift_arrived');
 }
 
-export function isOverdue(order: OrderRecord, now: number): boolean {
-  return order.deadlineAt !== undefined && Date.parse(order.deadlineAt) <= now;
+export interface Ending extends Pick<CancelRequest, 'refundAmount' | 'payCourier' | 'goods'> {
+  cause: EndCause;
+  /** Shown to the customer. */
+  reason?: string;
+  move?: Move;
 }
 
-export function expireOrder(change: Change, order: OrderRecord): Promise<void> {
-  return order.status === 'draft'
-    ? moveOrder(change, order, 'cancelled', { ending: { cause: 'unpaid' } })
-    : moveOrder(change, order, 'failed', { ending: { cause: 'no_courier' } });
+function loadedGoodsValue(order: OrderRecord): number {
+  return order.goodsActual ?? goodsTotal(order.items.filter((item) => isOnTheBike(order, item)));
 }
 
-/** Each order is looked at again under its lock, so any number of processes may do this at once. */
-export async function expireOverdueOrders(services: Services): Promise<void> {
-  const overdue = await services.db.read
-    .selectFrom('orders')
-    .select('id')
-    .where('deadlineAt', '<=', services.clock.now())
-    .orderBy('deadlineAt')
-    .limit(EXPIRED_PER_ROUND)
-    .execute();
-  await Promise.all(
-    overdue.map(({ id }) =>
-      commit(services, (change) =>
-        changeOrder(change, id, async (order) => {
-          if (isOverdue(order, change.now)) await expireOrder(change, order);
-        }),
-      ),
-    ),
-  );
-  if (overdue.length === EXPIRED_PER_ROUND) await expireOverdueOrders(services);
+/** Everything goes back, unless an operator says otherwise or that the customer bears the goods. */
+async function repay(
+  change: Change,
+  order: OrderRecord,
+  ending: Ending,
+  signature: Signature,
+): Promise<void> {
+  const borne = order.goodsFate === 'customer' ? loadedGoodsValue(order) : 0;
+  await changeDue(change, order, -order.money.due, signature);
+  await refund(change, order, 'ended', ending.refundAmount ?? paidFor(order) - borne, signature);
+  await changeDue(change, order, Math.max(0, borne - paidFor(order)), signature);
+}
+
+/** Ends an order before its last stop. Past pickup, the ending says what becomes of the goods and the courier's pay. */
+export async function endOrder(change: Change, order: OrderRecord, ending: Ending): Promise<void> {
+  const { cause, reason, move = {}, payCourier = true, goods = 'return' } = ending;
+  const status = cause === 'no_courier' || cause === 'released' ? 'failed' : 'cancelled';
+  requireMove(order, status);
+  const shopsKnow = order.status !== 'draft' && !order.addressBy;
+  const courierId = isCarrying(order.status) ? order.courierId : undefined;
+  const signature = cause === 'operator' ? { byUserId: move.byUserId } : {};
+
+  if (courierId) {
+    order.goodsFate = goods;
+    planReturnAfterCancel(order);
+  }
+  if (courierId && goods === 'return' && order.goodsActual) {
+    // The store repays the courier, so Errand does not.
+    const lines = moving(order.goodsActual, courierAccount(courierId), purseOf(order));
+    await postForOrder(change, order, { ...signature, cause: 'goods_returned', lines });
+  }
+  await repay(change, order, ending, signature);
+  const sold = goods === 'return' ? [] : order.items.filter((item) => isOnTheBike(order, item));
+  await shareOut(change, order, { ...signature, courierId: payCourier ? courierId : undefined, sold });
+
+  order.endCause = cause;
+  order.endReason = reason || undefined;
+  closeHandOverReports(change, order);
+  closeLinks(order, ({ door }) => door === true);
+  await moveOrder(change, order, status, move);
+  await holdStock(change, order, 'none', (item) => !sold.includes(item));
+  if (shopsKnow) tellShops(change, order, 'shop_cancelled');
+  if (cause !== 'customer' && cause !== 'unpaid') sendLater(change, order, 'ended');
 }

@@ -6,11 +6,11 @@ import { newestFirst } from '../db/paging';
 import { flag } from '../db/values';
 import type { Caller } from '../http/api';
 import type { Services } from '../services';
-import { presentOrder } from './present';
-import { parseOrder } from './store';
+import { presentOrder, viewerOf } from './present';
+import { mapReadable } from './store';
 
 /** Everyone's orders, or only those of `owner`. */
-export function listOrders(
+export async function listOrders(
   services: Services,
   request: FastifyRequest,
   query: OperatorOrderQuery,
@@ -27,6 +27,12 @@ export function listOrders(
   // A courier keeps the orders placed while still a customer.
   const columns =
     owner?.role === 'customer' ? (['customerId'] as const) : (['customerId', 'courierId'] as const);
-  const queries = owner ? columns.map((column) => orders.where(column, '=', owner.id)) : orders;
-  return newestFirst(queries, query, (row) => presentOrder(services, request, parseOrder(row)));
+  const userId = owner?.id ?? query.userId;
+  const queries = userId ? columns.map((column) => orders.where(column, '=', userId)) : orders;
+  const { items, nextCursor } = await newestFirst(queries, query, (row) => row);
+  const viewer = viewerOf(services, request);
+  return {
+    items: mapReadable(services, items, (order) => presentOrder(viewer, request.caller, order)),
+    nextCursor,
+  };
 }

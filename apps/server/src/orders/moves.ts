@@ -1,33 +1,56 @@
-import { TIMINGS, canMove, isOnTheRoad, netPaid } from '@errand/core';
-import type { EndCause, OrderStatus } from '@errand/core';
-import { isoTime, newId } from '../db/values';
-import { announceJob, freeCourier } from '../dispatch/presence';
+import { TIMINGS, canMove, isOnTheRoad, rideToDoorMs, searchStartFor } from '@errand/core';
+import type { OrderStatus } from '@errand/core';
 import type { Change } from '../db/commit';
+import { isoTime, newId } from '../db/values';
 import { Refusal } from '../http/refusal';
-import { refundOrder } from '../paying/orderMoney';
-import { holdStock } from './goods';
-import { tell } from './parties';
-import type { OrderRecord, StockHold } from './store';
+import { freeCourier } from '../people/couriers';
+import { nearestFreeCouriers } from '../people/nearby';
+import type { OrderRecord } from './record';
+import { shopStopsOf, startOf } from './standing';
+import { holdStock } from './stock';
+import { sendLater, tell, tellBoth } from './telling';
 
 export interface Move {
   byUserId?: string;
+  /** When it happened, if not now. */
+  at?: string;
   photoId?: string;
-  /** Why a courier released the job. */
+  /** Why a courier left the job. */
   reason?: string;
-  /** For `cancelled` and `failed`. Without `refund`, all that was paid goes back. */
-  ending?: { cause: EndCause; reason?: string; refund?: number };
-}
-
-function stockHoldIn(status: OrderStatus): StockHold {
-  if (status === 'searching') return 'reserved';
-  return isOnTheRoad(status) || status === 'delivered' ? 'taken' : 'none';
 }
 
 export function requireMove(order: OrderRecord, status: OrderStatus): void {
   if (!canMove(order.status, status)) throw new Refusal('wrong_status', { status: order.status });
 }
 
-/** The only place where an order changes status, together with its timeline, courier, stock, refund and events. */
+/** Each status has its own waits, and none outlives it. */
+export function setDeadlines({ now }: Change, order: OrderRecord): void {
+  const window = order.deliverAt ? Date.parse(order.deliverAt) : undefined;
+  order.deadlineAt = order.longSearchAt = order.longSearch = undefined;
+  if (order.status !== 'scheduled') order.addressBy = undefined;
+  if (isOnTheRoad(order.status)) order.silenceCheckAt ??= isoTime(now + TIMINGS.silentMs);
+  else order.silenceCheckAt = order.silentSince = undefined;
+
+  if (order.status === 'scheduled' && window)
+    order.deadlineAt = isoTime(searchStartFor(window, rideToDoorMs(order)));
+  if (order.status === 'searching') {
+    const usualEnd = now + TIMINGS.searchMs;
+    const windowEnd = window ? window + TIMINGS.windowMs : 0;
+    const isFirstSearch = order.formerCouriers.length === 0;
+    order.deadlineAt = isoTime(window && isFirstSearch ? windowEnd : Math.max(usualEnd, windowEnd));
+    if (windowEnd > usualEnd) order.longSearchAt = isoTime(usualEnd);
+  }
+}
+
+/** Tells the nearest free couriers. The others find the job in their list. */
+async function announceJob(change: Change, order: OrderRecord): Promise<void> {
+  const except = [order.customerId, ...order.formerCouriers.map(({ id }) => id)];
+  for (const courierId of await nearestFreeCouriers(change, startOf(order), except)) {
+    tell(change, order, courierId, { kind: 'job', amount: order.fee });
+  }
+}
+
+/** The only place where an order changes status, with its timeline, deadlines, courier and events. To end one, call `endOrder`. */
 export async function moveOrder(
   change: Change,
   order: OrderRecord,
@@ -35,20 +58,28 @@ export async function moveOrder(
   move: Move,
 ): Promise<void> {
   requireMove(order, status);
-  const { ending, ...made } = move;
+  const wasOnTheRoad = isOnTheRoad(order.status);
   order.status = status;
-  order.events.push({ id: newId(), orderId: order.id, status, at: isoTime(change.now), ...made });
-  order.deadlineAt = status === 'searching' ? isoTime(change.now + TIMINGS.searchMs) : undefined;
-  tell(change, order, order.customerId, { kind: 'status', status });
-  tell(change, order, order.courierId, { kind: 'status', status });
+  order.events.push({ ...move, id: newId(), status, at: move.at ?? isoTime(change.now) });
+  setDeadlines(change, order);
+  tellBoth(change, order, { kind: 'status', status });
 
-  if (order.courierId && !isOnTheRoad(status)) await freeCourier(change, order.courierId);
-  await holdStock(change, order, stockHoldIn(status));
+  if (order.courierId && wasOnTheRoad && !isOnTheRoad(status)) await freeCourier(change, order.courierId);
+  if (status === 'scheduled' || status === 'searching') await holdStock(change, order, 'reserved');
+  if (status === 'accepted') await holdStock(change, order, 'taken');
   if (status === 'searching') await announceJob(change, order);
-  if (ending) {
-    order.endCause = ending.cause;
-    order.endReason = ending.reason || undefined;
-    order.amountDue = 0;
-    await refundOrder(change, order, 'ended', ending.refund ?? netPaid(order));
-  }
+}
+
+export function tellShops(change: Change, order: OrderRecord, kind: 'shop_new' | 'shop_cancelled'): void {
+  for (const { supplierId } of shopStopsOf(order)) sendLater(change, order, kind, supplierId);
+}
+
+/** Sets a draft going, once it is paid or has turned to cash. */
+export async function confirmOrder(change: Change, order: OrderRecord): Promise<void> {
+  const waitsForAddress = order.gift?.askAddress;
+  if (waitsForAddress) order.addressBy = isoTime(change.now + TIMINGS.addressMs);
+  else tellShops(change, order, 'shop_new');
+  await moveOrder(change, order, waitsForAddress || order.deliverAt ? 'scheduled' : 'searching', {
+    byUserId: order.customerId,
+  });
 }

@@ -49,9 +49,9 @@ export async function openCharge(
       id,
       status: 'pending',
       createdAt: change.now,
-      checkAt: change.now + IN_FLIGHT_MS,
     })
     .execute();
+  change.setTimer('charge', id, change.now + IN_FLIGHT_MS);
   return { key: id, amount: charge.amount, card };
 }
 

@@ -1,63 +1,81 @@
-import { orderRequestSchema, sellsCatalogueGoods } from '@errand/core';
+import { SERVICES, cargoOf, isPlaced, orderRequestSchema, parcelsOf } from '@errand/core';
 import type { ParsedPaymentRequest, PaymentMethod } from '@errand/core';
+import { goodsForSale } from '../catalogue/forSale';
 import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { InvalidInput, Refusal } from '../http/refusal';
-import { catalogueGoods } from '../orders/goods';
-import { moveOrder } from '../orders/moves';
-import { requireParty, tell } from '../orders/parties';
-import { orderParts, priceRequest, requireAgreed, requireServed } from '../orders/quoting';
-import type { PricedRequest, Pricing } from '../orders/quoting';
+import { recordPayment, refund } from '../orders/charging';
+import { confirmOrder } from '../orders/moves';
+import { requireParty } from '../orders/parties';
+import { planOrder, plannedParts, requireAgreed, requireServed } from '../orders/planning';
+import type { Plan } from '../orders/planning';
+import type { OrderRecord } from '../orders/record';
+import type { Ahead } from '../orders/riding';
+import { collectAmountOf } from '../orders/standing';
+import { holdStock } from '../orders/stock';
 import { readOrder } from '../orders/store';
-import type { OrderRecord } from '../orders/store';
+import { tell } from '../orders/telling';
+import { requireTimely, tripOf } from '../orders/timing';
 import type { Services } from '../services';
-import { recordPayment, refundOrder } from './orderMoney';
 
 export function amountOwed(order: OrderRecord): number {
-  return order.status === 'draft' ? order.total : order.amountDue;
+  return order.status === 'draft' ? order.total : order.money.due;
 }
 
 /** Cash has rules of its own, and adds a gift's sender as a stop, so the draft is checked and priced as a new order. */
-export async function priceAsCash(
+export async function planAsCash(
   services: Services,
   caller: Caller,
   request: ParsedPaymentRequest,
-): Promise<PricedRequest> {
+): Promise<Plan> {
   const order = await readOrder(services.db.read, request.orderId);
   requireParty(order, caller, 'customer');
-  const named = order.stops.filter((stop) => stop.kind !== 'buy' || !sellsCatalogueGoods(order.type));
   const { data, error } = orderRequestSchema.safeParse({
     ...order,
     paymentMethod: 'cash',
-    stops: request.stops ?? named,
+    stops: request.stops ?? order.stops.filter((stop) => isPlaced(stop) && !stop.supplierId),
+    collectAmount: request.stops?.some((stop) => stop.collectAmount) ? undefined : collectAmountOf(order),
     agreedTotal: request.agreedTotal ?? order.total,
   });
   if (error) throw new InvalidInput(error.issues);
-  const priced = await priceRequest(services, data);
-  requireAgreed(priced.quote, data.agreedTotal);
-  return priced;
+  const plan = await planOrder(services, data);
+  requireAgreed(plan.quote, data.agreedTotal);
+  return plan;
 }
 
-/** A draft keeps its price unless it turns to cash, but its goods must still be for sale and its stops still served. */
+/** A draft keeps its price unless it turns to cash. Its goods must still be for sale, its stops served and its time possible. */
 export async function prepareDraft(
   change: Change,
   order: OrderRecord,
-  request: ParsedPaymentRequest,
-  cashPricing: Pricing | undefined,
+  request: Pick<ParsedPaymentRequest, 'method' | 'agreedTotal'>,
+  asCash?: Ahead<Plan>,
 ): Promise<void> {
   order.paymentMethod = request.method;
-  if (cashPricing) return void Object.assign(order, orderParts(order.id, cashPricing()));
-  requireAgreed(order, request.agreedTotal ?? order.total);
-  await requireServed(change.sql, order.stops);
-  if (sellsCatalogueGoods(order.type)) await catalogueGoods(change.sql, order.type, order.items);
+  if (asCash) {
+    await holdStock(change, order, 'none');
+    Object.assign(
+      order,
+      plannedParts(
+        asCash(),
+        parcelsOf(order).map(({ id }) => id),
+      ),
+    );
+  } else requireAgreed(order, request.agreedTotal ?? order.total);
+
+  await requireServed(change.sql, order.stops.filter(isPlaced));
+  const wanted = order.items.map((item) => ({ ...item, held: item.hold !== 'none' }));
+  const asGift = SERVICES[order.type].hasCard;
+  const shops =
+    cargoOf(order) === 'products' ? (await goodsForSale(change.sql, wanted, { asGift })).shops : [];
+  if (order.stops.every(isPlaced)) requireTimely(tripOf(order, shops), order.deliverAt, change.now);
 }
 
 export function requireOwing(order: OrderRecord, method: PaymentMethod): void {
-  const payable = order.status === 'draft' || (order.amountDue > 0 && method !== 'cash');
+  const payable = order.status === 'draft' || (order.money.due > 0 && method !== 'cash');
   if (!payable) throw new Refusal('wrong_status', { status: order.status });
 }
 
-/** Money has arrived for this order. If the order no longer needs it, it goes back. */
+/** Money has arrived for this order. What the order no longer needs goes to the wallet. */
 export async function applyPayment(
   change: Change,
   order: OrderRecord,
@@ -65,14 +83,16 @@ export async function applyPayment(
   amount: number,
 ): Promise<void> {
   if (order.status === 'draft') {
-    await recordPayment(change, order, { cause: 'order', method, amount });
-    await moveOrder(change, order, 'searching', { byUserId: order.customerId });
-  } else if (order.amountDue > 0) {
-    await recordPayment(change, order, { cause: 'amount_due', method, amount });
-    order.amountDue = 0;
-    tell(change, order, order.customerId, { kind: 'due_paid', amount });
-  } else {
-    await recordPayment(change, order, { cause: 'late_charge', method, amount });
-    await refundOrder(change, order, 'late_charge', amount);
+    await recordPayment(change, order, { purpose: 'order', method, amount });
+    return confirmOrder(change, order);
+  }
+  const due = Math.min(amount, order.money.due);
+  if (due > 0) {
+    await recordPayment(change, order, { purpose: 'amount_due', method, amount: due });
+    tell(change, order, order.customerId, { kind: 'due_paid', amount: due });
+  }
+  if (amount > due) {
+    await recordPayment(change, order, { purpose: 'late_charge', method, amount: amount - due });
+    await refund(change, order, 'late_charge', amount - due);
   }
 }

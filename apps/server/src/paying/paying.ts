@@ -4,17 +4,16 @@ import { lockUser } from '../people/users';
 import type { Change } from '../db/commit';
 import { commitOnce } from '../http/once';
 import { Refusal } from '../http/refusal';
-import { holdStock } from '../orders/goods';
-import { moveOrder } from '../orders/moves';
+import { confirmOrder } from '../orders/moves';
 import { requireParty } from '../orders/parties';
-import { priceAhead } from '../orders/quoting';
+import { workAhead } from '../orders/riding';
+import { holdStock } from '../orders/stock';
 import { changeOrder } from '../orders/store';
 import type { Services } from '../services';
 import { openCharge, readCharge, resultOf, withoutCardSecrets } from './charges';
 import type { ChargeRequest } from '../ports/gateway';
-import { amountOwed, applyPayment, prepareDraft, priceAsCash, requireOwing } from './orderPayment';
+import { amountOwed, applyPayment, planAsCash, prepareDraft, requireOwing } from './orderPayment';
 import { submitCharge } from './verdicts';
-import { changeWallet } from './wallet';
 
 type StartCharge = (orderId: string | null, amount: number) => Promise<string>;
 
@@ -52,8 +51,7 @@ export async function payOrder(
   body: ParsedPaymentRequest,
 ): Promise<PaymentResult> {
   const { method } = body;
-  const cashPricing =
-    method === 'cash' ? await priceAhead(priceAsCash(services, request.caller, body)) : undefined;
+  const asCash = method === 'cash' ? await workAhead(planAsCash(services, request.caller, body)) : undefined;
   return pay(services, request, body, (change, startCharge) =>
     changeOrder(change, body.orderId, async (order) => {
       requireParty(order, request.caller, 'customer');
@@ -61,9 +59,9 @@ export async function payOrder(
       if (order.pendingPayment && method === 'card') return order.pendingPayment.id;
       if (order.pendingPayment) throw new Refusal('payment_pending');
       order.paymentError = undefined;
-      if (order.status === 'draft') await prepareDraft(change, order, body, cashPricing);
+      if (order.status === 'draft') await prepareDraft(change, order, body, asCash);
 
-      if (method === 'cash') await moveOrder(change, order, 'searching', { byUserId: order.customerId });
+      if (method === 'cash') await confirmOrder(change, order);
       else if (method === 'wallet') await applyPayment(change, order, method, amountOwed(order));
       else {
         if (order.status === 'draft') await holdStock(change, order, 'reserved');
@@ -82,15 +80,6 @@ export function topUp(
   const userId = request.caller.id;
   return pay(services, request, body, async (change, startCharge) => {
     await lockUser(change, userId);
-    const id = await startCharge(null, body.amount);
-    await changeWallet(change, {
-      id,
-      userId,
-      kind: 'topup',
-      amount: body.amount,
-      ref: id,
-      status: 'pending',
-    });
-    return id;
+    return startCharge(null, body.amount);
   });
 }

@@ -15,10 +15,10 @@ import { commit } from '../db/commit';
 import { OK } from '../http/api';
 import type { Api } from '../http/api';
 import { found } from '../http/refusal';
+import { readWallet } from '../ledger/wallet';
 import type { Services } from '../services';
 import { readCharge } from './charges';
 import { payOrder, topUp } from './paying';
-import { readWallet } from './wallet';
 
 export function paymentRoutes(api: Api, services: Services): void {
   const { read } = services.db;

@@ -4,15 +4,16 @@ import { holdUser } from '../people/users';
 import { newId } from '../db/values';
 import { commit } from '../db/commit';
 import type { Change } from '../db/commit';
-import { holdStock } from '../orders/goods';
-import { tell } from '../orders/parties';
+import type { TimerHandler } from '../db/timers';
+import { GATEWAY, moving, post, walletOf } from '../ledger/postings';
+import { holdStock } from '../orders/stock';
+import { tell } from '../orders/telling';
 import { changeOrder } from '../orders/store';
 import type { Services } from '../services';
 import { IN_FLIGHT_MS } from './charges';
 import type { ChargeRow } from './charges';
 import type { CardGateway, ChargeRequest, Verdict } from '../ports/gateway';
 import { applyPayment } from './orderPayment';
-import { changeWallet } from './wallet';
 
 const RECHECK_MS = 2_000;
 const BANK_CONFIRMATION_MS = 15 * 60_000;
@@ -37,12 +38,13 @@ async function close(change: Change, charge: ChargeRow, error: CardError | undef
   const status = error ? 'failed' : 'done';
   await change.sql
     .updateTable('charges')
-    .set({ status, error, confirmUrl: null, checkAt: null })
+    .set({ status, error, confirmUrl: null })
     .where('id', '=', id)
     .execute();
+  change.setTimer('charge', id, undefined);
   if (!orderId) {
-    if (error) change.notify(userId, { kind: 'payment_failed', amount });
-    return changeWallet(change, { id, userId, kind: 'topup', amount, ref: id, status });
+    if (error) return change.notify(userId, { kind: 'payment_failed', amount });
+    return post(change, { id, cause: 'topup', lines: moving(amount, GATEWAY, walletOf(userId)) });
   }
   await changeOrder(change, orderId, async (order) => {
     order.pendingPayment = undefined;
@@ -58,11 +60,8 @@ async function keepWaiting(
   { id, orderId, confirmUrl: known }: ChargeRow,
   confirmUrl?: string,
 ): Promise<void> {
-  await change.sql
-    .updateTable('charges')
-    .set({ confirmUrl, checkAt: change.now + RECHECK_MS })
-    .where('id', '=', id)
-    .execute();
+  change.setTimer('charge', id, change.now + RECHECK_MS);
+  if (confirmUrl) await change.sql.updateTable('charges').set({ confirmUrl }).where('id', '=', id).execute();
   if (orderId && confirmUrl && confirmUrl !== known) {
     await changeOrder(change, orderId, (order) => void (order.pendingPayment = { id, confirmUrl }));
   }
@@ -88,7 +87,7 @@ async function applyVerdict(change: Change, id: string, verdict: Verdict): Promi
   }
 }
 
-async function settle(services: Services, id: string, answer: Promise<Verdict>): Promise<void> {
+async function recordAnswer(services: Services, id: string, answer: Promise<Verdict>): Promise<void> {
   const verdict = await answer.catch((error: unknown): Verdict => {
     services.reportError(error, 'calling the card gateway');
     return { status: 'pending' };
@@ -101,7 +100,7 @@ export function submitCharge(
   gateway: CardGateway,
   request: ChargeRequest,
 ): Promise<void> {
-  return settle(services, request.key, gateway.charge(request));
+  return recordAnswer(services, request.key, gateway.charge(request));
 }
 
 async function askAbout(gateway: CardGateway, id: string, ageMs: number): Promise<Verdict> {
@@ -113,29 +112,20 @@ async function askAbout(gateway: CardGateway, id: string, ageMs: number): Promis
 }
 
 /** Asks the gateway about charges with an unknown outcome. It never charges again. */
-export async function checkPendingCharges(services: Services): Promise<void> {
+export function chargeTimer(services: Services): TimerHandler {
   const { db, clock, gateway } = services;
-  const now = clock.now();
-  if (!gateway) return;
-  const due = await db.read
-    .selectFrom('charges')
-    .select(['id', 'createdAt'])
-    .where('checkAt', '<=', now)
-    .orderBy('checkAt')
-    .limit(CHECKS_AT_ONCE)
-    .execute();
-  await Promise.all(
-    due.map(async ({ id, createdAt }) => {
-      const claimed = await db.transact(({ sql }) =>
-        sql
-          .updateTable('charges')
-          .set({ checkAt: now + IN_FLIGHT_MS })
-          .where('id', '=', id)
-          .where('checkAt', '<=', now)
-          .returning('id')
-          .executeTakeFirst(),
-      );
-      if (claimed) await settle(services, id, askAbout(gateway, id, now - createdAt));
-    }),
-  );
+  return {
+    kind: 'charge',
+    atOnce: CHECKS_AT_ONCE,
+    leaseMs: IN_FLIGHT_MS,
+    async run(id): Promise<void> {
+      if (!gateway) throw new Error('A charge is pending, and no gateway is set.');
+      const { createdAt } = await db.read
+        .selectFrom('charges')
+        .select('createdAt')
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
+      await recordAnswer(services, id, askAbout(gateway, id, clock.now() - createdAt));
+    },
+  };
 }

@@ -32,23 +32,31 @@ const findSession = prepared((sql, { tokenHash }: { tokenHash: string }) =>
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('couriers', 'couriers.userId', 'users.id')
-    .select(['id', 'role', 'lastUsedAt', 'heardAt'])
+    .select(['id', 'role', 'lastUsedAt', 'heardAt', 'jobId'])
     .where('tokenHash', '=', tokenHash),
 );
 
-/** The role is read afresh on every request, so a revoked one ends at once. */
+/**
+ * The role is read afresh on every request, so a revoked one ends at once.
+ * `onHeardAgain` runs in the commit that ends a courier's long silence on a job.
+ */
 export async function identify(
   services: Services,
   authorization: string | undefined,
+  onHeardAgain?: (change: Change, jobId: string) => Promise<void>,
 ): Promise<Caller | undefined> {
   const tokenHash = hashOf(authorization);
   const now = services.clock.now();
   const [session] = await findSession(services.db.read, { tokenHash });
   if (!session || now - session.lastUsedAt >= TIMINGS.sessionIdleMs) return undefined;
 
-  const { id, role, lastUsedAt, heardAt } = session;
-  if (now - lastUsedAt > SESSION_TOUCH_MS || now - (heardAt ?? now) > COURIER_TOUCH_MS) {
-    await commitAside(services, tokenHash, async ({ sql }) => {
+  const { id, role, lastUsedAt, heardAt, jobId } = session;
+  const unheardMs = now - (heardAt ?? now);
+  // A time in the future is from a clock that has since been corrected.
+  if (now - lastUsedAt > SESSION_TOUCH_MS || Math.abs(unheardMs) > COURIER_TOUCH_MS) {
+    await commitAside(services, tokenHash, async (change) => {
+      const { sql } = change;
+      if (jobId && unheardMs >= TIMINGS.silentMs) await onHeardAgain?.(change, jobId);
       await sql.updateTable('couriers').set({ heardAt: now }).where('userId', '=', id).execute();
       await sql.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
     });

@@ -30,6 +30,7 @@ export function presentUser(row: UserRow): User {
     email: row.email ?? undefined,
     contactPhone: row.contactPhone ?? undefined,
     lang: row.lang,
+    notices: row.notices === 1,
     vehicle: row.vehicle ?? undefined,
     courierAppliedAt: optionalIsoTime(row.courierAppliedAt),
     createdAt: isoTime(row.createdAt),
@@ -85,6 +86,7 @@ export async function findOrAddUser({ sql, now }: Change, account: Account, lang
       foldedName: '',
       [account.method]: account.value,
       lang,
+      notices: 1,
       balance: 0,
       createdAt: now,
     })
@@ -113,7 +115,7 @@ export async function setRole(change: Change, id: string, { role, vehicle }: Rol
   if (role === 'courier') {
     await change.sql
       .insertInto('couriers')
-      .values({ userId: id, online: 0, heardAt: 0, heading: 0, reported: 0 })
+      .values({ userId: id, online: 0, heardAt: 0, heading: 0, reported: 0, stars: 0, reviews: 0 })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   } else {
@@ -124,6 +126,12 @@ export async function setRole(change: Change, id: string, { role, vehicle }: Rol
       .executeTakeFirst();
     if (courier?.jobId) throw new Refusal('courier_busy');
   }
-  change.notify(id, { kind: 'role' });
+  const declined = role === user.role && user.courierAppliedAt !== null;
+  change.notify(id, { kind: declined ? 'application_declined' : 'role' });
   return updateUser(change, id, { role, vehicle, courierAppliedAt: null });
+}
+
+export async function operatorIds(reader: Reader): Promise<string[]> {
+  const operators = await reader.selectFrom('users').select('id').where('role', '=', 'operator').execute();
+  return operators.map(({ id }) => id);
 }

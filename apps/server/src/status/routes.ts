@@ -1,6 +1,7 @@
-import { PAYMENT_METHODS, configSchema, okSchema } from '@errand/core';
+import { configSchema, okSchema } from '@errand/core';
 import { signInMethods } from '../ports/codePolicy';
 import { sketchedAreas } from '../areas/areas';
+import { helpOf, paymentMethodsOn, readSettings } from '../settings/settings';
 import type { Services } from '../services';
 import { OK, originOf } from '../http/api';
 import type { Api } from '../http/api';
@@ -8,7 +9,7 @@ import { Refusal } from '../http/refusal';
 import { watchHealth } from './health';
 
 export function statusRoutes(api: Api, services: Services): void {
-  const { db, city, codes, senders, gateway, sample } = services;
+  const { db, city, codes, senders, sample } = services;
   const isHealthy = watchHealth(db);
 
   api.get(
@@ -29,14 +30,18 @@ export function statusRoutes(api: Api, services: Services): void {
       config: { access: 'public' },
       schema: { summary: 'What this installation offers', response: { 200: configSchema } },
     },
-    async (request) => ({
-      demo: sample !== undefined,
-      paymentMethods: PAYMENT_METHODS.filter((method) => method !== 'card' || gateway),
-      signInMethods: signInMethods(codes, senders),
-      areas: await sketchedAreas(db.read),
-      hasStreets: city.hasStreets,
-      publicUrl: originOf(services, request),
-      ...sample,
-    }),
+    async (request) => {
+      const settings = await readSettings(db.read);
+      return {
+        ...helpOf(settings),
+        demo: sample !== undefined,
+        paymentMethods: paymentMethodsOn(services, settings),
+        signInMethods: signInMethods(codes, senders),
+        areas: await sketchedAreas(db.read),
+        hasStreets: city.hasStreets,
+        publicUrl: originOf(services, request),
+        ...sample,
+      };
+    },
   );
 }

@@ -1,4 +1,4 @@
-import { nextCourierStep } from '@errand/core';
+import { cashDueAt, nextCourierStep, stopToWorkAt } from '@errand/core';
 import type { FastifyInstance, InjectOptions } from 'fastify';
 import sharp from 'sharp';
 import { expect } from 'vitest';
@@ -92,7 +92,7 @@ export class Person {
     while (job.status !== last) {
       const next = nextCourierStep(job)!;
       job = await (next === 'cash'
-        ? this.post(`/orders/${job.id}/cash`, { amount: job.total })
+        ? this.post(`/orders/${job.id}/cash`, { amount: cashDueAt(job, stopToWorkAt(job)!) })
         : this.step(job, next, amounts));
     }
     return job;

@@ -12,7 +12,6 @@ import { openCity } from '../city/openCity';
 import { commit } from '../db/commit';
 import { recordMessages } from '../notices/recorder';
 import type { Parts } from '../services';
-import { runDueWork } from '../upkeep/timers';
 import { auditBooks } from './books';
 import { testDatabase } from './databases';
 import { CARD, Person } from './person';
@@ -106,7 +105,7 @@ export async function startWorld(parts: Partial<Parts> = {}, options: Partial<Ap
     /** Moves the clock, and runs what falls due. */
     async wait(ms: number) {
       now += ms;
-      await runDueWork(services);
+      await services.runDueTimers();
     },
     async customer(balance = 0) {
       const customer = await person('customer');
@@ -128,7 +127,7 @@ export async function startWorld(parts: Partial<Parts> = {}, options: Partial<Ap
       return product.id as string;
     },
     stock: async (productId: string) => (await operator.get(`/products/${productId}`)).stock as number,
-    audit: () => auditBooks(services.db.read, { cardsCharged: bank.taken, firstStock }),
+    audit: () => auditBooks(services, { cardsCharged: bank.taken, firstStock }),
   };
 }
 

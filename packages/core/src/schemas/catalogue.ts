@@ -1,12 +1,61 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { latLngSchema } from './city';
-import { amountField, idField, pageQuerySchema, phoneField, requiredTextField, textField } from './fields';
+import {
+  amountField,
+  idField,
+  pageQuerySchema,
+  phoneField,
+  readOr,
+  requiredTextField,
+  textField,
+} from './fields';
 
 /** Searching for this tag means "giftable". */
 export const GIFT_TAG = 'gift';
 /** Tags that the gift picker offers as occasions. Each is also a card design. */
 export const OCCASIONS = ['birthday', 'thanks', 'love', 'congratulations', 'tet'] as const;
+
+const timeOfDayField = z
+  .string()
+  .max(12)
+  .transform(
+    readOr('time_of_day', (typed) => {
+      const [, hour, minute = '00'] = /^(\d\d?)\s*(?:[:.hg]\s*([0-5]\d)?)?$/i.exec(typed.trim()) ?? [];
+      const time = `${hour?.padStart(2, '0')}:${minute}`;
+      return hour && time <= '24:00' ? time : undefined;
+    }),
+  );
+
+/** In the order of `Date.getDay`. */
+export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
+
+function weekOf<Time extends z.ZodType>(
+  time: Time,
+): z.ZodRecord<
+  z.ZodEnum<{ [Day in Weekday]: Day }> & z.core.$partial,
+  z.ZodArray<z.ZodTuple<[Time, Time], null>>
+> {
+  return z.partialRecord(z.enum(WEEKDAYS), z.array(z.tuple([time, time])).max(4));
+}
+type Weekday = (typeof WEEKDAYS)[number];
+
+const openingSchema = z.object({
+  hours: weekOf(z.string())
+    .optional()
+    .describe(
+      'In city time. A span that closes at or before its opening runs past midnight. Without hours, always open.',
+    ),
+  closedDates: z.array(z.iso.date()).max(366).optional(),
+  prepMinutes: z
+    .int()
+    .min(0)
+    .max(7 * 24 * 60)
+    .optional(),
+});
+export type Opening = z.output<typeof openingSchema>;
+
+export const percentField = z.number().min(0).max(100);
 
 export const supplierInputSchema = latLngSchema.extend({
   name: requiredTextField(100),
@@ -15,6 +64,9 @@ export const supplierInputSchema = latLngSchema.extend({
   phone: phoneField,
   approved: z.boolean().optional(),
   suspended: z.boolean().optional(),
+  ...openingSchema.shape,
+  hours: weekOf(timeOfDayField).nullish().describe('Null for always open.'),
+  sharePercent: percentField.optional().describe("Errand's share of the goods."),
 });
 export type SupplierInput = z.input<typeof supplierInputSchema>;
 
@@ -23,12 +75,14 @@ const productSupplierSchema = latLngSchema.extend({
   name: z.string(),
   originRegion: z.string(),
   placeName: z.string(),
+  ...openingSchema.shape,
 });
 
 export const supplierSchema = productSupplierSchema.extend({
   phone: z.string(),
   approved: z.boolean(),
   suspended: z.boolean(),
+  sharePercent: z.number(),
 });
 export type Supplier = z.output<typeof supplierSchema>;
 
@@ -47,6 +101,7 @@ export const productInputSchema = z.object({
     .optional()
     .describe('Ids from POST /photos, or the paths made from them.'),
   giftable: z.boolean().optional(),
+  hidden: z.boolean().optional(),
 });
 export type ProductInput = z.input<typeof productInputSchema>;
 
@@ -64,6 +119,7 @@ export const productSchema = z.object({
   tags: z.array(z.string()),
   photos: z.array(z.string()).describe('Paths on this server.'),
   giftable: z.boolean(),
+  hidden: z.literal(true).optional().describe('Only operators see a hidden product.'),
 });
 export type Product = z.output<typeof productSchema>;
 

@@ -6,7 +6,14 @@ import { orderSchema, stopSchema } from './orders';
 export const onlineRequestSchema = latLngSchema.partial().extend({ online: z.boolean() });
 export type OnlineRequest = z.input<typeof onlineRequestSchema>;
 
-export const courierStateSchema = z.object({ online: z.boolean(), jobId: idField.optional() });
+export const courierStateSchema = z.object({
+  online: z.boolean(),
+  jobId: idField.optional(),
+  returnIds: z
+    .array(idField)
+    .optional()
+    .describe('Cancelled orders whose goods are still to be brought back.'),
+});
 export type CourierState = z.output<typeof courierStateSchema>;
 
 export const positionReportSchema = latLngSchema.extend({
@@ -25,7 +32,7 @@ export const positionSchema = latLngSchema.extend({
   heading: z.number(),
   at: timeField,
   ageS: z.int(),
-  etaS: z.int().describe('Until the drop-off.'),
+  etaS: z.int().describe('Until the next drop-off or return.'),
 });
 export type Position = z.output<typeof positionSchema>;
 
@@ -42,9 +49,13 @@ export const openJobSchema = orderSchema
     collectAmount: true,
     distanceM: true,
     deadlineAt: true,
+    deliverAt: true,
   })
   .extend({
-    stops: z.array(stopSchema.pick({ seq: true, kind: true, placeName: true, lat: true, lng: true })),
+    courierPay: z.int(),
+    stops: z.array(
+      stopSchema.pick({ seq: true, kind: true, placeName: true, lat: true, lng: true }).required(),
+    ),
     package: orderSchema.shape.package.unwrap().pick({ size: true, weightKg: true }).optional(),
     awayM: z.int().describe('From the courier to the first stop, in a straight line.'),
   });
@@ -52,8 +63,18 @@ export type OpenJob = z.output<typeof openJobSchema>;
 
 const courierEntrySchema = z.object({
   id: idField,
-  orderId: idField,
-  kind: z.enum(['cash_taken', 'goods_paid', 'fee_earned', 'collection_kept']),
+  orderId: idField.optional().describe('Only an adjustment may have none.'),
+  kind: z.enum([
+    'cash_taken',
+    'goods_paid',
+    'goods_returned',
+    'fee_earned',
+    'tip',
+    'collection_kept',
+    'collection_handed',
+    'adjustment',
+  ]),
+  reason: z.string().optional(),
   amount: z.int().describe('Positive where the courier owes Errand, negative where Errand owes the courier.'),
   at: timeField,
   settledAt: timeField.optional(),
@@ -62,7 +83,18 @@ export type CourierEntry = z.output<typeof courierEntrySchema>;
 
 const netField = z.int().describe('The sum of the unsettled entries.');
 
-export const courierAccountSchema = pageSchema(courierEntrySchema).extend({ net: netField });
+const earnedSchema = z.object({ amount: z.int().describe('Fees and tips.'), jobs: z.int() });
+
+export const courierAccountSchema = pageSchema(courierEntrySchema).extend({
+  net: netField,
+  name: z.string(),
+  unsettled: z
+    .object({ cash: z.int(), goods: z.int(), earned: z.int(), adjusted: z.int() })
+    .describe('The parts of `net`, signed as entries are.'),
+  earnedToday: earnedSchema,
+  earnedThisWeek: earnedSchema.describe('From Monday, in city time.'),
+  lastSettlement: z.object({ net: z.int(), at: timeField }).optional(),
+});
 export type CourierAccount = z.output<typeof courierAccountSchema>;
 
 export const courierBalanceSchema = z.object({

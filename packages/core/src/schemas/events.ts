@@ -23,10 +23,30 @@ export const userEventSchema = z.object({
     'thanks',
     'settlement',
     'role',
+    'application_declined',
+    /** A stop was reached, done or added, with no change of status. */
+    'stop',
+    /** The choice after a failed hand-over, or the lack of one. */
+    'decision',
+    'silent',
+    'claim',
+    'claim_decided',
+    'problem_resolved',
+    'message',
+    'due',
+    'tip',
+    /** A gift's receiver gave an address. */
+    'address',
+    'ready',
+    /** The courier's account moved. */
+    'earnings',
+    /** Something else about the order changed: read it again, and say nothing. */
+    'changed',
   ]),
   orderId: idField.optional(),
   orderType: orderTypeSchema.optional(),
   status: orderStatusSchema.optional(),
+  stopId: idField.optional(),
   walletKind: walletTxnSchema.shape.kind.optional(),
   amount: z.int().optional(),
   at: timeField,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { parseAmount, parseWeight } from '../amounts';
 import { LIMITS } from '../limits';
-import { parsePhone } from '../phone';
+import { parseContactPhone, parsePhone } from '../phone';
 import { countCharacters, isStorableText } from '../text';
 import { fault } from '../wording/inputFaults';
 import type { InputFault } from '../wording/inputFaults';
@@ -32,6 +32,12 @@ export function readOr<Input, Output>(
 }
 
 export const phoneField = z.string().max(40, fault('phone')).transform(readOr('phone', parsePhone));
+
+/** A customer's own number, which may be foreign. */
+export const contactPhoneField = z
+  .string()
+  .max(40, fault('contact_phone'))
+  .transform(readOr('contact_phone', parseContactPhone));
 
 export const emailField = z
   .string()
@@ -114,3 +120,8 @@ export const refusalSchema = z.object({
   message: z.string(),
   details: z.record(z.string(), z.unknown()).optional(),
 });
+
+export const privatePhoto = {
+  photoId: idField.optional(),
+  photo: z.string().optional().describe('A signed path that works for at least an hour.'),
+};

@@ -1,33 +1,87 @@
 import * as z from 'zod';
 import { CARD_ERRORS } from '../cards';
-import { LIMITS } from '../limits';
-import { STOP_KINDS } from '../services';
-import { COURIER_STATUSES, ORDER_STATUSES } from '../status';
-import { latLngSchema, routeSchema } from './city';
-import { amountField, idField, pageQuerySchema, reasonField, textField, timeField } from './fields';
+import { STOP_KINDS, TASKS } from '../services';
+import { ORDER_STATUSES } from '../status';
+import { latLngSchema, precisionSchema, routeSchema } from './city';
+import { idField, pageQuerySchema, privatePhoto, textField, timeField } from './fields';
 import { cardDesignSchema, orderTypeSchema, packageSizeSchema, paymentMethodSchema } from './orderRequest';
+import { claimSchema, failureSchema, flagSchema, problemSchema } from './orderTroubles';
 
 export const orderStatusSchema = z.enum(ORDER_STATUSES);
 
-export const quoteSchema = z.object({
+export const priceLineSchema = z.object({
+  kind: z
+    .enum([
+      'goods',
+      'base',
+      'distance',
+      'large_package',
+      'extra_stops',
+      'redirect',
+      'return',
+      'goods_returned',
+      'covered',
+    ])
+    .describe('`goods_returned` and `covered`, which Errand bears, are negative.'),
+  amount: z.int(),
+  stopId: idField.optional().describe('The added stop that this line pays for.'),
+});
+export type PriceLine = z.output<typeof priceLineSchema>;
+
+const priceSchema = z.object({
   distanceM: z.int(),
   fee: z.int(),
   goodsEstimate: z.int(),
   total: z.int(),
+  priceLines: z.array(priceLineSchema).describe('They sum to `total`.'),
+  returnFee: z.int().describe('What the way back from the last drop-off would cost.'),
   approximate: z.boolean(),
-  legs: z.array(routeSchema).describe('One route between each stop and the next.'),
+  legs: z
+    .array(routeSchema)
+    .describe("One route between each stop and the next. Empty where an address is not the caller's to see."),
+});
+
+export const quoteSchema = priceSchema.extend({
+  stopOrder: z
+    .array(z.int())
+    .optional()
+    .describe("With `shortest`: the request's stops' indexes, in the order priced."),
+  upTo: z
+    .literal(true)
+    .optional()
+    .describe('The receiver chooses the place, so this is the most that it will cost.'),
 });
 export type Quote = z.output<typeof quoteSchema>;
 
-export const stopSchema = latLngSchema.extend({
+export const stopSchema = latLngSchema.partial().extend({
   id: idField,
   orderId: idField,
   seq: z.int(),
   kind: z.enum(STOP_KINDS),
-  placeName: z.string(),
+  placeName: z
+    .string()
+    .optional()
+    .describe("Left out, with `lat` and `lng`, for a place that a gift's receiver chooses."),
+  precision: precisionSchema.optional(),
   contactName: z.string().optional(),
   contactPhone: z.string().optional(),
   directions: z.string().optional(),
+  tasks: z.array(z.enum(TASKS)),
+  state: z.enum(['waiting', 'arrived', 'done', 'failed']),
+  doneAt: timeField.optional(),
+  ...privatePhoto,
+  parcelId: idField
+    .optional()
+    .describe('On a drop-off: the id of the first stop at which its parcel was tried.'),
+  supplierId: idField.optional(),
+  readyAt: timeField.optional().describe('When the shop should have the goods ready, or said that it had.'),
+  ready: z.literal(true).optional().describe('The shop has said so.'),
+  collectAmount: z.int().optional(),
+  collectedAmount: z.int().optional(),
+  cashTakenAt: timeField.optional(),
+  failure: failureSchema.optional(),
+  offPinM: z.int().optional().describe('For operators: how far from the pin a distant hand-over was.'),
+  linkUrl: z.string().optional().describe("For the customer: this parcel's link."),
 });
 export type Stop = z.output<typeof stopSchema>;
 
@@ -35,27 +89,24 @@ export const orderItemSchema = z.object({
   id: idField,
   orderId: idField,
   productId: idField.optional(),
+  supplierId: idField.optional(),
   text: z.string().optional(),
   name: z.string().describe("The product's name when it was ordered, or the text."),
   nameEn: z.string().optional(),
   photo: z.string().optional(),
   qty: z.int(),
   unitPrice: z.int().optional(),
+  note: z.string().optional(),
 });
 export type OrderItem = z.output<typeof orderItemSchema>;
 
-const privatePhoto = {
-  photoId: idField.optional(),
-  photo: z.string().optional().describe('A signed path that works for at least an hour.'),
-};
-
-const statusEventSchema = z.object({
+export const statusEventSchema = z.object({
   id: idField,
   orderId: idField,
   status: orderStatusSchema,
   at: timeField,
   byUserId: idField.optional(),
-  reason: z.string().optional().describe('Why a courier released the job.'),
+  reason: z.string().optional().describe('Why a courier released the job, or `reassigned`.'),
   ...privatePhoto,
 });
 export type StatusEvent = z.output<typeof statusEventSchema>;
@@ -64,26 +115,43 @@ export const giftSchema = z.object({
   design: cardDesignSchema,
   from: z.string().optional(),
   surprise: z.boolean(),
+  ...privatePhoto,
+  textReceiver: z.boolean().optional(),
+  askAddress: z.boolean().optional(),
+  to: z.string().optional(),
 });
 export type Gift = z.output<typeof giftSchema>;
 
-const receiptLineSchema = z.object({
+export const paymentLineSchema = z.object({
   cause: z
-    .enum(['order', 'receipt', 'amount_due', 'ended', 'late_charge'])
-    .describe("`receipt` is the difference that a purchase's receipt made."),
+    .enum([
+      'order',
+      'receipt',
+      'amount_due',
+      'ended',
+      'late_charge',
+      'redirect',
+      'return',
+      'address',
+      'goodwill',
+    ])
+    .describe(
+      "`receipt` is the difference that a shop's bill made, and `goodwill` an operator's later refund.",
+    ),
   method: paymentMethodSchema,
   amount: z.int().describe('Positive when paid, negative when returned to the wallet.'),
   at: timeField,
 });
-export type ReceiptLine = z.output<typeof receiptLineSchema>;
+export type PaymentLine = z.output<typeof paymentLineSchema>;
 
 export const settlementSchema = z.object({
   orderId: idField,
   courierId: idField,
-  amount: z.int(),
+  amount: z.int().describe('All that was collected.'),
   askedAmount: z.int(),
+  left: z.int().describe('What has been neither returned nor written off.'),
   status: z.enum(['held', 'returned', 'disputed']),
-  via: z.enum(['wallet', 'in_person']).optional(),
+  via: z.enum(['wallet', 'in_person', 'written_off']).optional(),
   at: timeField,
 });
 export type CashSettlement = z.output<typeof settlementSchema>;
@@ -98,29 +166,33 @@ export type ReviewRequest = z.input<typeof reviewRequestSchema>;
 export const reviewSchema = reviewRequestSchema.extend({ id: idField, at: timeField });
 export type Review = z.output<typeof reviewSchema>;
 
-const problemSchema = z.object({
-  id: idField,
-  kind: z.enum(['problem', 'cant_deliver', 'refused_cash', 'refused_receipt', 'refused_collection']),
-  byUserId: idField,
-  reason: z.string().describe("The person's words, or the code that a courier's step was refused with."),
-  amount: z.int().optional(),
-  at: timeField,
-  resolvedAt: timeField.optional(),
-  ...privatePhoto,
-});
-export type Problem = z.output<typeof problemSchema>;
-
-const endCauseSchema = z.enum([
+export const endCauseSchema = z.enum([
   'customer',
   'operator',
   'no_courier',
   'released',
   'unpaid',
   'price_not_agreed',
+  'returned',
+  'declined',
+  'no_address',
+  'sold_out',
 ]);
 export type EndCause = z.output<typeof endCauseSchema>;
 
-export const orderSchema = quoteSchema.extend({
+export const goodsFateSchema = z
+  .enum(['return', 'write_off', 'customer'])
+  .describe('After a cancel past pickup, the goods go back, or Errand bears them, or the customer does.');
+
+export const priceRequestStateSchema = z.object({
+  amount: z.int(),
+  status: z.enum(['pending', 'approved', 'declined']),
+  mayEndAt: timeField,
+});
+
+export const pendingPaymentSchema = z.object({ id: idField, confirmUrl: z.string().optional() });
+
+export const orderSchema = priceSchema.extend({
   id: idField,
   customerId: idField,
   courierId: idField.optional(),
@@ -128,7 +200,7 @@ export const orderSchema = quoteSchema.extend({
   status: orderStatusSchema,
   paymentMethod: paymentMethodSchema,
   goodsActual: z.int().optional(),
-  collectAmount: z.int().optional(),
+  collectAmount: z.int().optional().describe('Over all drop-offs.'),
   amountDue: z.int(),
   note: z.string().optional(),
   createdAt: timeField,
@@ -139,25 +211,47 @@ export const orderSchema = quoteSchema.extend({
   package: z.object({ size: packageSizeSchema, weightKg: z.number(), ...privatePhoto }).optional(),
   gift: giftSchema.optional(),
   events: z.array(statusEventSchema),
-  courier: z.object({ name: z.string(), phone: z.string().optional(), vehicle: z.string() }).optional(),
-  customer: z.object({ name: z.string(), phone: z.string().optional() }).optional(),
-  deadlineAt: timeField.optional().describe('When a draft is cancelled, or the search for a courier ends.'),
-  cashTakenAt: timeField.optional(),
-  priceRequest: z
-    .object({ amount: z.int(), status: z.enum(['pending', 'approved', 'declined']), mayEndAt: timeField })
+  courier: z
+    .object({
+      name: z.string(),
+      phone: z.string().optional(),
+      vehicle: z.string(),
+      rating: z.number().optional().describe('The average of their reviews, when they accepted.'),
+    })
     .optional(),
+  courierPay: z.int().optional().describe("For the courier and operators: the fee less Errand's share."),
+  customer: z.object({ name: z.string(), phone: z.string().optional() }).optional(),
+  deliverAt: timeField.optional(),
+  addressBy: timeField
+    .optional()
+    .describe("While a gift waits for its receiver's address: when it is cancelled."),
+  deadlineAt: timeField
+    .optional()
+    .describe('When a draft is cancelled, a scheduled search starts, or the search for a courier ends.'),
+  silentSince: timeField.optional().describe('While the courier has been unheard from for too long.'),
+  cashTakenAt: timeField.optional(),
+  priceRequest: priceRequestStateSchema.optional(),
   approvedGoods: z.int().optional(),
-  receipt: z.array(receiptLineSchema),
-  pendingPayment: z.object({ id: idField, confirmUrl: z.string().optional() }).optional(),
+  receipt: z.array(paymentLineSchema).describe('Payments and refunds.'),
+  pendingPayment: pendingPaymentSchema.optional(),
   paymentError: z.enum(CARD_ERRORS).optional(),
   endCause: endCauseSchema.optional(),
   endReason: z.string().optional(),
+  goodsFate: goodsFateSchema.optional(),
   flagged: z.boolean(),
+  flags: z.array(flagSchema).optional().describe('For operators: why it is flagged.'),
   problems: z.array(problemSchema),
+  claims: z.array(claimSchema),
   settlement: settlementSchema.optional(),
   review: reviewSchema.optional(),
-  linkUrl: z.string().optional(),
+  tip: z.int().optional(),
+  unread: z.int().optional().describe('Messages that the caller has not read.'),
+  linkUrl: z
+    .string()
+    .optional()
+    .describe("For the customer, the first parcel's link. For the courier, the door's."),
   thanks: z.string().optional(),
+  thankedAt: timeField.optional(),
 });
 export type Order = z.output<typeof orderSchema>;
 
@@ -167,33 +261,15 @@ export const operatorOrderQuerySchema = orderQuerySchema.extend({
   status: orderStatusSchema.optional(),
   type: orderTypeSchema.optional(),
   flagged: z.stringbool().optional(),
+  userId: idField.optional().describe('Its customer or courier.'),
+  q: textField(100).optional().describe("An order's code, a name or a phone number."),
 });
 export type OperatorOrderQuery = z.output<typeof operatorOrderQuerySchema>;
 
-const anyAmountField = amountField(LIMITS.anyAmount);
-export const receiptField = amountField(LIMITS.receipt);
-export const collectedField = amountField({ min: 0, max: 2 * LIMITS.collect.max });
-
-export const cancelRequestSchema = z.object({
-  reason: textField(500).optional(),
-  refundAmount: anyAmountField.optional().describe('Operators only, after pickup, with a reason.'),
+const recentStopSchema = latLngSchema.extend({
+  kind: z.enum(STOP_KINDS).exclude(['return']),
+  placeName: z.string(),
+  ...stopSchema.pick({ precision: true, contactName: true, contactPhone: true, directions: true }).shape,
 });
-export type CancelRequest = z.output<typeof cancelRequestSchema>;
-
-export const statusRequestSchema = z.object({
-  status: z.enum(COURIER_STATUSES),
-  photoId: idField.optional(),
-  goodsActual: receiptField.optional(),
-  collectedAmount: collectedField.optional(),
-});
-export type StatusRequest = z.output<typeof statusRequestSchema>;
-
-export const cashRequestSchema = z.object({ amount: anyAmountField });
-export const priceRequestSchema = z.object({ amount: receiptField });
-export const priceDecisionSchema = priceRequestSchema.extend({ approve: z.boolean() });
-export const releaseRequestSchema = z.object({ reason: reasonField });
-export const problemRequestSchema = releaseRequestSchema.extend({ cantDeliver: z.boolean().optional() });
-
-const recentStopSchema = stopSchema.omit({ id: true, orderId: true, seq: true });
 export type RecentStop = z.output<typeof recentStopSchema>;
 export const recentStopsSchema = z.object({ items: z.array(recentStopSchema) });

@@ -4,7 +4,8 @@ import { LIMITS } from '../limits';
 import { fault } from '../wording/inputFaults';
 import { amountField, idField, pageQuerySchema, pageSchema, reasonField, timeField } from './fields';
 import { agreedTotalField, paymentMethodSchema, stopRequestSchema } from './orderRequest';
-import { collectedField, settlementSchema } from './orders';
+import { collectedField } from './orderActions';
+import { settlementSchema } from './orders';
 
 export const newCardSchema = z.object({
   number: z
@@ -29,7 +30,11 @@ export const paymentRequestSchema = z.object({
   orderId: idField,
   method: paymentMethodSchema,
   card: cardSchema.optional(),
-  stops: z.array(stopRequestSchema).max(3).optional().describe('Where a gift turns to cash.'),
+  stops: z
+    .array(stopRequestSchema)
+    .max(LIMITS.dropoffs + 1)
+    .optional()
+    .describe('Where a gift turns to cash.'),
   agreedTotal: agreedTotalField.optional(),
 });
 export type PaymentRequest = z.input<typeof paymentRequestSchema>;
@@ -60,15 +65,25 @@ export type SavedCard = z.output<typeof savedCardSchema>;
 export const walletTxnSchema = z.object({
   id: idField,
   userId: idField,
-  kind: z.enum(['topup', 'payment', 'refund', 'collection_return', 'payout']),
+  kind: z.enum(['topup', 'payment', 'refund', 'collection_return', 'payout', 'tip', 'adjustment']),
   amount: z.int(),
-  ref: z.string().describe("The order's id, a top-up's charge id, or a payout's reference."),
+  ref: z
+    .string()
+    .describe("The order's id, a top-up's charge id, a payout's reference or an adjustment's reason."),
+  orderId: idField.optional(),
   status: moneyStatusSchema,
   at: timeField,
 });
 export type WalletTxn = z.output<typeof walletTxnSchema>;
 
-export const walletSchema = pageSchema(walletTxnSchema).extend({ balance: z.int() });
+export const walletSchema = pageSchema(walletTxnSchema).extend({
+  balance: z.int(),
+  collected: z.int().describe('Cash collected for this customer, and not yet returned.'),
+  collections: z.array(z.object({ orderId: idField, amount: z.int() })).describe('`collected`, by order.'),
+  dues: z
+    .array(z.object({ orderId: idField, amount: z.int() }))
+    .describe('What the customer owes, by order.'),
+});
 export type Wallet = z.output<typeof walletSchema>;
 
 export const payoutRequestSchema = z.object({
@@ -87,7 +102,9 @@ export const namedSettlementSchema = settlementSchema.extend({
 export type NamedSettlement = z.output<typeof namedSettlementSchema>;
 
 export const settlementReturnSchema = z.object({
-  via: z.enum(['wallet', 'in_person']),
-  amount: collectedField.optional().describe('The confirmed amount. A disputed settlement needs it.'),
+  via: settlementSchema.shape.via.unwrap(),
+  amount: collectedField
+    .optional()
+    .describe('All that is left, unless given. A disputed settlement needs it.'),
 });
 export type SettlementReturn = z.output<typeof settlementReturnSchema>;

@@ -20,8 +20,8 @@ const INPUT_FAULTS = {
   amount: ['Enter whole dong, such as 200,000.', 'Hãy nhập số tiền chẵn đồng, ví dụ 200.000.'],
   amount_range: ['Enter an amount from {min} to {max}.', 'Hãy nhập số tiền từ {min} đến {max}.'],
   cash_estimate: [
-    `With cash, the estimate can be at most ${formatMoney(LIMITS.cashEstimate, 'en')}.`,
-    `Khi trả tiền mặt, giá dự tính tối đa là ${formatMoney(LIMITS.cashEstimate, 'vi')}.`,
+    `With cash, the estimate can be at most ${formatMoney(LIMITS.cashEstimate, 'en')}. For more, pay by wallet, card or transfer.`,
+    `Khi trả tiền mặt, giá dự tính tối đa là ${formatMoney(LIMITS.cashEstimate, 'vi')}. Cao hơn thì hãy trả bằng ví, thẻ hoặc chuyển khoản.`,
   ],
   weight: [
     `Enter a weight over 0 and up to ${LIMITS.weightKg} kg.`,
@@ -35,6 +35,34 @@ const INPUT_FAULTS = {
   ],
   coordinates: ['Give a place as latitude,longitude.', 'Hãy nhập vị trí dạng vĩ độ,kinh độ.'],
   stops: ['These are not the stops that this service needs.', 'Các điểm dừng không đúng với dịch vụ này.'],
+  too_many_dropoffs: [
+    `An order has at most ${LIMITS.dropoffs} drop-offs.`,
+    `Mỗi đơn có tối đa ${LIMITS.dropoffs} điểm giao.`,
+  ],
+  collect_sum: [
+    "This is not the sum of the drop-offs' amounts.",
+    'Số này không bằng tổng tiền thu ở các điểm giao.',
+  ],
+  collect_total: [
+    `One order collects at most ${formatMoney(LIMITS.collect.max, 'en')}.`,
+    `Mỗi đơn chỉ thu hộ tối đa ${formatMoney(LIMITS.collect.max, 'vi')}.`,
+  ],
+  ask_address: [
+    'The receiver can choose only for a prepaid gift from shops, with no time set.',
+    'Người nhận chỉ tự chọn được với quà từ cửa hàng, trả trước và chưa hẹn giờ.',
+  ],
+  window: ['A window opens on the hour or the half hour.', 'Khung giờ bắt đầu vào giờ tròn hoặc giờ rưỡi.'],
+  time_of_day: ['Enter a time such as 08:30.', 'Hãy nhập giờ dạng 08:30.'],
+  contact_phone: [
+    'Enter a Vietnamese phone number, or a foreign one with its +.',
+    'Hãy nhập số Việt Nam, hoặc số nước ngoài kèm dấu +.',
+  ],
+  web_address: ['Enter an address that starts with https://.', 'Hãy nhập địa chỉ bắt đầu bằng https://.'],
+  bank_bin: ["Enter the bank's six-digit code.", 'Hãy nhập mã ngân hàng gồm sáu chữ số.'],
+  bank_account: [
+    'Enter an account number of up to 19 digits or letters.',
+    'Hãy nhập số tài khoản tối đa 19 chữ số hoặc chữ cái.',
+  ],
   no_place: ['Choose a place.', 'Hãy chọn địa điểm.'],
   receiver_name: ["Enter the receiver's name.", 'Hãy nhập tên người nhận.'],
   receiver_phone: ["Enter the receiver's phone number.", 'Hãy nhập số điện thoại người nhận.'],

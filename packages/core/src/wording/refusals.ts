@@ -98,18 +98,35 @@ const REFUSALS = {
     'Waiting orders hold more than that stock.',
     'Các đơn đang chờ giữ nhiều hàng hơn mức tồn kho này.',
   ],
-  account_in_use: [
-    409,
-    'Finish your active orders and settle all money first.',
-    'Hãy hoàn tất các đơn và tất toán mọi khoản tiền trước.',
-  ],
+  account_in_use: [409, 'This account still has {cause}.', 'Tài khoản này vẫn còn {cause}.'],
   last_operator: [409, 'Errand needs at least one operator.', 'Errand cần ít nhất một điều phối viên.'],
   too_large: [413, 'That is too large to send.', 'Dữ liệu gửi lên quá lớn.'],
   outside_area: [422, 'Delivery not yet available here', 'Chưa hỗ trợ giao hàng tại đây'],
   mixed_suppliers: [
     422,
-    'One order holds goods from one supplier.',
-    'Mỗi đơn chỉ gồm hàng của một nhà cung cấp.',
+    `One order holds goods from at most ${LIMITS.suppliers} shops.`,
+    `Mỗi đơn chỉ gồm hàng của tối đa ${LIMITS.suppliers} cửa hàng.`,
+  ],
+  supplier_closed: [
+    409,
+    'A shop of this order is closed now. Choose a later time.',
+    'Có cửa hàng trong đơn đang đóng cửa. Hãy chọn giờ khác.',
+  ],
+  slot_unavailable: [
+    409,
+    'That time is no longer possible. Choose another.',
+    'Khung giờ này không còn nhận được. Hãy chọn giờ khác.',
+  ],
+  too_late: [409, 'The time for this has passed.', 'Đã quá thời hạn để làm việc này.'],
+  too_many_reports: [
+    409,
+    'This order has all the reports that it can hold. Please call the hotline.',
+    'Đơn này đã nhận đủ số báo cáo. Vui lòng gọi tổng đài.',
+  ],
+  no_approval_needed: [
+    409,
+    'You may spend up to {amount} without asking.',
+    'Bạn được chi tới {amount} mà không cần hỏi khách.',
   ],
   not_giftable: [
     422,
@@ -121,7 +138,7 @@ const REFUSALS = {
     'Add a phone number so that the courier can reach you.',
     'Hãy thêm số điện thoại để tài xế liên lạc với bạn.',
   ],
-  payment_method_off: [422, 'Card payments are not available.', 'Hiện chưa hỗ trợ thanh toán bằng thẻ.'],
+  payment_method_off: [422, 'That way of paying is not available.', 'Hiện chưa hỗ trợ cách thanh toán này.'],
   refund_too_high: [422, 'At most {amount} can be refunded.', 'Chỉ có thể hoàn tối đa {amount}.'],
   key_reused: [
     422,
@@ -165,6 +182,34 @@ const REFUSALS = {
   ],
 } as const satisfies Record<string, readonly [number, string, string]>;
 
+/** What keeps an account from being deleted, as `details.cause` of `account_in_use`. */
+const ACCOUNT_USES = {
+  active_order: [
+    'an active order. Finish or cancel it first',
+    'đơn đang hoạt động. Hãy hoàn tất hoặc huỷ trước',
+  ],
+  goods_to_return: ['goods to bring back. Return them first', 'hàng cần mang trả. Hãy trả hàng trước'],
+  open_report: [
+    'an open report. An operator has to resolve it first',
+    'báo cáo chưa xử lý. Hãy đợi điều phối viên giải quyết',
+  ],
+  wallet: ['money in its wallet. Spend or withdraw it first', 'tiền trong ví. Hãy dùng hết hoặc rút trước'],
+  due: ['an amount due. Pay it first', 'khoản còn thiếu. Hãy thanh toán trước'],
+  collected: [
+    'collected cash on its way back. Wait until it is returned',
+    'tiền thu hộ chưa hoàn. Hãy đợi nhận lại tiền',
+  ],
+  courier: [
+    "a courier's balance. Settle it with an operator first",
+    'số dư tài xế. Hãy đối soát với điều phối viên trước',
+  ],
+  payment: [
+    'a payment under way. Wait for it, or cancel it',
+    'giao dịch đang xử lý. Hãy đợi hoặc huỷ giao dịch',
+  ],
+} as const satisfies Record<string, readonly [string, string]>;
+
+export type AccountUse = keyof typeof ACCOUNT_USES;
 export type RefusalCode = keyof typeof REFUSALS;
 
 export function refusalStatus(code: RefusalCode): number {
@@ -185,9 +230,10 @@ function waitText(seconds: number | undefined, lang: Lang): string {
 export function refusalText(
   code: RefusalCode,
   lang: Lang,
-  details?: { amount?: number; retryAfterS?: number },
+  details?: { amount?: number; retryAfterS?: number; cause?: AccountUse },
 ): string {
   return REFUSALS[code][lang === 'en' ? 1 : 2]
     .replace('{wait}', waitText(details?.retryAfterS, lang))
+    .replace('{cause}', ACCOUNT_USES[details?.cause ?? 'active_order'][lang === 'en' ? 0 : 1])
     .replace('{amount}', formatMoney(details?.amount ?? 0, lang));
 }

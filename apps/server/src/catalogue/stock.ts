@@ -1,0 +1,27 @@
+import type { Transaction } from '../db/database';
+import { prepared } from '../db/prepared';
+import { Refusal } from '../http/refusal';
+
+interface StockMove {
+  productId: string;
+  /** Leaves the stock. Negative when it comes back. */
+  taken: number;
+  reserved: number;
+}
+
+const applyMove = prepared((sql, move: StockMove & { needed: number }) =>
+  sql
+    .updateTable('products')
+    .set((eb) => ({ stock: eb('stock', '-', move.taken), reserved: eb('reserved', '+', move.reserved) }))
+    .where('id', '=', move.productId)
+    .where((eb) => eb(eb('stock', '-', eb.ref('reserved')), '>=', move.needed))
+    .returning('id'),
+);
+
+/** Products are locked in the order of their ids, so two orders cannot wait for each other. */
+export async function moveStock({ sql }: Transaction, moves: StockMove[]): Promise<void> {
+  for (const move of moves.toSorted((a, b) => (a.productId < b.productId ? -1 : 1))) {
+    const [changed] = await applyMove(sql, { ...move, needed: move.taken + move.reserved });
+    if (!changed) throw new Refusal('out_of_stock', { productId: move.productId });
+  }
+}
