@@ -16,6 +16,17 @@ export function bboxOfAreas(areas: Area[]): Bbox {
   return widen(boundsOf(areas.map(areaLine)), AREA_MARGIN_M);
 }
 
+/** The outline within which routes follow the map's roads. */
+export function reachOf({ covered }: Pick<MapSummary, 'covered'>): Area['polygon'] {
+  const [west, south, east, north] = widen(covered, SNAP_REACH_M);
+  return [
+    [south, west],
+    [north, west],
+    [north, east],
+    [south, east],
+  ];
+}
+
 /** The areas that reach beyond the map's roads, where routes would fall back to straight lines. */
 export function areasOffMap<T extends Area>(areas: T[], { covered }: Pick<MapSummary, 'covered'>): T[] {
   return areas.filter((area) => !boxCovers(widen(covered, SNAP_REACH_M), boundsOf([areaLine(area)])));

@@ -1,5 +1,6 @@
 import { copyFile, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { isInsidePolygon } from '@errand/core';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { MAP_FILE } from '../city/mapFile';
 import { openCity } from '../city/openCity';
@@ -52,7 +53,8 @@ test('errand city loads a box, and a start names the area that has outgrown it',
   const { source, settings } = await installation();
   await runCity(source, { bbox: '107.4, 11.4, 107.6, 11.6' });
   expect(printed.join()).toContain('Map: 5 km of roads');
-  await loadCity(settings, [area('Centre', 1000), area('East', 9000)]);
+  const { reach } = await loadCity(settings, [area('Centre', 1000), area('East', 9000)]);
+  expect([at(0, 0), at(9000, 0)].map((point) => isInsidePolygon(point, reach))).toEqual([true, false]);
   expect(printed.join().match(/"\w+" has outgrown/g)).toEqual(['"East" has outgrown']);
 });
 

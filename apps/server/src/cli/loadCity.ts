@@ -1,6 +1,6 @@
 import type { ServiceArea } from '@errand/core';
 import type { CityService } from '../ports/city';
-import { bboxOfAreas } from '../city/coverage';
+import { bboxOfAreas, reachOf } from '../city/coverage';
 import { hasKeptSource } from '../city/import/keptSource';
 import { isImported } from '../city/import/source';
 import { hasMap, readMapSummary } from '../city/mapFile';
@@ -30,6 +30,7 @@ export async function loadCity({ DATA_DIR: dataDir }: Settings, areas: Areas): P
   const city = hasMap(dataDir)
     ? await openCityThreads(dataDir)
     : await (await import('../city/openCity')).openCity(undefined);
-  console.error(describeMap(await readMapSummary(dataDir), areas));
-  return city;
+  const summary = await readMapSummary(dataDir);
+  console.error(describeMap(summary, areas));
+  return { ...city, reach: summary && reachOf(summary) };
 }

@@ -24,6 +24,8 @@ const ENCODINGS = [
 
 // Decoding can take 6 bytes a pixel. The app shrinks its photos first, and those never wait behind a camera's original.
 const SMALL_PIXELS = 4_000_000;
+/** It is held whole, at up to 8 bytes a pixel. No camera makes one. */
+const INTERLACED_PNG_PIXELS = 16_000_000;
 const lanes = { small: pLimit(2), large: pLimit(1) };
 
 export type Picture = Pick<Tables['photos'], 'bytes' | 'contentType'>;
@@ -61,9 +63,10 @@ export async function cleanPicture(upload: Buffer, mostBytes: number): Promise<P
   // No picture is opened twice, and the cache would keep each decoder's memory.
   sharp.cache(false);
   const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
-  const { format, width, height } = await image.metadata().catch(unreadable);
+  const { format, width, height, isProgressive } = await image.metadata().catch(unreadable);
   if (!PHOTO_FORMATS.includes(format)) unreadable();
-  if (width * height > LIMITS.photoPixels) throw new Refusal('too_large');
+  const mostPixels = format === 'png' && isProgressive ? INTERLACED_PNG_PIXELS : LIMITS.photoPixels;
+  if (width * height > mostPixels) throw new Refusal('too_large');
   const lane = lanes[width * height > SMALL_PIXELS ? 'large' : 'small'];
   return {
     bytes: await lane(() => encodeWithin(image, mostBytes).catch(unreadable)),

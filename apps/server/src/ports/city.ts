@@ -16,6 +16,8 @@ export interface Roads {
 export interface City extends Roads {
   /** False until an extract is loaded: routes are then straight lines, and places a list of landmarks. */
   hasStreets: boolean;
+  /** Beyond this outline, routes are straight lines although there are streets. */
+  reach?: [lat: number, lng: number][];
   /** Reads a typed or pasted text, and finds its address. Best first. Without `near`, nearness is measured from the city's centre. */
   searchPlaces(text: string, near?: LatLng): Omit<PlaceSearch, 'nextCursor'>;
   /** A readable name and address for a pin, at the pin's own position. */

@@ -39,6 +39,7 @@ export function statusRoutes(api: Api, services: Services): void {
         signInMethods: signInMethods(codes, senders),
         areas: await sketchedAreas(db.read),
         hasStreets: city.hasStreets,
+        mapReach: city.reach,
         publicUrl: originOf(services, request),
         ...sample,
       };
