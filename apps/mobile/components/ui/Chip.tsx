@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -11,16 +11,18 @@ interface Props {
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
+  /** Struck out: it is shown, and cannot be chosen. */
+  struck?: boolean;
 }
 
-export function Chip({ label, onPress, selected, icon }: Props): ReactElement {
+export function Chip({ label, onPress, selected, icon, struck }: Props): ReactElement {
   const tone = selected ? 'inverse' : 'text';
   const state = Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };
   return (
-    <Tappable {...state} onPress={onPress} style={styles.target}>
+    <Tappable {...state} disabled={struck} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="small" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text variant="small" tone={tone} numberOfLines={1} style={[styles.label, struck && styles.struck]}>
           {label}
         </Text>
       </View>
@@ -29,9 +31,10 @@ export function Chip({ label, onPress, selected, icon }: Props): ReactElement {
 }
 
 /** Scrolls sideways, through the screen's side padding to its edges. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -61,6 +64,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   selected: { backgroundColor: theme.colors.text, borderColor: theme.colors.text },
   label: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -theme.space.lg },
   row: { flexDirection: 'row', gap: theme.space.sm, paddingHorizontal: theme.space.lg },
 }));
