@@ -1,4 +1,4 @@
-import type { OrderRequest, RefusalCode, StatusRequest } from '@errand/core';
+import type { MessageRequest, OrderRequest, RefusalCode, StatusRequest } from '@errand/core';
 
 import { discardPhoto } from '@/lib/photo-files';
 
@@ -7,6 +7,7 @@ import { createUserStore } from './user-store';
 interface Envelope {
   /** The Idempotency-Key of every send. */
   key: string;
+  /** The device's time, which a step is sent with as the time that it was taken. */
   queuedAt: number;
   /** Uploaded first, under its own key. Its id then joins the body, before the body's first send. */
   photo?: { uri: string; key: string; uploaded?: true };
@@ -27,11 +28,23 @@ export interface QueuedOrder extends Envelope {
 /** `kind` is the last part of the step's path. */
 export type Step =
   | { kind: 'status'; body: StatusRequest }
-  | { kind: 'cash'; body: { amount: number } }
-  | { kind: 'problem'; body: { reason: string; cantDeliver?: boolean } };
+  | { kind: 'cash'; body: { amount: number; stopId?: string } }
+  | { kind: 'problem'; body: { reason: string; cantDeliver?: boolean; stopId?: string } }
+  | { kind: 'claims'; body: { amount: number; photoId?: string } };
 
 export type QueuedStep = Envelope & Step & { orderId: string };
-export type Entry = QueuedOrder | QueuedStep;
+
+export interface QueuedMessage extends Envelope {
+  kind: 'message';
+  orderId: string;
+  body: MessageRequest;
+}
+
+export type Entry = QueuedOrder | QueuedStep | QueuedMessage;
+
+export function isStep(entry: Entry): entry is QueuedStep {
+  return entry.kind !== 'order' && entry.kind !== 'message';
+}
 
 export const useOutbox = createUserStore<{ entries: Entry[] }>({
   name: 'outbox',
@@ -76,7 +89,7 @@ function hasArrived(entry: Entry): boolean {
   return entry.kind === 'order' && entry.arrived === true;
 }
 
-/** Orders and steps that the server has not answered yet. Sign-out warns when there are any. */
+/** Orders, steps and messages that the server has not answered yet. Sign-out warns when there are any. */
 export function useUnsentCount(): number {
   return useOutbox(({ entries }) => entries.filter((entry) => !entry.refusal && !hasArrived(entry)).length);
 }
@@ -89,5 +102,12 @@ export function useQueuedOrders(): QueuedOrder[] {
 }
 
 export function useQueuedSteps(): QueuedStep[] {
-  return useOutbox((outbox) => outbox.entries).filter((entry) => entry.kind !== 'order');
+  return useOutbox((outbox) => outbox.entries).filter(isStep);
+}
+
+/** An order's waiting and refused messages, oldest first. */
+export function useQueuedMessages(orderId: string): QueuedMessage[] {
+  return useOutbox((outbox) => outbox.entries)
+    .filter((entry) => entry.kind === 'message')
+    .filter((entry) => entry.orderId === orderId);
 }

@@ -8,7 +8,7 @@ import { drainOutbox, type Outcome } from '@/api/outbox-sender';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { onOnlineChange } from '@/lib/connectivity';
 import { toast } from '@/lib/toast';
-import { findEntry, type Entry } from '@/stores/outbox';
+import { findEntry, type QueuedOrder } from '@/stores/outbox';
 
 const RETRY_MS = 5000;
 
@@ -28,8 +28,7 @@ export function OutboxRunner(): ReactElement {
   const [unpaidId, setUnpaidId] = useState<string>();
 
   useEffect(() => {
-    function report(entry: Entry, outcome: Outcome): void {
-      if (entry.kind !== 'order') return;
+    function report(entry: QueuedOrder, outcome: Outcome): void {
       if (outcome.status === 'sent' && outcome.order.status === 'draft') setUnpaidId(outcome.order.id);
       else announceOrder(entry.key, outcome);
     }
