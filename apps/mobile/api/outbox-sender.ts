@@ -46,6 +46,8 @@ function sendable(): Entry[] {
 function withPhotoId<Some extends Entry>(entry: Some, photoId: string): Some {
   const photo = entry.photo && { ...entry.photo, uploaded: true as const };
   if (entry.kind !== 'order') return { ...entry, photo, body: { ...entry.body, photoId } };
+  if (entry.body.gift)
+    return { ...entry, photo, body: { ...entry.body, gift: { ...entry.body.gift, photoId } } };
   if (!entry.body.package) return { ...entry, photo };
   return { ...entry, photo, body: { ...entry.body, package: { ...entry.body.package, photoId } } };
 }

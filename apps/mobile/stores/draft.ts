@@ -1,92 +1,26 @@
-import type { CardDesign, LatLng, OrderType, PackageSize, StopKind } from '@errand/core';
+import type { OrderType } from '@errand/core';
 
 import { newId } from '@/lib/ids';
 import { discardPhoto } from '@/lib/photo-files';
 
+import { migrateDrafts } from './draft-migration';
+import {
+  BLANK_DRAFT,
+  BLANK_STOP,
+  type Attempt,
+  type Draft,
+  type DraftState,
+  type DraftStop,
+  type PayWith,
+} from './draft-shape';
 import { createUserStore } from './user-store';
 
-export interface NamedPoint extends LatLng {
-  placeName: string;
-}
-
-export interface DraftStop {
-  place: NamedPoint | null;
-  contactName: string;
-  contactPhone: string;
-  directions: string;
-}
-
-export interface BasketLine {
-  productId: string;
-  qty: number;
-  name: string;
-  nameEn?: string;
-  photo?: string;
-  unitPrice: number;
-}
-
-/** An order as it is being typed. Each service has its own, and reads only the fields that it asks for. */
-export interface Draft {
-  basket: BasketLine[];
-  supplier: (NamedPoint & { name: string }) | null;
-  list: { text: string; qty: number }[];
-  estimate: string;
-  /** Only a collection may go without a package. */
-  withPackage: boolean;
-  size: PackageSize;
-  weight: string;
-  photo: string | null;
-  stops: Record<StopKind, DraftStop>;
-  collectAmount: string;
-  note: string;
-  design: CardDesign;
-  from: string;
-  anonymous: boolean;
-  surprise: boolean;
-}
-
-/** A way to pay: `card` is a new card, and a saved one goes by its id. */
-export type PayWith = 'wallet' | 'cash' | 'card' | `saved:${string}`;
-
-/** A draft that has been sent. Until it has an `orderId` it is the outbox's to deliver. */
-export interface Attempt {
-  /** What was ordered, to tell whether the draft has been edited since. */
-  contents: string;
-  orderId?: string;
-}
-
-interface DraftState {
-  type: OrderType;
-  drafts: Partial<Record<OrderType, Draft>>;
-  attempts: Partial<Record<OrderType, Attempt>>;
-  /** The idempotency key of each service's next order. Saved with the draft, so every browser tab sends the same. */
-  orderKeys: Partial<Record<OrderType, string>>;
-  payWith: Partial<Record<OrderType, PayWith>>;
-}
-
-const BLANK_STOP: DraftStop = { place: null, contactName: '', contactPhone: '', directions: '' };
-
-export const BLANK_DRAFT: Draft = {
-  basket: [],
-  supplier: null,
-  list: [{ text: '', qty: 1 }],
-  estimate: '',
-  withPackage: false,
-  size: 'S',
-  weight: '',
-  photo: null,
-  stops: { buy: BLANK_STOP, pickup: BLANK_STOP, dropoff: BLANK_STOP },
-  collectAmount: '',
-  note: '',
-  design: 'plain',
-  from: '',
-  anonymous: false,
-  surprise: false,
-};
+export * from './draft-shape';
 
 export const useDrafts = createUserStore<DraftState>({
   name: 'draft',
-  version: 1,
+  version: 2,
+  migrate: migrateDrafts,
   initial: { type: 'delivery', drafts: {}, attempts: {}, orderKeys: {}, payWith: {} },
   onErase: ({ drafts }) => {
     for (const draft of Object.values(drafts)) if (draft?.photo) discardPhoto(draft.photo);
@@ -110,9 +44,23 @@ export function editDraft(type: OrderType, changes: Partial<Draft>): void {
   }));
 }
 
-export function editStop(type: OrderType, kind: StopKind, changes: Partial<DraftStop>): void {
-  const { stops } = readDraft(type);
-  editDraft(type, { stops: { ...stops, [kind]: { ...stops[kind], ...changes } } });
+/** The start, or a drop-off by its index. */
+export type Slot = 'start' | number;
+
+export function stopAt({ start, dropoffs }: Draft, slot: Slot): DraftStop {
+  return slot === 'start' ? start : (dropoffs[slot] ?? BLANK_STOP);
+}
+
+export function setDropoffs(type: OrderType, [first = BLANK_STOP, ...others]: DraftStop[]): void {
+  editDraft(type, { dropoffs: [first, ...others] });
+}
+
+/** A slot past the last drop-off adds one. */
+export function editStop(type: OrderType, slot: Slot, changes: Partial<DraftStop>): void {
+  const draft = readDraft(type);
+  const stop = { ...stopAt(draft, slot), ...changes };
+  if (slot === 'start') editDraft(type, { start: stop });
+  else setDropoffs(type, [...draft.dropoffs.slice(0, slot), stop, ...draft.dropoffs.slice(slot + 1)]);
 }
 
 /** Outlives the draft, so that the next order of this service starts from the same choice. */

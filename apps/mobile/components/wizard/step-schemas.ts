@@ -7,7 +7,6 @@ import {
   phoneField,
   sellsCatalogueGoods,
   stopRequestSchema,
-  stopsToAskFor,
   giftRequestSchema,
   weightField,
   type OrderType,
@@ -44,7 +43,7 @@ const { contactName, directions } = stopRequestSchema.shape;
 const trimmed = z.string().trim();
 
 const anyStop = z.object({
-  place: z.object({}, fault('no_place')),
+  pin: z.object({}, fault('no_place')),
   contactName,
   contactPhone: trimmed.transform((typed) => typed || undefined).pipe(phoneField.optional()),
   directions,
@@ -60,10 +59,11 @@ export function stopSchema(kind: StopKind): z.ZodType {
 }
 
 function buildStopsSchema(type: OrderType): z.ZodType {
-  const kinds = stopsToAskFor(type, 'wallet');
   const schema = z.object({
-    stops: z.object(Object.fromEntries(kinds.map((kind) => [kind, stopSchema(kind)]))),
-    ...(type === 'collect' && { collectAmount: collectAmountField }),
+    ...(!sellsCatalogueGoods(type) && { start: anyStop }),
+    dropoffs: z.array(
+      type === 'collect' ? receiverStop.extend({ amount: collectAmountField }) : receiverStop,
+    ),
     ...(type === 'gift' && { note: noteField, from: giftRequestSchema.shape.from }),
   });
   return z.preprocess((draft: Draft) => ({ ...draft, from: signatureOf(draft) }), schema);

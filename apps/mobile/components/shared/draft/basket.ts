@@ -18,8 +18,13 @@ export function dropOffer(): void {
 
 onUserChange(dropOffer);
 
-export function lineOf({ id, name, nameEn, photos, price }: Product, qty: number): BasketLine {
-  return { productId: id, qty, name, nameEn, photo: photos[0], unitPrice: price };
+export function lineOf(
+  { id, name, nameEn, photos, price, supplierId, supplier }: Product,
+  qty: number,
+): BasketLine {
+  const { placeName, lat, lng } = supplier;
+  const shop = { id: supplierId, name: supplier.name, placeName, lat, lng };
+  return { productId: id, qty, name, nameEn, photo: photos[0], unitPrice: price, shop };
 }
 
 export function quantityIn({ basket }: Draft, productId: string): number {
@@ -37,9 +42,8 @@ export function setQuantity(type: OrderType, productId: string, qty: number): vo
   editDraft(type, { basket: lines.filter((line) => line.qty > 0) });
 }
 
-/** A past order names its supplier only by its stop, so that is what is compared. */
-function sellsHere({ basket, supplier }: Draft, { supplier: other }: Product): boolean {
-  return basket.length === 0 || (supplier?.name === other.name && supplier.placeName === other.placeName);
+function sellsHere({ basket }: Draft, { supplierId, supplier }: Product): boolean {
+  return basket.every(({ shop }) => (shop.id ? shop.id === supplierId : shop.name === supplier.name));
 }
 
 /** False when the product is another supplier's, and the customer must first agree to start over. */
@@ -50,13 +54,7 @@ export function putInBasket(type: OrderType, product: Product, qty: number): boo
     return false;
   }
   if (quantityIn(draft, product.id) > 0) setQuantity(type, product.id, qty);
-  else {
-    const { name, placeName, lat, lng } = product.supplier;
-    editDraft(type, {
-      basket: [...draft.basket, lineOf(product, qty)],
-      supplier: { name, placeName, lat, lng },
-    });
-  }
+  else editDraft(type, { basket: [...draft.basket, lineOf(product, qty)] });
   return true;
 }
 

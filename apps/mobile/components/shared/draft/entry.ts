@@ -1,8 +1,9 @@
-import { stopsToAskFor, type Order, type OrderType, type Product } from '@errand/core';
+import { SERVICES, type Order, type OrderType, type Product } from '@errand/core';
 
 import { contactNumber } from '@/components/shared/person/identity';
 import {
   BLANK_DRAFT,
+  BLANK_STOP,
   choosePayWith,
   editDraft,
   editStop,
@@ -15,18 +16,20 @@ import { useSession } from '@/stores/session';
 
 import { settleAttempt } from './attempt';
 import { dropOffer, mostOf, putInBasket, quantityIn, suggestDesign } from './basket';
-import { draftOf } from './request';
+import { startKind } from './request';
+import { draftOf } from './restore';
 import { openStep } from './steps';
 
 /** A gift is signed by its sender, and shopping goes to whoever orders it. */
 function freshDraft(type: OrderType): Draft {
   const { user } = useSession.getState();
   const name = user?.name ?? '';
-  if (type === 'gift') return { ...BLANK_DRAFT, from: name };
-  if (type !== 'shop' && type !== 'purchase') return BLANK_DRAFT;
-  const { stops } = BLANK_DRAFT;
-  const me = { contactName: name, contactPhone: contactNumber(user) };
-  return { ...BLANK_DRAFT, stops: { ...stops, dropoff: { ...stops.dropoff, ...me } } };
+  if (SERVICES[type].hasCard) return { ...BLANK_DRAFT, from: name };
+  if (SERVICES[type].cashAt === 'pickup') return BLANK_DRAFT;
+  return {
+    ...BLANK_DRAFT,
+    dropoffs: [{ ...BLANK_STOP, contactName: name, contactPhone: contactNumber(user) }],
+  };
 }
 
 /** Returns to the service's draft if there is one. */
@@ -39,10 +42,13 @@ function chooseService(type: OrderType): void {
 
 /** Places go along to a service that has none yet. Goods, amounts and notes never do. */
 export function switchService(type: OrderType): void {
-  const { stops } = readDraft(useDrafts.getState().type);
+  const left = useDrafts.getState().type;
+  const from = readDraft(left);
   chooseService(type);
-  for (const kind of stopsToAskFor(type, 'wallet'))
-    if (stops[kind].place && !readDraft(type).stops[kind].place) editStop(type, kind, stops[kind]);
+  const to = readDraft(type);
+  const sameStart = startKind(left, from) === startKind(type, to);
+  if (sameStart && from.start.pin && !to.start.pin) editStop(type, 'start', from.start);
+  if (from.dropoffs[0].pin && !to.dropoffs[0].pin) editStop(type, 0, { ...from.dropoffs[0], amount: '' });
   openStep('items');
 }
 

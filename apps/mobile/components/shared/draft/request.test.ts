@@ -3,11 +3,14 @@ import { ORDER_TYPES, orderRequestSchema, PAYMENT_METHODS } from '@errand/core';
 import { BLANK_DRAFT, type Draft } from '@/stores/draft';
 import { PHONES, PLACES, standIn } from '@/testing/app';
 
-import { contentsOf, draftOf, priceable, requestOf } from './request';
+import { contentsOf, priceable, requestOf } from './request';
+import { draftOf } from './restore';
 import { itemsSchema, stopsSchema } from '@/components/wizard/step-schemas';
 
 const stop = (place, contactName = '', contactPhone = '') => ({
-  place,
+  address: place.placeName,
+  pin: { lat: place.lat, lng: place.lng },
+  amount: '200 000 ₫',
   contactName,
   contactPhone,
   directions: '',
@@ -16,21 +19,19 @@ const stop = (place, contactName = '', contactPhone = '') => ({
 /** Holds something for every service at once. */
 const FULL: Draft = {
   ...BLANK_DRAFT,
-  basket: [{ productId: 'tea', qty: 2, name: 'Trà', unitPrice: 250_000 }],
+  basket: [
+    { productId: 'tea', qty: 2, name: 'Trà', unitPrice: 250_000, shop: { ...PLACES.benThanh, name: 'Tiệm' } },
+  ],
   list: [
     { text: 'Gạo', qty: 1 },
     { text: '  ', qty: 3 },
   ],
   estimate: '200.000',
   weight: '1,5',
-  collectAmount: '200 000 ₫',
   note: ' Thương mẹ\n',
   from: 'Linh',
-  stops: {
-    buy: stop({ ...PLACES.benThanh, placeName: 'Cửa hàng' }),
-    pickup: stop(PLACES.benThanh),
-    dropoff: stop(PLACES.tanDinh, 'Mẹ', '090 555 0142'),
-  },
+  start: stop(PLACES.benThanh),
+  dropoffs: [stop(PLACES.tanDinh, 'Mẹ', '090 555 0142')],
 };
 
 const OWN_FIELDS = {
@@ -76,7 +77,7 @@ test('words change the order but not what is priced', () => {
   const edited = {
     ...FULL,
     note: 'Khác',
-    stops: { ...FULL.stops, dropoff: stop(PLACES.tanDinh, 'Ba', '09') },
+    dropoffs: [stop(PLACES.tanDinh, 'Ba', '09')],
   };
   expect(priceable(requestOf('gift', edited, 'wallet'))).toEqual(
     priceable(requestOf('gift', FULL, 'wallet')),
@@ -87,7 +88,11 @@ test('words change the order but not what is priced', () => {
 test.each(ORDER_TYPES)('ordering a %s again asks for the same thing', async (type) => {
   const { api } = await standIn.api.signIn(PHONES.customer);
   const { items } = await api.get<{ items: { id: string }[] }>('/products?tags=gift');
-  const draft = { ...FULL, withPackage: true, basket: [{ ...FULL.basket[0]!, productId: items[0]!.id }] };
+  const draft = {
+    ...FULL,
+    withPackage: type === 'collect',
+    basket: [{ ...FULL.basket[0]!, productId: items[0]!.id }],
+  };
   const read = (from: Draft) =>
     orderRequestSchema.parse({ ...requestOf(type, from, 'cash'), agreedTotal: 0 });
   const order = await api.order(requestOf(type, draft, 'cash'));

@@ -1,112 +1,158 @@
 import {
-  formatPhone,
+  cargoOf,
+  firstStopKind,
   LIMITS,
-  sellsCatalogueGoods,
-  stopsToAskFor,
-  type Order,
+  SERVICES,
+  type Cargo,
   type OrderType,
   type PaymentMethod,
   type QuoteRequest,
-  type RecentStop,
   type StopKind,
 } from '@errand/core';
 
-import { BLANK_DRAFT, type Draft, type DraftStop } from '@/stores/draft';
+import type { Draft, DraftStop, NamedPoint, Shop } from '@/stores/draft';
 
-function filled(text: string): string | undefined {
+function filled(text = ''): string | undefined {
   return text.trim() === '' ? undefined : text;
 }
 
-function stopsOf(draft: Draft, kinds: StopKind[]): QuoteRequest['stops'] {
-  return kinds.flatMap((kind) => {
-    const { place, contactName, contactPhone, directions } = draft.stops[kind];
-    if (!place) return [];
-    return {
-      kind,
-      ...place,
-      contactName: filled(contactName),
-      contactPhone: filled(contactPhone),
-      directions: filled(directions),
-    };
-  });
+/** The service that the draft is sent as: a delivery that takes cash is a collection with a package. */
+function sentAs(type: OrderType, { collects }: Pick<Draft, 'collects'>): OrderType {
+  return collects && SERVICES[type].cargo === 'package' ? 'collect' : type;
 }
 
-export function signatureOf({ anonymous, from }: Draft): string | undefined {
+export function collectsCash(type: OrderType, draft: Pick<Draft, 'collects'>): boolean {
+  return SERVICES[sentAs(type, draft)].collects;
+}
+
+export function cargoIn(type: OrderType, { withPackage }: Pick<Draft, 'withPackage'>): Cargo {
+  return cargoOf({ type, package: withPackage ? {} : undefined });
+}
+
+export function carriesPackage(type: OrderType, draft: Pick<Draft, 'withPackage'>): boolean {
+  return cargoIn(type, draft) === 'package';
+}
+
+/** What `draft.start` is in this order, if it is in it at all. */
+export function startKind(
+  type: OrderType,
+  { withPackage }: Pick<Draft, 'withPackage'>,
+  method: PaymentMethod = 'wallet',
+): StopKind | undefined {
+  return firstStopKind({ type, package: withPackage ? {} : undefined }, method);
+}
+
+/** Paid in cash, this order would begin with a ride to its sender, which it otherwise lacks. */
+export function visitsSenderForCash(type: OrderType, draft: Pick<Draft, 'withPackage'>): boolean {
+  return startKind(type, draft, 'cash') !== startKind(type, draft);
+}
+
+export function receiverChooses(type: OrderType, draft: Pick<Draft, 'withPackage' | 'askAddress'>): boolean {
+  return draft.askAddress && SERVICES[type].hasCard && cargoIn(type, draft) === 'products';
+}
+
+/** The photo that goes with the order. */
+export function photoOf(type: OrderType, draft: Draft): string | undefined {
+  return SERVICES[type].hasCard || carriesPackage(type, draft) ? (draft.photo ?? undefined) : undefined;
+}
+
+export function placeOf({ address, pin }: DraftStop): NamedPoint | null {
+  return pin && { placeName: address, lat: pin.lat, lng: pin.lng };
+}
+
+/** Each shop in the basket, once. */
+export function shopsOf({ basket }: Pick<Draft, 'basket'>): Shop[] {
+  return [...new Map(basket.map(({ shop }) => [shop.id ?? shop.name, shop])).values()];
+}
+
+export function signatureOf({ anonymous, from }: Pick<Draft, 'anonymous' | 'from'>): string | undefined {
   return anonymous ? undefined : filled(from);
 }
 
-export function carriesPackage(type: OrderType, { withPackage }: Pick<Draft, 'withPackage'>): boolean {
-  return type === 'delivery' || (type === 'collect' && withPackage);
+function stopRequest(kind: StopKind, stop: DraftStop, amount?: string): QuoteRequest['stops'] {
+  const place = placeOf(stop);
+  if (!place) return [];
+  return [
+    {
+      kind,
+      ...place,
+      precision: stop.pin?.precision,
+      contactName: filled(stop.contactName),
+      contactPhone: filled(stop.contactPhone),
+      directions: filled(stop.directions),
+      collectAmount: filled(amount),
+    },
+  ];
 }
 
-function partsOf(type: OrderType, draft: Draft): Partial<QuoteRequest> {
-  const products = draft.basket.map(({ productId, qty }) => ({ productId, qty }));
-  const parcel = carriesPackage(type, draft) ? { size: draft.size, weightKg: draft.weight } : undefined;
-  switch (type) {
-    case 'gift': {
-      const gift = { design: draft.design, from: signatureOf(draft), surprise: draft.surprise };
-      return { items: products, note: draft.note || undefined, gift };
-    }
-    case 'shop':
-      return { items: products };
-    case 'purchase':
+function stopsOf(type: OrderType, draft: Draft, method: PaymentMethod): QuoteRequest['stops'] {
+  if (receiverChooses(type, draft)) return [];
+  const first = startKind(type, draft, method);
+  const eachHasAmount = collectsCash(type, draft) && draft.dropoffs.length > 1;
+  return [
+    ...(first ? stopRequest(first, draft.start) : []),
+    ...draft.dropoffs.flatMap((stop) =>
+      stopRequest('dropoff', stop, eachHasAmount ? stop.amount : undefined),
+    ),
+  ];
+}
+
+function cargoPart(type: OrderType, draft: Draft): Partial<QuoteRequest> {
+  switch (cargoIn(type, draft)) {
+    case 'products':
+      return {
+        items: draft.basket.map(({ productId, qty, note }) => ({ productId, qty, note: filled(note) })),
+      };
+    case 'list':
       return { items: draft.list.filter(({ text }) => filled(text)), goodsEstimate: draft.estimate };
-    case 'delivery':
-      return { package: parcel };
-    case 'collect':
-      return { package: parcel, collectAmount: draft.collectAmount };
+    case 'package':
+      return { package: { size: draft.size, weightKg: draft.weight } };
+    case 'nothing':
+      return {};
   }
+}
+
+function cardPart(draft: Draft, asks: boolean): Partial<QuoteRequest> {
+  const { design, surprise } = draft;
+  const textReceiver = (draft.textReceiver && !surprise && !asks) || undefined;
+  const unaddressed = asks && { askAddress: true, to: filled(draft.to) };
+  return {
+    note: filled(draft.note),
+    gift: { design, from: signatureOf(draft), surprise: surprise && !asks, textReceiver, ...unaddressed },
+  };
 }
 
 /** The order that a draft stands for: this service's fields, and no others. */
 export function requestOf(type: OrderType, draft: Draft, paymentMethod: PaymentMethod): QuoteRequest {
-  const stops = stopsOf(draft, stopsToAskFor(type, paymentMethod));
-  return { type, paymentMethod, stops, ...partsOf(type, draft) };
-}
-
-/** Only what the price depends on, so that typing a name or a note asks for no new quote. */
-export function priceable({ note: _note, gift: _gift, stops, ...request }: QuoteRequest): QuoteRequest {
+  const asks = receiverChooses(type, draft);
+  const [door, ...otherDoors] = draft.dropoffs;
   return {
-    ...request,
-    stops: stops.map(({ kind, placeName, lat, lng }) => ({ kind, placeName, lat, lng })),
-    // A quote needs an amount to collect, and costs the same for any.
-    collectAmount: request.type === 'collect' ? LIMITS.collect.min : undefined,
+    type: sentAs(type, draft),
+    paymentMethod,
+    stops: stopsOf(type, draft, paymentMethod),
+    ...cargoPart(type, draft),
+    ...(SERVICES[type].hasCard && cardPart(draft, asks)),
+    collectAmount: collectsCash(type, draft) && otherDoors.length === 0 ? door.amount : undefined,
+    deliverAt: asks ? undefined : (draft.deliverAt ?? undefined),
   };
 }
 
-/** Equal for two drafts that differ at most in how they are paid. */
+/** Only what the price and the windows depend on, so that typing a name or a note asks for no new quote. */
+export function priceable({ note: _note, gift, items, stops, ...request }: QuoteRequest): QuoteRequest {
+  // A quote needs an amount to collect, and costs the same for any.
+  const anyAmount = SERVICES[request.type].collects ? LIMITS.collect.min : undefined;
+  return {
+    ...request,
+    items: items?.map(({ productId, text, qty }) => ({ productId, text, qty })),
+    gift: gift?.askAddress ? { askAddress: true } : undefined,
+    stops: stops.map(({ kind, placeName, lat, lng }) => {
+      return { kind, placeName, lat, lng, collectAmount: kind === 'dropoff' ? anyAmount : undefined };
+    }),
+    collectAmount: undefined,
+  };
+}
+
+/** Equal for two drafts that differ at most in how they are paid. It is stored, so the order of keys must not change. */
 export function contentsOf(type: OrderType, draft: Draft): string {
   return JSON.stringify([requestOf(type, draft, 'wallet'), draft.photo?.slice(-64)]);
-}
-
-export function draftStopOf(stop: Omit<RecentStop, 'kind'>): DraftStop {
-  const { placeName, lat, lng, contactName = '', contactPhone = '', directions = '' } = stop;
-  return { place: { placeName, lat, lng }, contactName, contactPhone: formatPhone(contactPhone), directions };
-}
-
-/** The same order again, at whatever it costs today. A package's photo is of another day, and is left out. */
-export function draftOf(order: Order): Draft {
-  const fromCatalogue = sellsCatalogueGoods(order.type);
-  const draft: Draft = { ...BLANK_DRAFT, stops: { ...BLANK_DRAFT.stops } };
-  for (const stop of order.stops) {
-    const { kind, placeName, lat, lng, contactName = '' } = stop;
-    if (kind === 'buy' && fromCatalogue) draft.supplier = { name: contactName, placeName, lat, lng };
-    else draft.stops[kind] = draftStopOf(stop);
-  }
-  draft.basket = order.items.flatMap(({ productId, qty, name, nameEn, photo, unitPrice = 0 }) =>
-    productId ? { productId, qty, name, nameEn, photo, unitPrice } : [],
-  );
-  if (order.type === 'purchase') {
-    draft.list = order.items.map(({ name, qty }) => ({ text: name, qty }));
-    draft.estimate = String(order.goodsEstimate);
-  }
-  if (order.package) {
-    draft.withPackage = true;
-    draft.size = order.package.size;
-    draft.weight = String(order.package.weightKg);
-  }
-  draft.collectAmount = String(order.collectAmount ?? '');
-  if (!order.gift) return draft;
-  const { design, from = '', surprise } = order.gift;
-  return { ...draft, note: order.note ?? '', design, from, anonymous: from === '', surprise };
 }

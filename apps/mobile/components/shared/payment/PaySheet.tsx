@@ -5,7 +5,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { errorText, isRefusal } from '@/api/errors';
 import { payOrder, useOrderBeingPaid, useTakesCards } from '@/api/payments';
 import { useQuote } from '@/api/quotes';
-import { draftOf, draftStopOf, requestOf } from '@/components/shared/draft/request';
+import { requestOf } from '@/components/shared/draft/request';
+import { draftOf, draftStopOf } from '@/components/shared/draft/restore';
 import type { ChosenPlace } from '@/components/shared/places/chosen-place';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -35,9 +36,7 @@ interface Props {
 function cashRequest(order: Order, sender: ChosenPlace | undefined): QuoteRequest | undefined {
   const draft = draftOf(order);
   if (order.type !== 'gift') return requestOf(order.type, draft, 'cash');
-  return (
-    sender && requestOf('gift', { ...draft, stops: { ...draft.stops, pickup: draftStopOf(sender) } }, 'cash')
-  );
+  return sender && requestOf('gift', { ...draft, start: draftStopOf(sender) }, 'cash');
 }
 
 function OpenPaySheet({ order: given, onClose }: Props): ReactElement {

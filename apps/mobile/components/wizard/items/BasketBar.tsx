@@ -24,7 +24,7 @@ export function BasketBar({ type }: { type: OrderType }): ReactElement {
   const lang = useLang();
   const { money } = useFormat();
   const basket = useDraft(type, (draft) => draft.basket);
-  const supplier = useDraft(type, (draft) => draft.supplier?.name);
+  const supplier = useDraft(type, (draft) => draft.basket[0]?.shop.name);
   const [open, setOpen] = useState(false);
   const [first] = basket;
   const count = basket.reduce((sum, line) => sum + line.qty, 0);

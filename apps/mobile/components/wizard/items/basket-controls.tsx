@@ -64,7 +64,7 @@ export function StartOverSheet({ type }: { type: OrderType }): ReactElement | nu
   const { t } = useLingui();
   const lang = useLang();
   const offer = useOffer((state) => state.offer);
-  const current = useDraft(type, (draft) => draft.supplier?.name ?? '');
+  const current = useDraft(type, (draft) => draft.basket[0]?.shop.name ?? '');
   // A sheet would show through even from a step that is hidden.
   if (!useIsFocused() || !offer) return null;
 

@@ -37,7 +37,7 @@ function Contents({ type, draft }: Pick<Props, 'type' | 'draft'>): ReactElement 
   const { size } = draft;
   const from = signatureOf(draft);
   const weight = format.decimal(parseWeight(draft.weight) ?? 0);
-  const amount = format.money(parseAmount(draft.collectAmount) ?? 0);
+  const amount = format.money(parseAmount(draft.dropoffs[0].amount) ?? 0);
   const list = draft.list.flatMap(({ text, qty }) => (text.trim() ? `${text.trim()} × ${qty}` : []));
   const signature = from ? t`From ${from}` : t`Anonymous`;
   const art = (
@@ -79,7 +79,7 @@ export const OrderMap = memo(function OrderMap({
 }: Props & { legs?: Route[] }): ReactElement {
   const stops = useMemo(
     () =>
-      routeStops(requestOf(type, draft, method), draft.supplier).map(({ lat, lng, placeName }) => ({
+      routeStops(requestOf(type, draft, method), draft.basket).map(({ lat, lng, placeName }) => ({
         lat,
         lng,
         label: placeName,
@@ -102,15 +102,15 @@ export const OrderOutline = memo(function OrderOutline({
 }: Props & { onEditSender: () => void }): ReactElement {
   const { t } = useLingui();
   const { backTo } = useExits();
-  const stops = routeStops(requestOf(type, draft, method), draft.supplier);
+  const stops = routeStops(requestOf(type, draft, method), draft.basket);
 
   return (
     <Column>
       <Heading>{t`Your order`}</Heading>
       <Box rows>
         {stops.map((stop, index) => {
-          const kind = 'kind' in stop ? stop.kind : undefined;
-          const supplier = kind ? undefined : draft.supplier?.name;
+          const kind = stop.kind;
+          const supplier = stop.isShop && stop.contactName;
           return (
             <ListRow
               key={index}

@@ -5,6 +5,8 @@ import type { ScrollView } from 'react-native';
 
 import { errorText } from '@/api/errors';
 import { cancelOrder } from '@/api/orders';
+import { pickStop } from '@/components/shared/draft/pick-stop';
+import { placeOf, visitsSenderForCash } from '@/components/shared/draft/request';
 import { useExits } from '@/components/shared/draft/steps';
 import { locate } from '@/components/shared/location/location';
 import { CheckingPayment } from '@/components/shared/payment/CheckingPayment';
@@ -26,7 +28,6 @@ import { choosePayWith, type PayWith } from '@/stores/draft';
 import { standInCentre } from '@/stores/location';
 
 import { StepScreen } from '../StepScreen';
-import { pickStop } from '../stops/pick-stop';
 import { ContactSheet } from './ContactSheet';
 import type { Fix } from './obstacles';
 import { OrderMap, OrderOutline } from './OrderOutline';
@@ -95,7 +96,7 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
     choosePayWith(type, payWith);
     checkout.forgetFailure();
     if (payWith === 'card') showCardForm();
-    if (payWith === 'cash' && type === 'gift' && !draft.stops.pickup.place) setSheet('sender');
+    if (payWith === 'cash' && visitsSenderForCash(type, draft) && !draft.start.pin) setSheet('sender');
   }
 
   const notice = obstacle ?? checkout.failure;
@@ -144,10 +145,10 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
           cashHint={SERVICE_LOOKS[type].whoPaysCash()}
           disabled={busy || unpaid?.pendingPayment !== undefined}
         />
-        {type === 'gift' && payer.method === 'cash' && (
+        {visitsSenderForCash(type, draft) && payer.method === 'cash' && (
           <SenderPlace
-            place={draft.stops.pickup.place}
-            onPick={(place) => pickStop(type, 'pickup', place)}
+            place={placeOf(draft.start)}
+            onPick={(place) => pickStop(type, 'start', place)}
             asking={sheet === 'sender'}
             onAsk={(asking) => setSheet(asking ? 'sender' : undefined)}
           />

@@ -13,7 +13,7 @@ import { t } from '@lingui/core/macro';
 import type { ZodType } from 'zod';
 
 import { errorText, isRefusal } from '@/api/errors';
-import { requestOf } from '@/components/shared/draft/request';
+import { placeOf, requestOf } from '@/components/shared/draft/request';
 import { formatsFor } from '@/lib/format';
 import type { Draft } from '@/stores/draft';
 
@@ -78,11 +78,11 @@ function inDraft({ type, draft, method, lang, config }: Situation): Obstacle | u
   if (stopsFault) return { title: stopsFault, fix: changeStops };
 
   const chooseSender = { kind: 'sender', label: t`Choose where you pay` } as const;
-  const sender = type === 'gift' && method === 'cash' ? draft.stops.pickup.place : undefined;
+  const sender = type === 'gift' && method === 'cash' ? placeOf(draft.start) : undefined;
   if (sender === null) return { title: t`The courier needs a place to take your cash`, fix: chooseSender };
 
   const request = requestOf(type, draft, method);
-  const stops = routeStops(request, draft.supplier);
+  const stops = routeStops(request, draft.basket);
   if (config && !isServed(stops, config.areas)) {
     const outside = stops.findLast((stop) => !isServed([stop], config.areas));
     const place = outside?.placeName;
@@ -90,7 +90,7 @@ function inDraft({ type, draft, method, lang, config }: Situation): Obstacle | u
     return {
       title: refusalText('outside_area', lang),
       message: place ? t`${place} is outside the service area.` : t`All stops must be in the same city.`,
-      fix: isSender ? chooseSender : outside === draft.supplier ? changeItems : changeStops,
+      fix: isSender ? chooseSender : outside?.isShop ? changeItems : changeStops,
     };
   }
   const fault = firstFault(orderRequestSchema, { ...request, agreedTotal: 0 }, lang);

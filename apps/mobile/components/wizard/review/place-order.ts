@@ -4,7 +4,7 @@ import { cancelOrder, fetchOrder } from '@/api/orders';
 import { queueOrder } from '@/api/outbox';
 import { payOrder } from '@/api/payments';
 import { useSending, wentAhead } from '@/components/shared/draft/attempt';
-import { carriesPackage, contentsOf, requestOf } from '@/components/shared/draft/request';
+import { contentsOf, photoOf, requestOf } from '@/components/shared/draft/request';
 import { openBankPage } from '@/components/shared/payment/CheckingPayment';
 import { newId } from '@/lib/ids';
 import { copyPhoto, discardPhoto } from '@/lib/photo-files';
@@ -38,7 +38,8 @@ async function newOrder(
   const draft = readDraft(type);
   const request = { ...requestOf(type, draft, terms.method), agreedTotal: terms.agreedTotal };
   // The outbox discards its photo once sent, while the draft may yet be edited and sent again.
-  const photoUri = draft.photo && carriesPackage(type, draft) ? copyPhoto(draft.photo) : undefined;
+  const photo = photoOf(type, draft);
+  const photoUri = photo && copyPhoto(photo);
   let order: Order;
   try {
     // Saved in the same tick as the outbox's entry, so that after a kill the draft is known to have been sent.

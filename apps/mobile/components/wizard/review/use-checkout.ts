@@ -17,6 +17,7 @@ import { loadProduct } from '@/api/products';
 import { storeQuote } from '@/api/quotes';
 import { settleAttempt, useSending } from '@/components/shared/draft/attempt';
 import { lineOf } from '@/components/shared/draft/basket';
+import { visitsSenderForCash } from '@/components/shared/draft/request';
 import { useExits } from '@/components/shared/draft/steps';
 import { useOutsideArea } from '@/components/shared/location/location';
 import { shortfall, usePayer, type Payer } from '@/components/shared/payment/use-payer';
@@ -63,7 +64,7 @@ async function repriceBasket(type: OrderType): Promise<void> {
   const products = await Promise.all(readDraft(type).basket.map(({ productId }) => loadProduct(productId)));
   const basket = readDraft(type).basket.map((line) => {
     const product = products.find(({ id }) => id === line.productId);
-    return product ? lineOf(product, line.qty) : line;
+    return product ? { ...line, ...lineOf(product, line.qty) } : line;
   });
   if (basket.length > 0) editDraft(type, { basket });
 }
@@ -90,7 +91,7 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
   );
   const earlier = useOrderBeingPaid(useDrafts(({ attempts }) => attempts[type]?.orderId));
   // Until a cash gift's sender names a place, its price is shown without that leg.
-  const lacksSender = type === 'gift' && !draft.stops.pickup.place;
+  const lacksSender = visitsSenderForCash(type, draft) && !draft.start.pin;
   const price = usePrice(type, lacksSender ? 'wallet' : payer.method);
   const unpaid = earlier?.status === 'draft' ? earlier : undefined;
   const [agreed, setAgreed] = useState<Price['quote']>();

@@ -4,6 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useConfig } from '@/api/config';
+import { pickStop } from '@/components/shared/draft/pick-stop';
+import { placeOf } from '@/components/shared/draft/request';
 import { contactLine, type ChosenPlace } from '@/components/shared/places/chosen-place';
 import { CurrentLocationRow, useLocationDenied } from '@/components/shared/places/CurrentLocationRow';
 import { KnownPlaces } from '@/components/shared/places/KnownPlaces';
@@ -14,11 +16,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { useLang } from '@/lib/i18n';
-import { readDraft, useDraft } from '@/stores/draft';
+import { readDraft, stopAt, useDraft } from '@/stores/draft';
 
 import { stopSchema } from '../step-schemas';
 import type { DraftForm } from '../use-draft-form';
-import { pickStop } from './pick-stop';
 import { stopWording } from './stop-wording';
 import { StopNumber } from './StopNumber';
 
@@ -35,7 +36,7 @@ function ContactFields({ form, type, kind }: Props): ReactElement {
   const words = stopWording(type, kind);
   return (
     <Column gap="md" style={styles.fields}>
-      <form.AppField name={`stops.${kind}.contactName`}>
+      <form.AppField name={`${kind === 'dropoff' ? 'dropoffs[0]' : 'start'}.contactName`}>
         {(field) => (
           <field.TextField
             label={words.name}
@@ -45,12 +46,12 @@ function ContactFields({ form, type, kind }: Props): ReactElement {
           />
         )}
       </form.AppField>
-      <form.AppField name={`stops.${kind}.contactPhone`}>
+      <form.AppField name={`${kind === 'dropoff' ? 'dropoffs[0]' : 'start'}.contactPhone`}>
         {(field) => (
           <field.TextField label={words.phone} testID={`${kind}-phone`} inputMode="tel" autoComplete="off" />
         )}
       </form.AppField>
-      <form.AppField name={`stops.${kind}.directions`}>
+      <form.AppField name={`${kind === 'dropoff' ? 'dropoffs[0]' : 'start'}.directions`}>
         {(field) => <field.TextField label={words.directions} placeholder={t`Alley, floor, landmark`} />}
       </form.AppField>
     </Column>
@@ -58,8 +59,8 @@ function ContactFields({ form, type, kind }: Props): ReactElement {
 }
 
 function lacksDetails(type: OrderType, kind: StopKind): boolean {
-  const stop = readDraft(type).stops[kind];
-  return stop.place !== null && !stopSchema(kind).safeParse(stop).success;
+  const stop = stopAt(readDraft(type), kind === 'dropoff' ? 0 : 'start');
+  return stop.pin !== null && !stopSchema(kind).safeParse(stop).success;
 }
 
 /** One stop: its place, and under it the contact, which stays folded away while it needs no attention. */
@@ -70,16 +71,16 @@ export function StopEditor({ number, ...props }: Props & { number: number }): Re
   const areas = useConfig().data?.areas;
   const [searching, setSearching] = useState(false);
   const [unfolded, setUnfolded] = useState(() => lacksDetails(type, kind));
-  const place = useDraft(type, (draft) => draft.stops[kind].place);
-  const details = useDraft(type, ({ stops }) =>
-    unfolded ? '' : [contactLine(stops[kind]), stops[kind].directions].filter(Boolean).join('\n'),
-  );
+  const slot = kind === 'dropoff' ? 0 : 'start';
+  const stop = useDraft(type, (draft) => stopAt(draft, slot));
+  const place = placeOf(stop);
+  const details = unfolded ? '' : [contactLine(stop), stop.directions].filter(Boolean).join('\n');
   const denied = useLocationDenied();
   const likelyHere = kind === 'pickup' || (kind === 'dropoff' && (type === 'shop' || type === 'purchase'));
   const { question } = stopWording(type, kind);
 
   function pick(chosen: ChosenPlace): void {
-    pickStop(type, kind, chosen);
+    pickStop(type, slot, chosen);
     if (lacksDetails(type, kind)) setUnfolded(true);
   }
 

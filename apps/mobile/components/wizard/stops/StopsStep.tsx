@@ -38,7 +38,7 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
   const { money } = useFormat();
   const schema = stopsSchema(type);
   const form = useDraftForm(type, schema);
-  const supplier = useDraft(type, (draft) => (sellsCatalogueGoods(type) ? draft.supplier : null));
+  const supplier = useDraft(type, (draft) => (sellsCatalogueGoods(type) ? draft.basket[0]?.shop : null));
   const [min, max] = [money(LIMITS.collect.min), money(LIMITS.collect.max)];
   const firstNumber = supplier ? 2 : 1;
 
@@ -69,7 +69,7 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
         ))}
       </Box>
       {type === 'collect' && (
-        <form.AppField name="collectAmount">
+        <form.AppField name="dropoffs[0].amount">
           {(field) => (
             <field.TextField
               label={t`Amount to collect`}
