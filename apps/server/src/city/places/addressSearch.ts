@@ -70,7 +70,7 @@ export function createAddressSearch(
 
   function matchingStreets(text: string, near: LatLng): StreetMatch[] {
     const matches = new Map(streetWithMore(text).map((found) => [found.street, found]));
-    for (const { record, match } of shortlist(text, near, true)) {
+    for (const { record, match } of shortlist(text, near, 'streets')) {
       const street = streetOf.get(record)!;
       const known = matches.get(street);
       if (match < LEAST_MATCH || known?.more) continue;

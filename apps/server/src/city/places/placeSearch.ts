@@ -76,9 +76,9 @@ export function createPlaceSearch(table: WordTable, { localityAt, reverse }: Gro
     const { read } = question;
     const houses = findAddress(question);
     const isSpot = ({ place }: Answer): boolean => place.precision === 'exact';
-    const named = findName(question, `${read.number} ${read.street}`).filter(
-      (answer) => isSpot(answer) && writtenWords(answer.place.name)[0] === foldText(read.number!),
-    );
+    const named = shortlist(`${read.number} ${read.street}`, question.near, 'numberedNames')
+      .filter(({ record }) => writtenWords(record.name)[0] === foldText(read.number!))
+      .map((match) => answerOf(question, match, true));
     if (houses.length + named.length > 0) return [...houses, ...named];
     return findName(question, read.street)
       .filter((answer) => isSpot(answer) && holdsWords(answer.place.name, read.street))

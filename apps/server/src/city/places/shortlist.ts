@@ -1,4 +1,6 @@
 import { METRES_PER_DEGREE, foldText, type LatLng } from '@errand/core';
+import FlatQueue from 'flatqueue';
+import { candidatesAmong } from './candidates';
 import type { PlaceRecord } from './placeRecord';
 import { bestPossibleMatch, textMatch } from './textMatch';
 import { FILLERS, standardWords, writtenWords } from './vocabulary';
@@ -6,6 +8,7 @@ import { WordIndex } from './wordIndex';
 import type { WordTable } from './wordTable';
 
 const SHORTLIST = 30;
+const TRIM_EVERY = 10;
 const MAX_WORDS = 16;
 /** Nearness counts half at this distance. */
 const NEAR_M = 3000;
@@ -15,13 +18,19 @@ const WORDS_PER_FORGIVEN = 3;
 
 const WEIGHT = { prominence: 1.5, busStop: -0.4, nearness: 0.8, accents: 1.5 };
 
+const AMONG = {
+  all: (): boolean => true,
+  streets: ({ role }: PlaceRecord): boolean => role === 'street',
+  numberedNames: ({ role, name }: PlaceRecord): boolean => role === 'spot' && /^[a-z]{0,2}\d/i.test(name),
+};
+
 export interface Match {
   record: PlaceRecord;
   /** How well it answers the text. */
   match: number;
 }
 
-export type Shortlist = (text: string, near: LatLng, streetsOnly?: boolean) => Match[];
+export type Shortlist = (text: string, near: LatLng, among?: keyof typeof AMONG) => Match[];
 
 /** What a place scores whatever was typed: by its prominence, and the nearness of this point of it. */
 export function standingOf(place: PlaceRecord, at: LatLng, near: LatLng): number {
@@ -47,26 +56,35 @@ export function createShortlist(table: WordTable): Shortlist {
   const lats = column((place) => place.lat);
   const lngs = column((place) => place.lng);
   const merits = column(meritOf);
-  const isStreet = column((place) => Number(place.role === 'street'));
+  const finders = new Map(
+    Object.entries(AMONG).map(([among, isWanted]) => [among, candidatesAmong(table, isWanted)]),
+  );
+  const queue = new FlatQueue<number>();
 
-  return (text, near, streetsOnly = false) => {
+  return (text, near, among = 'all') => {
     const words = standardWords(writtenWords(text)).slice(0, MAX_WORDS);
     const terms = index.terms(words);
     const telling = words.filter((word) => !FILLERS.has(word) && !/^\D$/.test(word));
     const forgiven = Math.floor(telling.length / WORDS_PER_FORGIVEN);
+    const { found, worth, answered } = finders.get(among)!(terms, forgiven);
+    const standingAt = (position: number): number =>
+      nearnessOf(lats[position]!, lngs[position]!, near) + merits[position]!;
+    queue.clear();
+    for (const position of found) {
+      const best = bestPossibleMatch(worth[position]!, answered[position]!, terms.length);
+      if (best >= LEAST_MATCH) queue.push(position, -best - standingAt(position));
+    }
+
+    // The most promising are weighed first, until none of the rest could make the list.
     let scored: (Match & { score: number })[] = [];
     let floor = -Infinity;
-    const { found, worth, answered } = index.candidates(terms, forgiven);
-    for (const position of found) {
-      if (streetsOnly && !isStreet[position]) continue;
-      const standing = nearnessOf(lats[position]!, lngs[position]!, near) + merits[position]!;
-      if (standing + bestPossibleMatch(worth[position]!, answered[position]!, terms.length) <= floor)
-        continue;
+    while (queue.length > 0 && -queue.peekValue()! > floor) {
+      const position = queue.pop()!;
       const candidate = table.places[position]!;
       const match = textMatch(candidate, terms);
-      if (match < LEAST_MATCH || standing + match <= floor) continue;
-      // One letter matches thousands of places, so the list is trimmed as it grows.
-      if (scored.push({ record: candidate.record, match, score: standing + match }) < 2 * SHORTLIST) continue;
+      const score = match + standingAt(position);
+      if (match < LEAST_MATCH || score <= floor) continue;
+      if (scored.push({ record: candidate.record, match, score }) < SHORTLIST + TRIM_EVERY) continue;
       scored = bestFirst(scored).slice(0, SHORTLIST);
       floor = scored.at(-1)!.score;
     }

@@ -3,8 +3,8 @@ import { isFiller, type IndexedPlace } from './wordTable';
 
 /** What a query word is worth when it is not in the name. */
 const AS_KIND = 0.9;
-const AS_SURROUNDINGS = 0.75;
-const AS_FILLER = 0.7;
+export const AS_SURROUNDINGS = 0.75;
+export const AS_FILLER = 0.7;
 /** What a word of the name weighs when it only says what the place is. */
 const GENERIC_WORD = 0.3;
 

@@ -1,9 +1,11 @@
+import { LRUCache } from 'lru-cache';
 import SearchableMap from 'minisearch/SearchableMap';
 import { FILLERS } from './vocabulary';
 import type { WordTable } from './wordTable';
 
 const QUALITY = { exact: 1, unfinished: 0.8, swapped: 0.65, shortened: 0.6, mistyped: 0.5 };
 const COMMON_WORD_HOLDERS = 2;
+const RECENT_TERMS = 100;
 
 export interface Term {
   /** How well each word of the index, by id, answers this word of the query: from 0 to 1. */
@@ -12,17 +14,11 @@ export interface Term {
   optional: boolean;
 }
 
-interface Candidates {
-  /** Positions in the table. */
-  found: number[];
-  /** By position: the most that the place's words can be worth to the terms, and how many terms they answer. */
-  worth: Float32Array;
-  answered: Uint8Array;
-}
-
-/** Finds the places that hold a query's words, through a radix tree for unfinished and mistyped ones. */
+/** Finds the map's words that a query's words may be, through a radix tree for unfinished and mistyped ones. */
 export class WordIndex {
   private readonly ids: SearchableMap<number>;
+  /** Each keystroke, and each reading of a text, asks for the same words again. */
+  private readonly recent = new LRUCache<string, Term>({ max: RECENT_TERMS });
 
   constructor(private readonly table: WordTable) {
     this.ids = SearchableMap.from(table.words.map((word, id): [string, number] => [word, id]));
@@ -31,32 +27,13 @@ export class WordIndex {
   terms(typed: string[]): Term[] {
     const words = typed.flatMap((word) => this.parted(word));
     const allFillers = words.every((word) => FILLERS.has(word));
-    return words.map((word, position) =>
-      this.term(word, position === words.length - 1, !allFillers && FILLERS.has(word)),
-    );
-  }
-
-  /** The places that answer all the required terms but at most `missing`. */
-  candidates(terms: Term[], missing: number): Candidates {
-    const { places, holders } = this.table;
-    const required = terms.filter((term) => !term.optional);
-    const optional = terms.length - required.length;
-    const answered = new Uint8Array(places.length).fill(optional);
-    const worth = new Float32Array(places.length).fill(optional);
-    const lastTerm = new Int8Array(places.length).fill(-1);
-    const needed = terms.length - missing;
-    const found: number[] = [];
-    required.forEach((term, position) => {
-      for (const id of term.wordIds.sort((a, b) => term.quality[b]! - term.quality[a]!)) {
-        for (const place of holders[id]!) {
-          if (lastTerm[place] === position) continue;
-          lastTerm[place] = position;
-          worth[place]! += term.quality[id]!;
-          if (++answered[place]! === needed) found.push(place);
-        }
-      }
+    return words.map((word, position) => {
+      const [isLast, optional] = [position === words.length - 1, !allFillers && FILLERS.has(word)];
+      const key = `${word} ${isLast} ${optional}`;
+      const term = this.recent.get(key) ?? this.term(word, isLast, optional);
+      this.recent.set(key, term);
+      return term;
     });
-    return { found, worth, answered };
   }
 
   private term(word: string, isLast: boolean, optional: boolean): Term {
