@@ -14,6 +14,7 @@ export const keys = {
   orderLists: ['orders', 'list'],
   orderList: (scope: string) => ['orders', 'list', scope],
   order: (id: string) => ['orders', 'one', id],
+  conversations: ['messages'],
   messages: (orderId: string) => ['messages', orderId],
   receiverView: (token: string) => ['track', token],
   courier: ['courier'],

@@ -1,6 +1,9 @@
+import type { UserEvent } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
+import { knownMessages } from '@/api/messages';
 import { knownOrder } from '@/api/orders';
+import { messagesPath } from '@/components/shared/messages/message-text';
 import { claimAmongTabs } from '@/lib/claim';
 import type { Notice } from '@/lib/notice';
 import { clearNotices, showNotices } from '@/lib/notices';
@@ -64,8 +67,11 @@ export async function receiveMessage(message: PushMessage, userId: string, pages
 
   const { user } = useSession.getState();
   if (user?.id !== userId || !usePreferences.getState().notifications) return;
-  const reader = { user, now: Date.parse(message.now), orderOf: knownOrder };
-  const notices = [...eventNotices(events, reader), ...positions.map((at) => arrivalNotice(at, reader))];
+  const reader = { user, now: Date.parse(message.now), orderOf: knownOrder, messagesOf: knownMessages };
+  const isBeingRead = ({ kind, orderId = '' }: UserEvent): boolean =>
+    kind === 'message' && pages.isShown(messagesPath(orderId));
+  const news = events.filter((event) => !isBeingRead(event));
+  const notices = [...eventNotices(news, reader), ...positions.map((at) => arrivalNotice(at, reader))];
   if (notices.length === 0) return;
   const inApp = (): void => showToast(notices, pages);
   await showNotices(notices, inApp).catch(inApp);

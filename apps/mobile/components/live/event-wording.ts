@@ -1,6 +1,8 @@
-import type { Order, OrderStatus, UserEvent } from '@errand/core';
+import { parcelsOf, type Order, type OrderStatus, type Stop, type UserEvent } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
+import { placeOf } from '@/components/shared/order/wording';
+import { windowWords } from '@/components/shared/when/window-words';
 import { formatsFor } from '@/lib/format';
 import { currentLang } from '@/lib/i18n';
 
@@ -18,27 +20,67 @@ function customerStatus(status: OrderStatus, order: Order | undefined): string |
   switch (status) {
     case 'draft':
       return undefined;
+    case 'scheduled':
+      return t`Your order is scheduled`;
     case 'searching':
-      return wasReleased(order)
-        ? t`Your courier had to drop out. We are finding another`
-        : t`We are finding you a courier`;
+      return wasReleased(order) ? t`We are finding you another courier` : t`We are finding you a courier`;
     case 'accepted':
       return t`${courier} accepted your order`;
     case 'at_pickup':
       return atShop ? t`${courier} has reached the shop` : t`${courier} has reached the pick-up`;
     case 'picked_up':
-      return order?.type === 'purchase'
+      return order?.goodsActual !== undefined
         ? t`${courier} has bought your items`
         : t`${courier} has picked up your order`;
     case 'delivering':
       return t`Your order is on its way`;
     case 'delivered':
-      if (order?.type === 'collect') return t`Your cash has been collected`;
-      return order?.type === 'gift' ? t`Your gift has arrived` : t`Your order has arrived`;
+      if (order && parcelsOf(order).some(({ state }) => state !== 'done'))
+        return t`Your order was partly delivered`;
+      if (order?.collectAmount) return t`Your cash has been collected`;
+      return order?.gift ? t`Your gift has arrived` : t`Your order has arrived`;
     case 'cancelled':
-      return t`Your order was cancelled`;
+      if (order?.endCause === 'declined') return t`The receiver declined your gift`;
+      return order?.endCause === 'sold_out'
+        ? t`Sold out, so your order was cancelled`
+        : t`Your order was cancelled`;
     case 'failed':
-      return t`We could not find a courier`;
+      return order?.endCause === 'returned'
+        ? t`Your order could not be delivered`
+        : t`We could not find a courier`;
+  }
+}
+
+function courierStatus(status: OrderStatus | undefined, order: Order | undefined): string | undefined {
+  if (status === 'searching') return t`You are no longer on this job`;
+  if (status !== 'cancelled') return undefined;
+  return order?.goodsFate === 'return'
+    ? t`Your job was cancelled. Bring the goods back`
+    : t`Your job was cancelled`;
+}
+
+function stopWords(stop: Stop | undefined): string | undefined {
+  if (stop?.state !== 'done') return undefined;
+  const name = stop.contactName || placeOf(stop);
+  if (stop.kind === 'return') return t`Your goods are back at ${name}`;
+  if (stop.kind !== 'dropoff') return t`Picked up at ${name}`;
+  const amount = money(stop.collectedAmount);
+  return stop.collectedAmount === undefined ? t`Delivered to ${name}` : t`${amount} collected from ${name}`;
+}
+
+function decisionWords(stop: Stop | undefined, asCourier: boolean): string | undefined {
+  switch (stop?.failure?.choice) {
+    case 'retry':
+      return asCourier ? t`Try the hand-over once more` : t`Your courier will try again`;
+    case 'redirect':
+      return asCourier ? t`Take it to another address` : t`Your courier is going to the new address`;
+    case 'return':
+      if (!stop.tasks.includes('hand_over')) return t`That stop has been given up`;
+      return asCourier ? t`Bring it back` : t`Your courier is bringing it back`;
+    case 'operator':
+      return t`An operator will decide what happens to the goods`;
+    default:
+      return undefined;
   }
 }
 
@@ -52,6 +94,11 @@ export function walletWords({ walletKind, amount: signed }: UserEvent): string |
       refund: t`${amount} refunded to your wallet`,
       collection_return: t`${amount} of collected cash is in your wallet`,
       payout: t`${amount} paid out from your wallet`,
+      tip: t`${amount} tipped from your wallet`,
+      adjustment:
+        (signed ?? 0) < 0
+          ? t`An operator took ${amount} from your wallet`
+          : t`An operator added ${amount} to your wallet`,
     }[walletKind]
   );
 }
@@ -63,9 +110,10 @@ export function eventWords(
   asCourier: boolean,
 ): string | undefined {
   const amount = money(event.amount);
+  const stop = order?.stops.find(({ id }) => id === event.stopId);
   switch (event.kind) {
     case 'status':
-      if (asCourier) return event.status === 'cancelled' ? t`Your job was cancelled` : undefined;
+      if (asCourier) return courierStatus(event.status, order);
       return event.status && customerStatus(event.status, order);
     case 'wallet':
       return walletWords(event);
@@ -84,7 +132,36 @@ export function eventWords(
     case 'due_paid':
       return t`${amount} received. You have nothing more to pay`;
     case 'cant_deliver':
-      return t`Your courier could not deliver`;
+      return t`Your courier could not deliver. Choose what happens next`;
+    case 'stop':
+      return asCourier ? undefined : stopWords(stop);
+    case 'decision':
+      return decisionWords(stop, asCourier);
+    case 'silent':
+      return asCourier ? t`Errand is not getting your location` : t`We have lost touch with your courier`;
+    case 'claim':
+      return t`Your step came too late, and is with an operator as a claim`;
+    case 'claim_decided':
+      return t`An operator has decided your claim`;
+    case 'problem_resolved':
+      return t`An operator has dealt with the report`;
+    case 'due':
+      return t`You have ${amount} to pay`;
+    case 'tip':
+      return t`You got a tip of ${amount}`;
+    case 'address': {
+      const window = order?.deliverAt && windowWords(order.deliverAt);
+      return window ? t`The receiver chose ${window}` : t`The receiver gave an address`;
+    }
+    case 'ready':
+      return t`The shop has the goods ready`;
+    case 'application_declined':
+      return t`Your application to be a courier was declined`;
+    // A message is told in its own words.
+    case 'message':
+    case 'earnings':
+    case 'changed':
+      return undefined;
     case 'problem':
       return t`An order needs your attention`;
     case 'thanks':

@@ -12,6 +12,7 @@ function noticesFor(role: Reader['user']['role'], events: Omit<UserEvent, 'seq' 
     user: { id: 'me', role },
     now: Date.parse(AT) + laterMs,
     orderOf: () => undefined,
+    messagesOf: () => [],
   });
 }
 

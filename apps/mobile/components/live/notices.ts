@@ -1,6 +1,7 @@
 import {
   isSignalLost,
   TIMINGS,
+  type Message,
   type Order,
   type OrderPosition,
   type User,
@@ -8,6 +9,7 @@ import {
 } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
+import { messagesPath, messageText } from '@/components/shared/messages/message-text';
 import { orderPath } from '@/components/shared/order/order-path';
 import { etaMinutes, orderTitle } from '@/components/shared/order/wording';
 import type { Notice } from '@/lib/notice';
@@ -22,22 +24,34 @@ export interface Reader {
   /** The server's time in milliseconds. */
   now: number;
   orderOf: (id: string) => Order | undefined;
+  messagesOf: (orderId: string) => Message[];
 }
 
 function topicOf({ kind, orderId, seq }: UserEvent): string {
   if (kind === 'job') return 'jobs';
+  if (kind === 'message') return `messages.${orderId}`;
   return orderId ?? `${kind}.${seq}`;
 }
 
 function pathOf({ kind, orderId }: UserEvent, { user }: Reader, order: Order | undefined): string {
   // An open job has no page until it is accepted, from the list on Home.
   if (kind === 'job' || kind === 'role') return '/';
+  if (kind === 'application_declined') return '/profile';
   return orderId ? orderPath(orderId, user, order) : '/wallet';
+}
+
+function messageNotice(topic: string, orderId: string, { user, orderOf, messagesOf }: Reader): Notice[] {
+  const order = orderOf(orderId);
+  const latest = messagesOf(orderId).findLast(({ byUserId }) => byUserId !== user.id);
+  const writer = order?.customerId === user.id ? order.courier : order?.customer;
+  const body = latest && (messageText(latest) || t`Photo`);
+  return [{ topic, title: writer?.name ?? t`New message`, body, path: messagesPath(orderId) }];
 }
 
 /** One notice for a topic's events: the latest news, and beneath it any money that moved. */
 function noticeFor(topic: string, events: UserEvent[], reader: Reader): Notice[] {
-  const { orderId, orderType } = events.at(-1)!;
+  const { kind, orderId, orderType } = events.at(-1)!;
+  if (kind === 'message' && orderId) return messageNotice(topic, orderId, reader);
   const order = orderId ? reader.orderOf(orderId) : undefined;
   const asCourier = reader.user.role === 'courier' && order?.customerId !== reader.user.id;
   const news = events.filter((event) => eventWords(event, order, asCourier));
@@ -49,7 +63,7 @@ function noticeFor(topic: string, events: UserEvent[], reader: Reader): Notice[]
   const moved = news.filter((event) => event !== lead).map(walletWords);
   const body = [subject, ...moved].filter(Boolean).join(' · ') || undefined;
   const firstSearch = lead.status === 'searching' && !wasReleased(order);
-  const echo = firstSearch || lead.kind === 'payment_failed';
+  const echo = firstSearch || lead.status === 'scheduled' || lead.kind === 'payment_failed';
   return [{ topic, title, body, path: pathOf(lead, reader, order), echo }];
 }
 

@@ -1,4 +1,4 @@
-import { currentStopIndex, hasEnded, isOnTheRoad, SIMULATED_MARK, type Order } from '@errand/core';
+import { currentStopIndex, hasEnded, isOnTheRoad, isPlaced, SIMULATED_MARK, type Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -42,7 +42,7 @@ function OrderMap({
   return (
     <RouteMap
       interactive
-      stops={order.stops.map(({ lat, lng, placeName }) => ({ lat, lng, label: placeName }))}
+      stops={order.stops.filter(isPlaced).map((stop) => ({ ...stop, label: stop.placeName }))}
       legs={order.legs}
       courier={isOnTheRoad(order.status) ? position : undefined}
       ridingLeg={currentStopIndex(order) - 1}

@@ -1,4 +1,4 @@
-import { currentStopIndex, etaSeconds, isCarrying, type Order, type Position } from '@errand/core';
+import { currentStopIndex, etaSeconds, isCarrying, isPlaced, type Order, type Position } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
 import { failedHandover } from '@/components/shared/order/attention';
@@ -15,7 +15,7 @@ interface Headline {
 function whileFetching(order: Order, position: Position): string {
   if (order.status === 'at_pickup') return statusLabel(order.status, order.type);
   const stop = order.stops[currentStopIndex(order)]!;
-  const minutes = etaMinutes(position.etaS - etaSeconds(order, stop));
+  const minutes = etaMinutes(position.etaS - etaSeconds(order, isPlaced(stop) ? stop : position));
   return stop.kind === 'buy' ? t`${minutes} min from the shop` : t`${minutes} min from the pick-up`;
 }
 

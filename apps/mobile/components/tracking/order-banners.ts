@@ -42,7 +42,7 @@ function payment({ status, pendingPayment, paymentError, amountDue }: Order): Or
 
 function ending({ endCause, endReason, receipt, status }: Order): OrderBanner | undefined {
   if (!endCause) return undefined;
-  const causes: Record<EndCause, string> = {
+  const causes: Partial<Record<EndCause, string>> = {
     customer: t`You cancelled this order`,
     operator: t`An operator cancelled this order`,
     no_courier: t`No courier accepted within 10 minutes`,
@@ -56,7 +56,7 @@ function ending({ endCause, endReason, receipt, status }: Order): OrderBanner | 
   const refund = returned > 0 ? t`${amount} is back in your wallet.` : unrefunded;
   return {
     mood: status === 'failed' ? 'warning' : 'neutral',
-    title: causes[endCause],
+    title: causes[endCause] ?? '',
     message: [endReason, refund].filter(Boolean).join('\n'),
   };
 }
@@ -93,7 +93,7 @@ function trouble(order: Order): OrderBanner | undefined {
     return {
       mood: 'danger',
       title: t`Your courier could not deliver`,
-      message: `${handover.reason}\n${next}`,
+      message: `${handover.failure?.reason}\n${next}`,
     };
   }
   if (order.status === 'searching' && order.events.some(({ reason }) => reason)) {

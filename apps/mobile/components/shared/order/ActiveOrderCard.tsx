@@ -1,9 +1,10 @@
-import { isOnTheRoad, type Order } from '@errand/core';
+import { isOnTheRoad, situationOf, type Order } from '@errand/core';
 import { t } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { windowWords } from '@/components/shared/when/window-words';
 import { Box } from '@/components/ui/Box';
 import { Emoji } from '@/components/ui/Emoji';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,20 +12,35 @@ import { SERVICE_LOOKS } from '@/lib/services';
 
 import { attentionLabel } from './attention';
 import { useProgress, type Progress } from './use-progress';
-import { countdown, etaMinutes, orderTitle, statusLabel } from './wording';
+import { countdown, etaMinutes, orderTitle, situationLabel } from './wording';
 
 function outlook(order: Order, { position, signalLost, leftMs }: Progress): string | undefined {
   const time = countdown(leftMs);
-  if (order.deadlineAt) return t`${time} left`;
-  if (!position) return undefined;
-  const minutes = etaMinutes(position.etaS);
-  return signalLost ? t`Signal lost` : t`Arrives in about ${minutes} min`;
+  switch (situationOf(order)) {
+    case 'scheduled':
+      return order.deliverAt && windowWords(order.deliverAt);
+    case 'searching':
+      return order.deliverAt ? windowWords(order.deliverAt) : t`${time} left`;
+    case 'unpaid':
+      return t`${time} left`;
+    case 'held':
+      return t`${time} left to choose`;
+    case 'fetching':
+    case 'on_its_way':
+    case 'returning': {
+      if (!position) return undefined;
+      const minutes = etaMinutes(position.etaS);
+      return signalLost ? t`Signal lost` : t`Arrives in about ${minutes} min`;
+    }
+    default:
+      return undefined;
+  }
 }
 
 export function ActiveOrderCard({ order }: { order: Order }): ReactElement {
   useLingui();
   const progress = useProgress(order);
-  const parts = [statusLabel(order.status, order.type), attentionLabel(order) ?? outlook(order, progress)];
+  const parts = [situationLabel(order), outlook(order, progress), attentionLabel(order)];
   return (
     <Box rows>
       <ListRow

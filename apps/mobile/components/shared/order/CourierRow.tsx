@@ -1,26 +1,23 @@
-import { formatPhone, type Order } from '@errand/core';
+import type { Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/lib/toast';
+import { call } from '@/lib/call';
+import { useFormat } from '@/lib/format';
 
 export function CourierRow({
-  courier: { name, vehicle, phone },
+  courier: { name, vehicle, phone, rating },
 }: {
   courier: NonNullable<Order['courier']>;
 }): ReactElement {
   const { t } = useLingui();
-
-  function call(number: string): void {
-    Linking.openURL(`tel:${number}`).catch(() =>
-      toast.error(t`This device cannot make calls.`, { detail: formatPhone(number) }),
-    );
-  }
+  const { decimal } = useFormat();
+  const stars = rating === undefined ? undefined : decimal(Math.round(rating * 10) / 10);
 
   return (
     <Row wrap>
@@ -29,7 +26,16 @@ export function CourierRow({
           <Text variant="strong">{[...name][0]?.toUpperCase()}</Text>
         </View>
         <Column grow gap="xxs">
-          <Text>{name}</Text>
+          <Row wrap>
+            <Text>{name}</Text>
+            {stars !== undefined && (
+              <Text
+                variant="label"
+                role="img"
+                aria-label={t`Rated ${stars} out of 5`}
+              >{`★\u00a0${stars}`}</Text>
+            )}
+          </Row>
           <Text variant="small" tone="muted">
             {/* The plate is what people look for, so it must not break beside the button. */}
             {phone === undefined ? vehicle : vehicle.replace(' · ', '\n')}

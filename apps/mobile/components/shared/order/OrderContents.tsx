@@ -1,4 +1,4 @@
-import { formatPhone, type Order, type Stop } from '@errand/core';
+import { cargoOf, formatPhone, parcelsOf, type Order, type Stop } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
@@ -11,7 +11,7 @@ import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 
 import { PhotoThumb } from './PhotoThumb';
-import { itemLabel, shortCode } from './wording';
+import { itemLabel, placeOf, shortCode } from './wording';
 
 function contactOf({ contactName, contactPhone, directions }: Stop): string {
   const contact = [contactName, contactPhone && formatPhone(contactPhone)].filter(Boolean).join(' · ');
@@ -24,6 +24,7 @@ export function OrderContents({ order }: { order: Order }): ReactElement {
   const format = useFormat();
   const { gift, package: parcel, collectAmount } = order;
   const [size, weight] = [parcel?.size, format.decimal(parcel?.weightKg ?? 0)];
+  const several = parcelsOf(order).length > 1;
 
   return (
     <Column>
@@ -37,12 +38,18 @@ export function OrderContents({ order }: { order: Order }): ReactElement {
         {order.stops.map((stop, index) => (
           <ListRow
             key={stop.id}
-            left={<StopMarker number={index + 1} />}
-            title={stop.placeName}
+            left={<StopMarker number={index + 1} state={stop.state} kind={stop.kind} />}
+            title={placeOf(stop)}
             subtitle={contactOf(stop)}
+            right={
+              several &&
+              stop.collectAmount !== undefined && (
+                <Text variant="label">{format.money(stop.collectAmount)}</Text>
+              )
+            }
           />
         ))}
-        {order.type === 'purchase' && (
+        {cargoOf(order) === 'list' && (
           <ListRow
             icon="list-outline"
             title={t`Shopping list`}

@@ -1,25 +1,37 @@
-import { cashStopKind, hasEnded, netPaid, type Order, type ReceiptLine } from '@errand/core';
+import { hasEnded, netPaid, owesCash, type Order, type PaymentLine } from '@errand/core';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 
-import { SummaryBox } from '@/components/ui/SummaryBox';
+import { SummaryBox, type SummaryLine } from '@/components/ui/SummaryBox';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 
-function lineLabel({ cause, method, amount }: ReceiptLine): string {
-  if (amount < 0) {
-    if (cause === 'receipt') return t`Unspent, back to the wallet`;
-    return cause === 'late_charge' ? t`Late payment, back to the wallet` : t`Refunded to the wallet`;
-  }
-  if (cause === 'receipt' || cause === 'amount_due')
-    return method === 'card' ? t`Difference paid by card` : t`Difference paid from the wallet`;
-  return { wallet: t`Paid from the wallet`, card: t`Paid by card`, cash: t`Paid in cash` }[method];
+function refundLabel(cause: PaymentLine['cause']): string {
+  if (cause === 'receipt') return t`Unspent, back to the wallet`;
+  if (cause === 'address') return t`A shorter ride, back to the wallet`;
+  return cause === 'late_charge' ? t`Late payment, back to the wallet` : t`Refunded to the wallet`;
 }
 
-function beforePayment({ status, paymentMethod, type, stops }: Order): string {
-  if (hasEnded(status) || paymentMethod !== 'cash') return t`Nothing has been charged.`;
-  const place = stops.find(({ kind }) => kind === cashStopKind(type))?.placeName ?? '';
-  return t`To be paid in cash to the courier at ${place}.`;
+function lineOf({ cause, method, amount }: PaymentLine): Pick<SummaryLine, 'label' | 'detail'> {
+  if (amount < 0) return { label: refundLabel(cause) };
+  const label = {
+    wallet: t`Paid from the wallet`,
+    card: t`Paid by card`,
+    transfer: t`Paid by bank transfer`,
+    cash: t`Paid in cash`,
+  }[method];
+  const reasons: Partial<Record<typeof cause, string>> = {
+    receipt: t`The difference on the shop's receipt`,
+    amount_due: t`An amount due`,
+    redirect: t`Another address`,
+    return: t`The way back`,
+  };
+  return { label, detail: reasons[cause] };
+}
+
+function beforePayment({ status, stops }: Order): string {
+  const place = hasEnded(status) ? undefined : stops.find(owesCash)?.placeName;
+  return place ? t`To be paid in cash to the courier at ${place}.` : t`Nothing has been charged.`;
 }
 
 /** What was paid for an order, and what came back. */
@@ -35,7 +47,7 @@ export function Receipt({ order }: { order: Order }): ReactElement {
   }
 
   const lines = receipt.map((line) => ({
-    label: lineLabel(line),
+    ...lineOf(line),
     value: `${line.amount < 0 ? '−' : ''}${money(Math.abs(line.amount))}`,
   }));
   const sum = lines.length > 1 ? { label: t`Paid in all`, value: money(netPaid(order)) } : undefined;

@@ -1,4 +1,4 @@
-import type { Order, OrderStatus } from '@errand/core';
+import { situationOf, type Order, type Situation } from '@errand/core';
 import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 
@@ -7,24 +7,33 @@ import { Row } from '@/components/ui/Stack';
 import type { Mood } from '@/styles/tones';
 
 import { attentionLabel } from './attention';
-import { statusLabel } from './wording';
+import { situationLabel } from './wording';
 
-const MOODS: Partial<Record<OrderStatus, Mood>> = {
-  draft: 'warning',
+const MOODS: Record<Situation, Mood> = {
+  unpaid: 'warning',
+  paying: 'warning',
+  awaiting_address: 'info',
+  scheduled: 'info',
+  searching: 'info',
+  fetching: 'info',
+  price_asked: 'warning',
+  on_its_way: 'info',
+  held: 'danger',
+  with_operator: 'warning',
+  returning: 'warning',
+  silent: 'warning',
   delivered: 'success',
+  returned: 'danger',
+  no_courier: 'danger',
   cancelled: 'neutral',
-  failed: 'danger',
 };
 
 export function StatusBadge({ order }: { order: Order }): ReactElement {
   useLingui();
   const attention = attentionLabel(order);
-  const checkingDraft = order.status === 'draft' && attention !== undefined;
   return (
     <Row wrap gap="xs">
-      {!checkingDraft && (
-        <Badge label={statusLabel(order.status, order.type)} mood={MOODS[order.status] ?? 'info'} />
-      )}
+      <Badge label={situationLabel(order)} mood={MOODS[situationOf(order)]} />
       {attention !== undefined && <Badge label={attention} mood="warning" icon="alert-circle" />}
     </Row>
   );

@@ -1,6 +1,7 @@
 import type { Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Box } from '@/components/ui/Box';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -21,16 +22,30 @@ const MARKS: Record<TimelineRow['state'], { name: IconName; tone: Tone }> = {
 
 export function Timeline({ order }: { order: Order }): ReactElement {
   const { t } = useLingui();
+  const { date } = useFormat();
+  const rows = timelineRows(order);
+  const days = rows.map(({ at }) => at && date(at));
+  const spansDays = new Set(days.filter(Boolean)).size > 1;
   return (
     <Box role="list" aria-label={t`Timeline`}>
-      {timelineRows(order).map((row) => (
-        <Step key={row.key} row={row} />
+      {rows.map((row, index) => (
+        <Step
+          key={row.key}
+          row={row}
+          day={spansDays && days[index] !== days[index - 1] ? days[index] : undefined}
+        />
       ))}
     </Box>
   );
 }
 
-function Step({ row: { label, state, at, detail, photo } }: { row: TimelineRow }): ReactElement {
+function Step({
+  row: { label, state, at, detail, photo },
+  day,
+}: {
+  row: TimelineRow;
+  day?: string;
+}): ReactElement {
   const { t } = useLingui();
   const { time } = useFormat();
   return (
@@ -48,10 +63,12 @@ function Step({ row: { label, state, at, detail, photo } }: { row: TimelineRow }
       </Column>
       {photo !== undefined && <PhotoThumb source={photo} label={t`Photo: ${label}`} />}
       {at !== undefined && (
-        <Text variant="small" tone="muted">
-          {time(at)}
+        <Text variant="small" tone="muted" style={styles.time}>
+          {day ? `${day}\n${time(at)}` : time(at)}
         </Text>
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ time: { textAlign: 'right' } });

@@ -1,4 +1,4 @@
-import { isCarrying, isFetching, type Order, type Problem } from '@errand/core';
+import { isFetching, isHeld, isOnTheRoad, type Order, type Stop } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
 /** The higher price that the customer can still approve. */
@@ -6,16 +6,17 @@ export function openPriceRequest({ status, priceRequest }: Order): Order['priceR
   return isFetching(status) && priceRequest?.status !== 'approved' ? priceRequest : undefined;
 }
 
-export function failedHandover({ status, problems }: Order): Problem | undefined {
-  return isCarrying(status)
-    ? problems.find(({ kind, resolvedAt }) => kind === 'cant_deliver' && !resolvedAt)
-    : undefined;
+/** The failed hand-over that waits for a choice. The customer's comes before an operator's. */
+export function heldStop({ status, stops }: Order): Stop | undefined {
+  const held = isOnTheRoad(status) ? stops.filter(isHeld) : [];
+  return held.find(({ failure }) => !failure?.choice) ?? held[0];
 }
 
-/** What matters more than the order's status, if anything does. */
-export function attentionLabel(order: Order): string | undefined {
-  if (order.pendingPayment) return t`Checking payment`;
-  if (openPriceRequest(order)?.status === 'pending') return t`Price needs approval`;
-  if (failedHandover(order)) return t`Can't deliver`;
-  return order.amountDue > 0 ? t`Amount due` : undefined;
+/** What an order asks of its reader besides its situation, if anything. */
+export function attentionLabel({ amountDue, pendingPayment, unread }: Order): string | undefined {
+  if (amountDue > 0) return pendingPayment ? t`Checking payment` : t`Amount due`;
+  return unread ? t`New message` : undefined;
 }
+
+// TRANSITION: goes once the courier's screens have stopped using it.
+export const failedHandover = heldStop;

@@ -1,7 +1,20 @@
-import { COURIER_STATUSES, hasEnded, nextCourierStep, type Order, type StatusEvent } from '@errand/core';
+import {
+  hasEnded,
+  isLoading,
+  isOpen,
+  isUnloading,
+  owesCash,
+  type Order,
+  type OrderStatus,
+  type StatusEvent,
+  type Stop,
+} from '@errand/core';
 import { t } from '@lingui/core/macro';
 
-import { statusLabel } from './wording';
+import { formatsFor } from '@/lib/format';
+import { currentLang } from '@/lib/i18n';
+
+import { situationLabel, statusLabel, whoAndWhere } from './wording';
 
 export interface TimelineRow {
   key: string;
@@ -12,48 +25,97 @@ export interface TimelineRow {
   photo?: string;
 }
 
-function rowsOf({ id, status, at, reason, photo }: StatusEvent, order: Order): TimelineRow[] {
-  const setback = status === 'cancelled' || status === 'failed';
+/** These are told by the stops, each with its own place and proof. */
+const TOLD_BY_STOPS: OrderStatus[] = ['picked_up', 'delivered'];
+
+function eventRows({ id, status, at, reason }: StatusEvent, order: Order): TimelineRow[] {
+  if (TOLD_BY_STOPS.includes(status)) return [];
   const label = status === 'draft' ? t`Order created` : statusLabel(status, order.type);
-  const row: TimelineRow = { key: id, label, at, photo, state: setback ? 'setback' : 'done' };
+  const row: TimelineRow = hasEnded(status)
+    ? { key: id, label: situationLabel(order), at, state: 'setback' }
+    : { key: id, label, at, state: 'done' };
   if (reason === undefined) return [row];
+  const release =
+    reason === 'reassigned'
+      ? { label: t`The job was taken from the courier` }
+      : { label: t`Courier released the job`, detail: reason };
+  return [{ key: `${id}.release`, ...release, at, state: 'setback' }, row];
+}
+
+function doneLabel(order: Order, stop: Stop): string {
+  if (stop.kind === 'return') return t`Brought back`;
+  if (stop.tasks.includes('meet')) return t`Met the courier`;
+  if (isLoading(stop)) return statusLabel('picked_up', order.type);
+  return stop.tasks.includes('hand_over') ? t`Delivered` : t`Cash collected`;
+}
+
+function failureRow(stop: Stop, { at, reason, choice }: NonNullable<Stop['failure']>): TimelineRow {
+  const next =
+    choice &&
+    {
+      retry: t`Next: a second try`,
+      redirect: t`Next: another address`,
+      return: stop.tasks.includes('hand_over') ? t`Next: the way back` : undefined,
+      operator: t`Next: an operator decides`,
+      appeared: undefined,
+    }[choice];
+  const detail = [whoAndWhere(stop), reason, next].filter(Boolean).join('\n');
+  return { key: `${stop.id}.failed`, label: t`Could not hand over`, at, detail, state: 'setback' };
+}
+
+function stopRows(order: Order, stop: Stop): TimelineRow[] {
+  const { id, cashTakenAt, failure, doneAt, collectedAmount, photo } = stop;
+  const rows: TimelineRow[] = failure ? [failureRow(stop, failure)] : [];
+  if (cashTakenAt)
+    rows.push({ key: `${id}.cash`, label: t`Cash paid to the courier`, at: cashTakenAt, state: 'done' });
+  if (stop.state !== 'done' || !(isLoading(stop) || isUnloading(stop))) return rows;
+  const amount = formatsFor(currentLang()).money(collectedAmount ?? 0);
+  const detail = [whoAndWhere(stop), collectedAmount !== undefined && t`${amount} collected`].filter(Boolean);
   return [
-    { key: `${id}.release`, label: t`Courier released the job`, detail: reason, at, state: 'setback' },
-    row,
+    ...rows,
+    { key: id, label: doneLabel(order, stop), at: doneAt, detail: detail.join('\n'), photo, state: 'done' },
   ];
 }
 
 function rowsAhead(order: Order): TimelineRow[] {
-  const reached = COURIER_STATUSES.findIndex((status) => status === order.status);
-  return COURIER_STATUSES.flatMap((status, index) => {
-    const rows: TimelineRow[] = [];
-    if (index > reached) rows.push({ key: status, label: statusLabel(status, order.type), state: 'ahead' });
-    if (index >= reached && nextCourierStep({ ...order, status }) === 'cash')
-      rows.push({ key: 'cash', label: t`Cash due to the courier`, state: 'ahead' });
-    return rows;
-  });
+  const { status, stops, type } = order;
+  // A cancelled order may still have its way back.
+  const open = stops.filter((stop) => isOpen(stop) && (!hasEnded(status) || stop.kind === 'return'));
+  const firstLoading = stops.find(isLoading);
+  const firstDoor = stops.find(isUnloading);
+  const rows: Omit<TimelineRow, 'state'>[] = [];
+  const expect = (next: OrderStatus): void => void rows.push({ key: next, label: statusLabel(next, type) });
+
+  if (!hasEnded(status) && !order.courierId) expect('accepted');
+  for (const stop of open) {
+    if (stop === firstLoading && stop.state === 'waiting') expect('at_pickup');
+    if (stop === firstDoor && status !== 'delivering') expect('delivering');
+    if (owesCash(stop)) rows.push({ key: `${stop.id}.cash`, label: t`Cash due to the courier` });
+    if (isLoading(stop) || isUnloading(stop))
+      rows.push({ key: stop.id, label: doneLabel(order, stop), detail: whoAndWhere(stop) });
+  }
+  return rows.map((row) => ({ ...row, state: 'ahead' }));
 }
 
 /** What has happened, in order, and then the steps still to come. */
 export function timelineRows(order: Order): TimelineRow[] {
-  const { events, status, cashTakenAt } = order;
-  const wasPaid = events.some((event) => event.status === 'searching');
-  const rows = events
-    .filter((event) => event.status !== 'draft' || !wasPaid)
-    .flatMap((event) => rowsOf(event, order));
-  if (wasPaid && rows.length > 1) rows[0]!.label = t`Order placed`;
-  const latest = rows.at(-1);
-  if (latest && !hasEnded(status)) latest.state = 'current';
+  const wasPaid = order.events.some(({ status }) => status === 'searching' || status === 'scheduled');
+  const events = order.events.filter(({ status }) => status !== 'draft' || !wasPaid);
+  const rowsOf = (...statuses: OrderStatus[]): TimelineRow[] =>
+    events.filter(({ status }) => statuses.includes(status)).flatMap((event) => eventRows(event, order));
+  const rowsAt = (stops: Stop[]): TimelineRow[] => stops.flatMap((stop) => stopRows(order, stop));
 
-  if (cashTakenAt) {
-    const later = rows.findIndex(({ at = '' }) => at > cashTakenAt);
-    const cash: TimelineRow = {
-      key: 'cash',
-      label: t`Cash paid to the courier`,
-      at: cashTakenAt,
-      state: 'done',
-    };
-    rows.splice(later < 0 ? rows.length : later, 0, cash);
-  }
-  return hasEnded(status) ? rows : [...rows, ...rowsAhead(order)];
+  // Laid out in the order of a ride, which settles steps taken at the same moment.
+  const past = [
+    ...rowsOf('draft', 'scheduled', 'searching', 'accepted', 'at_pickup'),
+    ...rowsAt(order.stops.filter((stop) => !isUnloading(stop))),
+    ...rowsOf('delivering'),
+    ...rowsAt(order.stops.filter(isUnloading)),
+    ...rowsOf('cancelled', 'failed'),
+  ].sort((a, b) => Date.parse(a.at ?? order.updatedAt) - Date.parse(b.at ?? order.updatedAt));
+
+  if (wasPaid && past.length > 1) past[0]!.label = t`Order placed`;
+  const latest = past.at(-1);
+  if (latest?.state === 'done' && !hasEnded(order.status)) latest.state = 'current';
+  return [...past, ...rowsAhead(order)];
 }

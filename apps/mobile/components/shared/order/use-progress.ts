@@ -2,11 +2,13 @@ import { isOnTheRoad, isSignalLost, type Order, type Position } from '@errand/co
 
 import { useCourierPosition, useServerNow } from '@/stores/live';
 
+import { heldStop } from './attention';
+
 export interface Progress {
   position?: Position;
   ageS: number;
   signalLost: boolean;
-  /** Until a draft is cancelled, or the search for a courier ends. */
+  /** Until a draft is cancelled, a search starts or ends, or a failed hand-over's choice is made for the customer. */
   leftMs: number;
 }
 
@@ -17,6 +19,7 @@ export function useProgress(order: Order): Progress {
   const position = isOnTheRoad(order.status) ? known : undefined;
   // The age goes on counting between replies, and while there are none.
   const ageS = position ? Math.max(position.ageS, Math.floor((now - Date.parse(position.at)) / 1000)) : 0;
-  const leftMs = order.deadlineAt ? Date.parse(order.deadlineAt) - now : 0;
+  const deadline = heldStop(order)?.failure?.decideBy ?? order.deadlineAt;
+  const leftMs = deadline ? Date.parse(deadline) - now : 0;
   return { position, ageS, signalLost: isSignalLost(ageS), leftMs };
 }

@@ -1,20 +1,54 @@
-import { nameIn, type OrderRequest, type OrderStatus, type OrderType } from '@errand/core';
+import {
+  nameIn,
+  orderCode,
+  parcelsOf,
+  situationOf,
+  type Order,
+  type OrderStatus,
+  type OrderType,
+  type Stop,
+} from '@errand/core';
 import { t } from '@lingui/core/macro';
 
 import { currentLang } from '@/lib/i18n';
 import { SERVICE_LOOKS } from '@/lib/services';
 
-/** Ids start with their time, so it is the end that tells two apart. */
 export function shortCode(id: string): string {
-  return `#${id.slice(-6).toUpperCase()}`;
+  return `#${orderCode(id)}`;
 }
 
-export function orderTitle({ type, stops }: Pick<OrderRequest, 'type' | 'stops'>): string {
-  const dropoff = stops.at(-1);
-  const receiver = dropoff?.contactName || dropoff?.placeName || '';
-  const shop = stops.find((stop) => stop.kind === 'buy');
-  const store = shop?.contactName || shop?.placeName || '';
-  return SERVICE_LOOKS[type].orderTitle({ receiver, store });
+/** An order, or a request for one. */
+interface Titled {
+  type: OrderType;
+  stops: (Pick<Stop, 'kind' | 'contactName' | 'placeName' | 'parcelId'> & { id?: string })[];
+  gift?: { to?: string };
+}
+
+function andMore(first: string, count: number): string {
+  return count > 1 ? `${first} +${count - 1}` : first;
+}
+
+export function orderTitle({ type, stops, gift }: Titled): string {
+  const doors = stops.filter(({ kind, id, parcelId }) => kind === 'dropoff' && parcelId === id);
+  const shops = stops.filter(({ kind }) => kind === 'buy');
+  const receiver = doors[0]?.contactName || gift?.to || doors[0]?.placeName;
+  if (!receiver) return SERVICE_LOOKS[type].name();
+  return SERVICE_LOOKS[type].orderTitle({
+    receiver: andMore(receiver, doors.length),
+    store: andMore(shops[0]?.contactName || shops[0]?.placeName || '', shops.length),
+  });
+}
+
+/** A stop's address, or why there is none to show. */
+export function placeOf({ placeName }: Pick<Stop, 'placeName'>): string {
+  return placeName ?? t`The address that the receiver chooses`;
+}
+
+/** Who is at a stop and where, on one line. */
+export function whoAndWhere(stop: Stop): string {
+  const { contactName } = stop;
+  const place = placeOf(stop);
+  return contactName && !place.startsWith(contactName) ? `${contactName} · ${place}` : place;
 }
 
 export function itemLabel(item: { name: string; nameEn?: string; qty: number }): string {
@@ -25,6 +59,7 @@ export function itemLabel(item: { name: string; nameEn?: string; qty: number }):
 export function statusLabel(status: OrderStatus, type?: OrderType): string {
   return {
     draft: t`Not paid yet`,
+    scheduled: t`Scheduled`,
     searching: t`Finding a courier`,
     accepted: t`Courier accepted`,
     at_pickup: type ? SERVICE_LOOKS[type].atFirstStop() : t`At the pick-up`,
@@ -34,6 +69,34 @@ export function statusLabel(status: OrderStatus, type?: OrderType): string {
     cancelled: t`Cancelled`,
     failed: t`Failed`,
   }[status];
+}
+
+/** Where an order stands, in the few words of a badge. Every party reads the same. */
+export function situationLabel(order: Order): string {
+  switch (situationOf(order)) {
+    case 'paying':
+      return t`Checking payment`;
+    case 'awaiting_address':
+      return t`Waiting for an address`;
+    case 'price_asked':
+      return t`Price needs approval`;
+    case 'held':
+      return t`Can't deliver`;
+    case 'with_operator':
+      return t`With an operator`;
+    case 'returning':
+      return t`On the way back`;
+    case 'silent':
+      return t`Courier out of contact`;
+    case 'returned':
+      return t`Not delivered`;
+    case 'no_courier':
+      return t`No courier found`;
+    case 'delivered':
+      return parcelsOf(order).every(({ state }) => state === 'done') ? t`Delivered` : t`Partly delivered`;
+    default:
+      return statusLabel(order.status, order.type);
+  }
 }
 
 /** Closer than this, a number of minutes would only be wrong. */
