@@ -34,6 +34,7 @@ import { serveWebApp } from './http/webApp';
 import { receiverRoutes } from './links/receiverRoutes';
 import { senderRoutes } from './links/senderRoutes';
 import { messageRoutes } from './messages/routes';
+import { noticeTimer } from './notices/timer';
 import { placingRoutes } from './ordering/placingRoutes';
 import { orderRoutes } from './ordering/routes';
 import { paymentRoutes } from './paying/routes';
@@ -62,7 +63,7 @@ const ROUTES: Record<string, Routes[]> = {
   ],
 };
 
-const TIMERS = [orderTimer, chargeTimer, pruneTimer];
+const TIMERS = [orderTimer, chargeTimer, noticeTimer, pruneTimer];
 
 export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   rateLimits: boolean;
@@ -95,6 +96,8 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
     ...parts,
     secret: await firstValueOf(parts.db, 'secret', randomToken()),
     closing: closing.signal,
+    origin: () =>
+      services.publicUrl ?? (server.server.listening ? server.listeningOrigin : 'http://localhost'),
     runDueTimers: () => timers.runDue(),
     reportError: (error, doing) => server.log.error(loggable(error), `${doing} failed`),
   };

@@ -30,5 +30,7 @@ export interface Services extends Parts {
   closing: AbortSignal;
   /** Runs every timer that is due, and resolves once none is left running. */
   runDueTimers(): Promise<void>;
+  /** The start of a link that is made outside any request. */
+  origin(): string;
   reportError(error: unknown, doing: string): void;
 }

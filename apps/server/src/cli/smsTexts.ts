@@ -5,15 +5,19 @@ import { BLANK, MESSAGE_TEXTS } from '../ports/messageTexts';
 import type { MessageKind, SmsTexts } from '../ports/messageTexts';
 import { failWith } from './failure';
 
-/** Without these a message is of no use. */
-const NEEDED = ['{code}', '{link}'];
+/** Without it a message is of no use. A customer can open the app, so her links may be left out. */
+const NEEDED: Partial<Record<MessageKind, string>> = {
+  code: '{code}',
+  shop_new: '{link}',
+  receiver_link: '{link}',
+};
 
 function textSchema(kind: MessageKind): z.ZodType<string> {
   const known: string[] = MESSAGE_TEXTS[kind].en[1].match(BLANK) ?? [];
-  const needed = known.filter((blank) => NEEDED.includes(blank));
+  const needed = NEEDED[kind] ?? '';
   return z
     .string()
-    .refine((text) => needed.every((blank) => text.includes(blank)), `must hold ${needed.join(' and ')}`)
+    .refine((text) => text.includes(needed), `must hold ${needed}`)
     .refine(
       (text) => (text.match(BLANK) ?? []).every((blank) => known.includes(blank)),
       `may hold only ${known.join(', ')}`,

@@ -29,6 +29,7 @@ const ROWS_PER_INSERT: Record<keyof Tables, number> = {
   savedCards: BATCH,
   eventCursors: BATCH,
   events: BATCH,
+  notices: BATCH,
   idempotencyKeys: BATCH,
   photos: 20,
   orderPhotos: BATCH,

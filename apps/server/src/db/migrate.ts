@@ -5,6 +5,7 @@ import { firstSchema } from './migrations/001-first-schema';
 import { addressDirections } from './migrations/002-address-directions';
 import { stopsLedgerTimers } from './migrations/003-stops-ledger-timers';
 import { dropStockRevision } from './migrations/004-drop-stock-revision';
+import { notices } from './migrations/005-notices';
 import type { Tables } from './tables';
 
 export async function migrate(
@@ -17,6 +18,7 @@ export async function migrate(
     '002-address-directions': addressDirections,
     '003-stops-ledger-timers': stopsLedgerTimers,
     '004-drop-stock-revision': dropStockRevision,
+    '005-notices': notices,
   };
   const migrator = new Migrator({
     db: sql,

@@ -188,7 +188,17 @@ export interface Tables {
     createdAt: Millis;
   };
   savedCards: { id: string; userId: string; token: string; brand: CardBrand; last4: string };
-  eventCursors: { userId: string; seq: number };
+  /** `seq` is a user's newest event. `polledAt` and `seenSeq` are of a customer's last noted poll, or else 0. */
+  eventCursors: { userId: string; seq: number; polledAt?: Millis; seenSeq?: number };
+  /** The latest SMS or mail on each subject of an order, and how many there have been. */
+  notices: {
+    orderId: string;
+    subject: string;
+    toCustomer: Flag;
+    count: number;
+    textHash: string;
+    sent: Flag;
+  };
   events: { userId: string; seq: number; at: Millis; detail: Json };
   idempotencyKeys: { key: string; bodyHash: string; result: Json; createdAt: Millis };
   photos: {

@@ -2,14 +2,13 @@ import type { EventsQuery, EventsReply, UserEvent } from '@errand/core';
 import { sql } from 'kysely';
 import { prepared } from '../db/prepared';
 import { isoTime } from '../db/values';
+import type { Caller } from '../http/api';
 import { positionsForCustomer } from '../orders/positions';
+import { notePoll, presenceOf } from '../people/presence';
 import type { Services } from '../services';
 
 const EVENTS_PER_REPLY = 100;
 
-const selectCursor = prepared((db, { userId }: { userId: string }) =>
-  db.selectFrom('eventCursors').select('seq').where('userId', '=', userId),
-);
 const selectEvents = prepared((db, { userId, since }: { userId: string; since: number }) =>
   db
     .selectFrom('events')
@@ -20,11 +19,17 @@ const selectEvents = prepared((db, { userId, since }: { userId: string; since: n
     .limit(sql.lit(EVENTS_PER_REPLY)),
 );
 
-async function readNews(services: Services, userId: string, since: number): Promise<EventsReply> {
+async function readNews(
+  services: Services,
+  userId: string,
+  since: number,
+  noteIt: boolean,
+): Promise<EventsReply> {
   const { db, clock } = services;
-  const [newest] = await selectCursor(db.read, { userId });
-  const newestSeq = newest?.seq ?? 0;
-  const rows = newestSeq > since ? await selectEvents(db.read, { userId, since }) : [];
+  const presence = await presenceOf(db.read, userId);
+  const rows = presence.seq > since ? await selectEvents(db.read, { userId, since }) : [];
+  const cursor = rows.at(-1)?.seq ?? presence.seq;
+  if (noteIt) await notePoll(services, userId, presence, cursor);
   const now = clock.now();
   const positions = await positionsForCustomer(services, userId);
   return {
@@ -33,7 +38,7 @@ async function readNews(services: Services, userId: string, since: number): Prom
       seq,
       at: isoTime(at),
     })),
-    cursor: rows.at(-1)?.seq ?? newestSeq,
+    cursor,
     positions,
     mark: positions.reduce((sum, position) => sum + Date.parse(position.at), 0),
     now: isoTime(now),
@@ -43,7 +48,7 @@ async function readNews(services: Services, userId: string, since: number): Prom
 /** Answers as soon as there is an event or a new position, and otherwise when the wait is over. */
 export async function pollEvents(
   services: Services,
-  userId: string,
+  caller: Caller,
   query: EventsQuery,
 ): Promise<EventsReply> {
   let waitIsOver = query.wait === 0;
@@ -52,14 +57,15 @@ export async function pollEvents(
     waitIsOver = true;
     rouse();
   }, query.wait * 1000);
-  const stopListening = services.db.signals.listen(userId, () => rouse());
+  const stopListening = services.db.signals.listen(caller.id, () => rouse());
 
   try {
     let knownMark = query.mark;
-    for (;;) {
+    // Only customers are sent notices outside the app. A held poll may outlast its phone, so only its start is noted.
+    for (let noteIt = caller.role === 'customer'; ; noteIt = false) {
       // Armed before reading, so that a commit during the read is not missed.
       const roused = new Promise<void>((resolve) => (rouse = resolve));
-      const news = await readNews(services, userId, query.since);
+      const news = await readNews(services, caller.id, query.since, noteIt);
       knownMark ??= news.mark;
       if (news.cursor !== query.since || news.mark !== knownMark || waitIsOver || services.closing.aborted)
         return news;

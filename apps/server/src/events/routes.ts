@@ -28,12 +28,12 @@ export function eventRoutes(api: Api, services: Services): void {
       },
     },
     async ({ caller, query }) => {
-      if (query.wait === 0) return pollEvents(services, caller.id, query);
+      if (query.wait === 0) return pollEvents(services, caller, query);
       if (held >= HELD_POLLS.perProcess || (heldByUser.get(caller.id) ?? 0) >= HELD_POLLS.perUser) {
         throw new Refusal('rate_limited');
       }
       count(caller.id, 1);
-      return pollEvents(services, caller.id, query).finally(() => count(caller.id, -1));
+      return pollEvents(services, caller, query).finally(() => count(caller.id, -1));
     },
   );
 }

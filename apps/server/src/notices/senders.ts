@@ -15,12 +15,12 @@ export function smsSender(endpoint: Endpoint): Sender {
   };
 }
 
-export function mailSender(smtpUrl: string, from: string): Sender {
+export function mailSender(smtpUrl: string, from: string, timeoutMs = SEND_TIMEOUT_MS): Sender {
   // Given a URL, nodemailer reads every other option from its query.
   const url = new URL(smtpUrl);
   if (!isLoopback(url)) url.searchParams.set('requireTLS', 'true');
   for (const wait of ['dnsTimeout', 'connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    url.searchParams.set(wait, String(SEND_TIMEOUT_MS));
+    url.searchParams.set(wait, String(timeoutMs));
   }
   const transport = createTransport(url.href);
 
