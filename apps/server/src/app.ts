@@ -31,8 +31,11 @@ import { logRequests } from './http/requestLog';
 import { statusRoutes } from './status/routes';
 import { takeRequestsInTurns } from './http/turns';
 import { serveWebApp } from './http/webApp';
+import { receiverPlaceRoutes } from './links/placeRoutes';
+import { serveReceiverPage } from './links/previewPage';
 import { receiverRoutes } from './links/receiverRoutes';
 import { senderRoutes } from './links/senderRoutes';
+import { shopLinkRoutes, shopRoutes } from './links/shopRoutes';
 import { messageRoutes } from './messages/routes';
 import { noticeTimer } from './notices/timer';
 import { placingRoutes } from './ordering/placingRoutes';
@@ -48,7 +51,8 @@ import { pruneTimer } from './upkeep/prune';
 
 /** Grouped by who they are for. Each route still states its own access rule. */
 const ROUTES: Record<string, Routes[]> = {
-  anyone: [statusRoutes, accountRoutes, catalogueRoutes, cityRoutes, receiverRoutes],
+  anyone: [statusRoutes, accountRoutes, catalogueRoutes, cityRoutes],
+  linkHolders: [receiverRoutes, receiverPlaceRoutes, shopRoutes],
   everyParty: [eventRoutes, photoRoutes, orderRoutes, troubleRoutes, messageRoutes],
   customers: [addressRoutes, placingRoutes, paymentRoutes, senderRoutes],
   couriers: [jobRoutes, courierRoutes],
@@ -56,6 +60,7 @@ const ROUTES: Record<string, Routes[]> = {
     operatorAccountRoutes,
     areaRoutes,
     supplierRoutes,
+    shopLinkRoutes,
     operatorProductRoutes,
     operatorOrderRoutes,
     moneyRoutes,
@@ -138,7 +143,11 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
   );
 
   const { webDir } = options;
-  if (webDir) await server.register((scope) => serveWebApp(scope, webDir, isHttps(services)));
+  if (webDir)
+    await server.register(async (scope) => {
+      await serveWebApp(scope, webDir, isHttps(services));
+      serveReceiverPage(scope, services, webDir);
+    });
   else server.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
   return { server, services };
 }

@@ -30,5 +30,8 @@ export * from './schemas/orders';
 export * from './schemas/payments';
 export * from './schemas/receiver';
 export * from './schemas/settings';
+export * from './schemas/shop';
+export * from './wording/cityTimes';
 export * from './wording/inputFaults';
+export * from './wording/receiverWords';
 export * from './wording/refusals';

@@ -1,6 +1,8 @@
-import type { Transaction } from '../db/database';
+import type { Supplier } from '@errand/core';
+import type { Reader, Transaction } from '../db/database';
 import { found } from '../http/refusal';
 import { randomToken } from '../secrets';
+import { presentSupplier } from './suppliers';
 
 export function shopLinkPath(token: string): string {
   return `/shop/${token}`;
@@ -30,4 +32,13 @@ export async function replaceShopLink(transaction: Transaction, supplierId: stri
     .where('id', '=', supplierId)
     .execute();
   return shopLinkToken(transaction, supplierId);
+}
+
+export async function shopOfLink(reader: Reader, token: string): Promise<Supplier> {
+  const row = await reader
+    .selectFrom('suppliers')
+    .selectAll()
+    .where('linkToken', '=', token)
+    .executeTakeFirst();
+  return presentSupplier(found(row));
 }

@@ -25,3 +25,12 @@ export async function moveStock({ sql }: Transaction, moves: StockMove[]): Promi
     if (!changed) throw new Refusal('out_of_stock', { productId: move.productId });
   }
 }
+
+/** Leaves none for sale. What other orders have reserved stays theirs until the shop answers for each. */
+export async function sellOut({ sql }: Transaction, productId: string): Promise<void> {
+  await sql
+    .updateTable('products')
+    .set((eb) => ({ stock: eb.ref('reserved') }))
+    .where('id', '=', productId)
+    .execute();
+}

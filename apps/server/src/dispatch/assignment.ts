@@ -4,7 +4,7 @@ import { isoTime } from '../db/values';
 import type { Caller } from '../http/api';
 import { Refusal, found } from '../http/refusal';
 import { endOrder } from '../orders/ending';
-import { closeLinks, openDoorLink } from '../orders/links';
+import { closeLinks, isCouriersLink, openDoorLink } from '../orders/links';
 import { moveOrder, requireMove } from '../orders/moves';
 import type { Move } from '../orders/moves';
 import { hasWorkedOn, partyOf, requireParty } from '../orders/parties';
@@ -40,7 +40,7 @@ async function leaveJob(change: Change, order: OrderRecord, move: Move): Promise
   const courierId = found(order.courierId);
   const releases = order.formerCouriers.push({ id: courierId, leftAt: isoTime(change.now) });
   await change.sql.insertInto('formerJobs').values({ courierId, orderId: order.id }).execute();
-  closeLinks(order, ({ door }) => door === true);
+  closeLinks(order, isCouriersLink);
   for (const stop of order.stops) if (stop.state === 'arrived') stop.state = 'waiting';
 
   if (releases < LIMITS.releases) await moveOrder(change, order, 'searching', move);

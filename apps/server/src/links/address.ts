@@ -25,7 +25,7 @@ export interface Way {
   trip: Trip;
 }
 
-function requireAwaited({ order, link }: Linked, now: number): void {
+export function requireAwaited({ order, link }: Linked, now: number): void {
   if (link.door || !order.addressBy || hasPassed(order.addressBy, now)) {
     const given = order.gift?.askAddress && order.stops.every(isPlaced);
     throw given ? new Refusal('already_done') : new Refusal('wrong_status', { status: order.status });

@@ -5,7 +5,7 @@ import { courierAccount, moving } from '../ledger/postings';
 import { changeDue, paidFor, refund, squareUp } from './charging';
 import type { Signature } from './charging';
 import { shareOut } from './earnings';
-import { closeLinks } from './links';
+import { closeLinks, isCouriersLink } from './links';
 import { postForOrder, purseOf } from './money';
 import { moveOrder, requireMove, tellShops } from './moves';
 import type { Move } from './moves';
@@ -80,7 +80,7 @@ export async function endOrder(change: Change, order: OrderRecord, ending: Endin
   order.endCause = cause;
   order.endReason = reason || undefined;
   closeHandOverReports(change, order);
-  closeLinks(order, ({ door }) => door === true);
+  closeLinks(order, isCouriersLink);
   await moveOrder(change, order, status, move);
   await holdStock(change, order, 'none', (item) => !sold.includes(item));
   if (shopsKnow) tellShops(change, order, 'shop_cancelled');

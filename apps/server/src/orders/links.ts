@@ -23,6 +23,10 @@ export function receiverLinkOf(
   return liveLinks(order, now).find((link) => !link.door && link.parcelId === parcelId);
 }
 
+export function isCouriersLink({ door, printed }: LinkRecord): boolean {
+  return door === true && !printed;
+}
+
 export function firstParcelId({ stops }: OrderRecord): string {
   return found(stops.find(({ parcelId }) => parcelId)?.parcelId);
 }
@@ -34,7 +38,7 @@ export function linkPath(token: string): string {
 async function addLink(
   change: Change,
   order: OrderRecord,
-  link: Pick<LinkRecord, 'parcelId' | 'door'>,
+  link: Pick<LinkRecord, 'parcelId' | 'door' | 'printed'>,
 ): Promise<void> {
   const token = randomToken();
   order.links = [...liveLinks(order, change.now), { ...link, token, createdAt: isoTime(change.now) }];
@@ -44,9 +48,17 @@ async function addLink(
 /** A gift's courier gets a link of their own to show, unless the sender has revoked hers. */
 export async function openDoorLink(change: Change, order: OrderRecord): Promise<void> {
   const wanted = order.gift && isOnTheRoad(order.status) && order.links.length > 0;
-  if (wanted && !order.links.some(({ door }) => door)) {
+  if (wanted && !order.links.some(isCouriersLink)) {
     await addLink(change, order, { parcelId: firstParcelId(order), door: true });
   }
+}
+
+/** The token for a printed card's QR, unless the sender has revoked her link. */
+export async function openPrintedLink(change: Change, order: OrderRecord): Promise<string | undefined> {
+  if (order.links.length > 0 && !order.links.some(({ printed }) => printed)) {
+    await addLink(change, order, { parcelId: firstParcelId(order), door: true, printed: true });
+  }
+  return order.links.find(({ printed }) => printed)?.token;
 }
 
 export async function openLink(change: Change, order: OrderRecord, parcelId: string): Promise<void> {

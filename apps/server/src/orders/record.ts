@@ -34,7 +34,7 @@ export type StopRecord = z.output<typeof stopRecordSchema>;
 
 const itemRecordSchema = orderItemSchema
   .omit({ orderId: true })
-  .extend({ hold: z.enum(['none', 'reserved', 'taken']) });
+  .extend({ hold: z.enum(['none', 'reserved', 'taken']), soldOut: z.literal(true).optional() });
 export type ItemRecord = z.output<typeof itemRecordSchema>;
 export type StockHold = ItemRecord['hold'];
 
@@ -46,6 +46,8 @@ const linkRecordSchema = z.object({
   parcelId: idField,
   /** The code that the courier shows at the door. */
   door: z.literal(true).optional(),
+  /** With `door`: the code on the printed card, which stays with the gift whoever carries it. */
+  printed: z.literal(true).optional(),
   createdAt: timeField,
 });
 export type LinkRecord = z.output<typeof linkRecordSchema>;

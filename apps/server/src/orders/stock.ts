@@ -14,7 +14,8 @@ export async function holdStock(
     if (!productId || held === hold) return [];
     const step = (kind: StockHold): number => qty * (Number(hold === kind) - Number(held === kind));
     item.hold = hold;
-    return [{ productId, taken: step('taken'), reserved: step('reserved') }];
+    // What its shop said was sold out never left the shelf, so it does not come back to it.
+    return item.soldOut ? [] : [{ productId, taken: step('taken'), reserved: step('reserved') }];
   });
   await moveStock(change, moves);
 }

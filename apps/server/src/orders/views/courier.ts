@@ -1,6 +1,7 @@
 import { isOnTheRoad, isOpen, isPlaced, straightDistanceM } from '@errand/core';
 import type { LatLng, OpenJob, Order } from '@errand/core';
 import { courierPayOf } from '../earnings';
+import { isCouriersLink } from '../links';
 import type { OrderRecord } from '../record';
 import { collectAmountOf, hasGoodsOut, startOf } from '../standing';
 import {
@@ -46,7 +47,7 @@ export function courierView(viewer: Viewer, order: OrderRecord, courierId: strin
     gift: holding ? giftCard(viewer, order) : gift && { design: gift.design, surprise: gift.surprise },
     courierPay: holding ? courierPayOf(order) : order.money.courierPaid,
     unread: order.unread?.courier,
-    linkUrl: holding ? viewer.url(order.links.find(({ door }) => door)?.token) : undefined,
+    linkUrl: holding ? viewer.url(order.links.find(isCouriersLink)?.token) : undefined,
   } satisfies Partial<Order>);
 }
 
