@@ -84,6 +84,17 @@ test("the sample catalogue is found in people's words", async () => {
   expect(items[0].supplier.name).toContain('Nắng Sớm');
 });
 
+test('a hidden product leaves no gap in a page, and no tag', async () => {
+  const world = await teaShop();
+  const id = await world.product({ name: 'Trà cũ', tags: ['old'] });
+  expect(await names(world, { limit: '1' })).toEqual(['Trà cũ']);
+  await world.operator.patch(`/operator/products/${id}`, { hidden: true });
+  expect(await names(world, { limit: '1' })).toEqual(['Steak']);
+  expect((await world.operator.get('/tags')).items).not.toContain('old');
+  await world.operator.patch(`/operator/products/${id}`, { hidden: false });
+  expect(await names(world, { q: 'cu' })).toEqual(['Trà cũ']);
+});
+
 test('a page goes on from its cursor while products are added, and a made-up cursor is refused', async () => {
   const world = await teaShop();
   const { nextCursor: cursor } = await world.operator.get('/products?limit=1');

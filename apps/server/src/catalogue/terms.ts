@@ -11,6 +11,7 @@ export const INDEXED_COLUMNS = [
   'price',
   'tags',
   'giftable',
+  'hidden',
 ] as const;
 export type IndexedProduct = Pick<Tables['products'], (typeof INDEXED_COLUMNS)[number]>;
 
@@ -66,6 +67,8 @@ export function tagCalled(words: string[]): string | undefined {
 }
 
 export function termsOf(product: IndexedProduct, tags: string[]): Set<string> {
+  // Only what has a supplier's term is listed.
+  if (product.hidden) return new Set();
   const tagTerms = tags.map(TERM.tag).filter((term) => term !== TERM.tag(GIFT_TAG));
   if (product.giftable) tagTerms.push(TERM.tag(GIFT_TAG));
   const nameWords = wordsAndSpellings(`${product.name} ${product.nameEn ?? ''}`);

@@ -34,7 +34,9 @@ const TITLED = new RegExp(`^(?:(?:${TITLE})[. ]|[ace]\\. ?|[ace] )`, 'iu');
 const ENDS_IN_TITLE = new RegExp(`(?:^|[^${LETTER}])(?:${TITLE}) $`, 'iu');
 const NAME = new RegExp(`^[${LETTER}.']+(?: [${LETTER}.']+){0,4}$`, 'iu');
 
-export const looksLikeName = (text: string): boolean => NAME.test(text);
+const CHAT = /(?:^| )(?:ơi|oi|giúp|giup|giùm|dùm|dum|ship|giao|gửi|gọi|goi|nhé|hàng|ok|cảm ơn)(?: |$)/i;
+
+export const looksLikeName = (text: string): boolean => NAME.test(text) && !CHAT.test(text);
 export const hasTitle = (text: string): boolean => TITLED.test(text) && looksLikeName(text);
 
 const nextWords = (text: string): string =>
@@ -67,8 +69,9 @@ export function cutAmount(whole: Part[]): Part[] {
       // "12K Nguyễn Trãi" is a house.
       const isHouse =
         !label && /^\d{1,4} ?k$/i.test(sum) && STREET_FOLLOWS.test(after) && !hasTitle(nextWords(after));
+      const isPostcode = !label && /^7\d{4,5}$/.test(sum);
       const isSettled = NOT_TO_COLLECT.test(before.replace(LABEL_AT_END, '')) || PAID_ALREADY.test(after);
-      if (!amount || isName || isHouse || isSettled) return undefined;
+      if (!amount || isName || isHouse || isPostcode || isSettled) return undefined;
       sums[seen] = { isLabelled: ASKS_TO_COLLECT.test(label) };
       return seen++ === wanted ? { kind: 'amount', text: String(amount) } : { kind: 'remark', text };
     });

@@ -34,7 +34,9 @@ const NAMES = SPELLINGS.map(({ spelling }) =>
 ).join('|');
 
 const GAP = '[.: ]{0,2}';
-const NUMBERED_DISTRICT = words(`(?:${loose('quận')}|district|dist|q)${GAP}0?(1[0-2]|[1-9])`);
+const NUMBERED_DISTRICT = words(
+  `(?:${loose('quận')}|district|dist|q)${GAP}0?(1[0-2]|[1-9])|${loose('quận nhất')}`,
+);
 const MARKED_DISTRICT = words(
   `(?:${loose('quận|huyện|thành phố')}|district|tp|q|h(?=[. ]))${GAP}(${NAMES})|q${GAP}(tp)|(${NAMES}) district`,
 );
@@ -54,7 +56,7 @@ const wordCount = (text: string): number => text.split(' ').filter(Boolean).leng
 
 /** Numbered wards, and districts that are called so. They can stand anywhere. */
 export function cutMarkedLocalities(whole: Part[]): Part[] {
-  let parts = cut(whole, NUMBERED_DISTRICT, ({ groups: [number] }) => ({
+  let parts = cut(whole, NUMBERED_DISTRICT, ({ groups: [number = '1'] }) => ({
     kind: 'district',
     text: `Quận ${number}`,
   }));
@@ -84,10 +86,10 @@ export function cutClosingLocalities(whole: Part[]): Part[] {
     // Without its accents the word may belong to a name: Nguyen Tri Phuong, Xa lo Ha Noi.
     const isPlain = /^(?:phuong|xa|p) $/i.test(title);
     const isInName =
-      before !== '' && (wordCount(before) < 3 || /(?:^| )(?:tri|cu|lien) $/.test(foldText(before)));
+      before !== '' && (wordCount(before) < 3 || /(?:^| )(?:tri|cu|cong|lien) $/.test(foldText(before)));
     if (
       (isPlain && (isInName || wordCount(name) < 2 || /^xa lo/i.test(text))) ||
-      /(?:cư|liên|túc) $/i.test(before)
+      /(?:cư|công|liên|túc|tác|thị) $/i.test(before)
     )
       return undefined;
     const length = text.length - (district?.length ?? 0);

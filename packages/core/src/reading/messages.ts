@@ -1,45 +1,57 @@
+import { looksLikeName } from './contact';
 import { readAddress, type ReadAddress } from './readAddress';
 
 /** "1.", "2)" or "Đơn 3:" before a message of a list. */
 const LIST_MARK = /^\s*(?:\d{1,2}(?:\)|[./]\s)|(?:đơn|don|order) ?#?\d{1,2} ?[:.)-]|[-*•]\s)\s*/i;
 const RULE = /^[\s=_*–—-]*$/;
 
-type Trait = 'address' | 'contactPhone' | 'contactName' | 'amount';
+const HEADING = /^[^\d\n]*:$/;
 
-function traitsOf(read: ReadAddress): Trait[] {
-  const hasAddress = read.number !== undefined || (read.street !== '' && read.district !== undefined);
-  const details = (['contactPhone', 'contactName', 'amount'] as const).filter((trait) => trait in read);
-  return hasAddress ? ['address', ...details] : details;
+const DETAILS = ['contactPhone', 'contactName', 'amount'] as const;
+type Detail = (typeof DETAILS)[number];
+
+function holdsAddress(read: ReadAddress): boolean {
+  if (read.number !== undefined) return true;
+  return (
+    read.street !== '' && (read.district !== undefined || ('contactName' in read && 'contactPhone' in read))
+  );
 }
 
 function hasPlace(text: string): boolean {
   const read = readAddress(text);
-  return traitsOf(read).includes('address') || 'position' in read || 'unreadLink' in read;
+  return holdsAddress(read) || 'position' in read || 'unreadLink' in read;
 }
 
-/** Lines with no blank one between them. A message ends where its address, or the line that opens it, comes again. */
+/** The lines that hold a message's address or, failing any, its position. */
+function placeLines(reads: ReadAddress[]): number[] {
+  const addresses = reads.flatMap((read, line) => {
+    const above = reads[line - 1];
+    // "Bến Nghé, Q1" under "12 Lê Lợi" is the rest of that address.
+    const goesOn = !read.number && !read.contactPhone && above?.number !== undefined && !above.district;
+    return holdsAddress(read) && !goesOn ? [line] : [];
+  });
+  return addresses.length > 0 ? addresses : reads.flatMap((read, line) => (read.position ? [line] : []));
+}
+
+/** Lines with no blank one between them. Whatever stands before the first address stands before each. */
 function splitLines(lines: string[]): string[] {
   const reads = lines.map((line) => readAddress(line));
-  const traits = reads.map(traitsOf);
-  const addresses = traits.flatMap((held, line) => (held.includes('address') ? [line] : []));
-  const places =
-    addresses.length > 0 ? addresses : reads.flatMap((read, line) => (read.position ? [line] : []));
+  const places = placeLines(reads);
   if (places.length < 2) return [lines.join('\n')];
 
-  // As many lines as stood before the first address stand before each, unless they are its forerunner's details.
-  const leading = traits.slice(0, places[0]).flat();
+  const detailsOn = (line: number): Detail[] => {
+    const held = DETAILS.filter((detail) => detail in reads[line]!);
+    return held.length === 0 && looksLikeName(reads[line]!.street) ? ['contactName'] : held;
+  };
+  const leading = lines.slice(0, places[0]).flatMap((_, line) => detailsOn(line));
   const starts = places.map((place, index) => {
-    if (index === 0) return 0;
-    const earliest = Math.max(places[index - 1]! + 1, place - places[0]!);
+    const wanted = new Set(leading);
     let start = place;
-    while (
-      start > earliest &&
-      traits[start - 1]!.every(
-        (trait) => leading.includes(trait) || (trait === 'contactName' && leading.length > 0),
-      )
-    )
-      start--;
-    return start;
+    for (let line = place - 1; line > (places[index - 1] ?? -1); line--) {
+      if (!detailsOn(line).every((detail) => wanted.delete(detail))) break;
+      if (detailsOn(line).length > 0) start = line;
+    }
+    return index === 0 ? 0 : start;
   });
   return starts.map((start, index) => lines.slice(start, starts[index + 1]).join('\n'));
 }
@@ -54,7 +66,9 @@ export function splitMessages(pasted: string): string[] {
     if (RULE.test(text)) blocks.push([]);
     else blocks.at(-1)!.push(text);
   }
-  const messages = blocks.filter((lines) => lines.length > 0).flatMap(splitLines);
+  const messages = blocks
+    .filter((block) => block.length > 0 && !HEADING.test(block.join('\n')))
+    .flatMap(splitLines);
   // One message may itself be written with blank lines.
   if (
     messages.filter(hasPlace).length > 1 ||

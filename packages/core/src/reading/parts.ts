@@ -2,7 +2,8 @@ import { foldText } from '../text';
 
 /** A stretch of the text. It is `unread` until a rule has said what it is. */
 export interface Part {
-  kind: 'unread' | 'position' | 'phone' | 'amount' | 'name' | 'remark' | 'ward' | 'district' | 'city';
+  kind:
+    'unread' | 'position' | 'phone' | 'amount' | 'name' | 'aside' | 'remark' | 'ward' | 'district' | 'city';
   text: string;
 }
 

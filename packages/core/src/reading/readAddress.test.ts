@@ -42,6 +42,8 @@ test.each([
     'Phường Ben Nghe',
     'Quận 1',
   ],
+  ['Lê Lợi số 25 quận nhất', '25', 'Lê Lợi', undefined, 'Quận 1'],
+  ['1 Công xã Paris, Hồ Chí Minh 700000, Việt Nam', '1', 'Công xã Paris', undefined, undefined],
   ['3 Tháng 2', undefined, '3 Tháng 2', undefined, undefined],
   ['Đường số 7 Bình Tân', undefined, 'Đường số 7', undefined, 'Quận Bình Tân'],
   ['Cô Giang', undefined, 'Cô Giang', undefined, undefined],
@@ -110,6 +112,13 @@ describe('a message', () => {
     ['chị Thu 350k, 12 Lê Lợi, 0905550142', { contactName: 'chị Thu', amount: 350_000 }],
     ['12 Lê Lợi 0905550142 thu 1tr2, ship 30k', { amount: 1_200_000, directions: 'ship 30k' }],
     ['12 Lê Lợi, 0905550142, 0905550143', { directions: '090 555 0143' }],
+    [
+      'e ơi giao cho c Hằng 15/2 Trần Khánh Dư p.Tân Định q1 sdt 0905550142 thu 420k nha',
+      { contactName: 'c Hằng', number: '15/2', ward: 'Phường Tân Định', amount: 420_000 },
+    ],
+    ['Ship giúp mình: 123 Nguyễn Xí, P26. Sđt 0905.550.142 (Linh)', { contactName: 'Linh', number: '123' }],
+    ['0905550142 giao gấp 12 Lê Lợi Q1', { number: '12', district: 'Quận 1', directions: 'giao gấp' }],
+    ['2 áo thun, 12 Lê Lợi, 0905550142', { number: '12', directions: '2 áo thun' }],
     ['Mai 0905550142, chợ Bến Thành', { contactName: 'Mai', street: 'chợ Bến Thành' }],
     ['chợ Bến Thành 0905550142', { street: 'chợ Bến Thành' }],
     ['12 Lê Lợi kp 3, Bến Nghé, Q1, 0905550142', { street: 'Lê Lợi', quarter: 'kp 3, Bến Nghé' }],
@@ -136,6 +145,10 @@ test.each([
 test("the middle of a link's view is only an estimate, and a short link holds nothing", () => {
   expect(readAddress('https://www.google.com/maps/@10.77,106.69,15z').position?.precision).toBe('estimated');
   expect(readAddress('https://maps.app.goo.gl/AbC123')).toEqual({ street: '', unreadLink: true });
+});
+
+test('a long run of what could be a house number is given up on', () => {
+  expect(readAddress(`${'1bis-'.repeat(99)}!`).number).toBeUndefined();
 });
 
 test('any text is read without a fault', () => {
@@ -192,6 +205,16 @@ describe('a paste', () => {
       '14 Lê Lai',
       '1/5 Cô Bắc',
     ]);
+  });
+
+  test('of messages that differ in their lines keeps each whole, and drops a heading', () => {
+    const messages = [
+      'Chị Mai 0905550142\n12 Lê Lợi\nBến Nghé, Q1\ngọi trước',
+      'Anh Tú 0905550143\n14 Lê Lai Q1\n2 áo thun\nthu 200k',
+      'Lan\n0905550144\n5 Cô Bắc',
+      'Chị Hà 0905550145, Vincom Đồng Khởi',
+    ];
+    expect(splitMessages(`Đơn hôm nay:\n\n${messages.join('\n')}`)).toEqual(messages);
   });
 
   test('of one message is one, with blank lines too', () => {

@@ -23,11 +23,12 @@ export interface ReadAddress extends Pasted {
   unreadLink?: true;
 }
 
-const SEPARATOR = /[\n;|•]|,(?!\d{3}(?!\d|\/| \D))| [–—-] (?!\d+\S* \D)|(?:\.|!) (?=\p{Lu}\p{Ll}+ )/u;
+const SEPARATOR =
+  /[\n;|•]|: (?=\d+\S* \p{L}+ \p{L})|,(?!\d{3}(?!\d|\/| \D))| [–—-] (?!\d+\S* \D)|(?:\.|!) (?=\p{Lu}\p{Ll}+ )/u;
 const ABBREVIATION = /(^|[\s,])([a-zđ]|tp|tt|ng|mrs?|ms)\. /gi;
 const WARD_BEFORE_DISTRICT = /\b([pf]\.?\d{1,2})(?=q)/gi;
 const ADDRESS_LABEL = words(
-  `${loose('(?:địa chỉ|đ/c|đc)(?: nhận| giao)?(?: hàng)?|(?:giao|ship|gửi)(?: hàng)? (?:tới|đến|về|qua|tại)(?! nơi)')}|address|deliver to`,
+  `${loose('(?:địa chỉ|đ/c|đc)(?: nhận| giao)?(?: hàng)?|(?:giao|ship|gửi)(?: hàng)? (?:tới|đến|về|qua|tại)(?! nơi)')}|address|deliver to|(?:giao|ship|${loose('gửi')}) cho(?= (?:${loose('anh|chị|em|cô|chú|bạn')}|[ace])[. ])`,
 );
 const NAME_LABEL = words(
   `(?:${loose('(?:họ (?:và )?)?tên(?: người nhận| khách)?|người nhận|khách hàng|khách')}|name|to) ?: ?([${LETTER}. ]*[${LETTER}])`,
@@ -36,6 +37,8 @@ const NAME_LABEL = words(
 const TITLE_INSIDE = / (?=(?:[Cc]hị |anh \p{Lu}|M(?:rs?|s)[. ]))/u;
 const NUMBER_INSIDE = new RegExp(`^(\\D+?) ((?:${loose('số')} )?\\d\\S* \\D.*)$`, 'iu');
 const OWNS_NUMBER = new RegExp(`(?:^| )(?:${loose('đường|số|nhà|hẻm|lô|lộ|tháng|ấp|phố|tổ')})$`, 'iu');
+const NUMBER_LAST = new RegExp(`^((?:[${LETTER}]+ ){2,4})(?:${loose('nhà số|số nhà|số')}) (\\d\\S*)$`, 'iu');
+const POLITE_WORD = /^(?:nha|nhé|nhe|nhen|ạ|thanks?|tks|cảm ơn)$/i;
 const QUARTER = words(`(?:${loose('khu phố|ấp|tổ')}|kp)[. ]*\\d{1,2}[a-z]?`);
 
 function tidied(typed: string): string {
@@ -64,6 +67,9 @@ function regrouped(parts: Part[]): Part[] {
   }
   const hasHouse = joined.some(isHouse);
   return splitUnread(joined, (text) => {
+    if (joined.length > 1 && POLITE_WORD.test(text)) return [];
+    const [, street, number] = NUMBER_LAST.exec(text) ?? [];
+    if (street && !OWNS_NUMBER.test(street.trim()) && joined.some(isLocality)) return [`${number} ${street}`];
     const [, name = '', address = ''] = NUMBER_INSIDE.exec(text) ?? [];
     const isTwo = !hasHouse && (isMessage || hasTitle(name)) && !OWNS_NUMBER.test(name);
     return isTwo && splitHouseNumber(address) ? [name, address] : [text];
@@ -112,10 +118,17 @@ function addressPart(parts: Part[]): Part | undefined {
 
 function namePart(parts: Part[], open: Part[]): Part | undefined {
   const phoneAt = parts.findIndex(({ kind }) => kind === 'phone');
+  // As in "0905 550 142 (Linh)".
+  const next = phoneAt < 0 ? undefined : parts[phoneAt + 1];
+  const isBracketedName =
+    next?.kind === 'aside' &&
+    looksLikeName(next.text) &&
+    (hasTitle(next.text) || /^(?:\p{Lu}\S* ?)+$/u.test(next.text));
   const beside = phoneAt < 0 ? [] : [parts[phoneAt - 1], parts[phoneAt + 1], parts[0]];
   return (
     parts.find(({ kind }) => kind === 'name') ??
     open.find(({ text }) => hasTitle(text)) ??
+    (isBracketedName ? next : undefined) ??
     beside.find((part) => part && open.includes(part) && looksLikeName(part.text))
   );
 }
@@ -141,7 +154,7 @@ export function readAddress(typed: string): ReadAddress {
   const [name, phone, amount] = [namePart(parts, open), first('phone'), first('amount')];
   const remarks = parts.flatMap((part) => {
     if (part.kind === 'phone' && part.text !== phone?.text) return formatPhone(part.text);
-    return part !== name && (part.kind === 'remark' || part.kind === 'name' || open.includes(part))
+    return part !== name && (['remark', 'aside', 'name'].includes(part.kind) || open.includes(part))
       ? trimmed(part.text)
       : [];
   });

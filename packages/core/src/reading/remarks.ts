@@ -1,3 +1,4 @@
+import { splitHouseNumber } from './houseNumber';
 import { LETTER, cut, loose, words, type Part } from './parts';
 
 const UNIT = String.raw`[a-z]{0,2}-?\d{1,4}[a-z]?(?:[.-]\d{1,4}[a-z]?){0,2}`;
@@ -28,14 +29,24 @@ const BRACKETED = /()([([]([^()[\]]*)(?:[)\]]|$))/g;
 /** What the writer set apart: in brackets, or after "Ghi chú:". */
 export function cutAsides(whole: Part[]): Part[] {
   const aside = ({ groups: [text = ''] }: { groups: (string | undefined)[] }): Part => ({
-    kind: 'remark',
+    kind: 'aside',
     text,
   });
   return cut(cut(whole, LABELLED, aside), BRACKETED, aside);
 }
 
+/** Where a remark runs on into the only address of a text: "giao gấp 12 Lê Lợi Q1". */
+function addressStart(remark: string): number | undefined {
+  const start = /\s\d\S* (?:\p{Lu}\S* \p{Lu}|\D+ [qp]\D{0,6}\d)/u.exec(remark)?.index;
+  return start !== undefined && splitHouseNumber(remark.slice(start + 1)) ? start : undefined;
+}
+
 /** A floor or a room, and what runs from a word such as "gọi" or "đối diện" to the end of its part. */
 export function cutRemarks(whole: Part[]): Part[] {
-  const remark = ({ text }: { text: string }): Part => ({ kind: 'remark', text });
-  return cut(cut(whole, REMARK, remark), INDOORS, remark);
+  const hasAddress = whole.some(({ kind, text }) => kind === 'unread' && splitHouseNumber(text));
+  const parts = cut(whole, REMARK, ({ text }) => {
+    const length = hasAddress ? undefined : addressStart(text);
+    return { kind: 'remark', text: text.slice(0, length), length };
+  });
+  return cut(parts, INDOORS, ({ text }) => ({ kind: 'remark', text }));
 }

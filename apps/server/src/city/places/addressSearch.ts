@@ -1,5 +1,6 @@
 import type { LatLng, Place } from '@errand/core';
 import type { ReadAddress } from '@errand/core/reading';
+import { parseAddress, type Address } from './districts';
 import { alongStreet, locateHouse } from './houseNumbers';
 import type { PlaceRecord } from './placeRecord';
 import { standingOf, type Shortlist } from './shortlist';
@@ -27,6 +28,8 @@ export interface Question {
 
 export interface Answer {
   place: Place;
+  /** The place's address on the map, in its parts. */
+  mapped: Address;
   score: number;
   /** How far it is from lying in the typed ward and district; nothing where those are its own name. */
   misfit?: number;
@@ -90,14 +93,15 @@ export function createAddressSearch(
         ...alongStreet(street, Boolean(read.ward ?? quarter)),
       ];
       return guesses.map(({ piece, certainty, ...at }): Answer => {
-        const misfit = misfitOf(at);
+        const mapped = parseAddress(at.address, false);
+        const misfit = misfitOf(at, mapped);
         const match = byName.get(piece.name) ?? best;
         const isMeant = match >= matches[0]!.match - AS_GOOD;
         const standing =
           standingOf(piece, at, near) +
           (isMeant ? WEIGHT.numbered + WEIGHT.known * certainty : WEIGHT.otherStreet);
         const place = { name: numberedName(read, piece.name), ...at };
-        return { place, misfit, quarter, score: match + standing - MISFIT_WEIGHT * misfit };
+        return { place, mapped, misfit, quarter, score: match + standing - MISFIT_WEIGHT * misfit };
       });
     });
   };

@@ -10,6 +10,10 @@ export interface Boundary {
 
 export type Locality = Partial<Record<Boundary['level'], string>>;
 
+export interface Address extends Locality {
+  street: string;
+}
+
 export function indexBoundaries(boundaries: Boundary[]): (at: LatLng) => Locality {
   const index = indexBoxes(boundaries.map(({ rings }) => boundsOf(rings)));
   return (at) => {
@@ -39,10 +43,12 @@ export const untitled = (name: string): string => name.replace(WARD_TITLE, '').r
 const KNOWN_DISTRICTS = new Set(WARDS.map(({ district }) => untitled(district)));
 const isDistrictName = (name: string): boolean => DISTRICT_TITLE.test(name) || KNOWN_DISTRICTS.has(name);
 
-/** The reverse of `formatAddress`. */
-export function parseAddress(address: string): Locality & { street: string } {
+/** The reverse of `formatAddress`. Only a place's address begins with a street. */
+export function parseAddress(address: string, hasStreet: boolean): Address {
   const parts = address.split(', ');
-  const district = isDistrictName(parts.at(-1)!) || isWardName(parts.at(-2) ?? '') ? parts.pop() : undefined;
+  const last = parts.at(-1)!;
+  const isDistrict = hasStreet ? isDistrictName(last) || isWardName(parts.at(-2) ?? '') : !isWardName(last);
+  const district = isDistrict ? parts.pop() || undefined : undefined;
   const ward = isWardName(parts.at(-1) ?? '') ? parts.pop() : undefined;
   return { street: parts.join(', '), ward, district };
 }

@@ -57,7 +57,7 @@ export const landmarks: PlaceRecord[] = LANDMARKS.map(([names, address, lat, lng
 
 /** The streets that they stand on, for a city with no others. */
 export const landmarkStreets: PlaceRecord[] = landmarks.map((landmark) => {
-  const { street, district = '' } = parseAddress(landmark.address);
+  const { street, district = '' } = parseAddress(landmark.address, true);
   const name = splitHouseNumber(street)?.street ?? street;
   return { ...landmark, name, aliases: [], address: district, role: 'street', prominence: 0.3, radiusM: 0 };
 });

@@ -21,6 +21,8 @@ const RESULTS = 8;
 const SCORE_SPREAD = 2;
 /** Up to this misfit, a place counts as lying where the text says. */
 const FITS = 0.55;
+/** From this match, a name that begins with the typed number holds the typed words too. */
+const WHOLE_NAME = 5;
 /** Two doors with one address this far apart leave the pin in doubt. */
 const OTHER_DOOR_M = 300;
 
@@ -40,10 +42,12 @@ export function createPlaceSearch(table: WordTable, { localityAt, reverse }: Gro
   function answerOf({ read, near, steering }: Question, { record, match }: Match, steered: boolean): Answer {
     const isPoint = record.role === 'spot' || record.role === 'stop';
     const answers = alongStreet({ pieces: [record] }, read.ward !== undefined).map((at): Answer => {
-      const misfit = record.role === 'district' ? undefined : steering.misfit(at);
+      const mapped = parseAddress(at.address, isPoint);
+      const misfit = record.role === 'district' ? undefined : steering.misfit(at, mapped);
       const { address, lat, lng } = at;
       return {
         place: { name: record.name, address, lat, lng, precision: isPoint ? 'exact' : 'street' },
+        mapped,
         misfit,
         score: match + standingOf(record, at, near) - (steered ? MISFIT_WEIGHT * (misfit ?? 0.5) : 0),
       };
@@ -77,7 +81,12 @@ export function createPlaceSearch(table: WordTable, { localityAt, reverse }: Gro
     const houses = findAddress(question);
     const isSpot = ({ place }: Answer): boolean => place.precision === 'exact';
     const named = shortlist(`${read.number} ${read.street}`, question.near, 'numberedNames')
-      .filter(({ record }) => writtenWords(record.name)[0] === foldText(read.number!))
+      .filter(
+        ({ record, match }) =>
+          match >= WHOLE_NAME &&
+          record.name.includes(' ') &&
+          writtenWords(record.name)[0] === foldText(read.number!),
+      )
       .map((match) => answerOf(question, match, true));
     if (houses.length + named.length > 0) return [...houses, ...named];
     return findName(question, read.street)
@@ -122,8 +131,7 @@ function typedPlace(read: ReadAddress, { lat, lng }: LatLng): Place | undefined 
 }
 
 /** The typed ward and district stand in place of the map's, which may be older, newer or across the street. */
-function worded({ place, misfit, quarter }: Answer, read: ReadAddress, isBest: boolean): Place {
-  const { street, ...mapped } = parseAddress(place.address);
+function worded({ place, mapped, misfit, quarter }: Answer, read: ReadAddress, isBest: boolean): Place {
   const fits = (misfit ?? 0) <= FITS;
   // Of the others, one that lies elsewhere says so, and can be chosen by someone who mistook the district.
   if (misfit === undefined || (!fits && !(isBest && read.number))) return place;
@@ -136,7 +144,7 @@ function worded({ place, misfit, quarter }: Answer, read: ReadAddress, isBest: b
     district: read.district ?? (read.ward ? undefined : mapped.district),
   };
   const precision = fits || place.precision === 'street' ? place.precision : 'estimated';
-  return { ...place, address: formatAddress(locality, listed(street, quarter)), precision };
+  return { ...place, address: formatAddress(locality, listed(mapped.street, quarter)), precision };
 }
 
 function resultsOf(answers: Answer[], read: ReadAddress): Place[] {
@@ -148,7 +156,7 @@ function resultsOf(answers: Answer[], read: ReadAddress): Place[] {
     if (results.length === RESULTS || answer.score < answers[0]!.score - SCORE_SPREAD) break;
     const place = worded(answer, read, results.length === 0);
     // One guess is enough for a street in a district, and none beside the house itself.
-    const stretch = `${place.name} ${parseAddress(answer.place.address).district ?? answer.place.address}`;
+    const stretch = `${place.name} ${answer.mapped.district ?? answer.place.address}`;
     if (read.number && place.precision !== 'exact' && answered.has(stretch)) continue;
     answered.add(stretch);
     const twin = results[lines.indexOf(lineOf(place))];

@@ -1,8 +1,7 @@
 import { flatDistanceM, foldText, type LatLng } from '@errand/core';
 import type { District, ReadAddress } from '@errand/core/reading';
 import { boxAround } from '../geometry';
-import { parseAddress, untitled, type Locality } from './districts';
-import type { Located } from './placeRecord';
+import { untitled, type Locality } from './districts';
 import { WARDS, nearestWard } from './wards';
 
 /** A street that is a border has houses of both sides. */
@@ -18,7 +17,7 @@ const WARD_SHARE = { withDistrict: 0.3, alone: 0.8 };
 /** How the ward and district that were typed bear on a search. */
 export interface Steering {
   /** From 0, for a place that lies in them, to 1 or a little over. */
-  misfit(place: Located): number;
+  misfit(place: LatLng, mapped: Locality): number;
   /** Where they are, if that is known. */
   middle?: LatLng;
 }
@@ -65,9 +64,8 @@ export function steeringOf(read: ReadAddress, localityAt: (at: LatLng) => Locali
 
   return {
     middle: ward ?? districtWards[0],
-    misfit(place) {
+    misfit(place, mapped) {
       if (!read.district && !wardKey) return 0;
-      const mapped = parseAddress(place.address);
       const share = read.district ? WARD_SHARE.withDistrict : WARD_SHARE.alone;
       return outsideDistrict(place, mapped.district) + share * outsideWard(place, mapped.ward);
     },

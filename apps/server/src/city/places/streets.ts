@@ -30,7 +30,7 @@ export function indexStreets(records: PlaceRecord[]): Map<string, Street> {
 
   for (const { role, address, lat, lng } of records) {
     if (role !== 'spot' || !/^\w{0,2}\d/.test(address)) continue;
-    const { street: line, ...locality } = parseAddress(address);
+    const { street: line, ...locality } = parseAddress(address, true);
     const stated = splitHouseNumber(line);
     const street = stated && streets.get(streetKey(stated.street));
     if (!street) continue;
