@@ -62,7 +62,7 @@ test('Home shows the services and active orders, and suggests products while typ
   await p.tap('One more Da Lat oolong tea');
   await p.sees(dong(500_000));
   await p.checkScreen('product');
-  await p.tap('Photo 3');
+  await p.tap('Photo 2');
   await expect
     .poll(async () =>
       Math.round((await p.page.getByRole('img', { name: 'Da Lat oolong tea' }).last().boundingBox()).x),
@@ -80,7 +80,7 @@ test('in Vietnamese, a tag chip reads in Vietnamese and finds its products', asy
   await p.tap('Cà phê');
   await expect
     .poll(tiles(p))
-    .toEqual(['Cà phê hạt Buôn Ma Thuột', 'Cà phê rang mộc Cầu Đất', 'Cà phê sữa đá']);
+    .toEqual(['Cà phê hạt Buôn Ma Thuột', 'Cà phê phin nóng', 'Cà phê rang mộc Cầu Đất']);
   expect(await p.button('Cà phê').getAttribute('aria-pressed')).toBe('true');
 });
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildApp } from '../app';
 import { CARD } from '../testing/person';
-import { SHOP, delivery, purchase } from '../testing/requests';
+import { SHOP, delivery, gift, purchase } from '../testing/requests';
 import { startWorld } from '../testing/world';
 import type { World } from '../testing/world';
 
@@ -16,12 +16,13 @@ const ANYONE = [...SIGNED_IN, 'stranger'];
 
 /** The owner has a purchase that the rider holds, a draft, and one of each other kind of record. */
 async function scene(world: World) {
-  const [owner, rider] = [await world.customer(500_000), await world.courier()];
+  const [owner, rider] = [await world.customer(1_000_000), await world.courier()];
   const collected = await owner.place(delivery({ type: 'collect', collectAmount: 5000 }));
   await rider.ride(collected, 'delivered', { collectedAmount: 5000 });
   const order = await rider.ride(await owner.placeAndPay(purchase()), 'accepted');
   const charge = await owner.post('/wallet/topup', { amount: 10_000, card: { ...CARD, save: true } });
   const product = await owner.get(`/products/${await world.product()}`);
+  const present = await owner.placeAndPay(gift(product.id));
   const people = {
     stranger: world.stranger,
     otherCustomer: await world.customer(),
@@ -42,6 +43,8 @@ async function scene(world: World) {
     area: (await owner.get('/config')).areas[0].id,
     product: product.id,
     supplier: product.supplierId,
+    shop: (await world.operator.get(`/operator/suppliers/${product.supplierId}/link`)).token,
+    present: present.id,
     user: owner.id,
     courier: rider.id,
   };
@@ -49,7 +52,7 @@ async function scene(world: World) {
 }
 
 type Ids = Awaited<ReturnType<typeof scene>>['ids'];
-type Rule = [allowed: string[], record?: keyof Ids, body?: object | ((ids: Ids) => object)];
+type Rule = [allowed: string[], records?: keyof Ids | (keyof Ids)[], body?: object | ((ids: Ids) => object)];
 
 // Stated here apart from the routes' own settings, so that a wrong setting fails too.
 const RULES: Record<string, Rule> = {
@@ -94,6 +97,11 @@ const RULES: Record<string, Rule> = {
   'DELETE /orders/{id}/link': [OWNER, 'order'],
   'GET /track/{token}': [ANYONE, 'token'],
   'POST /track/{token}/thanks': [ANYONE, 'token', { text: 'Cảm ơn' }],
+  'GET /track/{token}/places': [ANYONE, 'token'],
+  'GET /track/{token}/places/reverse': [ANYONE, 'token'],
+  'GET /shop/{token}': [ANYONE, 'shop'],
+  'POST /shop/{token}/orders/{id}': [ANYONE, ['shop', 'present'], { answer: 'ready' }],
+  'POST /shop/{token}/orders/{id}/card': [ANYONE, ['shop', 'present']],
   'POST /reviews': [OWNER, undefined, (ids) => ({ orderId: ids.collected, stars: 5 })],
   'POST /payments': [OWNER, undefined, (ids) => ({ orderId: ids.draft, method: 'wallet' })],
   'GET /payments/{id}': [OWNER, 'charge'],
@@ -117,6 +125,8 @@ const RULES: Record<string, Rule> = {
   'POST /operator/suppliers': [OPERATOR],
   'GET /operator/suppliers/{id}': [OPERATOR, 'supplier'],
   'PATCH /operator/suppliers/{id}': [OPERATOR, 'supplier'],
+  'GET /operator/suppliers/{id}/link': [OPERATOR, 'supplier'],
+  'POST /operator/suppliers/{id}/link': [OPERATOR, 'supplier'],
   'GET /operator/products': [OPERATOR],
   'POST /operator/products': [OPERATOR],
   'GET /operator/products/{id}': [OPERATOR, 'product'],
@@ -152,11 +162,12 @@ test('each route lets in exactly those whom its rule names', { timeout: 240_000 
   const world = await startWorld();
   const admitted: Record<string, string[]> = {};
   const expected: Record<string, string[]> = {};
-  for (const [route, [allowed, record, body]] of Object.entries(RULES)) {
+  for (const [route, [allowed, records = [], body]] of Object.entries(RULES)) {
     const operator = await world.person('operator');
     const { people, ids } = await scene(world);
     const [method, template] = route.split(' ') as [string, string];
-    const path = template.replace(/\{\w+\}/, record ? ids[record] : '').replace(/\{\w+\}/g, '0');
+    const values = [records].flat().map((record) => ids[record]);
+    const path = template.replace(/\{\w+\}/g, () => values.shift() ?? '0');
     // Those who should be refused go first, while the record is still untouched.
     const callers = Object.entries({ ...people, operator }).sort(
       ([a], [b]) => Number(allowed.includes(a)) - Number(allowed.includes(b)),
