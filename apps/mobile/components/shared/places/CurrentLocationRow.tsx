@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 
 import { fetchPlaceAt } from '@/api/places';
 import { locate } from '@/components/shared/location/location';
@@ -10,20 +11,24 @@ import { useLocation } from '@/stores/location';
 
 import { pinnedPlace, type ChosenPlace } from './chosen-place';
 
+interface Props {
+  onPick: (place: ChosenPlace) => void;
+  linkToken?: string;
+}
+
 export function useLocationDenied(): boolean {
   return useLocation(({ permission, standsInCentre }) => permission === 'denied' && !standsInCentre);
 }
 
-export function CurrentLocationRow({ onPick }: { onPick: (place: ChosenPlace) => void }): ReactElement {
-  const { t } = useLingui();
-  const [status, setStatus] = useState<'locating' | 'failed'>();
+async function placeHere(linkToken: string | undefined): Promise<ChosenPlace | null> {
+  const here = await locate({ ask: true });
+  return here && pinnedPlace(here, await fetchPlaceAt(here, linkToken).catch(() => undefined));
+}
 
-  async function pickHere(): Promise<void> {
-    setStatus('locating');
-    const here = await locate({ ask: true });
-    if (here) onPick(pinnedPlace(here, await fetchPlaceAt(here).catch(() => undefined)));
-    else setStatus('failed');
-  }
+/** Show it only while no other place is being chosen: a fix that comes after the row has gone is dropped. */
+export function CurrentLocationRow({ onPick, linkToken }: Props): ReactElement {
+  const { t } = useLingui();
+  const { mutate, isPending, data } = useMutation({ mutationFn: () => placeHere(linkToken) });
 
   return (
     <>
@@ -31,13 +36,11 @@ export function CurrentLocationRow({ onPick }: { onPick: (place: ChosenPlace) =>
         icon="locate-outline"
         tone="tint"
         title={t`Use my current location`}
-        disabled={status === 'locating'}
-        right={status === 'locating' ? <Spinner /> : null}
-        onPress={() => void pickHere()}
+        disabled={isPending}
+        right={isPending ? <Spinner /> : null}
+        onPress={() => mutate(undefined, { onSuccess: (place) => place && onPick(place) })}
       />
-      {status === 'failed' && (
-        <FieldError message={t`Your location could not be found. Search for the place.`} />
-      )}
+      {data === null && <FieldError message={t`Your location could not be found. Search for the place.`} />}
     </>
   );
 }

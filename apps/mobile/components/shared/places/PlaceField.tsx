@@ -16,9 +16,11 @@ interface Props {
   onChange: (place: ChosenPlace) => void;
   /** The form was sent without a place. */
   missing: boolean;
+  /** A gift's link, with which no account is needed. */
+  linkToken?: string;
 }
 
-export function PlaceField({ label, value, onChange, missing }: Props): ReactElement {
+export function PlaceField({ label, value, onChange, missing, linkToken }: Props): ReactElement {
   const { t } = useLingui();
   const [choosing, setChoosing] = useState(false);
   return (
@@ -35,7 +37,8 @@ export function PlaceField({ label, value, onChange, missing }: Props): ReactEle
       <PlaceSheet
         open={choosing}
         title={label}
-        near={value}
+        current={value}
+        linkToken={linkToken}
         onPick={onChange}
         onClose={() => setChoosing(false)}
       />
