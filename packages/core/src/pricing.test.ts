@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { deliveryFee, highestTotal, quoteFor } from './pricing';
+import { deliveryFee, highestTotal, lessShare, quoteRide, returnFeeFor } from './pricing';
 
 const seed = 20_270_106;
 const metres = fc.nat(200_000);
@@ -37,9 +37,13 @@ test('a quote prices the whole route once, and is approximate if any leg is', ()
     durationS: 0,
     polyline: '',
   });
-  expect(quoteFor([leg(1400, false), leg(4000, true)], 250_000)).toMatchObject({
+  const stops = ['buy', 'buy', 'dropoff'].map((kind) => ({ kind }));
+  const legs = [leg(1400, false), leg(4000, true)];
+  expect(quoteRide({ stops, legs, wayBack: legs, goodsEstimate: 250_000 })).toMatchObject({
     distanceM: 5400,
-    total: 285_000,
+    fee: 40_000,
+    returnFee: 18_000,
+    total: 290_000,
     approximate: true,
   });
 });
@@ -47,4 +51,9 @@ test('a quote prices the whole route once, and is approximate if any leg is', ()
 test('only a purchase can cost more unasked: 20% of its goods', () => {
   const quote = { fee: 35_000, goodsEstimate: 200_000 };
   expect([highestTotal('purchase', quote), highestTotal('gift', quote)]).toEqual([275_000, 235_000]);
+});
+
+test('the way back costs half its fee, rounded up, and a share is rounded down', () => {
+  expect([0, 2001, 5400].map(returnFeeFor)).toEqual([8000, 10_000, 18_000]);
+  expect([lessShare(35_000, 0), lessShare(35_000, 12.5), lessShare(999, 10)]).toEqual([35_000, 30_625, 900]);
 });

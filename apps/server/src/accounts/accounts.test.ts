@@ -76,7 +76,14 @@ describe('accounts', () => {
       name: 'Linh',
       phone: '+84844666531',
     });
-    expect(await people[0]!.get('/wallet')).toEqual({ balance: 0, items: [], nextCursor: null });
+    expect(await people[0]!.get('/wallet')).toEqual({
+      balance: 0,
+      collected: 0,
+      collections: [],
+      dues: [],
+      items: [],
+      nextCursor: null,
+    });
     expect((await world.signIn({ email: ' Linh@Example.com' })).id).toBe(
       (await world.signIn({ email: 'linh@example.com' })).id,
     );

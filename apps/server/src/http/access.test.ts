@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildApp } from '../app';
 import { CARD } from '../testing/person';
-import { SHOP, delivery, gift, purchase } from '../testing/requests';
+import { DROPOFF, SHOP, delivery, gift, purchase } from '../testing/requests';
 import { startWorld } from '../testing/world';
 import type { World } from '../testing/world';
 
@@ -21,6 +21,10 @@ async function scene(world: World) {
   await rider.ride(collected, 'delivered', { collectedAmount: 5000 });
   const order = await rider.ride(await owner.placeAndPay(purchase()), 'accepted');
   const charge = await owner.post('/wallet/topup', { amount: 10_000, card: { ...CARD, save: true } });
+  const [held, rescuer] = [await owner.place(delivery()), await world.courier()];
+  await rescuer.ride(held, 'delivering');
+  await rescuer.post(`/orders/${held.id}/problem`, { reason: 'Nobody answers', cantDeliver: true });
+  await rider.attempt(`/orders/${order.id}/cash`, { amount: 1000 });
   const product = await owner.get(`/products/${await world.product()}`);
   const present = await owner.placeAndPay(gift(product.id));
   const people = {
@@ -33,6 +37,9 @@ async function scene(world: World) {
   };
   const ids = {
     order: order.id,
+    held: held.id,
+    heldStop: held.stops[1].id,
+    claim: (await rider.order(order)).claims[0].id,
     collected: collected.id,
     draft: (await owner.place(delivery({ paymentMethod: 'wallet' }))).id,
     charge: charge.id,
@@ -82,6 +89,7 @@ const RULES: Record<string, Rule> = {
   'GET /route': [SIGNED_IN],
   'GET /map/{z}/{x}/{y}': [ANYONE],
   'POST /quotes': [SIGNED_IN],
+  'POST /slots': [SIGNED_IN],
   'POST /orders': [CUSTOMERS],
   'GET /orders': [SIGNED_IN],
   'GET /orders/{id}': [PARTIES, 'order'],
@@ -93,10 +101,35 @@ const RULES: Record<string, Rule> = {
   'POST /orders/{id}/release': [RIDER, 'order', { reason: 'Rain' }],
   'POST /orders/{id}/price-request': [RIDER, 'order', { amount: 300_000 }],
   'POST /orders/{id}/price-decision': [OWNER, 'order', { amount: 300_000, approve: true }],
+  'PATCH /orders/{id}': [OWNER, 'order', { note: 'Sample' }],
+  'GET /orders/{id}/slots': [OWNER, 'order'],
+  'POST /orders/{id}/tip': [OWNER, 'collected', { amount: 1000 }],
+  'POST /orders/{id}/reassign': [['owner', 'operator'], 'order'],
+  'POST /orders/{id}/claims': [RIDER, 'collected', (ids) => ({ amount: 1000, photoId: ids.photo })],
+  'POST /orders/{id}/decision': [
+    ['owner', 'operator'],
+    'held',
+    (ids) => ({ stopId: ids.heldStop, choice: 'retry' }),
+  ],
+  'POST /orders/{id}/redirect-quote': [
+    ['owner', 'operator'],
+    'held',
+    (ids) => ({ stopId: ids.heldStop, stop: DROPOFF }),
+  ],
+  'GET /orders/{id}/messages': [PARTIES, 'order'],
+  'POST /orders/{id}/messages': [['owner', 'rider'], 'order', { text: 'Xin chào' }],
+  'POST /orders/{id}/messages/read': [['owner', 'rider'], 'order'],
   'POST /orders/{id}/link': [OWNER, 'order'],
   'DELETE /orders/{id}/link': [OWNER, 'order'],
   'GET /track/{token}': [ANYONE, 'token'],
-  'POST /track/{token}/thanks': [ANYONE, 'token', { text: 'Cảm ơn' }],
+  'POST /track/{token}/slots': [ANYONE, 'token', { stop: SHOP }],
+  'POST /track/{token}/address': [ANYONE, 'token', { stop: DROPOFF }],
+  'POST /track/{token}/decline': [ANYONE, 'token'],
+  'POST /track/{token}/thanks': [
+    ['otherCustomer', 'otherCourier', 'operator', 'stranger'],
+    'token',
+    { text: 'Cảm ơn' },
+  ],
   'GET /track/{token}/places': [ANYONE, 'token'],
   'GET /track/{token}/places/reverse': [ANYONE, 'token'],
   'GET /shop/{token}': [ANYONE, 'shop'],
@@ -134,6 +167,16 @@ const RULES: Record<string, Rule> = {
   'GET /operator/orders': [OPERATOR],
   'POST /operator/orders/{id}/resolve': [OPERATOR, 'order'],
   'POST /operator/orders/{id}/uphold': [OPERATOR, 'order'],
+  'POST /operator/orders/{id}/claims/{claimId}': [
+    OPERATOR,
+    ['order', 'claim'],
+    { decision: 'reject', reason: 'Sample' },
+  ],
+  'POST /operator/orders/{id}/refund': [OPERATOR, 'collected', { amount: 1000, reason: 'Sample' }],
+  'GET /operator/books': [OPERATOR],
+  'POST /operator/adjustments': [OPERATOR],
+  'GET /operator/settings': [OPERATOR],
+  'PATCH /operator/settings': [OPERATOR],
   'GET /operator/settlements': [OPERATOR],
   'POST /operator/settlements/{id}/return': [OPERATOR, 'collected', { via: 'wallet' }],
   'GET /operator/couriers': [OPERATOR],

@@ -51,7 +51,7 @@ async function setScene(world: World) {
     const order = await pair.customer.place(request);
     if (last) await pair.courier.ride(order, last, { collectedAmount: 200_000 });
     if (last === 'at_pickup')
-      await pair.courier.post(`/orders/${order.id}/price-request`, { amount: AMOUNT });
+      await pair.courier.post(`/orders/${order.id}/price-request`, { amount: 300_000 });
     parties.set(order.id, pair);
     orders.push(order);
   }

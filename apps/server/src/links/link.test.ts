@@ -83,18 +83,23 @@ test("a collect order's link shows the amount to hand over", async () => {
   expect((await view()).collectAmount).toBe(200_000);
 });
 
-test('a link ends when revoked, or after 30 days', async () => {
+test('a link ends when revoked, or 30 days after its order, and a later one lasts as long', async () => {
   const { world, customer, order, link } = await linkedOrder(gift);
   const statusOf = async ({ token }: { token: string }) =>
     (await world.stranger.call('GET', `/track/${token}`)).status;
   await customer.must('DELETE', `/orders/${order.id}/link`);
   const fresh = await customer.post(`/orders/${order.id}/link`);
   expect([await statusOf(link), await statusOf(fresh)]).toEqual([404, 200]);
-  world.skip(30 * 86_400_000);
-  expect(await statusOf(fresh)).toBe(404);
+  await customer.post(`/orders/${order.id}/cancel`);
+  world.skip(30 * 86_400_000 - 1);
+  expect(await statusOf(fresh)).toBe(200);
+  world.skip(1);
+  expect([await statusOf(fresh), (await customer.order(order)).linkUrl]).toEqual([404, undefined]);
+  const later = await customer.post(`/orders/${order.id}/link`);
+  expect(await world.stranger.get(`/track/${later.token}`)).toMatchObject({ situation: 'cancelled' });
 });
 
-test('the courier gets the note byte for byte, with contacts and the link, only while holding the job', async () => {
+test('the courier gets the note byte for byte, with contacts and a link of their own, only while holding the job', async () => {
   const { courier, order, link } = await linkedOrder(cashGift);
   const personal = /<b>|\+84905550142|Lầu 3|Linh|track/;
   const open = await courier.get('/couriers/jobs');
@@ -102,7 +107,8 @@ test('the courier gets the note byte for byte, with contacts and the link, only 
   expect(JSON.stringify(open)).not.toMatch(personal);
 
   const held = await courier.step(order, 'accepted');
-  expect(held).toMatchObject({ note: NOTE, linkUrl: link.url });
+  expect(held).toMatchObject({ note: NOTE, linkUrl: expect.stringContaining('/track/') });
+  expect(JSON.stringify(held)).not.toContain(link.token);
   expect(held.stops[2]).toMatchObject({ contactPhone: '+84905550142', directions: 'Lầu 3' });
   await courier.ride(held, 'delivered');
   expect(JSON.stringify([await courier.order(order), await courier.get('/orders')])).not.toMatch(personal);
@@ -122,4 +128,62 @@ test.each([
   expect((await customer.get('/orders')).items.map((order) => order.note)).toEqual(
     outcome === 'ok' ? [note] : [],
   );
+});
+
+const pathOf = (url: string) => new URL(url).pathname;
+
+test('nothing that a courier kept works once they have released the gift', async () => {
+  const { world, courier, order, view } = await linkedOrder((id) => gift(id, { note: NOTE }));
+  const door = pathOf((await courier.step(order, 'accepted')).linkUrl);
+  await courier.post(`/orders/${order.id}/release`, { reason: 'Rain' });
+  await (await world.courier()).ride({ ...order, status: 'searching' }, 'delivered');
+
+  for (const path of [
+    door,
+    `/orders/${order.id}`,
+    `/orders/${order.id}/location`,
+    `/orders/${order.id}/messages`,
+  ]) {
+    expect((await courier.call('GET', path)).status, path).toBe(404);
+  }
+  expect(await world.stranger.attempt(`${door}/thanks`, { text: 'Ha' })).toBe('not_found');
+  expect(await view()).toMatchObject({ note: NOTE, thanked: false });
+});
+
+test('the code at the door shows no place, opens the card once delivered, and takes its own thank-you', async () => {
+  const { world, customer, courier, order, link, moveTo } = await linkedOrder((id) =>
+    gift(id, { note: NOTE }),
+  );
+  const door = pathOf((await courier.ride(order, 'delivering')).linkUrl);
+  await moveTo(DROPOFF);
+  expect(Object.keys(await world.stranger.get(door)).sort()).toEqual([
+    'anonymous',
+    'courier',
+    'situation',
+    'status',
+    'thanked',
+    'type',
+  ]);
+  await courier.ride({ ...order, status: 'delivering' }, 'delivered');
+  expect((await world.stranger.get(door)).note).toBe(NOTE);
+
+  const own = `/track/${link.token}`;
+  expect((await customer.get(own)).own).toBe(true);
+  expect(await customer.attempt(`${own}/thanks`, { text: 'To myself' })).toBe('forbidden');
+  await world.stranger.post(`${door}/thanks`, { text: 'At the door' });
+  await world.stranger.post(`${own}/thanks`, { text: 'From her link' });
+  expect(await world.stranger.attempt(`${door}/thanks`, { text: 'Again' })).toBe('already_done');
+  expect((await customer.order(order)).thanks).toBe('From her link');
+});
+
+test('revoking mid-ride takes the code from the courier, and sharing again brings a new one', async () => {
+  const { world, customer, courier, order } = await linkedOrder(gift);
+  const first = (await courier.ride(order, 'delivering')).linkUrl;
+  await customer.must('DELETE', `/orders/${order.id}/link`);
+  expect((await courier.events()).at(-1)).toMatchObject({ kind: 'changed', orderId: order.id });
+  expect((await courier.order(order)).linkUrl).toBeUndefined();
+  await customer.post(`/orders/${order.id}/link`);
+  const second = (await courier.order(order)).linkUrl;
+  const statuses = [first, second].map(async (url) => (await world.stranger.call('GET', pathOf(url))).status);
+  expect(await Promise.all(statuses)).toEqual([404, 200]);
 });

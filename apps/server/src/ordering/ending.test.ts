@@ -24,8 +24,8 @@ test('a search fails at exactly 10:00, with a refund and a notification', async 
   expect(await customer.order(order)).toMatchObject({ status: 'failed', endCause: 'no_courier' });
   expect(await refunds()).toMatchObject([{ amount: 285_000, status: 'done', ref: order.id }]);
   expect((await customer.events()).slice(-2)).toMatchObject([
-    { status: 'failed' },
     { kind: 'wallet', amount: 285_000 },
+    { status: 'failed' },
   ]);
 });
 

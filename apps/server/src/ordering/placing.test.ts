@@ -95,7 +95,7 @@ describe('refusals', () => {
     [
       purchase({ paymentMethod: 'cash', goodsEstimate: 1_000_001 }),
       'goodsEstimate',
-      'With cash, the estimate can be at most 1,000,000 ₫.',
+      'With cash, the estimate can be at most 1,000,000 ₫. For more, pay by wallet, card or transfer.',
     ],
   ])('bad input %# names its field and creates nothing', async (request, path, message) => {
     const customer = await (await startWorld()).customer();
@@ -105,19 +105,24 @@ describe('refusals', () => {
     expect((await customer.get('/orders')).items).toEqual([]);
   });
 
-  test('only giftable goods of one supplier who is approved and not suspended are sold', async () => {
+  test('only giftable goods of up to three suppliers who are approved and not suspended are sold', async () => {
     const world = await startWorld();
     const customer = await world.customer();
     const [tea, steak] = [await world.product(), await world.product({ giftable: false })];
     const unapproved = await world.product({ supplierId: (await world.supplier({ approved: false })).id });
     const suspended = await world.product({ supplierId: (await world.supplier({ suspended: true })).id });
-    const both = [tea, steak].map((productId) => ({ productId, qty: 1 }));
+    const four = [tea, steak, await world.product(), await world.product()].map((productId) => ({
+      productId,
+      qty: 1,
+    }));
+    const hidden = await world.product({ hidden: true });
 
     expect(await customer.attempt('/quotes', gift(steak))).toBe('not_giftable');
     expect(await customer.attempt('/quotes', gift(steak, { type: 'shop' }))).toBe('ok');
-    expect(await customer.attempt('/quotes', gift(tea, { type: 'shop', items: both }))).toBe(
+    expect(await customer.attempt('/quotes', gift(tea, { type: 'shop', items: four }))).toBe(
       'mixed_suppliers',
     );
+    expect(await customer.attempt('/quotes', gift(hidden))).toBe('product_unavailable');
     expect(await customer.attempt('/quotes', gift(unapproved))).toBe('product_unavailable');
     expect(await customer.attempt('/quotes', gift(suspended))).toBe('product_unavailable');
     expect(await customer.attempt('/quotes', gift(tea, { items: [{ productId: tea, qty: 6 }] }))).toBe(

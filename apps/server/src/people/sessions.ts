@@ -51,9 +51,9 @@ export async function identify(
   if (!session || now - session.lastUsedAt >= TIMINGS.sessionIdleMs) return undefined;
 
   const { id, role, lastUsedAt, heardAt, jobId } = session;
-  const unheardMs = now - (heardAt ?? now);
-  // A time in the future is from a clock that has since been corrected.
-  if (now - lastUsedAt > SESSION_TOUCH_MS || Math.abs(unheardMs) > COURIER_TOUCH_MS) {
+  // A time in the future is from a clock that has since been corrected, and is as stale as an old one.
+  const unheardMs = Math.abs(now - (heardAt ?? now));
+  if (now - lastUsedAt > SESSION_TOUCH_MS || unheardMs > COURIER_TOUCH_MS) {
     await commitAside(services, tokenHash, async (change) => {
       const { sql } = change;
       if (jobId && unheardMs >= TIMINGS.silentMs) await onHeardAgain?.(change, jobId);

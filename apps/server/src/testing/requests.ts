@@ -71,3 +71,14 @@ export function gift(productId: string, changes: object = {}) {
     ...changes,
   };
 }
+
+/** Drop-offs at these distances north of the shop. */
+export function doorsAt(distancesM: number[], changes: object = {}) {
+  return distancesM.map((metres, index) => ({
+    ...DROPOFF,
+    ...northOfShop(metres),
+    placeName: `Nhà ${index + 1}`,
+    contactName: `Khách ${index + 1}`,
+    ...changes,
+  }));
+}

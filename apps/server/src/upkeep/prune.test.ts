@@ -5,19 +5,23 @@ import { SHOP } from '../testing/requests';
 import { startWorld } from '../testing/world';
 import { prune } from './prune';
 
-it('removes each kind of row when its time is up, not before, and never the books', async () => {
+it("removes each kind of row when its time is up, not before, and never the books or an open problem's photos", async () => {
   const world = await startWorld({ codes: { kind: 'sent' } });
-  await makeHistory(world);
+  const { orders } = await makeHistory(world);
+  const flagged = orders[2];
   const idle = await world.courier();
   await idle.post('/couriers/location', { ...SHOP, at: new Date(world.now()).toISOString() });
   const { read } = world.services.db;
   const all = (table) => read.selectFrom(table).selectAll();
   const count = async (query) => (await query.execute()).length;
+  const evidence = read.selectFrom('orderPhotos').select('photoId').where('orderId', '=', flagged.id);
+  expect(await count(evidence)).toBe(1);
   const kept = () =>
     Promise.all(
       [
-        ...['users', 'orders', 'walletTxns', 'charges', 'courierEntries', 'eventCursors'].map(all),
+        ...['users', 'orders', 'ledger', 'charges', 'eventCursors'].map(all),
         all('photos').where('public', '=', 1),
+        all('photos').where('id', 'in', evidence),
         all('couriers').where('jobId', 'is not', null),
       ].map((query) => query.execute()),
     );
@@ -31,7 +35,11 @@ it('removes each kind of row when its time is up, not before, and never the book
       all('couriers').where('userId', '=', idle.id).where('lat', 'is not', null),
     ],
     [30 * TIMINGS.dayMs]: [all('idempotencyKeys'), all('events')],
-    [90 * TIMINGS.dayMs]: [all('sessions'), all('photos').where('public', '=', 0), all('orderPhotos')],
+    [90 * TIMINGS.dayMs]: [
+      all('sessions'),
+      all('photos').where('public', '=', 0).where('id', 'not in', evidence),
+      all('orderPhotos').where('orderId', '!=', flagged.id),
+    ],
   };
   for (const [ageMs, queries] of Object.entries(timetable).sort(([a], [b]) => Number(a) - Number(b))) {
     for (const offMs of [-1, 1]) {

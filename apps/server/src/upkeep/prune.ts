@@ -7,7 +7,7 @@ const PRUNE_EVERY_MS = 10 * 60_000;
 const EVENTS_KEPT_MS = 30 * TIMINGS.dayMs;
 
 /** Removes what is no longer needed. Each statement commits alone, so that it holds no lock while waiting for another. */
-async function prune({ db, clock }: Services): Promise<void> {
+export async function prune({ db, clock }: Services): Promise<void> {
   const now = clock.now();
   const removals: Parameters<typeof db.transact>[0][] = [
     ({ sql }) =>
@@ -44,13 +44,7 @@ async function prune({ db, clock }: Services): Promise<void> {
                 .innerJoin('orders', 'orders.id', 'orderId')
                 .select('orderId')
                 .whereRef('photoId', '=', 'photos.id')
-                .where((eb) =>
-                  eb.or([
-                    eb('flagged', '=', 1),
-                    eb('active', '=', 1),
-                    eb('settlementStatus', '=', 'disputed'),
-                  ]),
-                ),
+                .where((eb) => eb.or([eb('flagged', '=', 1), eb('settlementStatus', '=', 'disputed')])),
             ),
           ),
         )

@@ -1,9 +1,18 @@
-import { isOnTheRoad } from '@errand/core';
+import { isOnTheRoad, pendingPaymentSchema } from '@errand/core';
 import type { Order } from '@errand/core';
 import { firstParcelId, receiverLinkOf } from '../links';
 import type { OrderRecord } from '../record';
 import { hasPrivateAddress } from '../standing';
-import { customerOf, giftCard, reportOf, sharedView, stopProgress, stopWithContact, thanksOf } from './parts';
+import {
+  customerOf,
+  giftCard,
+  paymentsOf,
+  reportOf,
+  sharedView,
+  stopProgress,
+  stopWithContact,
+  thanksOf,
+} from './parts';
 import type { Viewer } from './parts';
 
 /** Takes out all that could tell where a receiver who chose the address lives. */
@@ -39,8 +48,8 @@ export function customerView(viewer: Viewer, order: OrderRecord): Order {
     ),
     note: order.note,
     gift: giftCard(viewer, order),
-    receipt: order.money.payments,
-    pendingPayment: order.pendingPayment,
+    receipt: paymentsOf(order),
+    pendingPayment: pendingPaymentSchema.optional().parse(order.pendingPayment),
     paymentError: order.paymentError,
     problems: order.reports
       .filter(({ kind, byUserId }) => kind !== 'problem' || byUserId === order.customerId)

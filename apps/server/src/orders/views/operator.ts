@@ -3,7 +3,16 @@ import type { Order } from '@errand/core';
 import { courierPayOf } from '../earnings';
 import type { OrderRecord } from '../record';
 import { flagsOf } from '../standing';
-import { claimOf, customerOf, giftCard, problemsOf, sharedView, stopWithContact, thanksOf } from './parts';
+import {
+  claimOf,
+  customerOf,
+  giftCard,
+  paymentsOf,
+  problemsOf,
+  sharedView,
+  stopWithContact,
+  thanksOf,
+} from './parts';
 import type { Viewer } from './parts';
 
 /** All but what would let an operator act as the customer: her links, and her bank's page. */
@@ -19,7 +28,7 @@ export function operatorView(viewer: Viewer, order: OrderRecord): Order {
     note: order.note,
     gift: giftCard(viewer, order),
     courierPay: hasEnded(order.status) ? order.money.courierPaid : courierPayOf(order),
-    receipt: order.money.payments,
+    receipt: paymentsOf(order),
     pendingPayment: order.pendingPayment && { id: order.pendingPayment.id },
     paymentError: order.paymentError,
     flags: flagsOf(order),

@@ -123,7 +123,7 @@ export function reviewOf({ id: orderId, review }: OrderRecord): Order['review'] 
 
 /** What the customer, the courier and operators all see. A view adds to it. */
 export function sharedView(viewer: Viewer, order: OrderRecord): Order {
-  const { package: parcel, courier } = order;
+  const { package: parcel, courier, priceRequest: asked } = order;
   return {
     id: order.id,
     type: order.type,
@@ -136,7 +136,12 @@ export function sharedView(viewer: Viewer, order: OrderRecord): Order {
     courier: courier && { name: courier.name, vehicle: courier.vehicle, rating: courier.rating },
     events: eventsOf(viewer, order),
     stops: [],
-    legs: order.legs,
+    legs: order.legs.map(({ distanceM, durationS, polyline, approximate }) => ({
+      distanceM,
+      durationS,
+      polyline,
+      approximate,
+    })),
     distanceM: order.distanceM,
     approximate: order.approximate,
     items: itemsOf(order),
@@ -147,13 +152,13 @@ export function sharedView(viewer: Viewer, order: OrderRecord): Order {
       photo: viewer.photo(parcel.photoId),
     },
     paymentMethod: order.paymentMethod,
-    priceLines: order.priceLines,
+    priceLines: order.priceLines.map(({ kind, amount, stopId }) => ({ kind, amount, stopId })),
     fee: order.fee,
     total: order.total,
     returnFee: order.returnFee,
     goodsEstimate: order.goodsEstimate,
     goodsActual: order.goodsActual,
-    priceRequest: order.priceRequest,
+    priceRequest: asked && { amount: asked.amount, status: asked.status, mayEndAt: asked.mayEndAt },
     approvedGoods: order.approvedGoods,
     collectAmount: collectAmountOf(order),
     cashTakenAt: order.stops.find((stop) => stop.cashTakenAt)?.cashTakenAt,
@@ -173,6 +178,10 @@ export function sharedView(viewer: Viewer, order: OrderRecord): Order {
     problems: [],
     claims: [],
   };
+}
+
+export function paymentsOf({ money }: OrderRecord): Order['receipt'] {
+  return money.payments.map(({ cause, method, amount, at }) => ({ cause, method, amount, at }));
 }
 
 export function customerOf({ customer }: OrderRecord): Order['customer'] {

@@ -78,10 +78,7 @@ function paymentLines(order: OldOrder, { txns, entries }: OrderBooks): Line[] {
 }
 
 /** Cash that a courier still holds was on no account. It joins theirs now, after any settlement. */
-function collectionLines(
-  { id: orderId, customerId, settlement }: OldOrder,
-  { txns, entries }: OrderBooks,
-): Line[] {
+function collectionLines({ id: orderId, customerId, settlement }: OldOrder, { txns }: OrderBooks): Line[] {
   if (!settlement) return [];
   const { amount, status, via, courierId } = settlement;
   const [courier, collected]: [Account, Account] = [
@@ -89,12 +86,12 @@ function collectionLines(
     ['collected', customerId],
   ];
   const at = Date.parse(settlement.at);
-  const kept = entries.find(({ kind }) => kind === 'collection_kept');
-  const id = kept?.id ?? (status === 'returned' ? `${orderId}k` : v7());
+  const txn = txns.find(({ kind }) => kind === 'collection_return');
+  // The start of an id sorts just before it.
+  const id = txn?.id.slice(0, -1) ?? (status === 'returned' ? `${orderId}k` : v7());
   const taken = moving({ id, cause: 'collection', orderId, at }, amount, courier, collected);
   if (status !== 'returned') return taken;
 
-  const txn = txns.find(({ kind }) => kind === 'collection_return');
   const cause = via === 'wallet' ? 'collection_return' : 'collection_handed';
   const to: Account = txn ? ['wallet', customerId] : via === 'wallet' ? ERRAND : courier;
   return [
