@@ -40,8 +40,11 @@ import { messageRoutes } from './messages/routes';
 import { noticeTimer } from './notices/timer';
 import { placingRoutes } from './ordering/placingRoutes';
 import { orderRoutes } from './ordering/routes';
+import { bankFeedRoutes, operatorTransferRoutes } from './paying/bankRoutes';
+import { gatewayRoutes } from './paying/gatewayRoutes';
+import { chargeTimer, lookUpTimer } from './paying/lookUps';
 import { paymentRoutes } from './paying/routes';
-import { chargeTimer } from './paying/verdicts';
+import { withdrawalRoutes } from './paying/withdrawalRoutes';
 import { identify } from './people/sessions';
 import { photoRoutes } from './photos/routes';
 import { randomToken } from './secrets';
@@ -53,8 +56,9 @@ import { pruneTimer } from './upkeep/prune';
 const ROUTES: Record<string, Routes[]> = {
   anyone: [statusRoutes, accountRoutes, catalogueRoutes, cityRoutes],
   linkHolders: [receiverRoutes, receiverPlaceRoutes, shopRoutes],
+  banks: [gatewayRoutes, bankFeedRoutes],
   everyParty: [eventRoutes, photoRoutes, orderRoutes, troubleRoutes, messageRoutes],
-  customers: [addressRoutes, placingRoutes, paymentRoutes, senderRoutes],
+  customers: [addressRoutes, placingRoutes, paymentRoutes, withdrawalRoutes, senderRoutes],
   couriers: [jobRoutes, courierRoutes],
   operators: [
     operatorAccountRoutes,
@@ -64,11 +68,12 @@ const ROUTES: Record<string, Routes[]> = {
     operatorProductRoutes,
     operatorOrderRoutes,
     moneyRoutes,
+    operatorTransferRoutes,
     settingsRoutes,
   ],
 };
 
-const TIMERS = [orderTimer, chargeTimer, noticeTimer, pruneTimer];
+const TIMERS = [orderTimer, chargeTimer, lookUpTimer, noticeTimer, pruneTimer];
 
 export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   rateLimits: boolean;

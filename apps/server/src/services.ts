@@ -15,8 +15,10 @@ export interface Parts {
   codes: CodePolicy;
   senders: Senders;
   smsTexts?: SmsTexts;
-  /** Without one, cards and top-ups are off. */
+  /** Without one, cards are off. */
   gateway?: CardGateway;
+  /** What the bank feed signs in with. Without it, operators record transfers by hand. */
+  bankSecret?: string;
   /** The start of shared links. Without it, the address that the request came to. */
   publicUrl?: string;
   /** Present in the demo and the stand-in. */

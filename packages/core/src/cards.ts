@@ -20,6 +20,15 @@ export function isCardNumber(digits: string): boolean {
   return weighted.reduce((sum, value) => sum + (value > 9 ? value - 9 : value), 0) % 10 === 0;
 }
 
+/** Domestic cards have no code on the back. */
+export function needsCardCode(digits: string): boolean {
+  return cardBrand(digits) !== 'Napas';
+}
+
+/** Where a gateway takes a card: its number through Errand, or on a page of the gateway's own. */
+export const CARD_ENTRIES = ['card', 'page'] as const;
+export type CardEntry = (typeof CARD_ENTRIES)[number];
+
 /** A card is good through the last day of its month. */
 export function hasCardExpired(card: { expMonth: number; expYear: number }, nowMs: number): boolean {
   return Date.UTC(card.expYear, card.expMonth) <= nowMs;
@@ -33,6 +42,9 @@ export const CARD_ERRORS = [
   'payment_failed',
 ] as const;
 export type CardError = (typeof CARD_ERRORS)[number];
+
+export const PAYMENT_ERRORS = [...CARD_ERRORS, 'transfer_expired'] as const;
+export type PaymentError = (typeof PAYMENT_ERRORS)[number];
 
 /** What the sandbox gateway does with each of its cards. */
 export const SANDBOX_CARDS = {

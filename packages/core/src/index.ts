@@ -1,4 +1,5 @@
 export * from './amounts';
+export * from './banks';
 export * from './cards';
 export * from './geo';
 export * from './geoJson';
@@ -30,6 +31,7 @@ export * from './schemas/orders';
 export * from './schemas/payments';
 export * from './schemas/receiver';
 export * from './schemas/settings';
+export * from './schemas/transfers';
 export * from './schemas/shop';
 export * from './wording/cityTimes';
 export * from './wording/inputFaults';

@@ -19,6 +19,7 @@ export const LIMITS = {
   cashEstimate: 1_000_000,
   receipt: { min: 1, max: 10_000_000 },
   topUp: { min: 10_000, max: 5_000_000 },
+  withdrawal: { min: 10_000, max: 1_000_000_000 },
   price: { min: 1_000, max: 50_000_000 },
   anyAmount: { min: 0, max: 1_000_000_000_000 },
   tip: { min: 1_000, max: 500_000 },
@@ -42,6 +43,7 @@ export const LIMITS = {
 export const TIMINGS = {
   searchMs: 10 * MINUTE,
   draftMs: 30 * MINUTE,
+  transferMs: 30 * MINUTE,
   priceAnswerMs: 5 * MINUTE,
   /** For the customer's choice after a failed hand-over. */
   decisionMs: 10 * MINUTE,

@@ -128,7 +128,15 @@ export function eventWords(
     case 'price_declined':
       return t`The customer declined ${amount}. Do not buy`;
     case 'payment_failed':
-      return t`Your card payment of ${amount} did not go through`;
+      return t`Your payment of ${amount} did not go through`;
+    case 'kept_in_wallet':
+      return t`${amount} that this order could not use is in your wallet`;
+    case 'withdrawal_paid':
+      return t`${amount} has been sent to your bank account`;
+    case 'withdrawal_refused':
+      return t`Your withdrawal was refused, and ${amount} is back in your wallet`;
+    case 'bank':
+      return t`A transfer or withdrawal of ${amount} needs you`;
     case 'due_paid':
       return t`${amount} received. You have nothing more to pay`;
     case 'cant_deliver':

@@ -22,6 +22,8 @@ const STALE_AFTER: Partial<Record<UserEvent['kind'], QueryKey[]>> = {
   due_paid: [keys.wallet],
   settlement: [keys.wallet],
   payment_failed: [keys.wallet],
+  withdrawal_paid: [keys.wallet],
+  bank: [keys.operator],
   problem: [keys.operator],
   role: [keys.me, keys.orders, keys.courier],
   application_declined: [keys.me],

@@ -2,7 +2,7 @@ import type { AccountUse } from '@errand/core';
 import type { Change } from '../db/commit';
 import { Refusal } from '../http/refusal';
 import { balanceOf } from '../ledger/balances';
-import { courierAccount } from '../ledger/postings';
+import { courierAccount, withdrawalsOf } from '../ledger/postings';
 import { erasePerson } from '../orders/record';
 import { changeOrder } from '../orders/store';
 import { lockUser, refuseIfLastOperator, updateUser } from '../people/users';
@@ -29,6 +29,7 @@ async function openBusiness({ sql }: Change, { id, balance }: UserRow): Promise<
       ({ settlementStatus }) => settlementStatus === 'held' || settlementStatus === 'disputed',
     ),
     payment: charge !== undefined,
+    withdrawal: (await balanceOf(sql, withdrawalsOf(id))) !== 0,
     wallet: balance > 0,
     courier: (await balanceOf(sql, courierAccount(id))) !== 0,
   };
@@ -83,6 +84,9 @@ export async function deleteAccount(change: Change, userId: string): Promise<voi
   for (const table of ['sessions', 'addresses', 'savedCards', 'events'] as const) {
     await sql.deleteFrom(table).where('userId', '=', userId).execute();
   }
+  await sql.updateTable('withdrawals').set({ account: '', name: '' }).where('userId', '=', userId).execute();
+  // A bank's own words name the payer.
+  await sql.updateTable('arrivals').set({ memo: '' }).where('userId', '=', userId).execute();
   await updateUser(change, userId, {
     role: 'customer',
     name: '',

@@ -21,8 +21,12 @@ function sendersOf({ SMTP_URL, MAIL_FROM, SMS_URL, SMS_SECRET }: ServeSettings):
   return { email, phone };
 }
 
-function gatewayOf({ GATEWAY_URL: url, GATEWAY_SECRET: secret }: ServeSettings): CardGateway | undefined {
-  return url ? httpGateway({ url, secret, timeoutMs: GATEWAY_TIMEOUT_MS }) : undefined;
+function gatewayOf({
+  GATEWAY_URL: url,
+  GATEWAY_SECRET: secret,
+  GATEWAY_TAKES,
+}: ServeSettings): CardGateway | undefined {
+  return url ? httpGateway({ url, secret, timeoutMs: GATEWAY_TIMEOUT_MS }, GATEWAY_TAKES) : undefined;
 }
 
 export async function runServe(): Promise<void> {
@@ -45,6 +49,7 @@ export async function runServe(): Promise<void> {
       smsTexts,
       senders: sendersOf(settings),
       gateway: gatewayOf(settings),
+      bankSecret: settings.BANK_SECRET,
       publicUrl: settings.PUBLIC_URL,
     },
     {

@@ -1,3 +1,4 @@
+import { CARD_ENTRIES } from '@errand/core';
 import * as z from 'zod';
 import { isLoopback } from '../http/outbound';
 import { settingsSchema } from './settings';
@@ -40,6 +41,12 @@ const shape = settingsSchema.extend({
   SMS_SIGN_UPS_PER_HOUR: z.coerce.number('must be a whole number').int().min(0).optional(),
   GATEWAY_URL: endpointUrl.optional(),
   GATEWAY_SECRET: secret.optional(),
+  GATEWAY_TAKES: z
+    .string()
+    .transform((list) => list.toLowerCase().split(/\s*,\s*/))
+    .pipe(z.array(z.enum(CARD_ENTRIES, 'must be card, page or card,page')))
+    .optional(),
+  BANK_SECRET: secret.optional(),
 });
 export type ServeSettings = z.output<typeof shape>;
 
@@ -49,6 +56,7 @@ const NEEDS: [given: keyof ServeSettings, needed: keyof ServeSettings][] = [
   ['SMS_SECRET', 'SMS_URL'],
   ['GATEWAY_URL', 'GATEWAY_SECRET'],
   ['GATEWAY_SECRET', 'GATEWAY_URL'],
+  ['GATEWAY_TAKES', 'GATEWAY_URL'],
 ];
 
 function whatIsMissing(settings: ServeSettings): string[] {

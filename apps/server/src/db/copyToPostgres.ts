@@ -26,6 +26,8 @@ const ROWS_PER_INSERT: Record<keyof Tables, number> = {
   ledger: BATCH,
   timers: BATCH,
   charges: BATCH,
+  arrivals: BATCH,
+  withdrawals: BATCH,
   savedCards: BATCH,
   eventCursors: BATCH,
   events: BATCH,

@@ -6,6 +6,7 @@ import { addressDirections } from './migrations/002-address-directions';
 import { stopsLedgerTimers } from './migrations/003-stops-ledger-timers';
 import { dropStockRevision } from './migrations/004-drop-stock-revision';
 import { notices } from './migrations/005-notices';
+import { transfersWithdrawals } from './migrations/006-transfers-withdrawals';
 import type { Tables } from './tables';
 
 export async function migrate(
@@ -19,6 +20,7 @@ export async function migrate(
     '003-stops-ledger-timers': stopsLedgerTimers,
     '004-drop-stock-revision': dropStockRevision,
     '005-notices': notices,
+    '006-transfers-withdrawals': transfersWithdrawals,
   };
   const migrator = new Migrator({
     db: sql,

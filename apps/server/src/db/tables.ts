@@ -1,16 +1,18 @@
 import type {
   AccountKind,
+  Arrival,
   CardBrand,
-  CardError,
   CashSettlement,
   Charge,
   Lang,
   OrderStatus,
   OrderType,
+  PaymentError,
   PaymentLine,
   PaymentMethod,
   QuickReply,
   Role,
+  Withdrawal,
 } from '@errand/core';
 
 // Only types that SQLite and PostgreSQL read alike: times are epoch milliseconds, flags 0 or 1, JSON is text.
@@ -22,6 +24,9 @@ type Json = string;
 export type Cause =
   | 'topup'
   | 'payout'
+  /** Money arrived whose owner is not known. */
+  | 'unmatched'
+  | 'sent_back'
   | 'payment'
   | 'refund'
   /** An amount became due, or stopped being so. */
@@ -39,7 +44,7 @@ export type Cause =
   | 'supplier_paid'
   | 'adjustment';
 
-export type TimerKind = 'order' | 'charge' | 'notice' | 'prune';
+export type TimerKind = 'order' | 'charge' | 'look_up' | 'notice' | 'prune';
 
 export interface Tables {
   meta: { key: string; value: string };
@@ -180,13 +185,29 @@ export interface Tables {
     orderId: string | null;
     amount: number;
     status: Charge['status'];
-    error: CardError | null;
+    method: 'card' | 'transfer';
+    error: PaymentError | null;
+    /** It failed because nobody waits for it any more. */
+    cancelled: Flag;
+    /** It is done, but came too late for its order. */
+    inWallet: Flag;
+    /** This and the next three are a transfer's. */
+    memo: string | null;
+    bank: Json | null;
+    received: number;
+    expiresAt: Millis | null;
     confirmUrl: string | null;
     brand: CardBrand;
     last4: string;
     saveCard: Flag;
     createdAt: Millis;
   };
+  /** Money that reached the operator's account. */
+  arrivals: Pick<Arrival, 'id' | 'source' | 'bankId' | 'amount' | 'memo' | 'status'> & {
+    userId: string | null;
+    at: Millis;
+  };
+  withdrawals: Omit<Withdrawal, 'note' | 'at'> & { userId: string; note: string | null; at: Millis };
   savedCards: { id: string; userId: string; token: string; brand: CardBrand; last4: string };
   /** `seq` is a user's newest event. `polledAt` and `seenSeq` are of a customer's last noted poll, or else 0. */
   eventCursors: { userId: string; seq: number; polledAt?: Millis; seenSeq?: number };

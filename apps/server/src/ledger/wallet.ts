@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Reader } from '../db/database';
 import { newestFirst } from '../db/paging';
 import { prepared } from '../db/prepared';
-import type { Cause } from '../db/tables';
+import type { Tables } from '../db/tables';
 import { isoTime } from '../db/values';
 import { readUser } from '../people/users';
 import { linesOf } from './balances';
@@ -33,8 +33,54 @@ async function openAmounts(
   return { collected: sumOf(collections), collections, dues: byOrder('due') };
 }
 
-/** The wallet's lines, and the top-ups that are pending or failed, which have none. */
-export async function readWallet(reader: Reader, userId: string, query: PageQuery): Promise<Wallet> {
+type ChargeLine = Pick<
+  Tables['charges'],
+  'id' | 'orderId' | 'amount' | 'status' | 'method' | 'brand' | 'last4' | 'createdAt'
+>;
+type WalletLine = Pick<
+  Tables['ledger'],
+  'id' | 'cause' | 'amount' | 'orderId' | 'method' | 'purpose' | 'note' | 'at'
+> & {
+  balanceNow: number | null;
+};
+
+function presentLine(
+  userId: string,
+  { id, cause, amount, orderId, method, purpose, note, at }: WalletLine,
+): WalletTxn {
+  return {
+    id,
+    userId,
+    kind: walletKindOf(cause),
+    amount,
+    ref: (cause === 'adjustment' ? note : orderId) ?? note ?? id,
+    orderId: orderId ?? undefined,
+    status: 'done',
+    at: isoTime(at),
+    method: method ?? undefined,
+    purpose: purpose ?? undefined,
+    note: note ?? undefined,
+  };
+}
+
+/** A card's payment for an order has no amount here, so the done items always sum to the balance. */
+function presentCharge(
+  userId: string,
+  { id, orderId, amount, status, method, brand, last4, createdAt }: ChargeLine,
+): WalletTxn {
+  const shared = { id, userId, ref: orderId ?? id, status, method, at: isoTime(createdAt) };
+  return orderId
+    ? { ...shared, kind: 'payment', amount: 0, orderId, byCard: { amount, brand, last4 } }
+    : { ...shared, kind: 'topup', amount };
+}
+
+/** The wallet's lines, and what has none: top-ups that are pending or failed and, if asked for, card payments. */
+export async function readWallet(
+  reader: Reader,
+  userId: string,
+  query: PageQuery,
+  { withCards = false } = {},
+): Promise<Wallet> {
   // Read with the lines, so that both are of the same moment.
   const balanceNow = reader
     .selectFrom('users')
@@ -42,34 +88,34 @@ export async function readWallet(reader: Reader, userId: string, query: PageQuer
     .where('users.id', '=', userId)
     .as('balanceNow');
   const lines = linesOf(reader, walletOf(userId)).select([
-    ...(['id', 'cause', 'amount', 'orderId', 'note', 'at'] as const),
-    sql<WalletTxn['status']>`'done'`.as('status'),
+    ...(['id', 'cause', 'amount', 'orderId', 'method', 'purpose', 'note', 'at'] as const),
     balanceNow,
   ]);
-  const unpaidTopUps = reader
+  const charges = reader
     .selectFrom('charges')
-    .select(['id', sql<Cause>`'topup'`.as('cause'), 'amount', 'orderId', 'createdAt as at', 'status'])
+    .select(['id', 'orderId', 'amount', 'status', 'method', 'brand', 'last4', 'createdAt'])
     .where('userId', '=', userId)
-    .where('orderId', 'is', null)
-    .where('status', '!=', 'done');
+    .where((eb) => {
+      const unpaidTopUp = eb.and([
+        eb('orderId', 'is', null),
+        eb('status', '!=', 'done'),
+        eb('cancelled', '=', 0),
+      ]);
+      const cardPayment = eb.and([
+        eb('orderId', 'is not', null),
+        eb('status', '=', 'done'),
+        eb('method', '=', 'card'),
+      ]);
+      return withCards ? eb.or([unpaidTopUp, cardPayment]) : unpaidTopUp;
+    });
   let balance: number | undefined;
   const page = await newestFirst(
-    [lines, unpaidTopUps as unknown as typeof lines],
+    [lines, charges as unknown as typeof lines],
     query,
-    (row): WalletTxn => {
-      const { id, cause, amount, status, orderId, note, at } = row;
+    (row: WalletLine | ChargeLine) => {
+      if (!('cause' in row)) return presentCharge(userId, row);
       balance ??= row.balanceNow ?? undefined;
-      const ref = (cause === 'adjustment' ? note : orderId) ?? note ?? id;
-      return {
-        id,
-        userId,
-        kind: walletKindOf(cause),
-        amount,
-        ref,
-        orderId: orderId ?? undefined,
-        status,
-        at: isoTime(at),
-      };
+      return presentLine(userId, row);
     },
   );
   return {

@@ -9,6 +9,7 @@ import { closeLinks, isCouriersLink } from './links';
 import { postForOrder, purseOf } from './money';
 import { moveOrder, requireMove, tellShops } from './moves';
 import type { Move } from './moves';
+import { cancelPendingPayment } from './pendingPayment';
 import type { OrderRecord } from './record';
 import { closeHandOverReports } from './reports';
 import { holdStock, isOnTheBike } from './stock';
@@ -60,6 +61,7 @@ export async function endOrder(change: Change, order: OrderRecord, ending: Endin
   const { cause, reason, move = {}, payCourier = true, goods = 'return' } = ending;
   const status = cause === 'no_courier' || cause === 'released' ? 'failed' : 'cancelled';
   requireMove(order, status);
+  await cancelPendingPayment(change, order);
   const shopsKnow = order.status !== 'draft' && !order.addressBy;
   const courierId = isCarrying(order.status) ? order.courierId : undefined;
   const signature = cause === 'operator' ? { byUserId: move.byUserId } : {};

@@ -1,5 +1,5 @@
 import {
-  CARD_ERRORS,
+  PAYMENT_ERRORS,
   claimSchema,
   endCauseSchema,
   giftSchema,
@@ -119,7 +119,7 @@ export const orderRecordSchema = z.strictObject({
   approvedGoods: z.int().optional(),
   paymentMethod: paymentMethodSchema,
   pendingPayment: pendingPaymentSchema.optional(),
-  paymentError: z.enum(CARD_ERRORS).optional(),
+  paymentError: z.enum(PAYMENT_ERRORS).optional(),
   money: moneySchema,
 
   deliverAt: timeField.optional(),

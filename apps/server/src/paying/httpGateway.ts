@@ -1,4 +1,5 @@
 import { CARD_ERRORS } from '@errand/core';
+import type { CardEntry } from '@errand/core';
 import * as z from 'zod';
 import { callEndpoint } from '../http/outbound';
 import type { Endpoint } from '../http/outbound';
@@ -25,8 +26,8 @@ function readVerdict(text: string): Verdict {
   }
 }
 
-/** The operator's own gateway. Its contract is in docs/production.md. */
-export function httpGateway(endpoint: Endpoint): CardGateway {
+/** The operator's own gateway. Its contract is in docs/payments.md. */
+export function httpGateway(endpoint: Endpoint, takes: readonly CardEntry[] = ['card']): CardGateway {
   async function ask(path: string, body?: object): Promise<Verdict> {
     const url = new URL(endpoint.url);
     url.pathname = url.pathname.replace(/\/*$/, path);
@@ -34,7 +35,8 @@ export function httpGateway(endpoint: Endpoint): CardGateway {
   }
 
   return {
-    charge: ({ key, amount, card }) => ask('/charges', { key, amount, currency: 'VND', card }),
+    takes,
+    charge: (request) => ask('/charges', { ...request, currency: 'VND' }),
     lookUp: (key) => ask(`/charges/${key}`),
     void: (key) => ask(`/charges/${key}/void`, {}),
   };

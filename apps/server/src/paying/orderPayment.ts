@@ -43,7 +43,7 @@ export async function planAsCash(
   return plan;
 }
 
-/** A draft keeps its price unless it turns to cash. Its goods must still be for sale, its stops served and its time possible. */
+/** A draft keeps its price unless it turns to cash. */
 export async function prepareDraft(
   change: Change,
   order: OrderRecord,
@@ -61,13 +61,24 @@ export async function prepareDraft(
       ),
     );
   } else requireAgreed(order, request.agreedTotal ?? order.total);
+  await requirePossible(change, order);
+}
 
+/** Its goods must still be for sale, its stops served and its time possible. This only reads. */
+async function requirePossible(change: Change, order: OrderRecord): Promise<void> {
   await requireServed(change.sql, order.stops.filter(isPlaced));
   const wanted = order.items.map((item) => ({ ...item, held: item.hold !== 'none' }));
   const asGift = SERVICES[order.type].hasCard;
   const shops =
     cargoOf(order) === 'products' ? (await goodsForSale(change.sql, wanted, { asGift })).shops : [];
   if (order.stops.every(isPlaced)) requireTimely(tripOf(order, shops), order.deliverAt, change.now);
+}
+
+export function isStillPossible(change: Change, order: OrderRecord): Promise<boolean> {
+  return requirePossible(change, order).then(
+    () => true,
+    (error: unknown) => (error instanceof Refusal ? false : Promise.reject(error as Error)),
+  );
 }
 
 export function requireOwing(order: OrderRecord, method: PaymentMethod): void {
@@ -91,8 +102,12 @@ export async function applyPayment(
     await recordPayment(change, order, { purpose: 'amount_due', method, amount: due });
     tell(change, order, order.customerId, { kind: 'due_paid', amount: due });
   }
-  if (amount > due) {
-    await recordPayment(change, order, { purpose: 'late_charge', method, amount: amount - due });
-    await refund(change, order, 'late_charge', amount - due);
-  }
+  if (amount > due) await keepInWallet(change, order, amount - due);
+}
+
+/** A card was charged for an order that no longer needs it. */
+export async function keepInWallet(change: Change, order: OrderRecord, amount: number): Promise<void> {
+  await recordPayment(change, order, { purpose: 'late_charge', method: 'card', amount });
+  await refund(change, order, 'late_charge', amount);
+  tell(change, order, order.customerId, { kind: 'kept_in_wallet', amount });
 }

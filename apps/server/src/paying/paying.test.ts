@@ -165,8 +165,8 @@ describe('card', () => {
     const { world, bank, customer, order, byCard } = await draftGift(0, 'card');
     bank.mood = 'askBank';
     await customer.post('/payments', byCard);
-    await customer.post(`/orders/${order.id}/cancel`);
     bank.confirmAll();
+    await customer.post(`/orders/${order.id}/cancel`);
     await world.wait(2000);
     expect((await customer.order(order)).status).toBe('cancelled');
     expect(await customer.balance()).toBe(285_000);

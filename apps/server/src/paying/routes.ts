@@ -8,6 +8,7 @@ import {
   paymentResultSchema,
   savedCardSchema,
   topUpRequestSchema,
+  walletQuerySchema,
   walletSchema,
 } from '@errand/core';
 import { newestFirst } from '../db/paging';
@@ -17,8 +18,9 @@ import type { Api } from '../http/api';
 import { found } from '../http/refusal';
 import { readWallet } from '../ledger/wallet';
 import type { Services } from '../services';
-import { readCharge } from './charges';
-import { payOrder, topUp } from './paying';
+import { ownCharge, presentCharge } from './charges';
+import { readFullWallet } from './history';
+import { cancelPayment, payOrder, topUp } from './paying';
 
 export function paymentRoutes(api: Api, services: Services): void {
   const { read } = services.db;
@@ -40,12 +42,25 @@ export function paymentRoutes(api: Api, services: Services): void {
     {
       config,
       schema: {
-        summary: 'How a card charge stands',
+        summary: 'How a card charge or a transfer stands',
         params: idParamsSchema,
         response: { 200: chargeSchema },
       },
     },
-    ({ caller, params }) => readCharge(read, caller.id, params.id),
+    async ({ caller, params }) => presentCharge(await ownCharge(read, caller.id, params.id)),
+  );
+
+  api.post(
+    '/payments/:id/cancel',
+    {
+      config: paying,
+      schema: {
+        summary: 'Give up a pending payment',
+        params: idParamsSchema,
+        response: { 200: chargeSchema },
+      },
+    },
+    ({ caller, params }) => cancelPayment(services, caller.id, params.id),
   );
 
   api.get(
@@ -54,16 +69,20 @@ export function paymentRoutes(api: Api, services: Services): void {
       config,
       schema: {
         summary: 'Balance and transactions',
-        querystring: pageQuerySchema,
+        querystring: walletQuerySchema,
         response: { 200: walletSchema },
       },
     },
-    ({ caller, query }) => readWallet(read, caller.id, query),
+    ({ caller, query }) =>
+      query.full ? readFullWallet(services, caller.id, query) : readWallet(read, caller.id, query),
   );
 
   api.post(
     '/wallet/topup',
-    { config: paying, schema: { summary: 'Top up by card', body: topUpRequestSchema, response } },
+    {
+      config: paying,
+      schema: { summary: 'Top up by card or by transfer', body: topUpRequestSchema, response },
+    },
     (request) => topUp(services, request, request.body),
   );
 

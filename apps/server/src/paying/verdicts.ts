@@ -1,131 +1,106 @@
-import { LIMITS } from '@errand/core';
-import type { CardError } from '@errand/core';
-import { holdUser } from '../people/users';
-import { newId } from '../db/values';
+// What the gateway's answers do to a card charge. They may come late, twice, and in any order.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { TIMINGS } from '@errand/core';
 import { commit } from '../db/commit';
 import type { Change } from '../db/commit';
-import type { TimerHandler } from '../db/timers';
 import { GATEWAY, moving, post, walletOf } from '../ledger/postings';
-import { holdStock } from '../orders/stock';
-import { tell } from '../orders/telling';
 import { changeOrder } from '../orders/store';
+import { tell } from '../orders/telling';
+import type { Verdict } from '../ports/gateway';
 import type { Services } from '../services';
-import { IN_FLIGHT_MS } from './charges';
+import { saveCard } from './cards';
+import { failCharge, lockCharge, updateCharge } from './charges';
 import type { ChargeRow } from './charges';
-import type { CardGateway, ChargeRequest, Verdict } from '../ports/gateway';
-import { applyPayment } from './orderPayment';
+import { applyPayment, keepInWallet } from './orderPayment';
 
-const RECHECK_MS = 2_000;
-const BANK_CONFIRMATION_MS = 15 * 60_000;
-const CHECKS_AT_ONCE = 100;
+const LOOK_UP_MS = { soonest: 2_000, whileWaiting: 15_000, givenUp: 60 * 60_000 };
+const WATCH_GIVEN_UP_MS = 7 * TIMINGS.dayMs;
+const REQUEST_PATIENCE_MS = 10_000;
 
-async function saveCard({ sql }: Change, { userId, brand, last4 }: ChargeRow, token: string): Promise<void> {
-  await sql
-    .insertInto('savedCards')
-    .values({ id: newId(), userId, token, brand, last4 })
-    .onConflict((conflict) => conflict.columns(['userId', 'brand', 'last4']).doUpdateSet({ token }))
-    .execute();
-  const mine = sql.selectFrom('savedCards').select('id').where('userId', '=', userId);
-  await sql
-    .deleteFrom('savedCards')
-    .where('userId', '=', userId)
-    .where('id', 'not in', mine.orderBy('id', 'desc').limit(LIMITS.savedCards))
-    .execute();
+export function isFinal({ status }: Verdict): boolean {
+  return status !== 'pending' && status !== 'not_found';
 }
 
-async function close(change: Change, charge: ChargeRow, error: CardError | undefined): Promise<void> {
+async function takeMoney(change: Change, charge: ChargeRow, cardToken: string | undefined): Promise<void> {
   const { id, userId, orderId, amount } = charge;
-  const status = error ? 'failed' : 'done';
-  await change.sql
-    .updateTable('charges')
-    .set({ status, error, confirmUrl: null })
-    .where('id', '=', id)
-    .execute();
-  change.setTimer('charge', id, undefined);
+  const wanted = charge.status === 'pending';
+  // One that was given up may belong to an account that has since been deleted.
+  if (wanted && charge.saveCard && cardToken) await saveCard(change, charge, cardToken);
+  const inWallet = orderId && !wanted ? 1 : 0;
+  await updateCharge(change, charge, {
+    status: 'done',
+    error: null,
+    cancelled: 0,
+    confirmUrl: null,
+    inWallet,
+  });
   if (!orderId) {
-    if (error) return change.notify(userId, { kind: 'payment_failed', amount });
-    return post(change, { id, cause: 'topup', lines: moving(amount, GATEWAY, walletOf(userId)) });
+    return post(change, {
+      id,
+      cause: 'topup',
+      method: 'card',
+      lines: moving(amount, GATEWAY, walletOf(userId)),
+    });
   }
-  await changeOrder(change, orderId, async (order) => {
+  await changeOrder(change, orderId, (order) => {
+    if (!wanted) return keepInWallet(change, order, amount);
     order.pendingPayment = undefined;
-    order.paymentError = error;
-    if (!error) return applyPayment(change, order, 'card', amount);
-    if (order.status === 'draft') await holdStock(change, order, 'none');
-    tell(change, order, userId, { kind: 'payment_failed', amount });
+    return applyPayment(change, order, 'card', amount);
   });
 }
 
-async function keepWaiting(
-  change: Change,
-  { id, orderId, confirmUrl: known }: ChargeRow,
-  confirmUrl?: string,
-): Promise<void> {
-  change.setTimer('charge', id, change.now + RECHECK_MS);
-  if (confirmUrl) await change.sql.updateTable('charges').set({ confirmUrl }).where('id', '=', id).execute();
-  if (orderId && confirmUrl && confirmUrl !== known) {
-    await changeOrder(change, orderId, (order) => void (order.pendingPayment = { id, confirmUrl }));
-  }
+/** The older a charge is, the less often it is asked about. */
+async function keepAsking(change: Change, charge: ChargeRow, confirmUrl: string | undefined): Promise<void> {
+  const { id, orderId, status } = charge;
+  const ageMs = change.now - charge.createdAt;
+  const longest = status === 'pending' ? LOOK_UP_MS.whileWaiting : LOOK_UP_MS.givenUp;
+  const waitMs = Math.min(longest, Math.max(LOOK_UP_MS.soonest, Math.round(ageMs / 10)));
+  if (status === 'pending' || ageMs < WATCH_GIVEN_UP_MS) change.setTimer('charge', id, change.now + waitMs);
+
+  if (status !== 'pending' || !confirmUrl || confirmUrl === charge.confirmUrl) return;
+  await updateCharge(change, charge, { confirmUrl });
+  if (!orderId) return;
+  await changeOrder(change, orderId, (order) => {
+    order.pendingPayment = { id, confirmUrl };
+    tell(change, order, order.customerId, { kind: 'changed' });
+  });
 }
 
-/** A charge fails only on a decline or a void. Anything less certain leaves it pending. */
-async function applyVerdict(change: Change, id: string, verdict: Verdict): Promise<void> {
-  const charges = change.sql.selectFrom('charges').where('id', '=', id);
-  await holdUser(change, charges.select('userId'));
-  const charge = await charges.selectAll().where('status', '=', 'pending').executeTakeFirst();
-  if (!charge) return;
-
-  switch (verdict.status) {
-    case 'done':
-      if (charge.saveCard && verdict.cardToken) await saveCard(change, charge, verdict.cardToken);
-      return close(change, charge, undefined);
-    case 'declined':
-      return close(change, charge, verdict.error);
-    case 'voided':
-      return close(change, charge, charge.confirmUrl ? 'card_not_confirmed' : 'payment_failed');
-    default:
-      return keepWaiting(change, charge, verdict.status === 'pending' ? verdict.confirmUrl : undefined);
-  }
+export function giveUpOn(change: Change, charge: ChargeRow): Promise<void> {
+  return failCharge(change, charge, charge.confirmUrl ? 'card_not_confirmed' : 'payment_failed');
 }
 
-async function recordAnswer(services: Services, id: string, answer: Promise<Verdict>): Promise<void> {
-  const verdict = await answer.catch((error: unknown): Verdict => {
+/** Money that was taken always counts, even for a charge that had failed. Nothing undoes it. */
+export async function applyVerdict(change: Change, charge: ChargeRow, verdict: Verdict): Promise<void> {
+  if (charge.status === 'done') return;
+  if (!isFinal(verdict))
+    return keepAsking(change, charge, 'confirmUrl' in verdict ? verdict.confirmUrl : undefined);
+  change.setTimer('charge', charge.id, undefined);
+  if (verdict.status === 'done') return takeMoney(change, charge, verdict.cardToken);
+  if (charge.status !== 'pending') return;
+  await (verdict.status === 'declined'
+    ? failCharge(change, charge, verdict.error)
+    : giveUpOn(change, charge));
+}
+
+export function recordVerdict(services: Services, id: string, verdict: Verdict): Promise<void> {
+  return commit(services, async (change) => applyVerdict(change, await lockCharge(change, id), verdict));
+}
+
+/** No answer is an unknown outcome. */
+export function orUnknown(services: Services, answer: Promise<Verdict>): Promise<Verdict> {
+  return answer.catch((error: unknown): Verdict => {
     services.reportError(error, 'calling the card gateway');
     return { status: 'pending' };
   });
-  await commit(services, (change) => applyVerdict(change, id, verdict));
 }
 
-export function submitCharge(
-  services: Services,
-  gateway: CardGateway,
-  request: ChargeRequest,
-): Promise<void> {
-  return recordAnswer(services, request.key, gateway.charge(request));
-}
-
-async function askAbout(gateway: CardGateway, id: string, ageMs: number): Promise<Verdict> {
-  const verdict = await gateway.lookUp(id);
-  // A charge that the gateway has not seen may still be on its way there; only a void rules that out.
-  const giveUp =
-    verdict.status === 'not_found' || (verdict.status === 'pending' && ageMs > BANK_CONFIRMATION_MS);
-  return giveUp ? gateway.void(id) : verdict;
-}
-
-/** Asks the gateway about charges with an unknown outcome. It never charges again. */
-export function chargeTimer(services: Services): TimerHandler {
-  const { db, clock, gateway } = services;
-  return {
-    kind: 'charge',
-    atOnce: CHECKS_AT_ONCE,
-    leaseMs: IN_FLIGHT_MS,
-    async run(id): Promise<void> {
-      if (!gateway) throw new Error('A charge is pending, and no gateway is set.');
-      const { createdAt } = await db.read
-        .selectFrom('charges')
-        .select('createdAt')
-        .where('id', '=', id)
-        .executeTakeFirstOrThrow();
-      await recordAnswer(services, id, askAbout(gateway, id, clock.now() - createdAt));
-    },
-  };
+/** A slow gateway holds no request for long: the work goes on after the customer has her answer. */
+export async function waitBriefly(services: Services, work: Promise<void>): Promise<void> {
+  const finished = new AbortController();
+  await Promise.race([
+    work.catch((error: unknown) => services.reportError(error, "recording the gateway's answer")),
+    sleep(REQUEST_PATIENCE_MS, undefined, { signal: finished.signal }),
+  ]);
+  finished.abort();
 }

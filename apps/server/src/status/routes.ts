@@ -36,6 +36,7 @@ export function statusRoutes(api: Api, services: Services): void {
         ...helpOf(settings),
         demo: sample !== undefined,
         paymentMethods: paymentMethodsOn(services, settings),
+        cardEntries: [...(services.gateway?.takes ?? [])],
         signInMethods: signInMethods(codes, senders),
         areas: await sketchedAreas(db.read),
         hasStreets: city.hasStreets,

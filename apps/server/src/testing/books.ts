@@ -12,6 +12,7 @@ import type { OrderRecord } from '../orders/record';
 import { nextWakeOf, shopStopsOf } from '../orders/standing';
 import { parseOrder } from '../orders/store';
 import type { Parts } from '../services';
+import { auditPayments } from './paymentBooks';
 
 export interface Outside {
   /** What the gateway says that it took from cards. */
@@ -190,6 +191,7 @@ export async function auditBooks(parts: Pick<Parts, 'db' | 'clock'>, outside: Ou
     auditOrder(order, byOrder.get(order.id) ?? [], same);
     if (nextWakeOf(order) !== undefined) same(`${order.id} has its timer`, timers.has(order.id), true);
   }
+  await auditPayments(read, orders, ledger, same);
   await auditPeople(parts, orders, ledger, same);
   await auditStockAndJobs(read, orders, outside, same);
   if (faults.length > 0) throw new Error(`The books do not add up:\n${faults.slice(0, 30).join('\n')}`);

@@ -8,6 +8,7 @@ export type Mishap = 'lose_request' | 'refuse' | 'lose_reply' | 'stall' | 'error
 const SECRET = 'local-gateway-secret';
 
 function decide({ key, card }: ChargeRequest): Verdict {
+  if (!card) return { status: 'pending', confirmUrl: `https://gateway.example/${key}` };
   if (!('number' in card)) return { status: 'done' };
   if (card.number === SANDBOX_CARDS.declined) return { status: 'declined', error: 'card_declined' };
   if (card.number === SANDBOX_CARDS.asksBank)

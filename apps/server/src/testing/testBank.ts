@@ -1,3 +1,5 @@
+import { CARD_ENTRIES } from '@errand/core';
+import type { CardEntry } from '@errand/core';
 import type { CardGateway, ChargeRequest, Verdict } from '../ports/gateway';
 
 export type BankMood = 'charge' | 'decline' | 'loseReply' | 'loseRequest' | 'askBank';
@@ -6,6 +8,8 @@ export type BankMood = 'charge' | 'decline' | 'loseReply' | 'loseRequest' | 'ask
 export class TestBank implements CardGateway {
   mood: BankMood = 'charge';
   reachable = true;
+  canVoid = true;
+  takes = CARD_ENTRIES as readonly CardEntry[];
   readonly requests: ChargeRequest[] = [];
   private readonly charges = new Map<string, { amount: number; verdict: Verdict }>();
 
@@ -32,7 +36,8 @@ export class TestBank implements CardGateway {
       decline: { status: 'declined', error: 'card_declined' },
       askBank: { status: 'pending', confirmUrl: `https://bank.example/${key}` },
     };
-    if (!this.charges.has(key)) this.charges.set(key, { amount, verdict: verdicts[this.mood] ?? done });
+    if (!this.charges.has(key))
+      this.charges.set(key, { amount, verdict: verdicts[request.card ? this.mood : 'askBank'] ?? done });
     if (this.mood === 'loseReply') throw new Error('The reply was lost.');
     return this.charges.get(key)!.verdict;
   }
@@ -44,7 +49,7 @@ export class TestBank implements CardGateway {
 
   async void(key: string) {
     const { status } = await this.lookUp(key);
-    if (status === 'pending' || status === 'not_found')
+    if (this.canVoid && (status === 'pending' || status === 'not_found'))
       this.charges.set(key, { amount: 0, verdict: { status: 'voided' } });
     return this.lookUp(key);
   }

@@ -37,6 +37,7 @@ export async function startWorld(parts: Partial<Parts> = {}, options: Partial<Ap
       codes: { kind: 'any' },
       senders,
       gateway: bank,
+      bankSecret: 'test-bank-secret',
       ...parts,
     },
     { rateLimits: false, ...options },
@@ -126,6 +127,13 @@ export async function startWorld(parts: Partial<Parts> = {}, options: Partial<Ap
       firstStock[product.id] = product.stock;
       return product.id as string;
     },
+    /** The bank's feed reports money. Transfers are offered once `openBankAccount` has been called. */
+    transfer: (transfer: { id: string; amount: number; memo: string }) =>
+      new Person(server, 'test-bank-secret').post('/bank/transfers', transfer),
+    openBankAccount: () =>
+      operator.patch('/operator/settings', {
+        bank: { bankBin: '970436', account: '0000000001', name: 'SAMPLE' },
+      }),
     stock: async (productId: string) => (await operator.get(`/products/${productId}`)).stock as number,
     audit: () => auditBooks(services, { cardsCharged: bank.taken, firstStock }),
   };

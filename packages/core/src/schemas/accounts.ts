@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { CARD_ENTRIES } from '../cards';
 import { PAYMENT_METHODS } from '../services';
 import { LANGS } from '../text';
 import { fault } from '../wording/inputFaults';
@@ -94,6 +95,9 @@ export type Address = z.output<typeof addressSchema>;
 export const configSchema = z.object({
   demo: z.boolean(),
   paymentMethods: z.array(z.enum(PAYMENT_METHODS)),
+  cardEntries: z
+    .array(z.enum(CARD_ENTRIES))
+    .describe('Where the gateway takes a card: in the app, or on its own page.'),
   signInMethods: z.array(z.enum(['phone', 'email'])),
   areas: z.array(serviceAreaSchema),
   hasStreets: z.boolean(),

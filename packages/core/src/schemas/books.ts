@@ -9,6 +9,10 @@ export const ACCOUNT_KINDS = [
   'order',
   'courier',
   'supplier',
+  /** Asked for, and not yet paid out. */
+  'withdrawal',
+  /** Money that arrived, and whose owner is not known. */
+  'unmatched',
   'gateway',
   'bank',
   'till',

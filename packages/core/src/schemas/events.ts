@@ -17,6 +17,12 @@ export const userEventSchema = z.object({
     'price_approved',
     'price_declined',
     'payment_failed',
+    /** A payment for an order came too late or was too much, and `amount` is in the wallet. */
+    'kept_in_wallet',
+    'withdrawal_paid',
+    'withdrawal_refused',
+    /** For operators: a transfer to look out for or to match, or a withdrawal to pay. */
+    'bank',
     'due_paid',
     'cant_deliver',
     'problem',

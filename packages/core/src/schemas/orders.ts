@@ -1,10 +1,11 @@
 import * as z from 'zod';
-import { CARD_ERRORS } from '../cards';
+import { PAYMENT_ERRORS } from '../cards';
 import { STOP_KINDS, TASKS } from '../services';
 import { ORDER_STATUSES } from '../status';
 import { latLngSchema, precisionSchema, routeSchema } from './city';
 import { idField, pageQuerySchema, privatePhoto, textField, timeField } from './fields';
 import { cardDesignSchema, orderTypeSchema, packageSizeSchema, paymentMethodSchema } from './orderRequest';
+import { transferSchema } from './transfers';
 import { claimSchema, failureSchema, flagSchema, problemSchema } from './orderTroubles';
 
 export const orderStatusSchema = z.enum(ORDER_STATUSES);
@@ -190,7 +191,11 @@ export const priceRequestStateSchema = z.object({
   mayEndAt: timeField,
 });
 
-export const pendingPaymentSchema = z.object({ id: idField, confirmUrl: z.string().optional() });
+export const pendingPaymentSchema = z.object({
+  id: idField,
+  confirmUrl: z.string().optional().describe("The bank's or the gateway's page, for the customer to open."),
+  transfer: transferSchema.optional(),
+});
 
 export const orderSchema = priceSchema.extend({
   id: idField,
@@ -234,7 +239,7 @@ export const orderSchema = priceSchema.extend({
   approvedGoods: z.int().optional(),
   receipt: z.array(paymentLineSchema).describe('Payments and refunds.'),
   pendingPayment: pendingPaymentSchema.optional(),
-  paymentError: z.enum(CARD_ERRORS).optional(),
+  paymentError: z.enum(PAYMENT_ERRORS).optional(),
   endCause: endCauseSchema.optional(),
   endReason: z.string().optional(),
   goodsFate: goodsFateSchema.optional(),

@@ -52,6 +52,11 @@ const REFUSALS = {
     'The payment did not go through. Nothing was charged.',
     'Thanh toán không thành công. Bạn chưa bị trừ tiền.',
   ],
+  transfer_expired: [
+    402,
+    'Your transfer did not reach us in time. If you sent it, it will go to your wallet.',
+    'Chúng tôi chưa nhận được khoản chuyển. Nếu bạn đã chuyển, tiền sẽ vào ví của bạn.',
+  ],
   forbidden: [403, 'Your account cannot do this.', 'Tài khoản của bạn không có quyền làm việc này.'],
   not_found: [404, 'We could not find that.', 'Không tìm thấy nội dung này.'],
   order_limit: [
@@ -203,6 +208,7 @@ const ACCOUNT_USES = {
     "a courier's balance. Settle it with an operator first",
     'số dư tài xế. Hãy đối soát với điều phối viên trước',
   ],
+  withdrawal: ['a withdrawal under way. Wait until it is paid', 'lệnh rút tiền đang chờ. Hãy đợi nhận tiền'],
   payment: [
     'a payment under way. Wait for it, or cancel it',
     'giao dịch đang xử lý. Hãy đợi hoặc huỷ giao dịch',
