@@ -1,5 +1,6 @@
 import {
   formatLatLng,
+  hasEnded,
   type CourierAccount,
   type CourierEntry,
   type CourierState,
@@ -10,10 +11,12 @@ import {
 } from '@errand/core';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import { noteLeftJob } from '@/stores/left-jobs';
+
 import { api } from './client';
 import { isRefusal } from './errors';
 import { keys } from './keys';
-import { storeOrder } from './orders';
+import { knownOrder, storeOrder } from './orders';
 import { usePagedQuery, type PagedQuery } from './paging';
 import { postOnce } from './post-once';
 import { queryClient } from './query-client';
@@ -31,8 +34,12 @@ async function storeCourierState(state: CourierState): Promise<void> {
   queryClient.setQueryData(keys.courierState, state);
 }
 
-export function fetchCourierState(): Promise<CourierState> {
-  return api.get('/couriers/me');
+export async function fetchCourierState(): Promise<CourierState> {
+  const heldId = queryClient.getQueryData<CourierState>(keys.courierState)?.jobId;
+  const state = await api.get<CourierState>('/couriers/me');
+  const held = heldId === undefined || heldId === state.jobId ? undefined : knownOrder(heldId);
+  if (held && !hasEnded(held.status)) noteLeftJob(held);
+  return state;
 }
 
 export function useCourierState(): UseQueryResult<CourierState> {
@@ -62,7 +69,11 @@ export function useAcceptJob(): UseMutationResult<Order, Error, string> {
     mutationFn: (id: string) => postOnce<Order>(`/orders/${id}/status`, { status: 'accepted' }),
     onSuccess: async (order) => {
       storeOrder(order);
-      await storeCourierState({ online: true, jobId: order.id });
+      await storeCourierState({
+        ...queryClient.getQueryData<CourierState>(keys.courierState),
+        online: true,
+        jobId: order.id,
+      });
       // By the end of this job, the list would offer it and others that are long gone.
       queryClient.removeQueries({ queryKey: keys.openJobs });
     },
@@ -84,10 +95,10 @@ export async function requestPrice(id: string, amount: number): Promise<void> {
   storeOrder(await postOnce(`/orders/${id}/price-request`, { amount }));
 }
 
-export function useCourierNet(): UseQueryResult<number> {
+export function useCourierAccount(): UseQueryResult<CourierAccount> {
   return useQuery({
-    queryKey: keys.courierNet,
-    queryFn: async () => (await api.get<CourierAccount>('/couriers/account', { params: { limit: 1 } })).net,
+    queryKey: keys.courierAccount,
+    queryFn: () => api.get<CourierAccount>('/couriers/account', { params: { limit: 1 } }),
   });
 }
 

@@ -20,7 +20,7 @@ export const keys = {
   courier: ['courier'],
   courierState: ['courier', 'state'],
   openJobs: ['courier', 'jobs'],
-  courierNet: ['courier', 'net'],
+  courierAccount: ['courier', 'account'],
   courierEntries: ['courier', 'entries'],
   operator: ['operator'],
   operatorData: (path: string, params: object = {}) => ['operator', path, params],

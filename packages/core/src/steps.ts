@@ -31,7 +31,7 @@ export type Step = { at: string } & (
       StatusRequest,
       'status' | 'stopId' | 'photoId' | 'goodsActual' | 'collectedAmount'
     >)
-  | { kind: 'cash'; amount: number }
+  | { kind: 'cash'; amount: number; stopId?: string }
   | { kind: 'problem'; reason: string; stopId?: string }
 );
 
@@ -58,11 +58,12 @@ export function stopToWorkAt<Some extends JobStop>(
   return stopId ? stops.find(({ id }) => id === stopId) : currentStop({ stops });
 }
 
-/** A return stop takes what the way back costs. Any other takes the whole total. */
-export function cashDueAt(job: Job, stop: JobStop): number {
-  return stop.kind === 'return'
-    ? (job.priceLines.find(({ kind }) => kind === 'return')?.amount ?? 0)
-    : job.total;
+/** A return stop takes what the way back costs. Any other takes the total, without what later stops added to it. */
+export function cashDueAt({ stops, priceLines }: Job, stop: JobStop): number {
+  const later = stops.slice(stops.findIndex(({ id }) => id === stop.id) + 1);
+  const isDue = ({ kind, stopId }: Job['priceLines'][number]): boolean =>
+    stop.kind === 'return' ? kind === 'return' : !later.some(({ id }) => id === stopId);
+  return pricedBy(priceLines.filter(isDue)).total;
 }
 
 /** The courier's next step at a stop, which is the current one unless named. */
@@ -113,15 +114,37 @@ function isAllLoaded({ stops }: Job): boolean {
   return stops.every((stop) => isUnloading(stop) || stop.state === 'done');
 }
 
-function takeCash<Some extends Job>(job: Some, { amount, at }: Step & { kind: 'cash' }): StepResult<Some> {
-  const stop = job.stops.find((stop) => owesCash(stop) && (isOpen(stop) || isHeld(stop)));
+/** The receiver may still appear after a failed hand-over, until the parcel is handed over or has gone back. */
+export function mayStillHandOver(job: Job, { parcelId }: JobStop): boolean {
+  const wentBack = job.stops.some(({ kind, state }) => kind === 'return' && state === 'done');
+  return !wentBack && triesOf(job, parcelId).every(({ state }) => state !== 'done');
+}
+
+function takeCash<Some extends Job>(
+  job: Some,
+  { amount, stopId, at }: Step & { kind: 'cash' },
+): StepResult<Some> {
+  const isMeant = (stop: JobStop): boolean =>
+    stopId
+      ? stop.id === stopId && (isOpen(stop) || mayStillHandOver(job, stop))
+      : isOpen(stop) || isHeld(stop);
+  const stop = job.stops.find((stop) => owesCash(stop) && isMeant(stop));
   const outOfTurn = stop?.kind === 'return' && stop !== currentStop(job);
   if (!stop || outOfTurn || !isOnTheRoad(job.status) || isUnloading(stop) !== isCarrying(job.status))
     return MOVED_ON;
   const due = cashDueAt(job, stop);
   if (amount !== due) return { refusal: { code: 'wrong_amount', amount: due } };
   const nothingElseToDo = stop.tasks.length === 1;
-  return withStop(job, stop, { cashTakenAt: at, ...(nothingElseToDo && { state: 'done', doneAt: at }) });
+  // A parcel is paid for once, at whichever of its tries.
+  const stops = job.stops.map((other) =>
+    other !== stop && stop.parcelId && other.parcelId === stop.parcelId
+      ? { ...other, tasks: other.tasks.filter((task) => task !== 'take_cash') }
+      : other,
+  );
+  return withStop({ ...job, stops }, stop, {
+    cashTakenAt: at,
+    ...(nothingElseToDo && { state: 'done', doneAt: at }),
+  });
 }
 
 function failHandOver<Some extends Job>(
@@ -151,15 +174,14 @@ function finishLoading<Some extends Job>(
   return withStop({ ...job, ...pricedBy(lines), goodsActual }, stop, done);
 }
 
-/** The receiver may still appear after a failed hand-over. Whatever was planned in its place is then dropped. */
+/** After a failed hand-over, whatever was planned in its place is dropped. */
 function handOver<Some extends Job>(
   job: Some,
   stop: JobStop,
   step: Step & { kind: 'status' },
 ): StepResult<Some> {
   const { parcelId } = stop;
-  const wentBack = job.stops.some(({ kind, state }) => kind === 'return' && state === 'done');
-  if (wentBack || triesOf(job, parcelId).some(({ state }) => state === 'done')) return MOVED_ON;
+  if (!mayStillHandOver(job, stop)) return MOVED_ON;
   const othersGoBack = parcelsOf(job).some(
     (other) => other.parcelId !== parcelId && other.state === 'failed' && other.failure?.choice === 'return',
   );

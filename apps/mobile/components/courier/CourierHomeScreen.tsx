@@ -1,3 +1,4 @@
+import { orderCode } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -5,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useConfig } from '@/api/config';
 import { refreshCourier, useAcceptJob, useCourierState, useOpenJobs } from '@/api/couriers';
 import { errorText } from '@/api/errors';
-import { shortCode } from '@/components/shared/order/wording';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,6 +19,7 @@ import { useOwnPosition } from '@/stores/demo-spot';
 import { useQueuedSteps } from '@/stores/outbox';
 
 import { CurrentJob } from './CurrentJob';
+import { GoodsToBringBack } from './GoodsToBringBack';
 import { OnlineSwitch } from './OnlineSwitch';
 import { OpenJobCard } from './OpenJobCard';
 
@@ -27,12 +28,15 @@ function RefusedJobs(): ReactElement[] {
   const { t } = useLingui();
   const refused = useQueuedSteps().filter((step) => step.refusal);
   return [...new Set(refused.map((step) => step.orderId))].map((id) => {
-    const code = shortCode(id);
+    const code = `#${orderCode(id)}`;
+    const claimed = refused.some(({ orderId, refusal }) => orderId === id && refusal?.details?.claimed);
     return (
       <Banner
         key={id}
-        mood="danger"
-        title={t`A step of job ${code} was not recorded`}
+        mood={claimed ? 'warning' : 'danger'}
+        title={
+          claimed ? t`A step of job ${code} is kept as a claim` : t`A step of job ${code} was not recorded`
+        }
         action={{ label: t`See why`, onPress: () => router.push(`/job/${id}`) }}
       />
     );
@@ -80,6 +84,7 @@ export function CourierHomeScreen(): ReactElement {
       <QueryView query={stateQuery}>{(known) => <OnlineSwitch state={known} />}</QueryView>
       <RefusedJobs />
       {state?.jobId && <CurrentJob id={state.jobId} />}
+      <GoodsToBringBack />
       {looking && <Heading>{t`Open jobs`}</Heading>}
     </>
   );

@@ -1,72 +1,79 @@
-import { formatPhone, straightRoute, type Order, type Stop } from '@errand/core';
+import { formatPhone, isPlaced, straightRoute, type Order, type Stop } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MessagesButton } from '@/components/shared/messages/MessagesButton';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { call } from '@/lib/call';
 import { useFormat } from '@/lib/format';
 import { toast } from '@/lib/toast';
 import { moveDemoSpot, useOwnPosition } from '@/stores/demo-spot';
 import { useLocation } from '@/stores/location';
 
 import { StopLine } from './StopLine';
-import { stopRole } from './wording';
+import { readyWords, stopRole } from './wording';
 
 const ARRIVED_M = 50;
 
-export function CurrentStop({ job, stop }: { job: Order; stop: Stop }): ReactElement {
+export function CurrentStop({ job, stop }: { job: Order; stop: Stop }): ReactElement | null {
   const { t } = useLingui();
   const { distance } = useFormat();
   const position = useOwnPosition();
   const standsInCentre = useLocation((location) => location.standsInCentre);
+  if (!isPlaced(stop)) return null;
+
   const awayM = position ? straightRoute(position, stop).distanceM : 0;
   const away = distance(awayM);
-  const role = stopRole(job.type, stop.kind);
+  const role = stopRole(job, stop);
+  const atGiftDoor = stop.tasks.includes('show_card');
+  const surprise = atGiftDoor && job.gift?.surprise === true;
+  const anonymous = atGiftDoor && !job.gift?.from;
+  const warnings = [
+    (stop.precision ?? 'exact') !== 'exact' && t`The pin is a guess. Go by the address.`,
+    surprise && t`This is a surprise. Call the sender, not the receiver.`,
+    anonymous && t`The sender is anonymous. Do not say who it is from.`,
+  ].filter((warning) => warning !== false);
 
-  const surprise = job.gift?.surprise === true && stop.kind === 'dropoff';
+  const atShop = stop.kind === 'buy' || stop.supplierId !== undefined;
   const stopPhone = surprise ? undefined : stop.contactPhone;
   const customerPhone = job.customer?.phone;
-  const contactName = stop.contactName ?? (stop.kind === 'pickup' ? job.customer?.name : undefined);
+  const contactName =
+    stop.contactName ?? (atShop || stop.kind === 'dropoff' ? undefined : job.customer?.name);
   const [contact, contactDetail] = [contactName, stopPhone && formatPhone(stopPhone)].filter(Boolean);
-  const stopCall = {
-    buy: t`Call shop`,
-    pickup: t`Call pick-up`,
-    dropoff: job.type === 'collect' ? t`Call payer` : t`Call receiver`,
-  }[stop.kind];
+  const doorCall = stop.tasks.includes('hand_over') ? t`Call receiver` : t`Call payer`;
+  const stopCall = atShop ? t`Call shop` : stop.kind === 'dropoff' ? doorCall : t`Call pick-up`;
+  const ready = readyWords(stop);
 
   const open = (url: string): void =>
     void Linking.openURL(url).catch(() => toast.error(t`This device has no app for that.`));
-  const call = (label: string, phone: string): ReactElement => (
+  const callButton = (label: string, phone: string): ReactElement => (
     <Button
       compact
       variant="outline"
       icon="call-outline"
       label={label}
       style={styles.action}
-      onPress={() => open(`tel:${phone}`)}
+      onPress={() => call(phone)}
     />
   );
 
   return (
     <Box role="group" aria-label={t`Current stop`}>
-      <StopLine
-        seq={stop.seq}
-        title={stop.placeName}
-        detail={awayM > ARRIVED_M ? t`${role} · about ${away} away` : role}
-      />
+      <StopLine stop={stop} detail={awayM > ARRIVED_M ? t`${role} · about ${away} away` : role} />
       {contact ? <ListRow icon="person-outline" title={contact} subtitle={contactDetail} /> : null}
       {stop.directions ? <ListRow icon="trail-sign-outline" title={stop.directions} /> : null}
-      {surprise && (
-        <Text
-          variant="label"
-          tone="warning"
-        >{t`This is a surprise. Call the sender, not the receiver.`}</Text>
-      )}
+      {ready ? <ListRow icon="time-outline" title={ready} /> : null}
+      {warnings.map((warning) => (
+        <Text key={warning} variant="label" tone="warning">
+          {warning}
+        </Text>
+      ))}
       <Row wrap>
         <Button
           compact
@@ -80,8 +87,11 @@ export function CurrentStop({ job, stop }: { job: Order; stop: Stop }): ReactEle
             )
           }
         />
-        {stopPhone && stopPhone !== customerPhone ? call(stopCall, stopPhone) : null}
-        {customerPhone ? call(job.type === 'gift' ? t`Call sender` : t`Call customer`, customerPhone) : null}
+        {stopPhone && stopPhone !== customerPhone ? callButton(stopCall, stopPhone) : null}
+        {customerPhone ? callButton(job.gift ? t`Call sender` : t`Call customer`, customerPhone) : null}
+      </Row>
+      <Row>
+        <MessagesButton order={anonymous ? { ...job, customer: undefined } : job} />
       </Row>
       {standsInCentre && awayM > ARRIVED_M && (
         <Button

@@ -1,66 +1,56 @@
-import type { Gift, Order } from '@errand/core';
+import type { Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StyleSheet } from 'react-native-unistyles';
+import type { ReactElement } from 'react';
 
 import { GiftCard } from '@/components/shared/card/GiftCard';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 
 import { QrCode } from './QrCode';
 
-/** The gift's card, and the same card full-screen for the receiver, with no price in sight. */
-export function JobGift({ job, gift }: { job: Order; gift: Gift }): ReactElement {
-  const { t } = useLingui();
-  const insets = useSafeAreaInsets();
-  const [showing, setShowing] = useState(false);
-  const card = <GiftCard design={gift.design} note={job.note} from={gift.from} />;
-  const close = (): void => setShowing(false);
+function Card({ job: { gift, note } }: { job: Order }): ReactElement | undefined {
+  return gift && <GiftCard design={gift.design} note={note} from={gift.from} />;
+}
 
+/** `onShow` is given at the door. */
+export function JobGift({ job, onShow }: { job: Order; onShow?: () => void }): ReactElement {
+  const { t } = useLingui();
   return (
     <Column>
       <Heading>{t`Gift card`}</Heading>
-      {card}
-      <Button
-        variant="outline"
-        icon="expand-outline"
-        label={t`Show the card at the door`}
-        onPress={() => setShowing(true)}
-      />
-      {showing && (
-        <Modal statusBarTranslucent navigationBarTranslucent aria-label={t`Gift card`} onRequestClose={close}>
-          <View style={styles.page(insets.top, insets.bottom)}>
-            <IconButton icon="close" label={t`Close`} style={styles.close} onPress={close} />
-            <ScrollView tabIndex={0}>
-              <Column gap="xl" style={styles.content}>
-                <Heading variant="title" center>{t`A gift for you`}</Heading>
-                {card}
-                {job.linkUrl ? (
-                  <Column center>
-                    <QrCode text={job.linkUrl} label={t`QR code of the receiver's link`} />
-                    <Text tone="muted" center>{t`Scan to keep this card and say thank you.`}</Text>
-                  </Column>
-                ) : null}
-              </Column>
-            </ScrollView>
-          </View>
-        </Modal>
+      <Card job={job} />
+      {onShow && (
+        <Button variant="outline" icon="expand-outline" label={t`Show the card again`} onPress={onShow} />
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  page: (top: number, bottom: number) => ({
-    flex: 1,
-    paddingTop: top,
-    paddingBottom: bottom,
-    backgroundColor: theme.colors.background,
-  }),
-  close: { alignSelf: 'flex-end', margin: theme.space.sm },
-  content: { width: '100%', maxWidth: theme.size.content, alignSelf: 'center', padding: theme.space.lg },
-}));
+interface DoorCardProps {
+  job: Order;
+  open: boolean;
+  onClose: () => void;
+}
+
+/** The card as the receiver is shown it: no price, and no name but the one that it is signed with. */
+export function DoorCard({ job, open, onClose }: DoorCardProps): ReactElement {
+  const { t } = useLingui();
+  return (
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title={t`A gift for you`}
+      footer={<Button variant="outline" label={t`Done`} onPress={onClose} />}
+    >
+      <Card job={job} />
+      {job.linkUrl ? (
+        <Column center>
+          <QrCode text={job.linkUrl} label={t`QR code of the card`} />
+          <Text tone="muted" center>{t`Scan to keep this card and say thank you.`}</Text>
+        </Column>
+      ) : null}
+    </Sheet>
+  );
+}

@@ -1,7 +1,8 @@
-import { nameIn, type Order } from '@errand/core';
+import { cargoOf, nameIn, parcelsOf, type Order, type Stop } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
+import { StopMarker } from '@/components/shared/map/Markers';
 import { Box } from '@/components/ui/Box';
 import { ListRow } from '@/components/ui/ListRow';
 import { Picture } from '@/components/ui/Picture';
@@ -9,28 +10,73 @@ import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useLang } from '@/lib/i18n';
 
-import { packageLabel } from './wording';
+import { collectWords, packageLabel, stopName } from './wording';
 
-export function JobGoods({ job }: { job: Order }): ReactElement {
+interface Props {
+  job: Order;
+  stop: Stop;
+}
+
+/** At a shop, only that shop's. */
+function Lines({ job, stop }: Props): ReactElement | null {
   const { t } = useLingui();
   const lang = useLang();
+  const items = job.items.filter(({ supplierId }) => !stop.supplierId || supplierId === stop.supplierId);
+  if (items.length === 0) return null;
+  const some = items.length < job.items.length ? t`Items from this shop` : t`Items`;
+  return (
+    <Column>
+      <Heading>{cargoOf(job) === 'list' ? t`Shopping list` : some}</Heading>
+      <Box rows>
+        {items.map((item) => (
+          <ListRow
+            key={item.id}
+            title={nameIn(lang, item)}
+            subtitle={item.note && `“${item.note}”`}
+            left={item.photo ? <Picture source={item.photo} size={48} /> : undefined}
+            right={<Text variant="strong">{`×\u00a0${item.qty}`}</Text>}
+          />
+        ))}
+      </Box>
+    </Column>
+  );
+}
+
+/** With several drop-offs: whose parcels are loaded here, or given back. */
+function Parcels({ job, stop }: Props): ReactElement | null {
+  const { t } = useLingui();
+  const parcels = parcelsOf(job);
+  const loading = stop.tasks.includes('load');
+  if (parcels.length < 2 || !(loading || stop.kind === 'return')) return null;
+  const title = loading ? t`Which parcel is whose` : t`Parcels to give back`;
+  return (
+    <Column role="group" aria-label={title}>
+      <Heading>{title}</Heading>
+      {loading && (
+        <Text variant="small" tone="muted">{t`Ask the sender, and mark each with its number.`}</Text>
+      )}
+      <Box rows>
+        {parcels
+          .filter(({ state }) => state !== 'done')
+          .map((parcel) => (
+            <ListRow
+              key={parcel.id}
+              left={<StopMarker number={job.stops.find(({ id }) => id === parcel.parcelId)?.seq} />}
+              title={stopName(parcel)}
+              subtitle={[parcel.placeName, loading && collectWords(parcel)].filter(Boolean).join(' · ')}
+            />
+          ))}
+      </Box>
+    </Column>
+  );
+}
+
+export function JobGoods({ job, stop }: Props): ReactElement {
+  const { t } = useLingui();
   return (
     <>
-      {job.items.length > 0 && (
-        <Column>
-          <Heading>{job.type === 'purchase' ? t`Shopping list` : t`Items`}</Heading>
-          <Box rows>
-            {job.items.map((item) => (
-              <ListRow
-                key={item.id}
-                title={nameIn(lang, item)}
-                left={item.photo ? <Picture source={item.photo} size={48} /> : undefined}
-                right={<Text variant="strong">{`×\u00a0${item.qty}`}</Text>}
-              />
-            ))}
-          </Box>
-        </Column>
-      )}
+      <Lines job={job} stop={stop} />
+      <Parcels job={job} stop={stop} />
       {job.package && (
         <Column>
           <Heading>{t`Package`}</Heading>

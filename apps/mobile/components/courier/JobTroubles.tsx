@@ -1,4 +1,4 @@
-import { isCarrying, mayRelease, releaseRequestSchema, type Order } from '@errand/core';
+import { isOpen, mayRelease, releaseRequestSchema, type Order, type Stop } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -16,8 +16,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/lib/toast';
-
-import { isTakingBack } from './use-job';
 
 interface TroubleProps {
   icon: IconName;
@@ -75,25 +73,41 @@ function Trouble({ icon, title, message, confirmLabel, usualReasons, onSubmit }:
   );
 }
 
-export function JobTroubles({ job }: { job: Order }): ReactElement {
+interface Props {
+  id: string;
+  /** While the courier has a stop to work at. */
+  at?: { job: Order; stop: Stop };
+  /** Given when a purchase ended, or was lost, before its receipt was in. */
+  onFileReceipt?: () => void;
+}
+
+export function JobTroubles({ id, at, onFileReceipt }: Props): ReactElement {
   const { t } = useLingui();
 
   async function release(reason: string): Promise<void> {
     // Once the job is released, the server would refuse whatever still waits for it.
     await drainOutbox();
-    await releaseJob(job.id, reason);
+    await releaseJob(id, reason);
     toast.show(t`Job released`);
     router.dismissTo('/');
   }
 
   function report(reason: string): void {
-    void queueStep(job.id, { kind: 'problem', body: { reason } });
+    void queueStep(id, { kind: 'problem', body: { reason } });
     toast.show(t`Your report goes to the operator`);
   }
 
   return (
     <Box rows>
-      {mayRelease(job) && (
+      {onFileReceipt && (
+        <ListRow
+          icon="receipt-outline"
+          title={t`File a receipt`}
+          subtitle={t`If you had already paid for the goods`}
+          onPress={onFileReceipt}
+        />
+      )}
+      {at && mayRelease(at.job) && (
         <Trouble
           icon="arrow-undo-outline"
           title={t`Release this job`}
@@ -103,22 +117,27 @@ export function JobTroubles({ job }: { job: Order }): ReactElement {
           onSubmit={release}
         />
       )}
-      {isCarrying(job.status) && !isTakingBack(job) && (
+      {at?.stop.kind === 'dropoff' && isOpen(at.stop) && (
         <Trouble
+          key={at.stop.id}
           icon="close-circle-outline"
           title={t`Can't deliver`}
-          message={t`The customer and the operator are told, and you take the goods back.`}
-          confirmLabel={t`Take the goods back`}
+          message={t`The customer has 10 minutes to choose what follows. Ride on to any other drop-offs meanwhile.`}
+          confirmLabel={t`Tell the customer`}
           usualReasons={[t`Nobody answers`, t`Wrong address`, t`The receiver refused it`]}
           onSubmit={(reason) =>
-            void queueStep(job.id, { kind: 'problem', body: { reason, cantDeliver: true } })
+            void queueStep(id, { kind: 'problem', body: { reason, cantDeliver: true, stopId: at.stop.id } })
           }
         />
       )}
       <Trouble
         icon="flag-outline"
         title={t`Report a problem`}
-        message={t`An operator will look at this job. It stays yours meanwhile.`}
+        message={
+          at
+            ? t`An operator will look at this job. It stays yours meanwhile.`
+            : t`An operator will look at this job.`
+        }
         confirmLabel={t`Send report`}
         usualReasons={[t`Damaged goods`, t`Items are missing`, t`Accident`]}
         onSubmit={report}

@@ -1,79 +1,99 @@
-import { currentStopIndex, isFetching, type Order } from '@errand/core';
+import { isFetching, isOnTheRoad, isPlaced, type Order, type Stop } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { RouteMap } from '@/components/shared/map/RouteMap';
-import { statusLabel } from '@/components/shared/order/wording';
+import { windowWords } from '@/components/shared/when/window-words';
 import { Banner } from '@/components/ui/Banner';
-import { Box } from '@/components/ui/Box';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { useOwnPosition } from '@/stores/demo-spot';
 import { useLocation } from '@/stores/location';
+import type { QueuedStep } from '@/stores/outbox';
 
+import { AllStops } from './AllStops';
 import { CurrentStop } from './CurrentStop';
+import { FailedDoor } from './FailedDoor';
+import { choiceBehind, failedDoors } from './job-stops';
+import { endWords } from './JobEnd';
 import { JobGift } from './JobGift';
 import { JobGoods } from './JobGoods';
-import { JobTroubles } from './JobTroubles';
 import { LocationNotice } from './LocationNotice';
 import { MoneyNotice } from './MoneyNotice';
 import { PriceAnswer } from './PriceAnswer';
-import { StopLine } from './StopLine';
-import { isTakingBack } from './use-job';
-import { stopRole, taskTitle } from './wording';
+import { taskTitle, waitingTitle } from './wording';
 
-export function JobUnderWay({ job }: { job: Order }): ReactElement {
+interface Props {
+  job: Order;
+  stop: Stop;
+  steps: QueuedStep[];
+  /** The hand-over at `stop` failed, and nothing is to be done until somebody decides. */
+  waiting: boolean;
+  onChoose: (stop: Stop | undefined) => void;
+  onShowCard?: () => void;
+}
+
+/** Why the courier is at this stop, where that is not simply the plan. */
+function Turn({ job, stop, waiting, onChoose }: Props): ReactElement | undefined {
   const { t } = useLingui();
-  const fee = useFormat().money(job.fee);
+  if (!isOnTheRoad(job.status)) {
+    const message = [endWords(job), t`You can take new jobs meanwhile.`].join('\n');
+    return <Banner mood="warning" title={t`This job was cancelled`} message={message} />;
+  }
+  if (stop.state === 'failed' && !waiting) {
+    const action = { label: t`They are not here`, onPress: () => onChoose(undefined) };
+    return <Banner title={t`Handing over after all`} action={action} />;
+  }
+  const choice = waiting ? undefined : choiceBehind(job, stop);
+  const title = choice === 'retry' ? t`Try this door once more` : t`The customer gave another address`;
+  return choice && <Banner icon="refresh-outline" title={title} />;
+}
+
+export function JobUnderWay(props: Props): ReactElement {
+  const { job, stop, steps, waiting, onChoose, onShowCard } = props;
+  const { t } = useLingui();
+  const fee = useFormat().money(job.courierPay ?? 0);
   const position = useOwnPosition();
   const allowed = useLocation(({ permission }) => permission === 'granted');
-  const takingBack = isTakingBack(job);
-  const stopIndex = currentStopIndex(job);
-  const stop = job.stops[takingBack ? stopIndex - 1 : stopIndex];
-  const status = statusLabel(job.status, job.type);
-  const atTheGoods = job.status === 'at_pickup';
+  const live = isOnTheRoad(job.status);
+  const [number, count] = [job.stops.indexOf(stop) + 1, job.stops.length];
+  const hours = live && job.deliverAt && windowWords(job.deliverAt);
+  const atTheGoods = stop.state === 'arrived';
+  const unsent = steps.some(({ kind, refusal }) => kind === 'problem' && !refusal);
 
   return (
     <>
-      <LocationNotice needed={!allowed} />
+      {live && <LocationNotice needed={!allowed} />}
       <Column gap="xxs" aria-live="polite">
-        <Heading variant="title">{taskTitle(job)}</Heading>
-        <Text variant="small" tone="muted">{t`${status} · your fee is ${fee}`}</Text>
+        <Heading variant="title">{waiting ? waitingTitle(stop) : taskTitle(job, stop)}</Heading>
+        <Text variant="small" tone="muted">{t`Stop ${number} of ${count} · your fee is ${fee}`}</Text>
+        {hours ? <Text variant="label">{t`Deliver: ${hours}`}</Text> : null}
       </Column>
+      <Turn {...props} />
       {job.priceRequest && isFetching(job.status) && (
         <PriceAnswer orderId={job.id} request={job.priceRequest} />
       )}
-      {takingBack ? (
-        <Banner
-          mood="warning"
-          title={t`The operator will close this job`}
-          message={t`If the receiver turns up before you leave, you can still deliver.`}
-        />
-      ) : (
-        stop && <MoneyNotice job={job} stop={stop} />
-      )}
-      {atTheGoods && <JobGoods job={job} />}
+      {!waiting && <MoneyNotice job={job} stop={stop} />}
+      {waiting && <FailedDoor stop={stop} unsent={unsent} />}
+      {atTheGoods && <JobGoods job={job} stop={stop} />}
+      <CurrentStop job={job} stop={stop} />
+      {failedDoors(job)
+        .filter(({ id }) => id !== stop.id)
+        .map((door) => (
+          <FailedDoor key={door.id} stop={door} unsent={unsent} onAppear={() => onChoose(door)} />
+        ))}
       <RouteMap
-        stops={job.stops.map((place) => ({ ...place, label: place.placeName }))}
+        stops={job.stops.filter(isPlaced).map((place) => ({ ...place, label: place.placeName }))}
         legs={job.legs}
         courier={position ? { ...position, heading: 0 } : undefined}
-        ridingLeg={stopIndex - 1}
+        ridingLeg={number - 2}
         style={styles.map}
       />
-      {stop && <CurrentStop job={job} stop={stop} />}
-      {job.gift && <JobGift job={job} gift={job.gift} />}
-      {!atTheGoods && <JobGoods job={job} />}
-      <Column>
-        <Heading>{t`All stops`}</Heading>
-        <Box>
-          {job.stops.map(({ seq, kind, placeName }) => (
-            <StopLine key={seq} seq={seq} title={placeName} detail={stopRole(job.type, kind)} />
-          ))}
-        </Box>
-      </Column>
-      <JobTroubles job={job} />
+      {job.gift && live && stop.kind !== 'return' && <JobGift job={job} onShow={onShowCard} />}
+      {!atTheGoods && <JobGoods job={job} stop={stop} />}
+      {live && <AllStops job={job} inHand={stop} onChoose={onChoose} />}
     </>
   );
 }

@@ -7,7 +7,12 @@ import { locate, useOutsideArea } from '@/components/shared/location/location';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
+import { useNow } from '@/lib/use-now';
 import { standInCentre, useLocation } from '@/stores/location';
+
+import { hasLocationStopped } from './position-pace';
+
+const CHECK_EVERY_MS = 2000;
 
 async function askAgain(): Promise<void> {
   if (await locate({ ask: true })) return;
@@ -21,11 +26,20 @@ export function LocationNotice({ needed }: { needed: boolean }): ReactElement | 
   const { fix, standsInCentre } = useLocation();
   const outside = useOutsideArea();
   const missing = needed && !fix;
-  if (standsInCentre || !(outside || missing)) return null;
+  const stopped = hasLocationStopped(useNow(CHECK_EVERY_MS));
+  if (standsInCentre || !(outside || missing || stopped)) return null;
 
   return (
     <Column>
-      {outside ? (
+      {stopped && !missing ? (
+        <Banner
+          mood="danger"
+          icon="location-outline"
+          title={t`Your location has stopped`}
+          message={t`Nobody can see where you are. Check that location is switched on.`}
+          action={{ label: t`Find me again`, onPress: () => void askAgain() }}
+        />
+      ) : outside ? (
         <Banner
           mood="warning"
           title={t`Delivery not yet available here`}

@@ -4,14 +4,18 @@ import { AppState } from 'react-native';
 
 import { useCourierState } from '@/api/couriers';
 import { startBackgroundPositions, stopBackgroundPositions } from '@/components/courier/background-positions';
-import { noteFix, PACE_CHECK_MS, publishIfDue } from '@/components/courier/position-pace';
+import {
+  forgetFix,
+  IDLE_EVERY_MS,
+  noteFix,
+  PACE_CHECK_MS,
+  publishIfDue,
+} from '@/components/courier/position-pace';
 import { locate } from '@/components/shared/location/location';
 import { watchPosition } from '@/components/courier/watch-position';
 import { moveDemoSpot } from '@/stores/demo-spot';
 import { useLocation } from '@/stores/location';
 import { useUser } from '@/stores/session';
-
-const IDLE_EVERY_MS = 30_000;
 
 function nowAndOnReturn(action: () => unknown): () => void {
   action();
@@ -34,10 +38,11 @@ function CourierPositions(): null {
 
   useEffect(() => {
     if (!working || !usesDevice) return;
+    noteFix(null);
     const stopWatching = watchPosition(onJob, noteFix);
     return () => {
       stopWatching();
-      noteFix(null);
+      forgetFix();
     };
   }, [working, usesDevice, onJob]);
 

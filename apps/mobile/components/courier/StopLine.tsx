@@ -1,27 +1,21 @@
+import type { Stop } from '@errand/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
+import { StopMarker } from '@/components/shared/map/Markers';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
 interface Props {
-  /** The stop's number on the map. */
-  seq: number;
-  title: string;
+  stop: Pick<Stop, 'seq' | 'kind' | 'placeName'>;
   detail?: string;
 }
 
-export function StopLine({ seq, title, detail }: Props): ReactElement {
+export function StopLine({ stop, detail }: Props): ReactElement {
   return (
     <Row gap="md">
-      <View style={styles.number}>
-        <Text variant="label" tone="inverse">
-          {seq}
-        </Text>
-      </View>
+      <StopMarker number={stop.seq} kind={stop.kind} />
       <Column grow gap="xxs">
-        <Text>{title}</Text>
+        <Text selectable>{stop.placeName}</Text>
         {Boolean(detail) && (
           <Text variant="small" tone="muted">
             {detail}
@@ -31,14 +25,3 @@ export function StopLine({ seq, title, detail }: Props): ReactElement {
     </Row>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  number: {
-    minWidth: theme.space.xl,
-    minHeight: theme.space.xl,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: theme.radius.pill,
-    backgroundColor: theme.colors.text,
-  },
-}));

@@ -1,4 +1,4 @@
-import type { PositionReport } from '@errand/core';
+import { TIMINGS, type LatLng, type PositionReport } from '@errand/core';
 
 import { api } from '@/api/client';
 import { demoPosition } from '@/stores/demo-spot';
@@ -11,15 +11,43 @@ export interface Fix {
 }
 
 export const PACE_CHECK_MS = 1000;
+/** While waiting for a job. The server offers jobs to those heard from in the last minute. */
+export const IDLE_EVERY_MS = 20_000;
 const WALKING_M_PER_S = 1;
 const POST_TIMEOUT_MS = 5000;
+/** A first fix takes a while, and devices report a loss that mends itself. */
+const PATIENCE_MS = 15_000;
 
 let latest: Fix | null = null;
+let lostAt = Infinity;
 let lastPostAt = -Infinity;
 
 /** Null when the device no longer knows where it is, so that the customer sees the signal as lost. */
 export function noteFix(fix: Fix | null): void {
+  lostAt = fix ? Infinity : Math.min(lostAt, Date.now());
   latest = fix;
+}
+
+/** For when nobody follows the device any more, which is no loss. */
+export function forgetFix(): void {
+  latest = null;
+  lostAt = Infinity;
+}
+
+/** A device at rest reports nothing new, and its last fix is still true. One that was moving has lost its signal. */
+function lastTrueAt({ coords, timestamp }: Fix, now: number): number {
+  return (coords.speed ?? 0) > WALKING_M_PER_S ? timestamp : now;
+}
+
+export function hasLocationStopped(now: number): boolean {
+  if (demoPosition()) return false;
+  return latest ? now - lastTrueAt(latest, now) > TIMINGS.signalLostMs : now - lostAt > PATIENCE_MS;
+}
+
+/** Where a step is being taken, if the device knows. */
+export function positionNow(): LatLng | undefined {
+  const coords = hasLocationStopped(Date.now()) ? undefined : latest?.coords;
+  return demoPosition() ?? (coords && { lat: coords.latitude, lng: coords.longitude });
 }
 
 function reportAt(now: number): PositionReport | null {
@@ -28,11 +56,9 @@ function reportAt(now: number): PositionReport | null {
   if (madeUp) return { ...madeUp, heading: 0, at: sentAt, sentAt };
   if (!latest) return null;
 
-  const { latitude: lat, longitude: lng, heading, speed } = latest.coords;
+  const { latitude: lat, longitude: lng, heading } = latest.coords;
   useLocation.setState({ fix: { lat, lng } });
-  // A device at rest reports nothing new, and its last fix is still true. One that was moving has lost its signal.
-  const at = (speed ?? 0) > WALKING_M_PER_S ? new Date(latest.timestamp).toISOString() : sentAt;
-  return { lat, lng, heading, at, sentAt };
+  return { lat, lng, heading, at: new Date(lastTrueAt(latest, now)).toISOString(), sentAt };
 }
 
 /** Posts at most once in `everyMs`, however often it is called. A lost position is not sent again. */

@@ -1,55 +1,43 @@
-import { COURIER_STATUSES, isOnTheRoad, type Order, type OrderStatus } from '@errand/core';
+import { applyStep, type Order, type Step } from '@errand/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { isRefusal } from '@/api/errors';
 import { useOrder } from '@/api/orders';
-import { failedHandover } from '@/components/shared/order/attention';
 import { useQueuedSteps, type QueuedStep } from '@/stores/outbox';
+import { useUser } from '@/stores/session';
 
-const progressOf = (status: OrderStatus): number => COURIER_STATUSES.findIndex((step) => step === status);
-
-function afterStep(order: Order, step: QueuedStep): Order {
-  const at = new Date(step.queuedAt).toISOString();
-  if (!isOnTheRoad(order.status)) return order;
-  if (step.kind === 'cash') return { ...order, cashTakenAt: order.cashTakenAt ?? at };
-  if (step.kind === 'problem') {
-    const kind = step.body.cantDeliver ? 'cant_deliver' : 'problem';
-    const problem = {
-      id: step.key,
-      kind,
-      byUserId: order.courierId ?? '',
-      reason: step.body.reason,
-      at,
-    } as const;
-    return { ...order, problems: [...order.problems, problem] };
-  }
-  // The cached order can be behind the step before this one, or already past this one.
-  const { status, goodsActual } = step.body;
-  if (progressOf(status) <= progressOf(order.status)) return order;
-  return {
-    ...order,
-    status,
-    ...(goodsActual !== undefined && { goodsActual, total: order.fee + goodsActual }),
+function afterStep(order: Order, queued: QueuedStep): Order {
+  const filed = {
+    id: queued.key,
+    byUserId: order.courierId ?? '',
+    at: new Date(queued.queuedAt).toISOString(),
   };
-}
-
-/** The order as it will stand once its waiting steps arrive. */
-function withQueuedSteps(order: Order, steps: QueuedStep[]): Order {
-  return steps.filter((step) => !step.refusal).reduce(afterStep, order);
+  if (queued.kind === 'claims') {
+    const claim = { ...filed, kind: 'receipt', status: 'open', amount: queued.body.amount } as const;
+    return { ...order, claims: [...order.claims, claim] };
+  }
+  if (queued.kind === 'problem' && !queued.body.cantDeliver) {
+    const report = { ...filed, kind: 'problem', reason: queued.body.reason } as const;
+    return { ...order, problems: [...order.problems, report] };
+  }
+  // A step that does not apply is already in the order, or is for the server to refuse.
+  return applyStep(order, { ...queued.body, kind: queued.kind, at: filed.at } as Step).job ?? order;
 }
 
 interface Job {
   query: UseQueryResult<Order>;
+  /** The order as it will stand once its waiting steps arrive. */
   job: Order | undefined;
   steps: QueuedStep[];
+  /** The courier does not hold it: it was released or reassigned, or was never theirs. */
+  left: boolean;
 }
 
 export function useJob(id: string): Job {
+  const userId = useUser()?.id;
   const query = useOrder(id);
   const steps = useQueuedSteps().filter((step) => step.orderId === id);
-  return { query, steps, job: query.data && withQueuedSteps(query.data, steps) };
-}
-
-/** The courier said that they cannot deliver, and the operator has not answered. */
-export function isTakingBack(job: Order): boolean {
-  return failedHandover(job) !== undefined;
+  const job = query.data && steps.filter((step) => !step.refusal).reduce(afterStep, query.data);
+  const left = isRefusal(query.error, 'not_found') || (job !== undefined && job.courierId !== userId);
+  return { query, steps, job, left };
 }

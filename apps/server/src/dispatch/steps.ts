@@ -164,10 +164,10 @@ export async function takeCash(
   change: Change,
   order: OrderRecord,
   caller: Caller,
-  step: StepTimes & { amount: number },
+  step: StepTimes & { amount: number; stopId?: string },
 ): Promise<void> {
-  const { amount } = step;
-  const { stop } = apply(order, caller, { kind: 'cash', amount, at: stepTime(change, order, step) });
+  const { amount, stopId } = step;
+  const { stop } = apply(order, caller, { kind: 'cash', amount, stopId, at: stepTime(change, order, step) });
   const purpose = stop?.kind === 'return' ? 'return' : 'order';
   await recordPayment(change, order, {
     purpose,

@@ -3,11 +3,9 @@ import type { FastifyRequest } from 'fastify';
 import type { Change } from '../db/commit';
 import { commitOnce } from '../http/once';
 import type { Services } from '../services';
-import { findParty, hasWorkedOn } from './parties';
-import { presentOrder, viewerOf } from './present';
+import { showOrder } from './present';
 import type { OrderRecord } from './record';
-import { changeOrder, readOrder } from './store';
-import { formerCourierView } from './views/courier';
+import { changeOrder } from './store';
 
 export type OrderRouteRequest = FastifyRequest & { params: { id: string } };
 
@@ -34,9 +32,5 @@ export async function actAndShow(
   act: (change: Change, order: OrderRecord) => void | Promise<void>,
 ): Promise<Order> {
   await actOnOrder(services, request, act);
-  const { caller, params } = request;
-  const order = await readOrder(services.db.read, params.id);
-  const viewer = viewerOf(services, request);
-  const hasLeft = !findParty(order, caller) && hasWorkedOn(order, caller.id);
-  return hasLeft ? formerCourierView(viewer, order, caller.id) : presentOrder(viewer, caller, order);
+  return showOrder(services, request, request.params.id);
 }

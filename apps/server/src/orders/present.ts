@@ -5,10 +5,10 @@ import type { Caller } from '../http/api';
 import { signedPhotoPath } from '../photos/paths';
 import type { Services } from '../services';
 import { linkPath } from './links';
-import { partyOf } from './parties';
+import { findParty, hasWorkedOn, partyOf } from './parties';
 import type { OrderRecord } from './record';
 import { readOrder } from './store';
-import { courierView } from './views/courier';
+import { courierView, formerCourierView } from './views/courier';
 import { customerView } from './views/customer';
 import { operatorView } from './views/operator';
 import type { Viewer } from './views/parts';
@@ -30,6 +30,13 @@ export function presentOrder(viewer: Viewer, caller: Caller, order: OrderRecord)
   return VIEWS[partyOf(order, caller)](viewer, order, caller.id);
 }
 
+/** A courier who has left the job is shown only what became of their own reports and claims, if they filed any. */
 export async function showOrder(services: Services, request: FastifyRequest, id: string): Promise<Order> {
-  return presentOrder(viewerOf(services, request), request.caller, await readOrder(services.db.read, id));
+  const { caller } = request;
+  const order = await readOrder(services.db.read, id);
+  const viewer = viewerOf(services, request);
+  const hasLeft = !findParty(order, caller) && hasWorkedOn(order, caller.id);
+  return hasLeft && [...order.reports, ...order.claims].some(({ byUserId }) => byUserId === caller.id)
+    ? formerCourierView(viewer, order, caller.id)
+    : presentOrder(viewer, caller, order);
 }

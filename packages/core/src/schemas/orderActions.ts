@@ -48,7 +48,11 @@ export const statusRequestSchema = z.object({
 });
 export type StatusRequest = z.output<typeof statusRequestSchema>;
 
-export const cashRequestSchema = z.object({ amount: anyAmountField, ...stepTimes });
+export const cashRequestSchema = z.object({
+  amount: anyAmountField,
+  stopId: idField.optional().describe('The stop that cash is due at next, unless given.'),
+  ...stepTimes,
+});
 export const priceRequestSchema = z.object({ amount: receiptField });
 export const priceDecisionSchema = priceRequestSchema.extend({ approve: z.boolean() });
 export const releaseRequestSchema = z.object({ reason: reasonField });

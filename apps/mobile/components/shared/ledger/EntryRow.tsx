@@ -1,14 +1,14 @@
-import type { CourierEntry } from '@errand/core';
+import { orderCode, type CourierEntry } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import { shortCode } from '@/components/shared/order/wording';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 
+/** `onPress` opens the entry's order, if it has one. */
 export function EntryRow({ entry, onPress }: { entry: CourierEntry; onPress: () => void }): ReactElement {
   const { t } = useLingui();
   const { money, dateTime } = useFormat();
@@ -16,15 +16,21 @@ export function EntryRow({ entry, onPress }: { entry: CourierEntry; onPress: () 
     cash_taken: t`Cash taken`,
     goods_paid: t`Goods paid for`,
     fee_earned: t`Fee earned`,
-    collection_kept: t`Collected cash kept`,
+    goods_returned: t`Goods given back`,
+    tip: t`Tip`,
+    collection_kept: t`Cash collected`,
+    collection_handed: t`Collected cash handed to the customer`,
+    adjustment: t`Adjusted by an operator`,
   };
   // The server counts from Errand's side, and the courier reads from their own.
   const inFavour = entry.amount < 0;
   return (
     <ListRow
       title={titles[entry.kind]}
-      subtitle={`${dateTime(entry.at)} · ${shortCode(entry.orderId)}`}
-      onPress={onPress}
+      subtitle={[dateTime(entry.at), entry.orderId && `#${orderCode(entry.orderId)}`, entry.reason]
+        .filter(Boolean)
+        .join(' · ')}
+      onPress={entry.orderId ? onPress : undefined}
       right={
         <Column gap="xxs" center>
           <Text variant="strong" tone={inFavour ? 'success' : 'text'}>
