@@ -88,7 +88,7 @@ export function cutClosingLocalities(whole: Part[]): Part[] {
     const isInName =
       before !== '' && (wordCount(before) < 3 || /(?:^| )(?:tri|cu|cong|lien) $/.test(foldText(before)));
     if (
-      (isPlain && (isInName || wordCount(name) < 2 || /^xa lo/i.test(text))) ||
+      (isPlain && (isInName || wordCount(name) < 2 || /^xa lo /.test(foldText(text)))) ||
       /(?:cư|công|liên|túc|tác|thị) $/i.test(before)
     )
       return undefined;

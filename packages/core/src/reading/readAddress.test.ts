@@ -32,6 +32,7 @@ test.each([
   ['300 nguyen tri phuong phuong 4 quan 10', '300', 'nguyen tri phuong', 'Phường 4', 'Quận 10'],
   ['300 Nguyễn Tri Phương Tân Bình', '300', 'Nguyễn Tri Phương', undefined, 'Quận Tân Bình'],
   ['161 xa lo ha noi', '161', 'xa lo ha noi', undefined, undefined],
+  ['Số 628C, Xa Lộ Hà Nội', '628C', 'Xa Lộ Hà Nội', undefined, undefined],
   ['12K Nguyễn Trãi Q5', '12K', 'Nguyễn Trãi', undefined, 'Quận 5'],
   ['5 hẻm 12 Lê Lợi', '12/5', 'Lê Lợi', undefined, undefined],
   ['600 3/2 Q10', '600', '3/2', undefined, 'Quận 10'],
