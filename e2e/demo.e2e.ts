@@ -10,7 +10,7 @@ import { FIND_COURIER, reviewDelivery } from './support/wizard';
 const PHONE = '0912345678';
 const RIDE_MS = 120_000;
 
-test('in the demo a newcomer watches a simulated courier deliver, and the order outlives a restart', async () => {
+test('in the demo a newcomer watches a simulated courier deliver at the second try, and the order outlives a restart', async () => {
   const settings = { DATA_DIR: emptyFolder(), WEB_DIR: webBuild(), PORT: String(await freePort()) };
   let demo = await startErrand(['demo'], settings);
   onTestFinished(async () => void (await demo.stop('SIGKILL')));
@@ -33,7 +33,10 @@ test('in the demo a newcomer watches a simulated courier deliver, and the order 
   expect(start).not.toBeNull();
   await expect.poll(() => marker.boundingBox(), { timeout: 15_000 }).not.toEqual(start);
   await p.screenshot('demo-tracking');
-  await p.button('Rate this order').waitFor({ timeout: RIDE_MS });
+  await p.tap('Pretend nobody is home');
+  await p.button(/^Message .* · 1 new$/).waitFor();
+  await p.button(/^Ask .* to try again$/).click({ timeout: RIDE_MS });
+  await p.sees(/^Delivered at/, RIDE_MS);
   const orderPage = p.page.url();
 
   expect((await demo.stop()).code).toBe(0);
@@ -41,6 +44,6 @@ test('in the demo a newcomer watches a simulated courier deliver, and the order 
   // Another browser has no cache that could answer for the server.
   const later = await open({ path: orderPage });
   await later.signInWithPhone(PHONE);
-  await later.page.getByRole('heading', { name: 'Delivered' }).waitFor();
+  await later.page.getByRole('heading', { name: /^Delivered at/ }).waitFor();
   await later.sees('Chợ Tân Định');
 });

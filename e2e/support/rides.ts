@@ -1,27 +1,45 @@
-import { needsPhoto, nextCourierStep } from '@errand/core';
-import type { CourierStatus, LatLng, Order, StatusRequest } from '@errand/core';
+import { cashDueAt, needsPhoto, nextCourierStep, stopToWorkAt } from '@errand/core';
+import type { LatLng, Order, OrderStatus, StatusRequest } from '@errand/core';
 
 import type { Account } from './api';
 
-/** As a courier, through the API: every step from where the order stands, up to a status. */
-export async function rideTo(
+type Amounts = Pick<StatusRequest, 'goodsActual' | 'collectedAmount'>;
+
+/** As a courier, through the API: every step from where the order stands, until it is as wanted. */
+export async function rideUntil(
   { api }: Account,
   { id }: Order,
-  status: CourierStatus,
-  amounts: Pick<StatusRequest, 'goodsActual' | 'collectedAmount'> = {},
+  isThere: (order: Order) => boolean,
+  amounts: Amounts = {},
 ): Promise<Order> {
   let order = await api.get<Order>(`/orders/${id}`);
-  while (order.status !== status) {
-    const step = nextCourierStep(order);
-    if (!step) throw new Error(`An order that is ${order.status} cannot become ${status}.`);
+  while (!isThere(order)) {
+    const [step, stop] = [nextCourierStep(order), stopToWorkAt(order)];
+    if (!step || !stop) throw new Error(`An order that is ${order.status} has no next step.`);
     if (step === 'cash') {
-      order = await api.post(`/orders/${id}/cash`, { amount: order.total });
+      order = await api.post(`/orders/${id}/cash`, { amount: cashDueAt(order, stop) });
     } else {
-      const photoId = needsPhoto(step) ? await api.uploadPhoto() : undefined;
-      order = await api.post(`/orders/${id}/status`, { status: step, photoId, ...amounts });
+      const finishes = step === 'picked_up' || step === 'delivered';
+      const photoId = finishes && needsPhoto(stop) ? await api.uploadPhoto() : undefined;
+      const collectedAmount = finishes ? stop.collectAmount : undefined;
+      order = await api.post(`/orders/${id}/status`, { status: step, photoId, collectedAmount, ...amounts });
     }
   }
   return order;
+}
+
+export function rideTo(
+  courier: Account,
+  order: Order,
+  status: OrderStatus,
+  amounts?: Amounts,
+): Promise<Order> {
+  return rideUntil(courier, order, (now) => now.status === status, amounts);
+}
+
+/** Fails the hand-over at the current drop-off. */
+export function cantDeliver({ api }: Account, { id }: Order, reason = 'Không ai mở cửa'): Promise<Order> {
+  return api.post(`/orders/${id}/problem`, { reason, cantDeliver: true });
 }
 
 export async function reportPosition({ api }: Account, { lat, lng }: LatLng): Promise<void> {

@@ -16,3 +16,12 @@ export function headline({ page }: Person, name: string | RegExp): Promise<void>
 export function step({ page }: Person, words: string): Locator {
   return page.getByRole('list', { name: 'Timeline' }).getByRole('listitem').filter({ hasText: words });
 }
+
+/** Goes to another page as a tapped notification does, without the cost of loading the app again. */
+export async function goTo({ page }: Person, path: string): Promise<void> {
+  await page.evaluate(`history.pushState(null, '', '${path}'); dispatchEvent(new PopStateEvent('popstate'))`);
+}
+
+export function openOrder(person: Person, { id }: Order): Promise<void> {
+  return goTo(person, `/order/${id}`);
+}

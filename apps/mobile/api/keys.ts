@@ -14,6 +14,8 @@ export const keys = {
   orderLists: ['orders', 'list'],
   orderList: (scope: string) => ['orders', 'list', scope],
   order: (id: string) => ['orders', 'one', id],
+  orderSlots: (id: string) => ['order-slots', id],
+  approach: (way: string) => ['approach', way],
   conversations: ['messages'],
   messages: (orderId: string) => ['messages', orderId],
   receiverView: (token: string) => ['track', token],

@@ -37,19 +37,18 @@ export async function submitReview(review: ReviewRequest): Promise<void> {
   await api.post<Review>('/reviews', review).finally(() => refreshOrder(review.orderId));
 }
 
-/** The receiver's link, made if there is none. */
-export function useMakeLink(id: string): UseMutationResult<ReceiverLink, Error, void> {
+/** A drop-off's link, made if there is none. */
+export function useMakeLink(id: string, stopId: string): UseMutationResult<ReceiverLink, Error, void> {
   return useMutation({
-    mutationFn: () => api.post<ReceiverLink>(`/orders/${id}/link`),
+    mutationFn: () => api.post<ReceiverLink>(`/orders/${id}/link`, { stopId }),
     onSuccess: () => void refreshOrder(id),
   });
 }
 
-export function useRevokeLink(id: string): UseMutationResult<unknown, Error, void> {
-  return useMutation({
-    mutationFn: () => api.delete(`/orders/${id}/link`),
-    onSuccess: () => refreshOrder(id),
-  });
+/** One drop-off's, or all of an order's. */
+export async function revokeLinks(id: string, stopId?: string): Promise<void> {
+  await api.delete(`/orders/${id}/link`, { params: { stopId } });
+  await refreshOrder(id);
 }
 
 function trackPath(token: string): string {

@@ -61,6 +61,9 @@ export function orderCode(id: string): string {
 /** Ends the name of each of the demo's simulated couriers. */
 export const SIMULATED_MARK = '(mô phỏng)';
 
+/** Sent to a simulated courier, it makes the next hand-over fail. */
+export const NOBODY_HOME = { en: 'Demo: nobody is home.', vi: 'Demo: không có ai ở nhà.' };
+
 // TRANSITION: goes once the console reads `claims`.
 export function mayUphold(_order: Order, claim: Order['problems'][number]): boolean {
   return claim.kind.startsWith('refused_') && !claim.resolvedAt;

@@ -54,6 +54,7 @@ export function MapPage({ map, title, news, head, footer, restingShare, children
       {title}
     </Text>
   );
+  const foot = footer && <View style={styles.footer}>{footer}</View>;
   const body = <View style={styles.body}>{children}</View>;
 
   if (window.width >= SIDE_BY_SIDE_PX) {
@@ -68,7 +69,7 @@ export function MapPage({ map, title, news, head, footer, restingShare, children
           <ScrollView ref={setScroller} tabIndex={0}>
             {body}
           </ScrollView>
-          {footer}
+          {foot}
         </View>
         <View style={styles.fill}>{map({ topInset: insets.top, bottomInset: 0 })}</View>
       </View>
@@ -97,7 +98,7 @@ export function MapPage({ map, title, news, head, footer, restingShare, children
           {body}
         </MapSheet>
       </View>
-      {footer}
+      {foot}
     </View>
   );
 }
@@ -114,6 +115,13 @@ const styles = StyleSheet.create((theme) => ({
     right: theme.space.lg,
   }),
   body: { paddingHorizontal: theme.space.lg, paddingBottom: theme.space.lg, gap: theme.space.lg },
+  footer: {
+    gap: theme.space.sm,
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.md,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
+  },
   sideBySide: { flexDirection: 'row' },
   panel: (top: number, bottom: number, left: number) => ({
     width: PANEL_PX + left,

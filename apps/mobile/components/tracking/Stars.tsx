@@ -31,7 +31,7 @@ export function Stars({ value, onChange }: Props): ReactElement {
       <Icon
         key={count}
         name={lit ? 'star' : 'star-outline'}
-        size={40}
+        size={32}
         color={lit ? colors.accent : colors.muted}
       />
     );
@@ -55,7 +55,7 @@ export function Stars({ value, onChange }: Props): ReactElement {
   });
 
   return (
-    <Column center>
+    <Column center gap="xxs">
       <Row
         gap="xs"
         accessible={!onChange}
@@ -65,10 +65,10 @@ export function Stars({ value, onChange }: Props): ReactElement {
         {stars}
       </Row>
       <Text variant="label" tone="muted">
-        {verdicts[value - 1] ?? t`Tap a star`}
+        {verdicts[value - 1] ?? t`Tap a star to rate the order`}
       </Text>
     </Column>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({ star: { padding: theme.space.xs } }));
+const styles = StyleSheet.create((theme) => ({ star: { padding: theme.space.sm } }));

@@ -1,26 +1,32 @@
+import type { Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Emoji } from '@/components/ui/Emoji';
-import { Column, Row } from '@/components/ui/Stack';
-import { Heading, Text } from '@/components/ui/Text';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/lib/format';
 
-export function Thanks({ text, receiver }: { text: string; receiver?: string }): ReactElement {
+import { receiverAt } from './names';
+
+export function Thanks({ order }: { order: Order }): ReactElement | null {
   const { t } = useLingui();
+  const { time } = useFormat();
+  const { thanks, thankedAt } = order;
+  if (thanks === undefined) return null;
+  const receiver = receiverAt(order);
   return (
-    <Row gap="md" style={styles.card}>
-      <Emoji name="letter" />
-      <Column grow gap="xxs">
-        <Heading variant="label">
-          {receiver ? t`${receiver} says thank you` : t`The receiver says thank you`}
-        </Heading>
-        <Text variant="note">{text}</Text>
-      </Column>
-    </Row>
+    <Column center gap="xs" style={styles.card}>
+      <Text variant="note" center>
+        {thanks}
+      </Text>
+      <Text variant="small" center>
+        {[t`A thank-you from ${receiver}`, thankedAt && time(thankedAt)].filter(Boolean).join(' · ')}
+      </Text>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: { padding: theme.space.md, borderRadius: theme.radius.box, backgroundColor: theme.colors.card.rose },
+  card: { padding: theme.space.lg, borderRadius: theme.radius.box, backgroundColor: theme.colors.card.rose },
 }));

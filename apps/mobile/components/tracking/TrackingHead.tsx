@@ -1,11 +1,9 @@
 import { TIMINGS, type Order } from '@errand/core';
-import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { failedHandover } from '@/components/shared/order/attention';
-import { isEstimate } from '@/components/shared/order/CostBox';
+import { heldStop } from '@/components/shared/order/attention';
 import { useProgress } from '@/components/shared/order/use-progress';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
@@ -13,36 +11,34 @@ import { useFormat } from '@/lib/format';
 
 import { headlineOf } from './headline';
 
+/** The length of the wait that the bar under the headline counts down, if one is running. */
+function waitMs(order: Order): number | undefined {
+  const failure = heldStop(order)?.failure;
+  if (failure && !failure.choice) return TIMINGS.decisionMs;
+  return order.status === 'searching' && !order.deliverAt ? TIMINGS.searchMs : undefined;
+}
+
 export function TrackingHead({ order }: { order: Order }): ReactElement {
-  const { t } = useLingui();
-  const format = useFormat();
+  useFormat();
   const progress = useProgress(order);
-  const { position, signalLost, leftMs } = progress;
-  const { title, detail } = headlineOf(order, progress);
-  const arrival =
-    position &&
-    !signalLost &&
-    !failedHandover(order) &&
-    format.time(Date.parse(position.at) + position.etaS * 1000);
+  const { title, detail, arrival, worrying } = headlineOf(order, progress);
+  const wait = waitMs(order);
 
   return (
     <Column gap="xxs">
-      <Row between gap="md">
-        <Heading aria-level={1} variant="title" tone={signalLost ? 'warning' : 'text'} style={styles.words}>
-          {title}
-        </Heading>
-        <Text variant="strong">{`${isEstimate(order) ? '≈\u00a0' : ''}${format.money(order.total)}`}</Text>
-      </Row>
+      <Heading aria-level={1} variant="title" tone={worrying ? 'warning' : 'text'} style={styles.words}>
+        {title}
+      </Heading>
       <Row between wrap gap="xxs">
         <Text variant="small" tone="muted" style={styles.words}>
           {detail}
         </Text>
-        {typeof arrival === 'string' && <Text variant="small" tone="muted">{t`Drop-off ${arrival}`}</Text>}
+        {arrival !== undefined && <Text variant="label">{arrival}</Text>}
       </Row>
-      {order.status === 'searching' && (
+      {wait !== undefined && (
         <View aria-hidden style={styles.track}>
           <View
-            style={[styles.left, { width: `${Math.max(0, Math.min(1, leftMs / TIMINGS.searchMs)) * 100}%` }]}
+            style={[styles.left, { width: `${Math.max(0, Math.min(1, progress.leftMs / wait)) * 100}%` }]}
           />
         </View>
       )}

@@ -1,109 +1,135 @@
 import {
   highestTotal,
   isFetching,
+  mayAskForAnother,
   refusalText,
+  situationOf,
   type CashSettlement,
-  type EndCause,
   type Order,
 } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
-import { failedHandover } from '@/components/shared/order/attention';
-import { formatsFor } from '@/lib/format';
+import { placeOf } from '@/components/shared/order/wording';
 import { currentLang } from '@/lib/i18n';
-import type { Mood } from '@/styles/tones';
 
-interface OrderBanner {
-  title: string;
-  message: string;
-  mood: Mood;
+import { endingBanner } from './ending-banner';
+import { money, type OrderBanner } from './banner';
+
+function dueReason(order: Order): string {
+  const has = (kind: string): boolean => order.priceLines.some((line) => line.kind === kind);
+  if (order.goodsFate === 'customer') return t`It is for the goods. Pay it before your next order.`;
+  if (has('return') || has('redirect')) return t`It is for the extra ride. Pay it before your next order.`;
+  return order.goodsActual === undefined
+    ? t`Pay it before your next order.`
+    : t`The receipt came to more than you prepaid. Pay the difference before your next order.`;
 }
 
-function money(amount: number): string {
-  return formatsFor(currentLang()).money(amount);
-}
-
-function payment({ status, pendingPayment, paymentError, amountDue }: Order): OrderBanner | undefined {
+function payment(order: Order): OrderBanner | undefined {
+  const { status, pendingPayment, paymentError, amountDue } = order;
   if (pendingPayment) return undefined;
   const error = paymentError && refusalText(paymentError, currentLang());
   if (amountDue > 0) {
     const amount = money(amountDue);
-    return {
-      mood: 'warning',
-      title: t`${amount} still to pay`,
-      message:
-        error ?? t`The receipt came to more than you prepaid. Pay the difference before your next order.`,
-    };
+    return { mood: 'warning', title: t`${amount} still to pay`, message: error ?? dueReason(order) };
   }
   return status === 'draft' && error
     ? { mood: 'danger', title: t`Payment did not go through`, message: error }
     : undefined;
 }
 
-function ending({ endCause, endReason, receipt, status }: Order): OrderBanner | undefined {
-  if (!endCause) return undefined;
-  const causes: Partial<Record<EndCause, string>> = {
-    customer: t`You cancelled this order`,
-    operator: t`An operator cancelled this order`,
-    no_courier: t`No courier accepted within 10 minutes`,
-    released: t`Three couriers had to drop out`,
-    unpaid: t`The order was not paid within 30 minutes`,
-    price_not_agreed: t`The higher price was not approved`,
-  };
-  const returned = receipt.reduce((sum, line) => sum - Math.min(0, line.amount), 0);
-  const amount = money(returned);
-  const unrefunded = receipt.length > 0 ? t`Nothing was refunded.` : t`You paid nothing.`;
-  const refund = returned > 0 ? t`${amount} is back in your wallet.` : unrefunded;
+function collectedCash(settlement: CashSettlement): OrderBanner {
+  const [amount, asked, left] = [
+    money(settlement.amount),
+    money(settlement.askedAmount),
+    money(settlement.left),
+  ];
+  if (settlement.status === 'returned') {
+    if (settlement.via === 'written_off')
+      return { mood: 'neutral', title: t`${amount} collected`, message: t`An operator has settled it.` };
+    const message = settlement.via === 'wallet' ? t`It is in your wallet.` : t`It was handed over in person.`;
+    return { mood: 'success', title: t`${amount} returned to you`, message };
+  }
+  if (settlement.left < settlement.amount)
+    return {
+      mood: 'info',
+      title: t`${amount} collected`,
+      message: t`${left} of it is still to be returned to you.`,
+    };
+  if (settlement.status === 'disputed')
+    return {
+      mood: 'warning',
+      title: t`${amount} collected, of ${asked} asked`,
+      message: t`An operator is checking the difference, and will return the confirmed amount.`,
+    };
   return {
-    mood: status === 'failed' ? 'warning' : 'neutral',
-    title: causes[endCause] ?? '',
-    message: [endReason, refund].filter(Boolean).join('\n'),
+    mood: 'info',
+    title: t`${amount} collected`,
+    message: t`An operator will return it to your wallet, or have it handed to you.`,
   };
 }
 
-function collectedCash(settlement: CashSettlement): OrderBanner {
-  const amount = money(settlement.amount);
-  const asked = money(settlement.askedAmount);
-  switch (settlement.status) {
-    case 'held':
-      return {
-        mood: 'info',
-        title: t`${amount} collected`,
-        message: t`An operator will return it to your wallet, or have it handed to you.`,
-      };
-    case 'disputed':
-      return {
-        mood: 'warning',
-        title: t`${amount} collected, of ${asked} asked`,
-        message: t`An operator is checking the difference, and will return the confirmed amount.`,
-      };
-    case 'returned':
-      return {
-        mood: 'success',
-        title: t`${amount} returned to you`,
-        message: settlement.via === 'wallet' ? t`It is in your wallet.` : t`It was handed over in person.`,
-      };
-  }
+function search({ events, flagged, deliverAt, problems }: Order): OrderBanner | undefined {
+  const release = events.findLast(({ reason }) => reason)?.reason;
+  if (release)
+    return {
+      mood: 'warning',
+      title:
+        release === 'reassigned' ? t`The job has gone back to the list` : t`Your courier had to drop out`,
+      message: t`We are finding another, at no extra cost.`,
+    };
+  if (!deliverAt || !flagged || problems.some(({ resolvedAt }) => !resolvedAt)) return undefined;
+  return {
+    mood: 'warning',
+    title: t`This is taking longer than usual`,
+    message: t`An operator has been told. If nobody accepts before the window closes, you get a full refund.`,
+  };
 }
 
 function trouble(order: Order): OrderBanner | undefined {
-  const handover = failedHandover(order);
-  if (handover) {
-    const next = t`Call the courier if you can help. Otherwise the goods go back, and an operator will settle the order.`;
-    return {
-      mood: 'danger',
-      title: t`Your courier could not deliver`,
-      message: `${handover.failure?.reason}\n${next}`,
-    };
+  switch (situationOf(order)) {
+    case 'searching':
+      return search(order);
+    case 'silent':
+      return {
+        mood: 'warning',
+        title: t`An operator has been told`,
+        message: mayAskForAnother(order)
+          ? t`Nothing has been picked up yet. You can wait, or have another courier at no extra cost.`
+          : t`It is often only a flat battery or a weak signal. Try calling the courier.`,
+      };
+    case 'with_operator':
+      return {
+        mood: 'warning',
+        title: t`Your purchase could not be handed over`,
+        message: t`A store may not take goods back, so an operator decides what happens to them and to your money.`,
+      };
+    default:
+      return undefined;
   }
-  if (order.status === 'searching' && order.events.some(({ reason }) => reason)) {
-    return {
-      mood: 'warning',
-      title: t`Your courier had to drop out`,
-      message: t`We are finding another, at no extra cost.`,
-    };
-  }
-  return undefined;
+}
+
+function wayBack({ stops, priceLines, status }: Order): OrderBanner | undefined {
+  const stop = stops.find(({ kind, state }) => kind === 'return' && state !== 'done');
+  if (!stop || status === 'cancelled') return undefined;
+  const place = placeOf(stop);
+  const amount = money(priceLines.find(({ kind }) => kind === 'return')?.amount ?? 0);
+  return {
+    mood: 'info',
+    title: t`It is going back to ${place}`,
+    message: stop.tasks.includes('take_cash')
+      ? t`Have ${amount} in cash ready there, for the way back.`
+      : t`The way back costs ${amount}, charged once it is there.`,
+  };
+}
+
+function soldOut({ problems, endCause }: Order): OrderBanner | undefined {
+  if (endCause || !problems.some(({ kind, resolvedAt }) => kind === 'sold_out' && !resolvedAt))
+    return undefined;
+  return {
+    mood: 'warning',
+    title: t`A shop has sold out`,
+    message: t`The courier already has your other goods, so an operator will sort it out with you.`,
+  };
 }
 
 function approvedPrice({
@@ -125,16 +151,17 @@ function approvedPrice({
 function ownReport({ problems }: Order): OrderBanner | undefined {
   const report = problems.findLast(({ kind }) => kind === 'problem');
   if (!report) return undefined;
-  const title = report.resolvedAt
-    ? t`An operator has dealt with your report`
-    : t`Your report is with an operator`;
-  return { mood: 'neutral', title, message: report.reason };
+  if (!report.resolvedAt)
+    return { mood: 'neutral', title: t`Your report is with an operator`, message: report.reason };
+  const message = [`“${report.reason}”`, report.answer].filter(Boolean).join('\n');
+  return { mood: 'success', title: t`An operator has dealt with your report`, message };
 }
 
 /** What the customer should read before anything else, most pressing first. */
 export function orderBanners(order: Order): OrderBanner[] {
   const cash = order.settlement && collectedCash(order.settlement);
-  return [trouble(order), payment(order), ending(order), cash, approvedPrice(order), ownReport(order)].filter(
-    (banner) => banner !== undefined,
-  );
+  return [
+    ...[trouble(order), soldOut(order), wayBack(order), endingBanner(order), payment(order)],
+    ...[cash, approvedPrice(order), ownReport(order)],
+  ].filter((banner) => banner !== undefined);
 }

@@ -1,4 +1,4 @@
-import { nameIn, sellsCatalogueGoods, type Order, type Review } from '@errand/core';
+import { nameIn, type Order, type Review } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
 import { currentLang } from '@/lib/i18n';
@@ -9,7 +9,7 @@ export function reviewText(
   { type, items }: Pick<Order, 'type' | 'items'>,
   { stars, comment }: Review,
 ): string {
-  const products = sellsCatalogueGoods(type) ? items.map((item) => nameIn(currentLang(), item)) : [];
+  const products = items.filter(({ productId }) => productId).map((item) => nameIn(currentLang(), item));
   const what = products.join(', ') || SERVICE_LOOKS[type].name();
   return [`${'★'.repeat(stars)} ${t`${stars}/5 for ${what} on Errand`}`, comment].filter(Boolean).join('\n');
 }

@@ -39,7 +39,7 @@ test('an acceptance raises one notification, whose tap opens live tracking', asy
   await screen.findByRole('button', { name: 'Photo: Picked up' });
   expect(screen.queryByRole('button', { name: 'Cancel order' })).toBeNull();
   await rideTo(courier, order, 'delivered');
-  await screen.findByRole('button', { name: 'Rate this order' });
+  await screen.findByRole('button', { name: "The courier's photo at the door" });
 });
 
 test('where the phone forbids notifications, the news is a toast', async () => {
@@ -71,10 +71,9 @@ test("the share sheet gets a gift's link, and a review that gives nothing privat
   expect(shared).toHaveBeenLastCalledWith({ message: expect.stringContaining(`${standIn.url}/track/`) });
   await tap('Close');
 
-  await tap('Rate this order');
   await tap('5 stars', 'radio');
   await type('Comment (optional)', ' Lovely ');
-  await tap('Submit review');
+  await tap('Send rating');
   await tap('Share');
   expect(shared).toHaveBeenLastCalledWith({
     message: `★★★★★ 5/5 for ${order.items[0]?.nameEn} on Errand\nLovely`,

@@ -3,11 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 export interface Choice<Value> {
   value: Value;
   label: string;
   hint?: string;
+  /** Stands beside the radio button. */
+  price?: string;
   icon?: IconName;
   left?: ReactNode;
   disabled?: boolean;
@@ -42,10 +46,13 @@ export function ChoiceList<Value extends string>({
             left={choice.left}
             disabled={choice.disabled}
             right={
-              <Icon
-                name={checked ? 'radio-button-on' : 'radio-button-off'}
-                tone={checked ? 'tint' : 'muted'}
-              />
+              <Row>
+                {choice.price !== undefined && <Text>{choice.price}</Text>}
+                <Icon
+                  name={checked ? 'radio-button-on' : 'radio-button-off'}
+                  tone={checked ? 'tint' : 'muted'}
+                />
+              </Row>
             }
             onPress={() => onChange(choice.value)}
           />

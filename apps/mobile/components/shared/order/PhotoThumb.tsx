@@ -9,16 +9,22 @@ interface Props {
   source: string;
   label: string;
   size?: number;
+  /** With it, the photo is as wide as its parent. */
+  aspectRatio?: number;
 }
 
 /** A small photo that opens large enough to read a receipt. */
-export function PhotoThumb({ source, label, size }: Props): ReactElement {
+export function PhotoThumb({ source, label, size, aspectRatio }: Props): ReactElement {
   const { theme } = useUnistyles();
   const [open, setOpen] = useState(false);
   return (
     <>
       <Tappable aria-label={label} onPress={() => setOpen(true)}>
-        <Picture source={source} size={size ?? theme.size.touch} />
+        <Picture
+          source={source}
+          size={aspectRatio ? undefined : (size ?? theme.size.touch)}
+          aspectRatio={aspectRatio}
+        />
       </Tappable>
       <Sheet open={open} onClose={() => setOpen(false)} title={label}>
         <Picture source={source} label={label} aspectRatio={3 / 4} fit="contain" />

@@ -1,9 +1,26 @@
-import { encodePolyline, flatDistanceM, splitAt, straightRoute } from '@errand/core';
+import {
+  NOBODY_HOME,
+  encodePolyline,
+  flatDistanceM,
+  situationOf,
+  splitAt,
+  straightRoute,
+} from '@errand/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openCity } from '../../city/openCity';
-import { DROPOFF, PICKUP, SENDER, collect, delivery, gift, purchase } from '../../testing/requests';
+import {
+  DROPOFF,
+  PICKUP,
+  SENDER,
+  collect,
+  delivery,
+  gift,
+  northOfShop,
+  purchase,
+} from '../../testing/requests';
 import { startWorld } from '../../testing/world';
 import { DEMO_CODE } from '../sampleAccounts';
+import { CourierClient } from './client';
 import { runCouriers } from './fleet';
 import { SIMULATED_COURIERS, enrolCouriers } from './roster';
 import { WAITING_JOBS_PATH, waitingJobsRoute } from './waitingJobs';
@@ -50,7 +67,14 @@ async function startDemo() {
       return now;
     }, PATIENCE);
 
-  return { world, customer, positions, looks: () => looks, startFleet, until };
+  const untilSituation = (order, situation: string) =>
+    vi.waitFor(async () => {
+      const now = await customer.order(order);
+      expect(situationOf(now)).toBe(situation);
+      return now;
+    }, PATIENCE);
+
+  return { world, origin, customer, positions, looks: () => looks, startFleet, until, untilSituation };
 }
 
 test('they finish every service, several at once, anywhere in the area', async () => {
@@ -122,5 +146,63 @@ test('a cancelled job frees its courier for the next', async () => {
     await world.operator.post(`/orders/${order.id}/cancel`, { reason: 'Sample' });
   }
   await until(await customer.place(delivery()), 'delivered');
+  await world.audit();
+});
+
+test('they answer messages, fail a hand-over on request, and follow each choice', async () => {
+  const { world, origin, customer, startFleet, until, untilSituation } = await startDemo();
+  const doors = [5400, 7000].map((metres) => ({
+    ...DROPOFF,
+    ...northOfShop(metres),
+    collectAmount: 100_000,
+  }));
+  const twoDoors = delivery({ type: 'collect', stops: [PICKUP, ...doors] });
+  const orders = [];
+  for (const request of [delivery(), delivery(), twoDoors]) orders.push(await customer.place(request));
+  // Taken by hand, so that the request is there before any of them can reach a door.
+  for (const [index, order] of orders.entries()) {
+    const courier = new CourierClient(origin, SIMULATED_COURIERS[index].phone);
+    await courier.post('/couriers/online', { online: true, lat: PICKUP.lat, lng: PICKUP.lng });
+    await courier.post(`/orders/${order.id}/status`, { status: 'accepted' });
+    await customer.post(`/orders/${order.id}/messages`, { text: NOBODY_HOME.vi });
+  }
+  world.skip(60_000);
+  startFleet();
+
+  const choices = [
+    { choice: 'retry' },
+    { choice: 'redirect', stop: { ...DROPOFF, ...northOfShop(6500) }, agreedTotal: 1_000_000 },
+    { choice: 'return' },
+  ];
+  for (const [index, order] of orders.entries()) {
+    const stopId = (await untilSituation(order, 'held')).stops[1].id;
+    await customer.post(`/orders/${order.id}/decision`, { stopId, ...choices[index] });
+  }
+  const states = [];
+  for (const order of orders)
+    states.push((await until(order, 'delivered')).stops.map(({ kind, state }) => `${kind} ${state}`));
+  expect(states).toEqual([
+    ['pickup done', 'dropoff failed', 'dropoff done'],
+    ['pickup done', 'dropoff failed', 'dropoff done'],
+    ['pickup done', 'dropoff failed', 'dropoff done', 'return done'],
+  ]);
+  const { items } = await customer.get(`/orders/${orders[0].id}/messages`);
+  expect(items.map(({ quickReply }) => quickReply)).toEqual([undefined, 'understood']);
+  await world.audit();
+});
+
+test('they bring back the goods of a job that was cancelled after pickup', async () => {
+  const { world, customer, startFleet, until } = await startDemo();
+  const order = await customer.place(delivery());
+  const stop = startFleet();
+  await until(order, 'picked_up');
+  await stop();
+  await world.operator.post(`/orders/${order.id}/cancel`, { reason: 'Sample' });
+  startFleet();
+  await vi.waitFor(
+    async () =>
+      expect((await customer.order(order)).stops.at(-1)).toMatchObject({ kind: 'return', state: 'done' }),
+    PATIENCE,
+  );
   await world.audit();
 });

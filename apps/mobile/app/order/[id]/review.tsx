@@ -1,1 +1,0 @@
-export { ReviewScreen as default } from '@/components/tracking/ReviewScreen';

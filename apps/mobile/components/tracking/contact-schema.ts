@@ -1,0 +1,3 @@
+import { orderPatchSchema } from '@errand/core';
+
+export const contactSchema = orderPatchSchema.pick({ contactName: true, contactPhone: true }).required();
