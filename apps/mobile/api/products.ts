@@ -1,10 +1,11 @@
 import { GIFT_TAG, wordsOf, type Page, type Product, type ProductQuery } from '@errand/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './client';
 import { isUnreachable } from './errors';
 import { keys } from './keys';
 import { listedItems, usePagedQuery, type PagedQuery } from './paging';
+import { queryClient } from './query-client';
 
 type ProductSearch = Partial<Omit<ProductQuery, 'tags' | 'cursor' | 'supplierId'>> & { tags?: string[] };
 
@@ -51,6 +52,17 @@ export function useProduct(id: string): UseQueryResult<Product> {
     initialData: () => listedProducts().find((product) => product.id === id),
     initialDataUpdatedAt: 0,
   });
+}
+
+/** No event tells of a new price or stock, so these are asked for again each minute. */
+export function useProductsNow(ids: string[]): UseQueryResult<Product>[] {
+  return useQueries({
+    queries: ids.map((id) => ({ queryKey: keys.product(id), queryFn: () => loadProduct(id), refetchInterval: 60_000 })),
+  });
+}
+
+export function refreshProducts(): void {
+  void queryClient.invalidateQueries({ queryKey: keys.products }, { cancelRefetch: false });
 }
 
 export function useTags(): UseQueryResult<string[]> {

@@ -1,4 +1,4 @@
-import type { CardDesign, LatLng, OrderType, PackageSize, PaymentMethod, Precision } from '@errand/core';
+import type { CardDesign, LatLng, Opening, OrderType, PackageSize, PaymentMethod, Precision } from '@errand/core';
 
 export interface NamedPoint extends LatLng {
   placeName: string;
@@ -22,7 +22,7 @@ export interface DraftStop {
   amount: string;
 }
 
-export interface Shop extends NamedPoint {
+export interface Shop extends NamedPoint, Opening {
   /** Unknown in a basket that was saved by version 1. */
   id?: string;
   name: string;
@@ -35,6 +35,8 @@ export interface BasketLine {
   nameEn?: string;
   photo?: string;
   unitPrice: number;
+  /** While the customer has yet to see that the price has changed. */
+  chosenAtPrice?: number;
   shop: Shop;
   /** An instruction for the shop. */
   note?: string;

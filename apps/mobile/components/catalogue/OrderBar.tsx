@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { useLang } from '@/lib/i18n';
 
-export function OrderBar({ product }: { product: Product }): ReactElement {
+export function OrderBar({ product, occasion }: { product: Product; occasion?: string }): ReactElement {
   const { t } = useLingui();
   const { money } = useFormat();
   const name = nameIn(useLang(), product);
@@ -36,7 +36,7 @@ export function OrderBar({ product }: { product: Product }): ReactElement {
             variant="outline"
             icon="gift-outline"
             label={t`Gift this`}
-            onPress={() => startOrder({ type: 'gift', product, qty })}
+            onPress={() => startOrder({ type: 'gift', product, qty, occasion })}
             style={styles.action}
           />
         )}

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useConfig } from '@/api/config';
 import { isRefusal } from '@/api/errors';
 import { useProduct } from '@/api/products';
+import { productFacts } from '@/components/shared/product/product-facts';
 import { TileSkeleton } from '@/components/shared/product/ProductTile';
 import { openSearch } from '@/components/shared/product/search-route';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,6 +21,7 @@ import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { useLang } from '@/lib/i18n';
 import { shareText } from '@/lib/share';
+import { useNow } from '@/lib/use-now';
 import { useUser } from '@/stores/session';
 
 import { OrderBar } from './OrderBar';
@@ -43,12 +45,11 @@ function ShareButton({ product }: { product: Product }): ReactElement {
 }
 
 function ProductFacts({ product }: { product: Product }): ReactElement {
-  const { t } = useLingui();
   const { money } = useFormat();
   const lang = useLang();
   const name = nameIn(lang, product);
   const description = nameIn(lang, { name: product.description, nameEn: product.descriptionEn });
-  const stock = product.available;
+  const now = useNow(60_000);
   return (
     <View style={styles.page}>
       <View style={styles.half}>
@@ -60,13 +61,7 @@ function ProductFacts({ product }: { product: Product }): ReactElement {
           <Text variant="heading">{money(product.price)}</Text>
         </Column>
         {Boolean(description) && <Text>{description}</Text>}
-        <SummaryBox
-          lines={[
-            { label: t`Supplier`, value: product.supplier.name },
-            { label: t`Origin`, value: product.supplier.originRegion },
-            { label: t`Stock`, value: stock > 0 ? t`${stock} in stock` : t`Sold out` },
-          ]}
-        />
+        <SummaryBox lines={productFacts(product, now)} />
       </Column>
     </View>
   );
@@ -74,7 +69,8 @@ function ProductFacts({ product }: { product: Product }): ReactElement {
 
 export function ProductScreen(): ReactElement {
   const { t } = useLingui();
-  const query = useProduct(useLocalSearchParams<{ id: string }>().id);
+  const { id, occasion } = useLocalSearchParams<{ id: string; occasion?: string }>();
+  const query = useProduct(id);
   const mayOrder = useUser()?.role === 'customer';
   const product = query.data;
 
@@ -92,7 +88,7 @@ export function ProductScreen(): ReactElement {
     <Screen
       title={t`Product`}
       right={product && <ShareButton product={product} />}
-      footer={product && mayOrder && <OrderBar product={product} />}
+      footer={product && mayOrder && <OrderBar product={product} occasion={occasion} />}
     >
       <QueryView query={query} skeleton={<TileSkeleton />}>
         {(loaded) => <ProductFacts product={loaded} />}

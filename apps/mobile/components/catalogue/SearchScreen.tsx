@@ -4,9 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useProducts } from '@/api/products';
 import { startOrder } from '@/components/shared/draft/entry';
 import { ProductGrid } from '@/components/shared/product/ProductGrid';
+import { openProduct } from '@/components/shared/product/ProductTile';
 import { noteSearch, useOpenedSearch } from '@/components/shared/product/search-route';
 import { TagChips } from '@/components/shared/product/TagChips';
-import { toggleTag } from '@/components/shared/product/tags';
+import { occasionOf, toggleTag } from '@/components/shared/product/tags';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -47,7 +48,7 @@ export function SearchScreen(): ReactElement {
 
   return (
     <Screen wide scroll={false} title={t`Search`} top={top}>
-      <ProductGrid query={products} empty={empty} />
+      <ProductGrid query={products} empty={empty} onPressProduct={(product) => openProduct(product, occasionOf(tags, typed))} />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 
-import { QrCode } from './QrCode';
+import { QrCode } from '@/components/ui/QrCode';
 
 function Card({ job: { gift, note } }: { job: Order }): ReactElement | undefined {
   return gift && <GiftCard design={gift.design} note={note} from={gift.from} />;

@@ -2,12 +2,17 @@ import { refusalText } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useConfig } from '@/api/config';
+import { sendFromAfar, useSendsFromAfar } from '@/components/shared/location/afar';
 import { locate, useOutsideArea } from '@/components/shared/location/location';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { useLang } from '@/lib/i18n';
 import { standInCentre, useLocation } from '@/stores/location';
+
+const AREA_CHECK_MS = 30_000;
 
 /** Prompts only someone who has never answered. */
 async function findDevice(): Promise<void> {
@@ -15,11 +20,49 @@ async function findDevice(): Promise<void> {
   if (useLocation.getState().permission === 'undetermined') await locate({ ask: true });
 }
 
-export function AreaNotice(): ReactElement | null {
+function NotServedHere(): ReactElement {
   const { t } = useLingui();
   const lang = useLang();
-  const demo = useConfig().data?.demo;
+  const { data: config, refetch } = useConfig();
+  // No event tells of a new area.
+  useFocusEffect(
+    useCallback(() => {
+      void refetch({ cancelRefetch: false });
+      const timer = setInterval(() => void refetch(), AREA_CHECK_MS);
+      return () => clearInterval(timer);
+    }, [refetch]),
+  );
+  const servesCity = Boolean(config?.areas.length);
+  return (
+    <>
+      <Banner
+        mood="warning"
+        icon="location-outline"
+        title={refusalText('outside_area', lang)}
+        message={
+          servesCity
+            ? t`You can still browse, or send something to someone in Ho Chi Minh City.`
+            : t`You can still browse. More cities are planned.`
+        }
+        action={servesCity ? { label: t`Send to Ho Chi Minh City`, onPress: () => sendFromAfar() } : undefined}
+      />
+      {config?.demo && (
+        <Button
+          compact
+          variant="quiet"
+          label={t`Demo: stand in the city centre`}
+          onPress={() => standInCentre(true)}
+          style={styles.demo}
+        />
+      )}
+    </>
+  );
+}
+
+export function AreaNotice(): ReactElement | null {
+  const { t } = useLingui();
   const outside = useOutsideArea();
+  const afar = useSendsFromAfar();
   const standsInCentre = useLocation((state) => state.standsInCentre);
   useFocusEffect(
     useCallback(() => {
@@ -36,16 +79,15 @@ export function AreaNotice(): ReactElement | null {
         action={{ label: t`Use my real location`, onPress: () => standInCentre(false) }}
       />
     );
-  if (!outside) return null;
-  return (
-    <Banner
-      mood="warning"
-      icon="location-outline"
-      title={refusalText('outside_area', lang)}
-      message={t`You can still browse. More cities are planned.`}
-      action={
-        demo ? { label: t`Demo: stand in the city centre`, onPress: () => standInCentre(true) } : undefined
-      }
-    />
-  );
+  if (afar)
+    return (
+      <Banner
+        icon="location-outline"
+        title={t`Ordering in Ho Chi Minh City`}
+        message={t`You pay ahead, and delivery times are Vietnam's.`}
+      />
+    );
+  return outside ? <NotServedHere /> : null;
 }
+
+const styles = StyleSheet.create((theme) => ({ demo: { marginVertical: -theme.space.sm } }));

@@ -36,7 +36,7 @@ export function FeaturedStrip(): ReactElement | null {
     const name = nameIn(lang, product);
     return (
       <View key={product.id} style={styles.tile}>
-        <ProductTile product={product} nameLines={1}>
+        <ProductTile product={product}>
           <Button
             compact
             variant="outline"

@@ -1,16 +1,19 @@
 import { OCCASIONS } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
+import { useFocusEffect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { refreshProducts } from '@/api/products';
 import { openSearch } from '@/components/shared/product/search-route';
 import { TagChips } from '@/components/shared/product/TagChips';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column } from '@/components/ui/Stack';
 
-import { ActiveOrders } from './ActiveOrders';
+import { ActiveOrders, ScheduledOrders } from './ActiveOrders';
 import { AreaNotice } from './AreaNotice';
+import { BasketNotices } from './BasketNotice';
 import { FeaturedStrip } from './FeaturedStrip';
 import { Occasions } from './Occasions';
 import { OrderingPreload } from './OrderingPreload';
@@ -20,6 +23,7 @@ import { Suggestions } from './Suggestions';
 export function HomeScreen(): ReactElement {
   const { t } = useLingui();
   const [typed, setTyped] = useState('');
+  useFocusEffect(refreshProducts);
 
   function search(q: string, tags: string[] = []): void {
     openSearch({ q, tags });
@@ -48,8 +52,10 @@ export function HomeScreen(): ReactElement {
             <TagChips without={OCCASIONS} onPress={(tag) => search('', [tag])} />
             <AreaNotice />
             <ActiveOrders />
+<BasketNotices />
           </Column>
           <ServiceTiles />
+<ScheduledOrders />
           <FeaturedStrip />
           <Occasions />
         </>

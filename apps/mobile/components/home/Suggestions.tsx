@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useProducts, useTags } from '@/api/products';
 import { openProduct } from '@/components/shared/product/ProductTile';
-import { useTagLabel } from '@/components/shared/product/tags';
+import { occasionOf, useTagLabel } from '@/components/shared/product/tags';
 import { ListRow } from '@/components/ui/ListRow';
 import { Picture } from '@/components/ui/Picture';
 import { QueryView } from '@/components/ui/QueryView';
@@ -54,7 +54,7 @@ export function Suggestions({ typed, onSearch }: Props): ReactElement {
                 subtitle={product.supplier.name}
                 left={<Picture source={product.photos[0]} size={48} />}
                 right={<Text variant="label">{money(product.price)}</Text>}
-                onPress={() => openProduct(product)}
+                onPress={() => openProduct(product, occasionOf([], words))}
               />
             ))
           )

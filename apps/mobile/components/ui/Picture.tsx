@@ -17,6 +17,8 @@ interface Props {
   size?: number;
   aspectRatio?: number;
   fit?: 'cover' | 'contain';
+  /** Told the picture's own width over its height, once it has loaded. */
+  onShape?: (aspectRatio: number) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +30,7 @@ export function Picture({
   size,
   aspectRatio = 1,
   fit = 'cover',
+  onShape,
   style,
 }: Props): ReactElement {
   const [failed, setFailed] = useState<string>();
@@ -43,6 +46,7 @@ export function Picture({
           cachePolicy={source.includes('signature=') ? 'memory' : 'disk'}
           recyclingKey={source}
           transition={150}
+          onLoad={({ source: { width, height } }) => onShape?.(width / height)}
           onError={() => setFailed(source)}
           style={fill}
         />

@@ -1,12 +1,13 @@
 import type { CardDesign } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Emoji } from '@/components/ui/Emoji';
+import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 
 import { DESIGNS } from './designs';
@@ -18,13 +19,16 @@ interface Props {
   note?: string;
   /** Left out for an anonymous gift. */
   from?: string;
+  /** A path on the server, or a file on this device. */
+  photo?: string | null;
   /** Stands in for the note while it is being written. */
   placeholder?: string;
 }
 
 const CORNER = 112;
 
-const Decoration = memo(function Decoration({ design }: Pick<Props, 'design'>): ReactElement {
+/** The rule and the corners, over a card of any size. */
+export const CardFrame = memo(function CardFrame({ design }: Pick<Props, 'design'>): ReactElement {
   const { inks } = DESIGNS[design];
   return (
     <>
@@ -40,18 +44,30 @@ const Decoration = memo(function Decoration({ design }: Pick<Props, 'design'>): 
           )),
         )}
       </AfterFirstPaint>
-      <Emoji name={DESIGNS[design].art} size={64} />
     </>
   );
 });
 
-export function GiftCard({ design, note, from, placeholder }: Props): ReactElement {
+/** In a white border and a little askew, like a print. It is never cropped. */
+export function CardPhoto({ source, width }: { source: string; width: number }): ReactElement {
   const { t } = useLingui();
+  const [shape, setShape] = useState(4 / 3);
+  return (
+    <View style={styles.print(width * Math.min(1, shape))}>
+      <Picture source={source} label={t`Photo on the card`} aspectRatio={shape} fit="contain" onShape={setShape} />
+    </View>
+  );
+}
+
+export function GiftCard({ design, note, from, photo, placeholder }: Props): ReactElement {
+  const { t } = useLingui();
+  const words = note?.trim() ? note : undefined;
   return (
     <View role="group" aria-label={t`Gift card`} style={styles.card(design)}>
-      <Decoration design={design} />
-      <Text variant="note" center tone={note ? 'text' : 'muted'} testID="gift-note" style={styles.note}>
-        {note || (placeholder ?? t`A gift for you`)}
+      <CardFrame design={design} />
+      {photo ? <CardPhoto source={photo} width={220} /> : <Emoji name={DESIGNS[design].art} size={64} />}
+      <Text variant="note" center tone={words ? 'text' : 'muted'} testID="gift-note" style={styles.note}>
+        {words ?? placeholder ?? t`A gift for you`}
       </Text>
       <Text variant="small" tone="muted" center style={styles.from}>
         {from ? t`From ${from}` : t`From someone who thinks of you`}
@@ -82,6 +98,15 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: ink,
     borderRadius: theme.radius.box,
     opacity: 0.35,
+  }),
+  print: (width: number) => ({
+    width,
+    maxWidth: '100%',
+    marginTop: theme.space.lg,
+    padding: theme.space.xs,
+    borderRadius: theme.radius.box,
+    backgroundColor: theme.colors.knob,
+    transform: [{ rotate: '-2deg' }],
   }),
   corner: { position: 'absolute', pointerEvents: 'none' },
   top: { top: 0 },

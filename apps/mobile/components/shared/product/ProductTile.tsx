@@ -18,16 +18,16 @@ interface Props {
   product: Product;
   /** Replaces opening the product's page. */
   onPress?: () => void;
-  nameLines?: number;
   /** A button or a stepper, drawn under the price. */
   children?: ReactNode;
 }
 
-export function openProduct({ id }: Product): void {
-  router.push(`/product/${id}`);
+/** The occasion that was being browsed goes along, for the card. */
+export function openProduct({ id }: Product, occasion?: string): void {
+  router.push({ pathname: '/product/[id]', params: { id, ...(occasion && { occasion }) } });
 }
 
-export function ProductTile({ product, onPress, nameLines = 2, children }: Props): ReactElement {
+export function ProductTile({ product, onPress, children }: Props): ReactElement {
   const { t } = useLingui();
   const { money } = useFormat();
   const lang = useLang();
@@ -36,11 +36,11 @@ export function ProductTile({ product, onPress, nameLines = 2, children }: Props
       <Tappable role="link" onPress={onPress ?? (() => openProduct(product))} style={styles.face}>
         <Picture source={product.photos[0]} />
         <Column gap="xxs">
-          <Text numberOfLines={nameLines}>{nameIn(lang, product)}</Text>
-          <Text variant="small" tone="muted" numberOfLines={1}>
+          <Text numberOfLines={2}>{nameIn(lang, product)}</Text>
+          <Text variant="strong">{money(product.price)}</Text>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
             {product.supplier.name}
           </Text>
-          <Text variant="strong">{money(product.price)}</Text>
         </Column>
         {product.available === 0 && (
           <View style={styles.soldOut}>

@@ -19,8 +19,12 @@ export function cityDay(at: Moment, now = Date.now()): string {
   return [t`Today`, t`Tomorrow`][daysAhead] ?? cityDate(at, currentLang());
 }
 
-/** "Tomorrow, 09:00–10:00" or "Sat 9 Jan, 09:00–10:00", and that it is city time on a device in another zone. */
+/** Says whose clock it is, on a device in another zone. */
+export function inCityTime(when: string, at: Moment): string {
+  return isAwayFromCity(at) ? t`${when} (Vietnam time)` : when;
+}
+
+/** "Tomorrow, 09:00–10:00" or "Sat 9 Jan, 09:00–10:00". */
 export function windowWords(deliverAt: Moment): string {
-  const when = `${cityDay(deliverAt)}, ${windowHours(deliverAt)}`;
-  return isAwayFromCity(deliverAt) ? t`${when} (Vietnam time)` : when;
+  return inCityTime(`${cityDay(deliverAt)}, ${windowHours(deliverAt)}`, deliverAt);
 }

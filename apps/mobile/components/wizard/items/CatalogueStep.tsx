@@ -1,20 +1,24 @@
-import { GIFT_TAG, OCCASIONS, type OrderType, type Product } from '@errand/core';
+import { GIFT_TAG, OCCASIONS, SERVICES, type OrderType, type Product } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 
 import { useProducts, useTags } from '@/api/products';
 import { ProductGrid } from '@/components/shared/product/ProductGrid';
-import { useTagLabel } from '@/components/shared/product/tags';
+import { occasionOf, useTagLabel } from '@/components/shared/product/tags';
+import { Box } from '@/components/ui/Box';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Emoji } from '@/components/ui/Emoji';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column } from '@/components/ui/Stack';
 import { useFormat } from '@/lib/format';
 import { useDebounced } from '@/lib/use-debounced';
+import { editDraft } from '@/stores/draft';
 
 import { StepScreen } from '../StepScreen';
 import { BasketBar } from './BasketBar';
-import { AddToBasket, ProductSheet, StartOverSheet } from './basket-controls';
+import { AddToBasket, MakeRoomSheet, ProductSheet } from './basket-controls';
 
 const GIFTING_TAGS: string[] = [GIFT_TAG, ...OCCASIONS];
 const MODEST = 200_000;
@@ -34,6 +38,20 @@ function SearchBar({ label, onSearch }: { label: string; onSearch: (words: strin
   return <SearchField label={label} value={typed} onChangeText={setTyped} />;
 }
 
+function OwnGiftRow({ type }: { type: OrderType }): ReactElement {
+  const { t } = useLingui();
+  return (
+    <Box rows>
+      <ListRow
+        left={<Emoji name="gift" size={32} />}
+        title={t`My own gift`}
+        subtitle={t`We fetch it, and bring it with your card`}
+        onPress={() => editDraft(type, { withPackage: true })}
+      />
+    </Box>
+  );
+}
+
 const Shelves = memo(function Shelves({ type, words }: { type: OrderType; words: string }): ReactElement {
   const { t } = useLingui();
   const { money } = useFormat();
@@ -41,10 +59,11 @@ const Shelves = memo(function Shelves({ type, words }: { type: OrderType; words:
   const [tag, setTag] = useState<string>();
   const [band, setBand] = useState<Band>();
   const [viewed, setViewed] = useState<Product>();
-  const isGift = type === 'gift';
+  const isGift = SERVICES[type].hasCard;
   const shopTags = useTags().data?.filter((name) => !GIFTING_TAGS.includes(name)) ?? [];
   const tags = [...(isGift ? [GIFT_TAG] : []), ...(tag ? [tag] : [])];
   const products = useProducts({ q: words, tags, ...(band && PRICE_BANDS[band]) });
+  const occasion = occasionOf(tags, words);
 
   const [modest, generous] = [money(MODEST), money(GENEROUS)];
   const bands: [Band, string][] = [
@@ -63,9 +82,10 @@ const Shelves = memo(function Shelves({ type, words }: { type: OrderType; words:
       <ProductGrid
         query={products}
         onPressProduct={setViewed}
-        renderAction={(product) => <AddToBasket type={type} product={product} occasion={tag} />}
+        renderAction={(product) => <AddToBasket type={type} product={product} occasion={occasion} />}
         header={
           <Column gap="xxs">
+{SERVICES[type].takesPackage && words === '' && <OwnGiftRow type={type} />}
             <ChipRow>
               <Chip label={t`All`} selected={!tag} onPress={() => setTag(undefined)} />
               {(isGift ? OCCASIONS : shopTags).map((name) => (
@@ -99,9 +119,9 @@ const Shelves = memo(function Shelves({ type, words }: { type: OrderType; words:
         }
       />
       {viewed ? (
-        <ProductSheet type={type} product={viewed} onClose={() => setViewed(undefined)} />
+        <ProductSheet type={type} product={viewed} occasion={occasion} onClose={() => setViewed(undefined)} />
       ) : (
-        <StartOverSheet type={type} />
+        <MakeRoomSheet type={type} />
       )}
     </>
   );
@@ -110,7 +130,7 @@ const Shelves = memo(function Shelves({ type, words }: { type: OrderType; words:
 export function CatalogueStep({ type }: { type: OrderType }): ReactElement {
   const { t } = useLingui();
   const [words, setWords] = useState('');
-  const isGift = type === 'gift';
+  const isGift = SERVICES[type].hasCard;
   return (
     <StepScreen
       step="items"

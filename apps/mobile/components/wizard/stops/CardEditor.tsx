@@ -5,13 +5,15 @@ import { useState, type ReactElement } from 'react';
 import { DESIGNS } from '@/components/shared/card/designs';
 import { GiftCard } from '@/components/shared/card/GiftCard';
 import { WishSheet } from '@/components/shared/card/WishSheet';
-import { signatureOf } from '@/components/shared/draft/request';
+import { receiverChooses, signatureOf } from '@/components/shared/draft/request';
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { PhotoField } from '@/components/ui/PhotoField';
 import { Column, Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Heading } from '@/components/ui/Text';
+import { discardPhoto } from '@/lib/photo-files';
 import { useDraft } from '@/stores/draft';
 
 import type { DraftForm } from '../use-draft-form';
@@ -21,7 +23,8 @@ function Preview(): ReactElement {
   const design = useDraft('gift', (draft) => draft.design);
   const note = useDraft('gift', (draft) => draft.note);
   const from = useDraft('gift', signatureOf);
-  return <GiftCard design={design} note={note} from={from} placeholder={t`Your words will appear here`} />;
+  const photo = useDraft('gift', (draft) => draft.photo);
+  return <GiftCard design={design} note={note} from={from} photo={photo} placeholder={t`Your words will appear here`} />;
 }
 
 function Wishes({ form }: { form: DraftForm }): ReactElement {
@@ -50,6 +53,7 @@ function Wishes({ form }: { form: DraftForm }): ReactElement {
 
 export function CardEditor({ form }: { form: DraftForm }): ReactElement {
   const { t } = useLingui();
+  const canSurprise = useDraft('gift', (draft) => !receiverChooses('gift', draft));
   return (
     <>
       <Column>
@@ -83,6 +87,18 @@ export function CardEditor({ form }: { form: DraftForm }): ReactElement {
         )}
       </form.AppField>
       <AfterFirstPaint>
+        <form.AppField name="photo">
+          {(field) => (
+            <PhotoField
+              label={t`Photo on the card (optional)`}
+              value={field.state.value}
+              onChange={(uri) => {
+                if (field.state.value) discardPhoto(field.state.value);
+                field.handleChange(uri ?? null);
+              }}
+            />
+          )}
+        </form.AppField>
         <form.AppField name="anonymous">
           {(anonymous) => (
             <>
@@ -105,7 +121,7 @@ export function CardEditor({ form }: { form: DraftForm }): ReactElement {
             </>
           )}
         </form.AppField>
-        <form.AppField name="surprise">
+        {canSurprise && <form.AppField name="surprise">
           {(field) => (
             <SwitchRow
               label={t`Keep it a surprise`}
@@ -114,7 +130,7 @@ export function CardEditor({ form }: { form: DraftForm }): ReactElement {
               onChange={field.handleChange}
             />
           )}
-        </form.AppField>
+        </form.AppField>}
       </AfterFirstPaint>
     </>
   );
