@@ -19,7 +19,7 @@ import { useLang } from '@/lib/i18n';
 import { useReducedMotion } from '@/lib/use-reduced-motion';
 
 import { Celebration } from './Celebration';
-import { deliveredWords } from './receiver-wording';
+import { deliveredWords } from './delivered-words';
 import { ReceiverPage } from './ReceiverPage';
 import { ThanksSheet } from './ThanksSheet';
 import { WrappedGift } from './WrappedGift';
@@ -46,13 +46,13 @@ export function ArrivedGift({ token, view, gift }: Props): ReactElement {
 
   if (stage === 'wrapped' || stage === 'opening') {
     return (
-      <ReceiverPage footer={<Button icon="gift-outline" label={t`Open your gift`} onPress={unwrap} />}>
+      <ReceiverPage view={view} footer={<Button icon="gift-outline" label={t`Open your gift`} onPress={unwrap} />}>
         <Column center gap="xs" style={styles.stage}>
           <Tappable aria-label={t`Unwrap the box`} onPress={unwrap} style={styles.box}>
             <WrappedGift opening={stage === 'opening'} still={still} onOpened={burst} />
           </Tappable>
           <Heading variant="title" center>{t`Your gift has arrived`}</Heading>
-          <Text tone="muted" center>{t`Tap the box to see who is thinking of you.`}</Text>
+          <Text tone="muted" center>{gift.from ? t`Tap the box to see who is thinking of you.` : t`Tap the box to open it.`}</Text>
         </Column>
       </ReceiverPage>
     );
@@ -65,16 +65,17 @@ export function ArrivedGift({ token, view, gift }: Props): ReactElement {
     <Button label={t`Say thank you`} onPress={() => setThanking(true)} />
   );
   return (
-    <ReceiverPage footer={footer}>
+    <ReceiverPage view={view} footer={!view.own && footer}>
       {stage === 'bursting' ? <Celebration>{contents}</Celebration> : contents}
       <ThanksSheet token={token} open={thanking} onClose={() => setThanking(false)} />
     </ReceiverPage>
   );
 }
 
-function GiftContents({ view, gift: { design, from } }: Omit<Props, 'token'>): ReactElement {
+function GiftContents({ view, gift: { design, from, photo } }: Omit<Props, 'token'>): ReactElement {
   const { t } = useLingui();
   const lang = useLang();
+  const { items = [] } = view;
   return (
     <Column gap="lg">
       <Column center gap="xs" role="status">
@@ -84,22 +85,23 @@ function GiftContents({ view, gift: { design, from } }: Omit<Props, 'token'>): R
         </Heading>
         <Text tone="muted">{deliveredWords(view)}</Text>
       </Column>
-      <GiftCard design={design} note={view.note} from={from} />
-      <Box rows>
-        {view.items?.map((item, index) => (
+      <GiftCard design={design} note={view.note} from={from} photo={photo} />
+      {items.length > 0 && <Box rows>
+        {items.map((item, index) => (
           <ListRow
             key={index}
             left={<Picture source={item.photo} size={56} />}
             title={item.qty > 1 ? itemLabel(item) : nameIn(lang, item)}
-            subtitle={view.supplierName}
           />
         ))}
-      </Box>
+        <Text variant="small" tone="muted" style={styles.shops}>{view.supplierName}</Text>
+      </Box>}
     </Column>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   stage: { paddingTop: 2 * theme.space.huge },
+  shops: { paddingBottom: theme.space.sm },
   box: { marginBottom: theme.space.xl },
 }));

@@ -1,4 +1,3 @@
-import { isCarrying, isFetching, type OrderStatus } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,9 +7,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
 /** An order that is still under way, in four steps. */
-export function Milestones({ status }: { status: OrderStatus }): ReactElement {
+export function Milestones({ reached }: { reached: number }): ReactElement {
   const { t } = useLingui();
-  const reached = isCarrying(status) ? 2 : Number(isFetching(status));
   return (
     <Row role="list" aria-label={t`Timeline`} gap="xs" style={styles.steps}>
       {[t`Ordered`, t`Courier found`, t`On the way`, t`Delivered`].map((label, index) => (

@@ -1,20 +1,29 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 
 import { isRefusal } from '@/api/errors';
-import { useReceiverView } from '@/api/tracking';
+import { useReceiverView } from '@/api/receiver';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
+import { SkeletonRows } from '@/components/ui/Skeleton';
 
 import { ArrivedGift } from './ArrivedGift';
+import { takeFirstWords } from './first-words';
+import { GiftOffer } from './GiftOffer';
+import { Headline } from './Headline';
 import { OnItsWay } from './OnItsWay';
 import { ReceiverPage } from './ReceiverPage';
+
+// Few links ask for an address, and the others should not wait for the form and its search.
+const AddressForm = lazy(() => import('./AddressForm'));
 
 export function ReceiverScreen(): ReactElement {
   const { t } = useLingui();
   const { token } = useLocalSearchParams<{ token: string }>();
   const query = useReceiverView(token);
+  const [firstWords] = useState(takeFirstWords);
+  const view = query.data;
 
   // A revoked link must also take back what it was already showing.
   if (isRefusal(query.error)) {
@@ -28,10 +37,25 @@ export function ReceiverScreen(): ReactElement {
       </ReceiverPage>
     );
   }
-  if (query.data?.gift) return <ArrivedGift token={token} view={query.data} gift={query.data.gift} />;
+  if (view?.gift) return <ArrivedGift token={token} view={view} gift={view.gift} />;
+  if (view?.situation === 'awaiting_address') {
+    const loading = (
+      <ReceiverPage view={view}>
+        <GiftOffer view={view} />
+        <SkeletonRows count={3} />
+      </ReceiverPage>
+    );
+    return (
+      <Suspense fallback={loading}>
+        <AddressForm token={token} view={view} />
+      </Suspense>
+    );
+  }
   return (
-    <ReceiverPage>
-      <QueryView query={query}>{(view) => <OnItsWay view={view} heardAt={query.dataUpdatedAt} />}</QueryView>
+    <ReceiverPage view={view}>
+      <QueryView query={query} skeleton={firstWords && <Headline art={undefined} {...firstWords} />}>
+        {(loaded) => <OnItsWay view={loaded} heardAt={query.dataUpdatedAt} />}
+      </QueryView>
     </ReceiverPage>
   );
 }

@@ -2,7 +2,7 @@ import { countCharacters, LIMITS, thanksRequestSchema } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import { sendThanks } from '@/api/tracking';
+import { sendThanks } from '@/api/receiver';
 import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
 import { useSchemaForm } from '@/components/ui/form';

@@ -1,0 +1,5 @@
+import './print.css';
+
+export function printPage(_path: string): void {
+  window.print();
+}
