@@ -4,7 +4,7 @@ import { useCallback, type ReactNode } from 'react';
 import { useSession, useSignedIn } from '@/stores/session';
 
 const WELCOME = 'welcome';
-const PUBLIC_ROUTES = /^(track\/|\+not-found$)/;
+const PUBLIC_ROUTES = /^(track\/|shop\/|\+not-found$)/;
 
 function ToWelcome(): null {
   const href = useUnstableGlobalHref();
