@@ -62,7 +62,7 @@ export function requireTimelyPlan(plan: Plan, deliverAt: string | undefined, now
 
 /** A cash order is set going at once. Any other waits as a draft for its payment. */
 export async function placeOrder(
-  services: Services,
+  services: Pick<Services, 'gateway'>,
   change: Change,
   customerId: string,
   request: ParsedOrderRequest,

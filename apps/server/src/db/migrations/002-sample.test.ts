@@ -7,7 +7,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { auditBooks } from '../../testing/books';
 import { emptyPostgres, postgresUrl } from '../../testing/databases';
 import { emptyFolder } from '../../testing/folders';
-import { Person } from '../../testing/person';
+import { CARD, Person } from '../../testing/person';
 import { SHOP } from '../../testing/requests';
 import { startWorld } from '../../testing/world';
 import { connectPatiently, openPostgres } from '../postgres';
@@ -167,7 +167,8 @@ it('finishes every order that was unfinished, and all money that was open', asyn
         via: 'wallet',
         amount: settlement.left,
       });
-    if (amountDue) await withId(job.customerId).post('/payments', { orderId: job.id, method: 'wallet' });
+    if (amountDue)
+      await withId(job.customerId).post('/payments', { orderId: job.id, method: 'card', card: CARD });
   }
 
   // The gateway never saw the two pending charges, so they are voided, and the draft that waited for one expires.
