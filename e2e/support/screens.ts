@@ -29,13 +29,13 @@ export async function searchPlace(
   await sheet.getByRole('button', { name }).first().click();
 }
 
-export async function choosePlace(
-  person: Person,
-  question: string,
-  words: string,
-  name?: RegExp,
-): Promise<void> {
-  await person.tap(question);
+/** Also where the stop has a place already, as a remembered pick-up does. */
+export async function choosePlace(person: Person, question: string, words: string, name?: RegExp): Promise<void> {
+  await person.page.getByRole('button', { name: question }).first().click();
+  const another = person.button('Another place');
+  const search = person.field('Search for a place or address');
+  await another.or(search).first().waitFor();
+  if (!(await search.isVisible())) await another.click();
   await searchPlace(person, words, name);
 }
 

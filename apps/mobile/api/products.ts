@@ -44,6 +44,12 @@ export function loadProduct(id: string): Promise<Product> {
   return api.get(`/products/${encodeURIComponent(id)}`);
 }
 
+/** As it was last seen, or else from the server. */
+export async function findProduct(id: string): Promise<Product> {
+  const seen = listedProducts().find((product) => product.id === id);
+  return seen ?? queryClient.ensureQueryData({ queryKey: keys.product(id), queryFn: () => loadProduct(id) });
+}
+
 /** Opens at once, and offline, when a list has already shown it. */
 export function useProduct(id: string): UseQueryResult<Product> {
   return useQuery({

@@ -1,4 +1,4 @@
-import type { Quote, QuoteRequest } from '@errand/core';
+import type { Quote, QuoteRequest, Slots } from '@errand/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './client';
@@ -20,4 +20,16 @@ export function useQuote(request: QuoteRequest | undefined): UseQueryResult<Quot
 
 export function storeQuote(request: QuoteRequest | undefined, quote: Quote): void {
   queryClient.setQueryData(keys.quote(request), quote);
+}
+
+/** The windows that can be chosen, whichever the request has now. */
+export function useSlots(request: QuoteRequest | undefined): UseQueryResult<Slots> {
+  const untimed = request && { ...request, deliverAt: undefined };
+  return useQuery({
+    queryKey: keys.quote({ slotsFor: untimed }),
+    queryFn: () => api.post<Slots>('/slots', untimed, { timeout: QUOTE_TIMEOUT_MS }),
+    enabled: request !== undefined,
+    retry: false,
+    meta: { persist: false },
+  });
 }

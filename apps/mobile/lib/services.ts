@@ -14,8 +14,6 @@ interface ServiceLook {
   whoPaysCash: () => string;
   atFirstStop: () => string;
   goodsOnBoard: () => string;
-  /** Which screen the wizard's second step is. */
-  itemsStep: 'catalogue' | 'list' | 'package';
   stopsStepTitle: () => string;
 }
 
@@ -35,7 +33,6 @@ export const SERVICE_LOOKS = {
     pitch: () => t`Pick a present, and write the card that goes with it`,
     orderTitle: ({ receiver }) => t`Gift for ${receiver}`,
     whoPaysCash: () => t`The courier comes to you first`,
-    itemsStep: 'catalogue',
     stopsStepTitle: () => t`Receiver and note`,
   },
   purchase: {
@@ -46,7 +43,6 @@ export const SERVICE_LOOKS = {
     pitch: () => t`A courier buys your list at any store you name`,
     orderTitle: ({ store }) => t`Purchase at ${store}`,
     goodsOnBoard: () => t`Bought`,
-    itemsStep: 'list',
   },
   shop: {
     ...plain,
@@ -55,7 +51,6 @@ export const SERVICE_LOOKS = {
     action: () => t`Shop`,
     pitch: () => t`Goods from our checked suppliers, brought to you`,
     orderTitle: ({ store }) => t`Order from ${store}`,
-    itemsStep: 'catalogue',
   },
   delivery: {
     ...plain,
@@ -66,7 +61,6 @@ export const SERVICE_LOOKS = {
     orderTitle: ({ receiver }) => t`Parcel for ${receiver}`,
     whoPaysCash: () => t`The sender pays at the pick-up`,
     atFirstStop: () => t`At the pick-up`,
-    itemsStep: 'package',
   },
   collect: {
     ...plain,
@@ -77,6 +71,5 @@ export const SERVICE_LOOKS = {
     orderTitle: ({ receiver }) => t`Cash from ${receiver}`,
     whoPaysCash: () => t`You pay the fee at the pick-up`,
     atFirstStop: () => t`At the pick-up`,
-    itemsStep: 'package',
   },
 } satisfies Record<OrderType, ServiceLook>;

@@ -17,6 +17,8 @@ export interface DraftStop {
   pin: Pin | null;
   contactName: string;
   contactPhone: string;
+  /** A doubtful number that the customer has said is right, in E.164. */
+  vouchedPhone?: string;
   directions: string;
   /** To collect at this door, as typed. */
   amount: string;

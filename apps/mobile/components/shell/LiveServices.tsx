@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PositionPublisher } from '@/components/courier/PositionPublisher';
 import { usePush } from '@/components/live/use-push';
+import { DraftQuestion } from '@/components/shared/draft/DraftQuestion';
 import { OutboxRunner } from '@/components/shared/outbox/OutboxRunner';
 
 /** What runs for a signed-in user on every screen. */
@@ -10,6 +11,7 @@ export function LiveServices(): ReactElement {
   return (
     <>
       <OutboxRunner />
+      <DraftQuestion />
       <PositionPublisher />
     </>
   );

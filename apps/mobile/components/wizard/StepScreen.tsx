@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { STEPS, useExits, type Step } from '@/components/shared/draft/steps';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+
+import { StepMenu } from './StepMenu';
 
 interface Props extends Omit<ComponentProps<typeof Screen>, 'back' | 'right'> {
   step: Step;
@@ -15,21 +16,18 @@ interface Props extends Omit<ComponentProps<typeof Screen>, 'back' | 'right'> {
 
 export function StepScreen({ step, top, ...screen }: Props): ReactElement {
   const { t } = useLingui();
-  const { backTo, leave } = useExits();
+  const { goBack } = useExits();
   const number = STEPS.indexOf(step) + 1;
   const count = STEPS.length;
-  const previous = STEPS[number - 2];
 
   return (
     <Screen
       {...screen}
-      back={() => (previous ? backTo(previous) : leave())}
+      back={() => goBack(step)}
       right={
         <>
           <Text variant="small" tone="muted">{t`${number} of ${count}`}</Text>
-          {previous && (
-            <IconButton icon="close" label={t`Finish later`} onPress={() => leave()} style={styles.close} />
-          )}
+          {number > 1 && <StepMenu />}
         </>
       }
       top={
@@ -47,7 +45,6 @@ export function StepScreen({ step, top, ...screen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  close: { marginRight: -theme.space.md },
   progress: { paddingBottom: theme.space.xs },
   segment: {
     flex: 1,

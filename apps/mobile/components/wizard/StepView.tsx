@@ -1,8 +1,9 @@
 import type { OrderType } from '@errand/core';
 import { memo, type ReactElement } from 'react';
 
+import { cargoIn } from '@/components/shared/draft/request';
 import type { Step } from '@/components/shared/draft/steps';
-import { SERVICE_LOOKS } from '@/lib/services';
+import { useDraft } from '@/stores/draft';
 
 import { CatalogueStep } from './items/CatalogueStep';
 import { ListStep } from './items/ListStep';
@@ -19,10 +20,10 @@ export const StepView = memo(function StepView({
   step: Step;
   type: OrderType;
 }): ReactElement {
+  const cargo = useDraft(type, (draft) => cargoIn(type, draft));
   if (step === 'service') return <ServiceStep />;
   if (step === 'stops') return <StopsStep type={type} />;
   if (step === 'review') return <ReviewStep type={type} />;
-  const { itemsStep } = SERVICE_LOOKS[type];
-  if (itemsStep === 'catalogue') return <CatalogueStep type={type} />;
-  return itemsStep === 'list' ? <ListStep /> : <PackageStep type={type} />;
+  if (cargo === 'products') return <CatalogueStep type={type} />;
+  return cargo === 'list' ? <ListStep type={type} /> : <PackageStep type={type} />;
 });

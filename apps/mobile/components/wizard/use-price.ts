@@ -1,9 +1,10 @@
 import {
+  cargoOf,
   goodsTotal,
   isServed,
-  quoteRide,
-  cargoOf,
   quoteRequestSchema,
+  quoteRide,
+  quoteSchema,
   straightRoute,
   withSupplierStops,
   type OrderType,
@@ -17,41 +18,44 @@ import { useConfig } from '@/api/config';
 import { isRefusal, isRetryable, type ApiError } from '@/api/errors';
 import { useQuote } from '@/api/quotes';
 import { priceable, requestOf, shopsOf } from '@/components/shared/draft/request';
-import { useDraft, type Draft } from '@/stores/draft';
+import { useDraft, type BasketLine } from '@/stores/draft';
 
 export interface Price {
   /** Undefined while the draft lacks something that the price depends on. */
   request: QuoteRequest | undefined;
   quote: Quote | undefined;
+  /** Why the order cannot be priced, or cannot go at its time. */
   refusal: ApiError | undefined;
 }
 
 export type RouteStop = QuoteRequest['stops'][number] & { isShop?: true };
 
+/** How much longer than the guess a road is allowed for. docs/ordering.md says how often that is enough. */
+const ROAD_ALLOWANCE = { factor: 1.25, extraM: 1000 };
+
 /** Every stop in riding order, the shops among them. */
-export function routeStops(request: QuoteRequest, basket: Draft['basket']): RouteStop[] {
+export function routeStops(request: QuoteRequest, basket: BasketLine[]): RouteStop[] {
   const shops = cargoOf(request) === 'products' ? shopsOf({ basket }) : [];
   return withSupplierStops<RouteStop>(
     request.stops,
-    shops.map(({ name, placeName, lat, lng }) => ({
-      kind: 'buy',
-      contactName: name,
-      placeName,
-      lat,
-      lng,
-      isShop: true,
-    })),
+    shops.map(({ name, placeName, lat, lng }) => {
+      return { kind: 'buy', contactName: name, placeName, lat, lng, isShop: true };
+    }),
   );
 }
 
-function straightQuote(request: QuoteRequest, basket: Draft['basket']): Quote {
+/** Its lines price the straight line, and its total is the most that the customer agrees to. */
+function ceilingQuote(request: QuoteRequest, basket: BasketLine[]): Quote {
   const stops = routeStops(request, basket);
   const legs = stops.slice(1).map((stop, index) => straightRoute(stops[index] ?? stop, stop));
   const goodsEstimate = quoteRequestSchema.parse(request).goodsEstimate ?? goodsTotal(basket);
-  return quoteRide({ stops, legs, wayBack: [], goodsEstimate, size: request.package?.size });
+  const ride = { stops, wayBack: [], goodsEstimate, size: request.package?.size };
+  const { factor, extraM } = ROAD_ALLOWANCE;
+  const longer = legs.map((leg) => ({ ...leg, distanceM: leg.distanceM * factor + extraM / legs.length }));
+  return { ...quoteRide({ ...ride, legs }), total: quoteRide({ ...ride, legs: longer }).total, upTo: true };
 }
 
-/** The server's quote, or a straight-line one when the server cannot give it. */
+/** The server's quote, or an "up to" price when the server cannot give it. */
 export function usePrice(type: OrderType, method: PaymentMethod): Price {
   const areas = useConfig().data?.areas;
   const basket = useDraft(type, (draft) => draft.basket);
@@ -65,11 +69,12 @@ export function usePrice(type: OrderType, method: PaymentMethod): Price {
   }, [text, areas, basket]);
 
   const { data, error } = useQuote(request);
-  const unanswered = isRetryable(error);
-  const fallback = useMemo(
-    () => (request && unanswered ? straightQuote(request, basket) : undefined),
-    [request, unanswered, basket],
-  );
-  const refusal = isRefusal(error) ? error : undefined;
-  return { request, quote: refusal ? undefined : (data ?? fallback), refusal };
+  return useMemo(() => {
+    // An order that cannot go at its time still has a price.
+    if (isRefusal(error)) return { request, quote: quoteSchema.safeParse(error.details?.quote).data, refusal: error };
+    if (data || !request || !isRetryable(error)) return { request, quote: data, refusal: undefined };
+    // With no address there is no line to price.
+    if (request.gift?.askAddress) return { request, quote: undefined, refusal: error as ApiError };
+    return { request, quote: ceilingQuote(request, basket), refusal: undefined };
+  }, [request, data, error, basket]);
 }

@@ -1,12 +1,21 @@
-import type { OrderType } from '@errand/core';
+import { SERVICES, type OrderType } from '@errand/core';
 
 import type { ChosenPlace } from '@/components/shared/places/chosen-place';
-import { editStop, type Slot } from '@/stores/draft';
+import { editDraft, editStop, type Slot } from '@/stores/draft';
 
 import { draftStopOf } from './restore';
 
-/** Another place has other directions. The contact stays, unless the place brings its own. */
+export function mayCollect(type: OrderType): boolean {
+  return SERVICES[type].collects || SERVICES[type].cargo === 'package';
+}
+
+/** Another place has other directions. The contact and the amount stay, unless the place brings its own. */
 export function pickStop(type: OrderType, slot: Slot, chosen: ChosenPlace): void {
-  const { contactName, contactPhone, amount: _amount, ...place } = draftStopOf(chosen);
-  editStop(type, slot, { ...place, ...((contactName || contactPhone) && { contactName, contactPhone }) });
+  const { contactName, contactPhone, amount, ...place } = draftStopOf(chosen);
+  editStop(type, slot, {
+    ...place,
+    ...((contactName || contactPhone) && { contactName, contactPhone }),
+    ...(amount && { amount }),
+  });
+  if (amount) editDraft(type, { collects: true });
 }

@@ -9,7 +9,7 @@ export function stepNamed(name: unknown): Step {
   return STEPS.find((step) => step === name) ?? 'service';
 }
 
-export function stepHref(step: Step): Href {
+function stepHref(step: Step): Href {
   return `/order/new?step=${step}`;
 }
 
@@ -19,6 +19,8 @@ export function openStep(step: Step): void {
 }
 
 interface Exits {
+  /** To wherever the customer came from. With nothing underneath, as after a reload, to the step before. */
+  goBack: (from: Step) => void;
   /** Returns to an earlier step, also when the wizard was entered past it. */
   backTo: (step: Step) => void;
   /** Takes every step off the stack, then shows the given page or whatever lay underneath. */
@@ -37,7 +39,13 @@ function exitsOf(stack: () => NavigationState | PartialState<NavigationState> | 
     router.replace(to);
   }
 
-  return {
+  const exits: Exits = {
+    goBack(from) {
+      const previous = STEPS[STEPS.indexOf(from) - 1];
+      if ((stack()?.routes.length ?? 0) > 1) router.back();
+      else if (previous) exits.backTo(previous);
+      else exits.leave();
+    },
     backTo(step) {
       const stacked = stackedSteps();
       const later = stacked.filter((other) => STEPS.indexOf(other) > STEPS.indexOf(step)).length;
@@ -51,6 +59,7 @@ function exitsOf(stack: () => NavigationState | PartialState<NavigationState> | 
       else replaceTop(count, to ?? '/');
     },
   };
+  return exits;
 }
 
 export function useExits(): Exits {

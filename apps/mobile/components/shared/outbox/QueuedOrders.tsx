@@ -1,20 +1,27 @@
+import { cargoOf, SERVICES } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { errorText } from '@/api/errors';
 import { requeueOrder } from '@/api/outbox';
 import { orderTitle } from '@/components/shared/order/wording';
+import { windowWords } from '@/components/shared/when/window-words';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Emoji } from '@/components/ui/Emoji';
+import { FieldError } from '@/components/ui/FieldError';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { SERVICE_LOOKS } from '@/lib/services';
+import { useSingleFlight } from '@/lib/use-single-flight';
 import { removeEntry, useQueuedOrders, type QueuedOrder } from '@/stores/outbox';
+
+import { editQueued } from './edit-queued';
 
 function totalToAgree({ body, refusal }: QueuedOrder): number {
   const quoted = refusal?.code === 'price_changed' ? refusal.details?.amount : undefined;
@@ -23,7 +30,7 @@ function totalToAgree({ body, refusal }: QueuedOrder): number {
 
 /** The server adds a supplier's stop, so its name is not known yet. */
 function titleOf({ body }: QueuedOrder): string {
-  return body.type === 'shop' ? SERVICE_LOOKS[body.type].name() : orderTitle(body);
+  return cargoOf(body) === 'products' && !SERVICES[body.type].hasCard ? SERVICE_LOOKS[body.type].name() : orderTitle(body);
 }
 
 function QueuedOrderRow({ entry }: { entry: QueuedOrder }): ReactElement {
@@ -31,9 +38,11 @@ function QueuedOrderRow({ entry }: { entry: QueuedOrder }): ReactElement {
   const format = useFormat();
   const [removing, setRemoving] = useState(false);
   const { body, refusal, asking } = entry;
-  const dropoff = body.stops.at(-1);
+  const dropoff = body.stops.find(({ kind }) => kind === 'dropoff');
   const total = format.money(totalToAgree(entry));
   const stopped = Boolean(refusal ?? asking);
+  const editing = useSingleFlight(() => editQueued(entry));
+  const when = body.deliverAt ? windowWords(body.deliverAt) : format.time(entry.queuedAt);
 
   async function sendAgain(): Promise<void> {
     const outcome = await requeueOrder(entry, totalToAgree(entry));
@@ -47,10 +56,13 @@ function QueuedOrderRow({ entry }: { entry: QueuedOrder }): ReactElement {
         <Column grow gap="xxs">
           <Text variant="strong">{titleOf(entry)}</Text>
           <Text variant="small" tone="muted">
-            {dropoff?.placeName} · {format.time(entry.queuedAt)}
+            {[dropoff?.placeName, when].filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        <Text variant="strong">{format.money(body.agreedTotal)}</Text>
+        <Column gap="xxs">
+          <Text variant="caption" tone="muted">{t`Up to`}</Text>
+          <Text variant="strong">{format.money(body.agreedTotal)}</Text>
+        </Column>
       </Row>
       {refusal && <Banner mood="danger" title={t`This order was not placed`} message={refusal.message} />}
       {asking && (
@@ -69,8 +81,12 @@ function QueuedOrderRow({ entry }: { entry: QueuedOrder }): ReactElement {
         ) : (
           <Badge mood="warning" icon="cloud-offline-outline" label={t`Waiting for connection`} />
         )}
-        <Button compact variant="quiet" label={t`Remove`} onPress={() => setRemoving(true)} />
+        <Row gap="xxs">
+          <Button compact variant="quiet" label={t`Edit`} busy={editing.busy} onPress={editing.run} />
+          <Button compact variant="quiet" label={t`Remove`} onPress={() => setRemoving(true)} />
+        </Row>
       </Row>
+      <FieldError message={editing.error ? errorText(editing.error) : undefined} />
       <ConfirmSheet
         danger
         open={removing}

@@ -1,9 +1,10 @@
-import { estimateField, LIMITS, unaskedCeiling } from '@errand/core';
+import { estimateField, LIMITS, unaskedCeiling, type OrderType } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { openStep } from '@/components/shared/draft/steps';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
@@ -13,9 +14,9 @@ import { useFormat } from '@/lib/format';
 import { itemsSchema } from '../step-schemas';
 import { StepFooter } from '../StepFooter';
 import { StepScreen } from '../StepScreen';
+import { AMOUNT_INPUT, amountUnderstood } from '../understood';
 import { useDraftForm, type DraftForm } from '../use-draft-form';
 
-const schema = itemsSchema('purchase');
 /** In a narrower window the quantity goes under the field, which would be too short to read beside it. */
 const SIDE_BY_SIDE_PX = 375;
 
@@ -79,6 +80,7 @@ function ShoppingList({ form, rows }: { form: DraftForm; rows: number }): ReactE
 function Estimate({ form }: { form: DraftForm }): ReactElement {
   const { t } = useLingui();
   const { money } = useFormat();
+  const cashLimit = money(LIMITS.cashEstimate);
   return (
     <form.AppField name="estimate">
       {(field) => {
@@ -86,7 +88,10 @@ function Estimate({ form }: { form: DraftForm }): ReactElement {
         const ceiling = estimate && money(unaskedCeiling(estimate));
         return (
           <>
-            <field.TextField label={t`Estimated cost of the goods`} suffix="₫" inputMode="numeric" />
+            <field.TextField label={t`Estimated cost of the goods`} suffix="₫" {...AMOUNT_INPUT} hint={amountUnderstood(field.state.value)} />
+            {estimate !== undefined && estimate > LIMITS.cashEstimate && (
+              <Banner mood="warning" title={t`Cash covers goods up to ${cashLimit}`} message={t`You can pay for this order by wallet, card or transfer.`} />
+            )}
             <Banner
               title={
                 ceiling
@@ -102,14 +107,15 @@ function Estimate({ form }: { form: DraftForm }): ReactElement {
   );
 }
 
-export function ListStep(): ReactElement {
+export function ListStep({ type }: { type: OrderType }): ReactElement {
   const { t } = useLingui();
-  const form = useDraftForm('purchase', schema);
+  const schema = useMemo(() => itemsSchema(type), [type]);
+  const form = useDraftForm(type, schema);
   return (
     <StepScreen
       step="items"
       title={t`What should we buy?`}
-      footer={<StepFooter form={form} schema={schema} next="stops" label={t`Continue`} />}
+      footer={<StepFooter form={form} schema={schema} onReady={() => openStep('stops')} label={t`Continue`} />}
     >
       <form.Subscribe selector={({ values }) => values.list.length}>
         {(rows) => <ShoppingList form={form} rows={rows} />}

@@ -1,9 +1,11 @@
-import { feeParts, LIMITS, type OrderType, type PackageSize } from '@errand/core';
+import { deliveryFee, LIMITS, SERVICES, type OrderType, type PackageSize } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { openStep } from '@/components/shared/draft/steps';
 import { Box } from '@/components/ui/Box';
+import { Button } from '@/components/ui/Button';
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { Emoji } from '@/components/ui/Emoji';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,11 +18,13 @@ import { discardPhoto } from '@/lib/photo-files';
 import { itemsSchema } from '../step-schemas';
 import { StepFooter } from '../StepFooter';
 import { StepScreen } from '../StepScreen';
+import { weightUnderstood } from '../understood';
 import { useDraftForm, type DraftForm } from '../use-draft-form';
+import { useRememberedPickup } from '../use-remembered-pickup';
 
 function PackageFields({ form }: { form: DraftForm }): ReactElement {
   const { t } = useLingui();
-  const extra = useFormat().money(feeParts(0, 'L').largePackage);
+  const extra = useFormat().money(deliveryFee(0, 'L') - deliveryFee(0));
   const limit = LIMITS.weightKg;
   const sizes: [PackageSize, number, string, string][] = [
     ['S', 24, t`Small (S)`, t`Documents, keys, a phone`],
@@ -56,10 +60,17 @@ function PackageFields({ form }: { form: DraftForm }): ReactElement {
             testID="weight"
             suffix="kg"
             inputMode="decimal"
-            hint={t`A guess is fine. Up to ${limit} kg.`}
+            hint={weightUnderstood(field.state.value) ?? t`A guess is fine. Up to ${limit} kg.`}
           />
         )}
       </form.AppField>
+    </>
+  );
+}
+
+function PackagePhoto({ form }: { form: DraftForm }): ReactElement {
+  const { t } = useLingui();
+  return (
       <form.AppField name="photo">
         {(field) => (
           <PhotoField
@@ -73,7 +84,6 @@ function PackageFields({ form }: { form: DraftForm }): ReactElement {
           />
         )}
       </form.AppField>
-    </>
   );
 }
 
@@ -107,7 +117,7 @@ function CollectionFields({ form }: { form: DraftForm }): ReactElement {
               value={field.state.value}
               onChange={field.handleChange}
             />
-            {field.state.value && <PackageFields form={form} />}
+            {field.state.value && (<><PackageFields form={form} /><PackagePhoto form={form} /></>)}
           </>
         )}
       </form.AppField>
@@ -119,14 +129,19 @@ export function PackageStep({ type }: { type: OrderType }): ReactElement {
   const { t } = useLingui();
   const schema = useMemo(() => itemsSchema(type), [type]);
   const form = useDraftForm(type, schema);
-  const collects = type === 'collect';
+  const { collects, hasCard } = SERVICES[type];
+  useRememberedPickup(type);
   return (
     <StepScreen
       step="items"
-      title={collects ? t`Collect cash` : t`Your package`}
-      footer={<StepFooter form={form} schema={schema} next="stops" label={t`Continue`} />}
+      title={collects ? t`Collect cash` : hasCard ? t`My own gift` : t`Your package`}
+      footer={<StepFooter form={form} schema={schema} onReady={() => openStep('stops')} label={t`Continue`} />}
     >
       {collects ? <CollectionFields form={form} /> : <PackageFields form={form} />}
+      {!collects && !hasCard && <PackagePhoto form={form} />}
+      {hasCard && (
+        <Button variant="quiet" label={t`Choose from the shops instead`} onPress={() => form.setFieldValue('withPackage', false)} />
+      )}
     </StepScreen>
   );
 }

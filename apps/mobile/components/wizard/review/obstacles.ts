@@ -1,5 +1,5 @@
 import {
-  describeIssues,
+  describeIssue,
   isServed,
   nameIn,
   orderRequestSchema,
@@ -10,24 +10,25 @@ import {
   type PaymentMethod,
 } from '@errand/core';
 import { t } from '@lingui/core/macro';
-import type { ZodType } from 'zod';
 
 import { errorText, isRefusal } from '@/api/errors';
-import { placeOf, requestOf } from '@/components/shared/draft/request';
+import { placeOf, requestOf, visitsSenderForCash } from '@/components/shared/draft/request';
+import { sendFromAfar } from '@/components/shared/location/afar';
+import { windowWords } from '@/components/shared/when/window-words';
 import { formatsFor } from '@/lib/format';
-import type { Draft } from '@/stores/draft';
+import { editDraft, useDrafts, type Draft } from '@/stores/draft';
 
-import { itemsSchema, stopsSchema } from '../step-schemas';
+import { firstFault, itemsSchema, stopsSchema } from '../step-schemas';
 import { routeStops } from '../use-price';
 
 export type Fix =
-  'items' | 'stops' | 'centre' | 'locate' | 'sender' | 'due' | 'contact' | 'queue' | 'top-up' | 'orders';
+  'items' | 'stops' | 'centre' | 'locate' | 'sender' | 'due' | 'contact' | 'queue' | 'top-up' | 'orders' | 'run';
 
 /** Why the order cannot be placed, and the way out. */
 export interface Obstacle {
   title: string;
   message?: string;
-  fix?: { kind: Fix; label: string };
+  fix?: { kind: Fix; label: string; run?: () => void };
 }
 
 export interface Situation {
@@ -44,8 +45,15 @@ export interface Situation {
   quoteRefusal: unknown;
 }
 
-function firstFault(schema: ZodType, value: unknown, lang: Lang): string | undefined {
-  return describeIssues(schema.safeParse(value).error?.issues ?? [], lang)[0]?.message;
+/** A time is never moved unasked, so the earliest window is only offered. */
+function otherWindow(earliest: unknown): Obstacle['fix'] {
+  if (typeof earliest !== 'string') return { kind: 'stops', label: t`Choose another time` };
+  const when = windowWords(earliest);
+  return {
+    kind: 'run',
+    label: t`Take the earliest: ${when}`,
+    run: () => editDraft(useDrafts.getState().type, { deliverAt: earliest }),
+  };
 }
 
 /** Puts a refusal in the order's own terms: which product, which stop. */
@@ -64,6 +72,7 @@ export function obstacleOfError(error: unknown, draft: Draft, lang: Lang): Obsta
       fix,
     };
   }
+  if (error.code === 'supplier_closed' || error.code === 'slot_unavailable') return { title, fix: otherWindow(error.details?.earliest) };
   if (error.code === 'outside_area') return { title, fix: { kind: 'stops', label: t`Change the stops` } };
   if (error.code === 'order_limit') return { title, fix: { kind: 'orders', label: t`See my orders` } };
   return { title };
@@ -78,7 +87,7 @@ function inDraft({ type, draft, method, lang, config }: Situation): Obstacle | u
   if (stopsFault) return { title: stopsFault, fix: changeStops };
 
   const chooseSender = { kind: 'sender', label: t`Choose where you pay` } as const;
-  const sender = type === 'gift' && method === 'cash' ? placeOf(draft.start) : undefined;
+  const sender = visitsSenderForCash(type, draft) && method === 'cash' ? placeOf(draft.start) : undefined;
   if (sender === null) return { title: t`The courier needs a place to take your cash`, fix: chooseSender };
 
   const request = requestOf(type, draft, method);
@@ -93,18 +102,17 @@ function inDraft({ type, draft, method, lang, config }: Situation): Obstacle | u
       fix: isSender ? chooseSender : outside?.isShop ? changeItems : changeStops,
     };
   }
-  const fault = firstFault(orderRequestSchema, { ...request, agreedTotal: 0 }, lang);
-  return fault ? { title: fault, fix: changeItems } : undefined;
+  const issue = orderRequestSchema.safeParse({ ...request, agreedTotal: 0 }).error?.issues[0];
+  const isInStops = issue?.path[0] === 'stops' || issue?.path[0] === 'gift';
+  return issue && { title: describeIssue(issue, lang), fix: isInStops ? changeStops : changeItems };
 }
 
-function inAccount({ lang, config, deviceOutside, hasPhone, amountDue }: Situation): Obstacle | undefined {
+function inAccount({ lang, deviceOutside, hasPhone, amountDue }: Situation): Obstacle | undefined {
   if (deviceOutside) {
     return {
       title: refusalText('outside_area', lang),
       message: t`Your device is outside the service area.`,
-      fix: config?.demo
-        ? { kind: 'centre', label: t`Stand in the city centre (demo)` }
-        : { kind: 'locate', label: t`Check my location again` },
+      fix: { kind: 'run', label: t`Send to Ho Chi Minh City`, run: () => sendFromAfar() },
     };
   }
   if (amountDue > 0) {

@@ -1,46 +1,105 @@
-import { LIMITS, sellsCatalogueGoods, stopsToAskFor, type OrderType } from '@errand/core';
+import { goodsTotal, SERVICES, type OrderType, type Quote } from '@errand/core';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { Fragment, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
-import { Box, Divider } from '@/components/ui/Box';
-import { ListRow } from '@/components/ui/ListRow';
-import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { useSlots } from '@/api/quotes';
+import { cargoIn, receiverChooses, shopsOf } from '@/components/shared/draft/request';
+import { useExits } from '@/components/shared/draft/steps';
+import { goodsWords } from '@/components/shared/draft/unfinished';
+import { WhenPicker } from '@/components/shared/when/WhenPicker';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Tappable } from '@/components/ui/Tappable';
+import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { SERVICE_LOOKS } from '@/lib/services';
-import { useDraft } from '@/stores/draft';
+import { editDraft, useDraft } from '@/stores/draft';
 
 import { stopsSchema } from '../step-schemas';
 import { StepFooter } from '../StepFooter';
 import { StepScreen } from '../StepScreen';
 import { useDraftForm } from '../use-draft-form';
-import { usePrice } from '../use-price';
+import { usePrice, type Price } from '../use-price';
+import { useRememberedPickup } from '../use-remembered-pickup';
 import { CardEditor } from './CardEditor';
-import { StopEditor } from './StopEditor';
-import { StopNumber } from './StopNumber';
+import { TextReceiverSwitch, WhoChooses } from './GiftAddressing';
+import { RideSummary } from './RideSummary';
+import { StopList } from './StopList';
+import { StopSheets } from './StopSheets';
+import { useStopEditing } from './use-stop-editing';
 
-/** Asking for the price here also has it ready when Review opens. */
-function RunningTotal({ type }: { type: OrderType }): ReactElement | null {
+/** What is being sent, and its price so far. It leads to the items, which Gift this passes over. */
+function RunningTotal({ type, quote }: { type: OrderType; quote: Quote | undefined }): ReactElement | null {
   const { t } = useLingui();
   const { money } = useFormat();
-  const { quote } = usePrice(type, 'wallet');
-  if (!quote) return null;
+  const { backTo } = useExits();
+  const basket = useDraft(type, (draft) => (cargoIn(type, draft) === 'products' ? draft.basket : undefined));
+  const goods = useDraft(type, (draft) => goodsWords(type, draft));
+  if (!quote && !basket) return null;
+
+  const shops = shopsOf({ basket: basket ?? [] }).length;
+  const label = [goods, shops > 1 && plural(shops, { one: '# shop', other: '# shops' })].filter(Boolean).join(' · ');
+  const total = money(quote?.total ?? goodsTotal(basket ?? []));
   return (
-    <Column grow gap="xxs">
-      <Text variant="small" tone="muted">{t`Total`}</Text>
-      <Text variant="strong">{money(quote.total)}</Text>
+    <Tappable onPress={() => backTo('items')} style={styles.total}>
+      <Text variant="small" tone="muted" numberOfLines={1}>
+        {label || t`Total`}
+      </Text>
+      <Row gap="xs">
+        <Text variant="strong">{quote?.upTo ? t`Up to ${total}` : total}</Text>
+        {basket && <Icon name="create-outline" size={16} tone="muted" />}
+      </Row>
+    </Tappable>
+  );
+}
+
+function When({ type, request }: { type: OrderType; request: Price['request'] }): ReactElement {
+  const { t } = useLingui();
+  const deliverAt = useDraft(type, (draft) => draft.deliverAt);
+  const basket = useDraft(type, (draft) => (cargoIn(type, draft) === 'products' ? draft.basket : undefined));
+  return (
+    <Column gap="xs">
+      <Heading>{t`When`}</Heading>
+      <WhenPicker
+        slots={useSlots(request)}
+        value={deliverAt ?? undefined}
+        onChange={(at) => editDraft(type, { deliverAt: at ?? null })}
+        shops={basket && shopsOf({ basket })}
+        waitingFor={request ? undefined : t`Choose the address to see later times.`}
+      />
     </Column>
+  );
+}
+
+function CollectSwitch({ type, onTurnOn }: { type: OrderType; onTurnOn: () => void }): ReactElement {
+  const { t } = useLingui();
+  return (
+    <SwitchRow
+      label={t`Collect cash from the receiver`}
+      hint={t`Cash on delivery. It comes back to your wallet, or in person.`}
+      value={useDraft(type, (draft) => draft.collects)}
+      onChange={(collects) => {
+        editDraft(type, { collects });
+        if (collects) onTurnOn();
+      }}
+    />
   );
 }
 
 export function StopsStep({ type }: { type: OrderType }): ReactElement {
   const { t } = useLingui();
-  const { money } = useFormat();
-  const schema = stopsSchema(type);
+  const schema = useMemo(() => stopsSchema(type), [type]);
   const form = useDraftForm(type, schema);
-  const supplier = useDraft(type, (draft) => (sellsCatalogueGoods(type) ? draft.basket[0]?.shop : null));
-  const [min, max] = [money(LIMITS.collect.min), money(LIMITS.collect.max)];
-  const firstNumber = supplier ? 2 : 1;
+  const editing = useStopEditing(type);
+  // Asking for the price here also has it ready when Review opens.
+  const price = usePrice(type, 'wallet');
+  const fromShops = useDraft(type, (draft) => cargoIn(type, draft) === 'products');
+  const asks = useDraft(type, (draft) => receiverChooses(type, draft));
+  const { hasCard, cargo } = SERVICES[type];
+  useRememberedPickup(type);
 
   return (
     <StepScreen
@@ -50,37 +109,30 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
         <StepFooter
           form={form}
           schema={schema}
-          next="review"
           label={t({ message: 'Review', context: 'order step' })}
+          onReady={editing.finish}
+          onFault={editing.showFault}
         >
-          <RunningTotal type={type} />
+          <RunningTotal type={type} quote={price.quote} />
         </StepFooter>
       }
     >
-      <Box rows>
-        {supplier && (
-          <ListRow left={<StopNumber number={1} />} title={supplier.name} subtitle={supplier.placeName} />
-        )}
-        {stopsToAskFor(type, 'wallet').map((kind, index) => (
-          <Fragment key={kind}>
-            {firstNumber + index > 1 && <Divider />}
-            <StopEditor form={form} type={type} kind={kind} number={firstNumber + index} />
-          </Fragment>
-        ))}
-      </Box>
-      {type === 'collect' && (
-        <form.AppField name="dropoffs[0].amount">
-          {(field) => (
-            <field.TextField
-              label={t`Amount to collect`}
-              suffix="₫"
-              inputMode="numeric"
-              hint={t`From ${min} to ${max}.`}
-            />
-          )}
-        </form.AppField>
+      {hasCard && fromShops && <WhoChooses form={form} type={type} />}
+      {!asks && (
+        <>
+          <StopList form={form} type={type} editing={editing} />
+          {cargo === 'package' && <CollectSwitch type={type} onTurnOn={() => editing.unfold(0)} />}
+          <RideSummary type={type} price={price} onReorder={() => editing.unfold(undefined)} />
+          <When type={type} request={price.request} />
+        </>
       )}
-      {type === 'gift' && <CardEditor form={form} />}
+      {hasCard && <CardEditor form={form} />}
+      {hasCard && !asks && <TextReceiverSwitch type={type} />}
+      <StopSheets type={type} editing={editing} />
     </StepScreen>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  total: { flex: 1, minHeight: theme.size.touch, justifyContent: 'center' },
+}));

@@ -1,5 +1,8 @@
-import type { OrderType, StopKind } from '@errand/core';
+import type { OrderType } from '@errand/core';
 import { t } from '@lingui/core/macro';
+
+import { cargoIn } from '@/components/shared/draft/request';
+import type { Draft, Slot } from '@/stores/draft';
 
 interface StopWording {
   /** Asks for the place. */
@@ -9,8 +12,14 @@ interface StopWording {
   directions: string;
 }
 
-export function stopWording(type: OrderType, kind: StopKind): StopWording {
-  if (kind === 'buy') {
+export function dropoffName(index: number): string {
+  const number = index + 1;
+  return t`Drop-off ${number}`;
+}
+
+export function stopWording(type: OrderType, draft: Draft, slot: Slot): StopWording {
+  const cargo = cargoIn(type, draft);
+  if (slot === 'start' && cargo === 'list') {
     return {
       question: t`Which store?`,
       name: t`Who to ask for (optional)`,
@@ -18,16 +27,18 @@ export function stopWording(type: OrderType, kind: StopKind): StopWording {
       directions: t`Directions to the store (optional)`,
     };
   }
-  if (kind === 'pickup') {
+  if (slot === 'start') {
     return {
-      question: type === 'collect' ? t`Where does the courier start?` : t`Pick up where?`,
+      question: cargo === 'nothing' ? t`Where does the courier start?` : t`Pick up where?`,
       name: t`Sender's name (optional)`,
       phone: t`Sender's phone (optional)`,
       directions: t`Directions to the pick-up (optional)`,
     };
   }
-  const directions = t`Directions (optional)`;
-  return type === 'collect'
-    ? { question: t`Collect where?`, name: t`Payer's name`, phone: t`Payer's phone`, directions }
-    : { question: t`Deliver where?`, name: t`Receiver's name`, phone: t`Receiver's phone`, directions };
+  const words =
+    cargo === 'nothing'
+      ? { question: t`Collect where?`, name: t`Payer's name`, phone: t`Payer's phone` }
+      : { question: t`Deliver where?`, name: t`Receiver's name`, phone: t`Receiver's phone` };
+  const isOneOfSeveral = slot > 0 || draft.dropoffs.length > 1;
+  return { ...words, ...(isOneOfSeveral && { question: dropoffName(slot) }), directions: t`Directions (optional)` };
 }

@@ -1,0 +1,96 @@
+import { describeIssue, isServed, parseAmount, refusalText, type OrderType } from '@errand/core';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useConfig } from '@/api/config';
+import { collectsCash } from '@/components/shared/draft/request';
+import { contactLine } from '@/components/shared/places/chosen-place';
+import { Badge } from '@/components/ui/Badge';
+import { FieldError } from '@/components/ui/FieldError';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Stack';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/lib/format';
+import { useLang } from '@/lib/i18n';
+import { stopAt, type Draft, type Slot } from '@/stores/draft';
+
+import { mayBePaid, stopSchema } from '../step-schemas';
+import { stopWording } from './stop-wording';
+import { StopNumber } from './StopNumber';
+
+interface Props {
+  type: OrderType;
+  draft: Draft;
+  slot: Slot;
+  /** Left out for a lone stop. */
+  number?: number;
+  unfolded: boolean;
+  onPress: () => void;
+}
+
+function useAmountWords({ type, draft, slot }: Props): string | undefined {
+  const { t } = useLingui();
+  const { money } = useFormat();
+  if (slot === 'start' || !collectsCash(type, draft)) return undefined;
+  const { amount } = stopAt(draft, slot);
+  if (amount.trim() === '' && mayBePaid(type, draft)) return t({ message: 'Paid', context: 'nothing to collect' });
+  const parsed = parseAmount(amount);
+  return parsed === undefined ? undefined : money(parsed);
+}
+
+/** Who, where and how much, with whatever the stop still lacks. */
+export function StopRow(props: Props): ReactElement {
+  const { type, draft, slot, number, unfolded, onPress } = props;
+  const { t } = useLingui();
+  const lang = useLang();
+  const areas = useConfig().data?.areas;
+  const stop = stopAt(draft, slot);
+  const { address, pin, directions } = stop;
+  const { question } = stopWording(type, draft, slot);
+  const amount = useAmountWords(props);
+  const contact = unfolded ? '' : contactLine(stop);
+  const [title = question, ...details] = [contact, address, !unfolded && directions.trim()].filter((line): line is string => Boolean(line));
+  const isBlank = address === '' && !pin;
+  const pinTask = pin ? pin.unchecked && t`Check the pin` : !isBlank && t`Find it on the map`;
+  const issue = unfolded || pinTask || isBlank ? undefined : stopSchema(type, draft, slot).safeParse(stop).error?.issues[0];
+  const isOutside = pin && areas && !isServed([pin], areas);
+
+  return (
+    <>
+      <Tappable
+        aria-label={isBlank ? question : `${question} ${[address, contact, directions, amount, pinTask].filter(Boolean).join(', ')}`}
+        aria-expanded={isBlank || pinTask ? undefined : unfolded}
+        onPress={onPress}
+        style={styles.row}
+      >
+        {number !== undefined && <StopNumber number={number} />}
+        <Column grow gap="xxs">
+          <Text variant={isBlank ? 'strong' : 'body'} tone={isBlank ? 'tint' : 'text'}>
+            {isBlank ? question : title}
+          </Text>
+          {!isBlank && details.length > 0 && (
+            <Text variant="small" tone="muted">
+              {details.join('\n')}
+            </Text>
+          )}
+          {pinTask && <Badge mood="warning" icon="pin-outline" label={pinTask} />}
+        </Column>
+        {isBlank && <Icon name="search" size={20} tone="tint" />}
+        {!isBlank && (amount && !unfolded ? <Text variant="label">{amount}</Text> : <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />)}
+      </Tappable>
+      <FieldError message={isOutside ? refusalText('outside_area', lang) : issue && describeIssue(issue, lang)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    minHeight: theme.size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.md,
+    paddingVertical: theme.space.sm,
+  },
+}));
