@@ -1,4 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
+import {
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withInfoPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 import english from './locales/permissions.en.json';
 
@@ -19,6 +25,11 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The storage key stays on the device, so a restored copy of the storage could not be read.
     allowBackup: false,
+    // Expo's template and the notifications library ask for these: drawing over other apps, and remote push.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
     adaptiveIcon: {
       foregroundImage: './images/adaptive-icon.png',
       monochromeImage: './images/adaptive-icon.png',
@@ -55,7 +66,7 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: asks.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
+        // A foreground service that the open app starts needs only the "while in use" permission.
         isAndroidForegroundServiceEnabled: true,
       },
     ],
@@ -71,4 +82,35 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 
-export default config;
+function requireSettings(mapKey: string): void {
+  const faults = [
+    !/^https?:\/\/\S+$/.test(process.env.EXPO_PUBLIC_API_URL ?? '') &&
+      "EXPO_PUBLIC_API_URL to the server's address, such as https://errand.example",
+    !process.env[mapKey]?.trim() && `${mapKey} to a Google Maps key`,
+  ].filter(Boolean);
+  if (faults.length > 0)
+    throw new Error(
+      `The app would not work on a phone. In apps/mobile/.env.local, set ${faults.join(', and ')}.`,
+    );
+}
+
+/** These run only when a native project is generated, and after the plugins above. */
+const withPhoneChecks: ConfigPlugin = (base) => {
+  const android = withAndroidManifest(base, (project) => {
+    requireSettings('GOOGLE_MAPS_ANDROID_KEY');
+    return project;
+  });
+  const ios = withInfoPlist(android, (project) => {
+    requireSettings('GOOGLE_MAPS_IOS_KEY');
+    // expo-task-manager adds `fetch`, which no task here uses.
+    project.modResults.UIBackgroundModes = ['location'];
+    return project;
+  });
+  return withEntitlementsPlist(ios, (project) => {
+    // Every notification is local.
+    delete project.modResults['aps-environment'];
+    return project;
+  });
+};
+
+export default withPhoneChecks(config);

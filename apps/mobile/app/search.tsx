@@ -1,1 +1,3 @@
-export { SearchScreen as default } from '@/components/catalogue/SearchScreen';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.SearchScreen);

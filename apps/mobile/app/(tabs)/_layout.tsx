@@ -1,1 +1,3 @@
-export { TabsLayout as default } from '@/components/navigation/TabsLayout';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.TabsLayout);

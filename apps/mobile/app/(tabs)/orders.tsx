@@ -1,1 +1,3 @@
-export { RoleOrders as default } from '@/components/shell/role-tabs';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.RoleOrders);

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/components/profile/ProfileScreen';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.ProfileScreen);

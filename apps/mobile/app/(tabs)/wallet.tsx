@@ -1,1 +1,3 @@
-export { WalletScreen as default } from '@/components/wallet/WalletScreen';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.WalletScreen);

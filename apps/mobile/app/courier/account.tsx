@@ -1,1 +1,3 @@
-export { CourierAccountScreen as default } from '@/components/courier/CourierAccountScreen';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.CourierAccountScreen);

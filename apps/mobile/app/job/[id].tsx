@@ -1,1 +1,3 @@
-export { JobScreen as default } from '@/components/courier/JobScreen';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.JobScreen);

@@ -1,1 +1,3 @@
-export { MessagesScreen as default } from '@/components/shared/messages/MessagesScreen';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.MessagesScreen);

@@ -1,3 +1,3 @@
-import { operatorPage } from '@/components/operator/operator-page';
+import { signedInPage } from '@/components/shell/signed-in-page';
 
-export default operatorPage('areas');
+export default signedInPage((app) => app.operatorPage('areas'));

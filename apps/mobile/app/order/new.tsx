@@ -1,1 +1,3 @@
-export { WizardScreen as default } from '@/components/wizard/WizardScreen';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.WizardScreen);

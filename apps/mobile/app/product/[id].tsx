@@ -1,1 +1,3 @@
-export { ProductScreen as default } from '@/components/catalogue/ProductScreen';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.ProductScreen);

@@ -1,21 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { createElement, lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+import { createElement, type ComponentType, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useUser } from '@/stores/session';
 
-import type { PAGES } from './pages';
+import { PAGES } from './pages';
 
-// One lazy component for them all, because React holds each new one back for 300 ms.
-const Page = lazy(async () => {
-  const pages = (await import('./pages')).PAGES;
-  return { default: ({ name }: { name: keyof typeof PAGES }) => createElement(pages[name]) };
-});
-
-/** Loads a page of the console for an operator. The server refuses everyone else too; this tells them so. */
+/** A page of the console, for an operator. The server refuses everyone else too; this tells them so. */
 export function operatorPage(name: keyof typeof PAGES): ComponentType {
   return function OperatorPage(): ReactElement {
     const { t } = useLingui();
@@ -29,15 +22,6 @@ export function operatorPage(name: keyof typeof PAGES): ComponentType {
           />
         </Screen>
       );
-    const loading = (
-      <Screen title={t`Console`}>
-        <SkeletonRows />
-      </Screen>
-    );
-    return (
-      <Suspense fallback={loading}>
-        <Page name={name} />
-      </Suspense>
-    );
+    return createElement(PAGES[name]);
   };
 }

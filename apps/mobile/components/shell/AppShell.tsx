@@ -2,7 +2,7 @@ import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
@@ -10,7 +10,6 @@ import { useUnistyles } from 'react-native-unistyles';
 import { useMe } from '@/api/me';
 import { persistOptions, queryClient } from '@/api/query-client';
 import { SignInGate } from '@/components/navigation/SignInGate';
-import { LiveServices } from '@/components/shell/LiveServices';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { SheetHost } from '@/components/ui/Sheet';
 import { TapGuard } from '@/components/ui/tap-guard';
@@ -19,11 +18,23 @@ import { keepAppOffline } from '@/lib/offline-app';
 import { useSignedIn, useUser } from '@/stores/session';
 
 import { GestureRoot } from './GestureRoot';
+import { useSignedInApp } from './use-signed-in-app';
 
-function SignedInServices(): ReactElement {
+function SignedInServices(): ReactElement | undefined {
+  const { app } = useSignedInApp();
   useMe();
   useEffect(keepAppOffline, []);
-  return <LiveServices />;
+  return app && <app.LiveServices />;
+}
+
+function FetchSignedInApp(): null {
+  useSignedInApp();
+  return null;
+}
+
+/** While someone types their number, what comes after it is fetched. */
+function WelcomePreload(): ReactElement | null {
+  return usePathname() === '/welcome' ? <FetchSignedInApp /> : null;
 }
 
 export function AppShell(): ReactElement {
@@ -52,7 +63,7 @@ export function AppShell(): ReactElement {
                     <SignInGate route={route.name}>{children}</SignInGate>
                   )}
                 />
-                {signedIn && <SignedInServices key={userId} />}
+                {signedIn ? <SignedInServices key={userId} /> : <WelcomePreload />}
                 <OfflineNotice />
               </SheetHost>
               <Toasts />

@@ -1,1 +1,3 @@
-export { TrackingScreen as default } from '@/components/tracking/TrackingScreen';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.TrackingScreen);

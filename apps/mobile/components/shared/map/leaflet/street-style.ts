@@ -96,7 +96,7 @@ export function labelRules(colors: MapColors, trip: Trip): LabelRule[] {
       position: LineLabelPlacement.Center,
       repeatDistance: 280,
     });
-  const [major, main, ...minor] = ROADS.toReversed().map(({ kind, namedFrom }) => ({
+  const [major, main, ...minor] = [...ROADS].reverse().map(({ kind, namedFrom }) => ({
     dataLayer: 'road',
     filter: ofKind(kind),
     minzoom: namedFrom,
