@@ -115,10 +115,10 @@ class Lane {
 
   async keepRunning(closing: AbortSignal): Promise<void> {
     while (!closing.aborted) {
-      const started = await this.startDue();
-      const pause = sleep(LOOK_EVERY_MS, undefined, { signal: closing }).catch(() => undefined);
       // More may be waiting behind those that it started.
-      await (started > 0 ? Promise.race([pause, this.finish()]) : pause);
+      if (await this.startDue())
+        await Promise.race([this.finish(), sleep(LOOK_EVERY_MS, undefined, { ref: false })]);
+      else await sleep(LOOK_EVERY_MS, undefined, { signal: closing }).catch(() => undefined);
     }
     await this.finish();
   }
