@@ -1,6 +1,7 @@
-import { parcelsOf, type Order, type OrderStatus, type Stop, type UserEvent } from '@errand/core';
+import type { Order, OrderStatus, Stop, UserEvent } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
+import { missedStops } from '@/components/shared/order/attention';
 import { placeOf } from '@/components/shared/order/wording';
 import { windowWords } from '@/components/shared/when/window-words';
 import { formatsFor } from '@/lib/format';
@@ -35,8 +36,7 @@ function customerStatus(status: OrderStatus, order: Order | undefined): string |
     case 'delivering':
       return t`Your order is on its way`;
     case 'delivered':
-      if (order && parcelsOf(order).some(({ state }) => state !== 'done'))
-        return t`Your order was partly delivered`;
+      if (order && missedStops(order).length > 0) return t`Your order was partly delivered`;
       if (order?.collectAmount) return t`Your cash has been collected`;
       return order?.gift ? t`Your gift has arrived` : t`Your order has arrived`;
     case 'cancelled':

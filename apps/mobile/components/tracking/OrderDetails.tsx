@@ -20,7 +20,7 @@ export function OrderDetails({ order, actions }: { order: Order; actions: Action
   return (
     <>
       <DemoControls order={order} />
-      {order.status !== 'draft' && !order.addressBy && <Timeline order={order} />}
+      {order.status !== 'draft' && order.status !== 'scheduled' && <Timeline order={order} />}
       <Box rows>
         {actions.map(({ label, icon, danger, onPress }) => (
           <ListRow

@@ -54,7 +54,7 @@ export function PlannedPage({ order, actions: { main, others }, onOpen }: Props)
         <Text
           variant="small"
           tone="muted"
-        >{t`Changes and cancelling are free until we start looking for a courier.`}</Text>
+        >{t`You can make changes until we start looking for a courier. Cancelling is free.`}</Text>
       </Column>
       <OrderDetails order={order} actions={others} />
     </Screen>

@@ -1,9 +1,10 @@
-import { TIMINGS, type Order } from '@errand/core';
+import { hasEnded, TIMINGS, type Order } from '@errand/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { heldStop } from '@/components/shared/order/attention';
+import { isEstimate } from '@/components/shared/order/CostBox';
 import { useProgress } from '@/components/shared/order/use-progress';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
@@ -19,16 +20,24 @@ function waitMs(order: Order): number | undefined {
 }
 
 export function TrackingHead({ order }: { order: Order }): ReactElement {
-  useFormat();
+  const { money } = useFormat();
   const progress = useProgress(order);
   const { title, detail, arrival, worrying } = headlineOf(order, progress);
   const wait = waitMs(order);
+  // Beside a choice of prices, or a sum collected, it would be taken for one of those.
+  const showsTotal =
+    !hasEnded(order.status) && order.status !== 'scheduled' && !heldStop(order) && !order.collectAmount;
 
   return (
     <Column gap="xxs">
-      <Heading aria-level={1} variant="title" tone={worrying ? 'warning' : 'text'} style={styles.words}>
-        {title}
-      </Heading>
+      <Row between gap="md">
+        <Heading aria-level={1} variant="title" tone={worrying ? 'warning' : 'text'} style={styles.words}>
+          {title}
+        </Heading>
+        {showsTotal && (
+          <Text variant="strong">{`${isEstimate(order) ? '≈\u00a0' : ''}${money(order.total)}`}</Text>
+        )}
+      </Row>
       <Row between wrap gap="xxs">
         <Text variant="small" tone="muted" style={styles.words}>
           {detail}

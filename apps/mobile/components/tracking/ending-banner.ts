@@ -1,6 +1,7 @@
-import { netPaid, parcelsOf, type EndCause, type Order } from '@errand/core';
+import { netPaid, type EndCause, type Order } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
+import { missedStops } from '@/components/shared/order/attention';
 import { placeOf } from '@/components/shared/order/wording';
 
 import { money, type OrderBanner } from './banner';
@@ -55,8 +56,9 @@ function moneyWords(order: Order): string | undefined {
 export function endingBanner(order: Order): OrderBanner | undefined {
   const { endCause, endReason: reason, status } = order;
   if (!endCause) {
-    const missed = status === 'delivered' ? parcelsOf(order).filter(({ state }) => state !== 'done') : [];
-    const names = missed.map((stop) => receiverAt(order, stop)).join(', ');
+    const names = missedStops(order)
+      .map((stop) => receiverAt(order, stop))
+      .join(', ');
     return names
       ? { mood: 'warning', title: t`Not handed over to ${names}`, message: goodsWords(order) ?? '' }
       : undefined;

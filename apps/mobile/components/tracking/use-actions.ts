@@ -86,8 +86,10 @@ export function useActions(order: Order, open: (sheet: OrderSheetName) => void):
     forOthers ? receivers : t`Share the tracking link`,
     'link',
   );
-  // A link would give a surprise away, and an unread message matters more.
-  const invites = forOthers && (situation === 'awaiting_address' || (!gift?.surprise && !order.unread));
+  // A link would give a surprise away, a receiver who chose the address has hers, and a message matters more.
+  const invites = gift?.askAddress
+    ? situation === 'awaiting_address'
+    : forOthers && !gift?.surprise && !order.unread;
   const named: Record<Name, Action | undefined> = {
     pay: when((draft || amountDue > 0) && !pendingPayment, 'wallet-outline', t`Pay ${amount}`, 'pay'),
     reassign: when(mayAskForAnother(order), 'swap-horizontal-outline', t`Find another courier`, 'reassign'),

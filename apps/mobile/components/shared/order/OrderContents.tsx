@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { GiftCard } from '@/components/shared/card/GiftCard';
 import { StopMarker } from '@/components/shared/map/Markers';
+import { windowWords } from '@/components/shared/when/window-words';
 import { Box } from '@/components/ui/Box';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
@@ -49,6 +50,9 @@ export function OrderContents({ order }: { order: Order }): ReactElement {
             }
           />
         ))}
+        {order.deliverAt !== undefined && (
+          <ListRow icon="time-outline" title={t`Delivery window`} subtitle={windowWords(order.deliverAt)} />
+        )}
         {cargoOf(order) === 'list' && (
           <ListRow
             icon="list-outline"
@@ -79,7 +83,7 @@ export function OrderContents({ order }: { order: Order }): ReactElement {
           />
         )}
       </Box>
-      {gift && <GiftCard design={gift.design} note={order.note} from={gift.from} />}
+      {gift && <GiftCard design={gift.design} note={order.note} from={gift.from} photo={gift.photo} />}
     </Column>
   );
 }

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Stack';
 import type { Mood } from '@/styles/tones';
 
-import { attentionLabel } from './attention';
+import { attentionLabel, missedStops } from './attention';
 import { situationLabel } from './wording';
 
 const MOODS: Record<Situation, Mood> = {
@@ -33,7 +33,10 @@ export function StatusBadge({ order }: { order: Order }): ReactElement {
   const attention = attentionLabel(order);
   return (
     <Row wrap gap="xs">
-      <Badge label={situationLabel(order)} mood={MOODS[situationOf(order)]} />
+      <Badge
+        label={situationLabel(order)}
+        mood={missedStops(order).length > 0 ? 'warning' : MOODS[situationOf(order)]}
+      />
       {attention !== undefined && <Badge label={attention} mood="warning" icon="alert-circle" />}
     </Row>
   );

@@ -49,9 +49,9 @@ function Step({
   const { t } = useLingui();
   const { time } = useFormat();
   return (
-    <Row role="listitem" aria-current={state === 'current' ? 'step' : undefined} gap="md">
+    <Row role="listitem" aria-current={state === 'current' ? 'step' : undefined} gap="md" style={styles.step}>
       <Icon {...MARKS[state]} size={20} />
-      <Column grow gap="xs">
+      <Column grow gap="xxs">
         <Text variant={state === 'current' ? 'label' : 'small'} tone={state === 'ahead' ? 'muted' : 'text'}>
           {label}
         </Text>
@@ -71,4 +71,4 @@ function Step({
   );
 }
 
-const styles = StyleSheet.create({ time: { textAlign: 'right' } });
+const styles = StyleSheet.create({ step: { alignItems: 'flex-start' }, time: { textAlign: 'right' } });

@@ -1,4 +1,4 @@
-import { isFetching, isHeld, isOnTheRoad, type Order, type Stop } from '@errand/core';
+import { isFetching, isHeld, isOnTheRoad, parcelsOf, type Order, type Stop } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
 /** The higher price that the customer can still approve. */
@@ -10,6 +10,11 @@ export function openPriceRequest({ status, priceRequest }: Order): Order['priceR
 export function heldStop({ status, stops }: Order): Stop | undefined {
   const held = isOnTheRoad(status) ? stops.filter(isHeld) : [];
   return held.find(({ failure }) => !failure?.choice) ?? held[0];
+}
+
+/** The drop-offs that a delivered order did not make. */
+export function missedStops(order: Order): Stop[] {
+  return order.status === 'delivered' ? parcelsOf(order).filter(({ state }) => state !== 'done') : [];
 }
 
 /** What an order asks of its reader besides its situation, if anything. */

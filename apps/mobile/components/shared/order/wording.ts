@@ -1,7 +1,6 @@
 import {
   nameIn,
   orderCode,
-  parcelsOf,
   situationOf,
   type Order,
   type OrderStatus,
@@ -12,6 +11,8 @@ import { t } from '@lingui/core/macro';
 
 import { currentLang } from '@/lib/i18n';
 import { SERVICE_LOOKS } from '@/lib/services';
+
+import { missedStops } from './attention';
 
 export function shortCode(id: string): string {
   return `#${orderCode(id)}`;
@@ -93,7 +94,7 @@ export function situationLabel(order: Order): string {
     case 'no_courier':
       return t`No courier found`;
     case 'delivered':
-      return parcelsOf(order).every(({ state }) => state === 'done') ? t`Delivered` : t`Partly delivered`;
+      return missedStops(order).length > 0 ? t`Partly delivered` : t`Delivered`;
     default:
       return statusLabel(order.status, order.type);
   }
