@@ -1,9 +1,11 @@
+import { TIMINGS } from '@errand/core';
 import { expect, test } from 'vitest';
 
 import { PHONES, PLACES } from './support/api';
 import { findProduct } from './support/customers';
+import { comingSaturday } from './support/gifts';
 import { startJourney } from './support/journey';
-import { dong, fitsWindow } from './support/screens';
+import { dong, fitsWindow, sheet } from './support/screens';
 
 const SEARCH = 'Search gifts and goods';
 
@@ -23,7 +25,7 @@ test('check 10: "tea" with the tag "gift" lists only giftable teas, and nonsense
   await p.tap('Gift');
   await expect.poll(tiles(p)).toEqual(giftable);
   expect(await p.page.getByRole('link', { name: 'Chamomile tea' }).innerText()).toMatch(
-    /Mây Ngàn.*\s+120,000\s₫/,
+    /120,000\s₫\s+Trà & Cà phê Mây Ngàn/,
   );
   await p.checkScreen('search-results');
   await p.page.reload();
@@ -96,6 +98,12 @@ test('outside the area Home shows the banner and can still be browsed, and an un
   await away.tap('Use my real location');
   await away.sees('Delivery not yet available here');
 
+  const operator = await journey.api.signIn(PHONES.operator);
+  await operator.api.post('/operator/areas', { name: 'Hà Nội', centre: PLACES.hanoi, radiusM: 5000 });
+  await away.openTab('Orders');
+  await away.openTab('Home');
+  await away.stopsSeeing('Delivery not yet available here');
+
   const unknown = await journey.open({ as: customer, at: null });
   await unknown.sees('Da Lat oolong tea');
   expect(await unknown.text('Delivery not yet available here').count()).toBe(0);
@@ -144,6 +152,68 @@ test('a product that is sold out or not giftable does not offer what cannot be d
   await p.tap(/^One more/);
   await p.tap(/^One more/);
   expect(await p.button(/^One more/).isDisabled()).toBe(true);
+});
+
+test('a basket holds three shops, and it and Home say when stock, a price or a supplier changes', async () => {
+  const journey = await startJourney();
+  const customer = await journey.api.signIn(PHONES.customer);
+  const { api } = await journey.api.signIn(PHONES.operator);
+  const [tea, cake, bear] = await Promise.all(
+    ['oolong', 'birthday cake', 'cuddly bear'].map((words) => findProduct(customer, words)),
+  );
+  const p = await journey.open({ as: customer });
+  await p.tap('Send a gift');
+  for (const name of ['Da Lat oolong tea', 'Happy day bouquet', 'Birthday cake', 'Cuddly bear'])
+    await p.tap(`Add ${name}`);
+  await p.checkScreen('basket-fourth-shop');
+  await p.tap(/^Tiệm hoa Nắng Sớm/);
+  await p.tap('One more Birthday cake');
+  await p.sees('4 items · 3 shops');
+  await p.tap('Finish later');
+
+  await api.send('PATCH', `/operator/products/${tea.id}`, { price: 260_000 });
+  await api.send('PATCH', `/operator/products/${cake.id}`, { stock: 1 });
+  await api.send('PATCH', `/operator/suppliers/${cake.supplierId}`, { name: 'Lò Gạch Mới' });
+  await api.send('PATCH', `/operator/suppliers/${bear.supplierId}`, { suspended: true });
+  await p.openTab('Orders');
+  await p.openTab('Home');
+  await p.sees('Cuddly bear: No longer on sale');
+  await p.page.getByRole('link', { name: /Cuddly bear/ }).waitFor({ state: 'detached' });
+  await p.checkScreen('home-basket-changed');
+
+  await p.tap('Check the basket');
+  await p.tap('Continue');
+  const basket = sheet(p, 'Your basket');
+  await basket.getByRole('group', { name: 'Lò Gạch Mới' }).getByText('Only 1 left').waitFor();
+  await basket.getByText(`The price has changed from ${dong(250_000)} to ${dong(260_000)}`).waitFor();
+  expect(await basket.getByRole('button', { name: 'One more Birthday cake' }).isDisabled()).toBe(true);
+  await p.checkScreen('basket-changed');
+  await p.tap('Keep only what is in stock');
+  await basket.getByText(dong(580_000)).waitFor();
+  await basket.getByRole('button', { name: 'Continue' }).click();
+  await p.sees('Receiver and note');
+});
+
+test('the card starts on the occasion that was browsed, and a product says how soon it can arrive', async () => {
+  const journey = await startJourney();
+  const customer = await journey.api.signIn(PHONES.customer);
+  const { api } = await journey.api.signIn(PHONES.operator);
+  const { day, nine } = comingSaturday();
+  const closedDates = Array.from({ length: 12 }, (_, back) =>
+    new Date(nine - (back + 1) * TIMINGS.dayMs).toISOString().slice(0, 10),
+  );
+  const { supplierId } = await findProduct(customer, 'fruit basket');
+  await api.send('PATCH', `/operator/suppliers/${supplierId}`, {
+    hours: { sat: [['08:30', '20:00']] },
+    closedDates,
+  });
+  const p = await journey.open({ as: customer });
+  await p.tap('Tết');
+  await p.page.getByRole('link', { name: /Orchard fruit basket/ }).click();
+  await p.sees(`${day}, 09:00–10:00`);
+  await p.checkScreen('product-closed');
+  await p.tap('Gift this');
+  await p.page.getByRole('button', { name: 'Tết', pressed: true }).waitFor();
 });
 
 test.each([
