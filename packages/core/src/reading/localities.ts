@@ -83,10 +83,12 @@ export function cutClosingLocalities(whole: Part[]): Part[] {
     return !isWard && (before === '' || (isLast(before) && wordCount(before) > 1)) && { kind: 'city', text };
   });
   parts = cut(parts, NAMED_WARD, ({ text, before, groups: [title = '', name = '', district] }) => {
-    // Without its accents the word may belong to a name: Nguyen Tri Phuong, Xa lo Ha Noi.
+    // Without its accents the word may belong to a name: Nguyen Tri Phuong, Xa lo Ha Noi, Xa Loi Pagoda.
     const isPlain = /^(?:phuong|xa|p) $/i.test(title);
+    const opensText = whole[0]?.text === text;
     const isInName =
-      before !== '' && (wordCount(before) < 3 || /(?:^| )(?:tri|cu|cong|lien) $/.test(foldText(before)));
+      opensText ||
+      (before !== '' && (wordCount(before) < 3 || /(?:^| )(?:tri|cu|cong|lien) $/.test(foldText(before))));
     if (
       (isPlain && (isInName || wordCount(name) < 2 || /^xa lo /.test(foldText(text)))) ||
       /(?:cư|công|liên|túc|tác|thị) $/i.test(before)

@@ -47,6 +47,7 @@ test.each([
   ['1 Công xã Paris, Hồ Chí Minh 700000, Việt Nam', '1', 'Công xã Paris', undefined, undefined],
   ['3 Tháng 2', undefined, '3 Tháng 2', undefined, undefined],
   ['Đường số 7 Bình Tân', undefined, 'Đường số 7', undefined, 'Quận Bình Tân'],
+  ['xa loi pagoda', undefined, 'xa loi pagoda', undefined, undefined],
   ['Cô Giang', undefined, 'Cô Giang', undefined, undefined],
   ['Ga Sài Gòn', undefined, 'Ga Sài Gòn', undefined, undefined],
   ['Quán 7 Kỳ Quan', undefined, 'Quán 7 Kỳ Quan', undefined, undefined],

@@ -2,7 +2,7 @@ import { METRES_PER_DEGREE, foldText, type LatLng } from '@errand/core';
 import FlatQueue from 'flatqueue';
 import { candidatesAmong } from './candidates';
 import type { PlaceRecord } from './placeRecord';
-import { bestPossibleMatch, textMatch } from './textMatch';
+import { matchBounds, textMatch } from './textMatch';
 import { FILLERS, standardWords, writtenWords } from './vocabulary';
 import { WordIndex } from './wordIndex';
 import type { WordTable } from './wordTable';
@@ -59,6 +59,7 @@ export function createShortlist(table: WordTable): Shortlist {
   const finders = new Map(
     Object.entries(AMONG).map(([among, isWanted]) => [among, candidatesAmong(table, isWanted)]),
   );
+  const boundsFor = matchBounds(table.places);
   const queue = new FlatQueue<number>();
 
   return (text, near, among = 'all') => {
@@ -69,9 +70,10 @@ export function createShortlist(table: WordTable): Shortlist {
     const { found, worth, answered } = finders.get(among)!(terms, forgiven);
     const standingAt = (position: number): number =>
       nearnessOf(lats[position]!, lngs[position]!, near) + merits[position]!;
+    const bestPossibleMatch = boundsFor(terms);
     queue.clear();
     for (const position of found) {
-      const best = bestPossibleMatch(worth[position]!, answered[position]!, terms.length);
+      const best = bestPossibleMatch(position, worth[position]!, answered[position]!);
       if (best >= LEAST_MATCH) queue.push(position, -best - standingAt(position));
     }
 

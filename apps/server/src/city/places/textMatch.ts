@@ -12,10 +12,27 @@ const WEIGHT = { answered: 4, covered: 1.2, inOrder: 1, kindAsked: 0.5, unanswer
 
 const NOWHERE = -2;
 
-/** No place does better whose words are worth this much to the terms, and answer this many of them. */
-export function bestPossibleMatch(worth: number, answered: number, terms: number): number {
-  const form = WEIGHT.covered + WEIGHT.inOrder + WEIGHT.kindAsked;
-  return (WEIGHT.answered * worth) / terms + WEIGHT.unanswered * (terms - answered) + form;
+/**
+ * Returns a function that gives, for a query, a bound on a place's match: from the most that its words are worth to
+ * the terms, and how many of them they answer.
+ */
+export function matchBounds(
+  places: IndexedPlace[],
+): (terms: Term[]) => (position: number, worth: number, answered: number) => number {
+  const kindWords = [...new Set(places.flatMap(({ kind }) => kind))];
+  // How much of its shortest name one word can cover.
+  const shareOfWord = Float32Array.from(places, ({ names, kind }) =>
+    Math.max(...names.map((name) => 1 / name.reduce((sum, id) => sum + weightOf(id, kind), 0))),
+  );
+  return (terms) => {
+    const asksKind = [terms[0], terms.at(-1)].some((term) => kindWords.some((id) => term?.quality[id] === 1));
+    const form = WEIGHT.inOrder + (asksKind ? WEIGHT.kindAsked : 0);
+    return (position, worth, answered) =>
+      (WEIGHT.answered * worth) / terms.length +
+      WEIGHT.unanswered * (terms.length - answered) +
+      WEIGHT.covered * Math.min(1, answered * shareOfWord[position]!) +
+      form;
+  };
 }
 
 /** How well a place's best name answers the query. 0 when neither its name nor its kind has any of the words. */
@@ -75,12 +92,15 @@ function nameMatch(name: number[], place: IndexedPlace, terms: Term[]): number {
   );
 }
 
+function weightOf(id: number, kind: number[]): number {
+  return isFiller(id) || kind.includes(id) ? GENERIC_WORD : 1;
+}
+
 function coveredShare(name: number[], kind: number[], taken: number): number {
   let whole = 0;
   let covered = 0;
   for (let position = 0; position < name.length; position++) {
-    const id = name[position]!;
-    const weight = isFiller(id) || kind.includes(id) ? GENERIC_WORD : 1;
+    const weight = weightOf(name[position]!, kind);
     whole += weight;
     if (taken & (1 << position)) covered += weight;
   }
