@@ -34,12 +34,26 @@ async function storeCourierState(state: CourierState): Promise<void> {
   queryClient.setQueryData(keys.courierState, state);
 }
 
-export async function fetchCourierState(): Promise<CourierState> {
-  const heldId = queryClient.getQueryData<CourierState>(keys.courierState)?.jobId;
+export function knownCourierState(): CourierState | undefined {
+  return queryClient.getQueryData(keys.courierState);
+}
+
+async function fetchCourierState(): Promise<CourierState> {
+  const heldId = knownCourierState()?.jobId;
   const state = await api.get<CourierState>('/couriers/me');
   const held = heldId === undefined || heldId === state.jobId ? undefined : knownOrder(heldId);
   if (held && !hasEnded(held.status)) noteLeftJob(held);
   return state;
+}
+
+/** For a locked phone, where no query refreshes by itself and a retry's timer would never fire. */
+export function recheckCourierState(): Promise<void> {
+  return queryClient.prefetchQuery({
+    queryKey: keys.courierState,
+    queryFn: fetchCourierState,
+    staleTime: STATE_REFRESH_MS,
+    retry: false,
+  });
 }
 
 export function useCourierState(): UseQueryResult<CourierState> {
@@ -70,7 +84,7 @@ export function useAcceptJob(): UseMutationResult<Order, Error, string> {
     onSuccess: async (order) => {
       storeOrder(order);
       await storeCourierState({
-        ...queryClient.getQueryData<CourierState>(keys.courierState),
+        ...knownCourierState(),
         online: true,
         jobId: order.id,
       });

@@ -9,7 +9,7 @@ import { loseNextReplyFrom, newCustomer, restart } from '@/testing/session';
 
 import { api } from './client';
 import { ApiError } from './errors';
-import { queueOrder, queueStep } from './outbox';
+import { queueMessage, queueOrder, queueStep } from './outbox';
 import { drainOutbox } from './outbox-sender';
 
 afterEach(() => jest.restoreAllMocks());
@@ -144,22 +144,65 @@ test('an order that waited over 10 minutes asks first, unless it had already arr
   expect(await ordersOf(customer)).toHaveLength(2);
 });
 
-test('a step is saved once on a double tap, and money behind a refused step reaches the operator', async () => {
+async function courierOnAJob() {
   const customer = await newCustomer();
   const courier = await standIn.api.signIn(PHONES.courier);
   const order = await courier.api.accept(await customer.api.order());
   startSession(courier.token, courier.user);
+  const step = (status, photo?) => queueStep(order.id, { kind: 'status', body: { status } }, photo);
+  return { customer, courier, order, step };
+}
+
+test('a step is saved once on a double tap, and all money and photos behind a refused step become claims', async () => {
+  const { customer, order, step } = await courierOnAJob();
   setOnline(false);
-  const arrive = () => queueStep(order.id, { kind: 'status', body: { status: 'at_pickup' } });
-  await Promise.all([arrive(), arrive()]);
+  await Promise.all([step('at_pickup'), step('at_pickup')]);
   await queueStep(order.id, { kind: 'cash', body: { amount: order.total } });
+  await step('picked_up', 'file:///kept.jpg');
+  await step('delivering');
+  await step('delivered', 'file:///kept.jpg');
   await customer.api.post(`/orders/${order.id}/cancel`);
 
   setOnline(true);
   await drainOutbox();
-  expect(entries().map(({ refusal }) => refusal.code)).toEqual(['wrong_status', 'wrong_status']);
+  expect(entries().map(({ refusal }) => [refusal.code, refusal.details.claimed])).toEqual(
+    [undefined, true, true, undefined, true].map((claimed) => ['wrong_status', claimed]),
+  );
   const operator = await standIn.api.signIn(PHONES.operator);
-  expect((await operator.api.get(`/orders/${order.id}`)).problems).toMatchObject([
-    { kind: 'refused_cash', amount: order.total },
+  expect(await operator.api.get(`/orders/${order.id}`)).toMatchObject({
+    flagged: true,
+    claims: [
+      { kind: 'cash', amount: order.total },
+      { kind: 'pickup', photoId: expect.any(String) },
+      { kind: 'delivery', photoId: expect.any(String) },
+    ],
+  });
+});
+
+test("a late step's money is kept even when its photo is refused", async () => {
+  const { customer, courier, order } = await courierOnAJob();
+  await customer.api.post(`/orders/${order.id}/cancel`);
+  jest.spyOn(api, 'post').mockRejectedValueOnce(new ApiError(413, undefined));
+  const body = { status: 'delivered', collectedAmount: 90_000 } as const;
+  await queueStep(order.id, { kind: 'status', body }, 'file:///kept.jpg');
+  expect((await courier.api.get(`/orders/${order.id}`)).claims).toMatchObject([{ amount: 90_000 }]);
+});
+
+test('messages wait offline, and arrive once and in turn after a lost reply and a restart', async () => {
+  const { customer, order } = await courierOnAJob();
+  const path = `/orders/${order.id}/messages`;
+  setOnline(false);
+  await queueMessage(order.id, { text: 'Hết trà sữa' }, 'file:///kept.jpg');
+  await queueMessage(order.id, { quickReply: 'arrived' });
+  setOnline(true);
+  loseNextReplyFrom(path);
+  await drainOutbox();
+  restart();
+  await drainOutbox();
+  expect(entries()).toEqual([]);
+  expect((await customer.api.get(path)).items).toMatchObject([
+    { text: 'Hết trà sữa', photoId: expect.any(String) },
+    { quickReply: 'arrived' },
   ]);
+  await customer.api.post(`/orders/${order.id}/cancel`);
 });

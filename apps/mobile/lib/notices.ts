@@ -1,9 +1,12 @@
 import { t } from '@lingui/core/macro';
 import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
 
 import type { Notice } from './notice';
+import { storage } from './storage';
 
 const ANDROID_CHANNEL = 'orders';
+const ASKED_KEY = 'notices-asked';
 
 // Without a handler, nothing is shown while the app is open.
 Notifications.setNotificationHandler({
@@ -15,14 +18,29 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Asks for permission, unless the user has already answered. */
-export async function allowNotices(): Promise<boolean> {
-  // Android asks only once a channel exists. Elsewhere this does nothing.
+/** Android asks only once a channel exists. Elsewhere this does nothing. */
+async function openChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
     name: t`Orders and wallet`,
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+/** For the user's own switch: asks for permission whenever the device will. */
+export async function allowNotices(): Promise<boolean> {
+  await openChannel();
+  storage.set(ASKED_KEY, true);
   return (await Notifications.requestPermissionsAsync()).granted;
+}
+
+/**
+ * Asks once for each install, and only in front. Android would prompt again after a no, and reports
+ * "denied" before it has ever asked, so its answer cannot tell the two apart.
+ */
+export async function offerNotices(): Promise<boolean> {
+  await openChannel();
+  if ((await Notifications.getPermissionsAsync()).granted) return true;
+  return !storage.contains(ASKED_KEY) && AppState.currentState !== 'background' && allowNotices();
 }
 
 /**
@@ -30,7 +48,7 @@ export async function allowNotices(): Promise<boolean> {
  * notice, when the reason for it is plain.
  */
 export async function showNotices(notices: Notice[], inApp: () => void): Promise<void> {
-  if (!(await allowNotices())) return inApp();
+  if (!(await offerNotices())) return inApp();
   for (const { topic, title, body, path } of notices) {
     await Notifications.scheduleNotificationAsync({
       identifier: topic,

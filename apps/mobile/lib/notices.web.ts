@@ -9,6 +9,9 @@ export async function allowNotices(): Promise<boolean> {
   return true;
 }
 
+/** A browser remembers the answer by itself. */
+export const offerNotices = (): Promise<boolean> => allowNotices();
+
 /** `inApp` is the same news as a toast. The browser's own notification is for a window that is not in front. */
 export async function showNotices(notices: Notice[], inApp: () => void): Promise<void> {
   inApp();

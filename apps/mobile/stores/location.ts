@@ -6,6 +6,8 @@ import { textStorage } from '@/lib/text-storage';
 
 interface LocationState {
   permission: 'undetermined' | 'granted' | 'denied';
+  /** Only an approximate location is allowed. */
+  approximate?: boolean;
   /** The last position that the device gave. */
   fix: LatLng | null;
   /** The demo's way to try Errand from outside the city, or without location. */

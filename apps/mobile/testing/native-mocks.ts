@@ -57,6 +57,8 @@ jest.mock('expo-location', () => {
     requestForegroundPermissionsAsync: permission,
     getBackgroundPermissionsAsync: permission,
     requestBackgroundPermissionsAsync: permission,
+    enableNetworkProviderAsync: async () => undefined,
+    hasServicesEnabledAsync: async () => true,
     getCurrentPositionAsync: async () => fix(),
     watchPositionAsync: async (_options, listener) => {
       listener(fix());

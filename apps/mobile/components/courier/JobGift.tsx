@@ -11,7 +11,7 @@ import { Heading, Text } from '@/components/ui/Text';
 import { QrCode } from '@/components/ui/QrCode';
 
 function Card({ job: { gift, note } }: { job: Order }): ReactElement | undefined {
-  return gift && <GiftCard design={gift.design} note={note} from={gift.from} />;
+  return gift && <GiftCard design={gift.design} note={note} from={gift.from} photo={gift.photo} />;
 }
 
 /** `onShow` is given at the door. */

@@ -23,37 +23,45 @@ async function askAgain(): Promise<void> {
 export function LocationNotice({ needed }: { needed: boolean }): ReactElement | null {
   const { t } = useLingui();
   const demo = useConfig().data?.demo;
-  const { fix, standsInCentre } = useLocation();
+  const { fix, approximate, standsInCentre } = useLocation();
   const outside = useOutsideArea();
-  const missing = needed && !fix;
   const stopped = hasLocationStopped(useNow(CHECK_EVERY_MS));
-  if (standsInCentre || !(outside || missing || stopped)) return null;
 
+  function trouble(): Parameters<typeof Banner>[0] | undefined {
+    if (stopped && fix) {
+      return {
+        mood: 'danger',
+        title: t`Your location has stopped`,
+        message: t`Nobody can see where you are. Check that location is switched on.`,
+        action: { label: t`Find me again`, onPress: () => void askAgain() },
+      };
+    }
+    if (stopped || (needed && !fix)) {
+      return {
+        title: t`Errand needs your location`,
+        message: t`Couriers cannot work without it. Allow location for Errand, and check that it is switched on.`,
+        action: { label: t`Allow location`, onPress: () => void askAgain() },
+      };
+    }
+    if (approximate) {
+      return {
+        title: t`Your location is only approximate`,
+        message: t`Customers may see you kilometres off. Allow precise location for Errand.`,
+        action: { label: t`Open Settings`, onPress: () => void Linking.openSettings() },
+      };
+    }
+    if (!outside) return undefined;
+    return {
+      title: t`Delivery not yet available here`,
+      message: t`Jobs appear only inside the served area.`,
+    };
+  }
+
+  const banner = !standsInCentre && trouble();
+  if (!banner) return null;
   return (
     <Column>
-      {stopped && !missing ? (
-        <Banner
-          mood="danger"
-          icon="location-outline"
-          title={t`Your location has stopped`}
-          message={t`Nobody can see where you are. Check that location is switched on.`}
-          action={{ label: t`Find me again`, onPress: () => void askAgain() }}
-        />
-      ) : outside ? (
-        <Banner
-          mood="warning"
-          title={t`Delivery not yet available here`}
-          message={t`Jobs appear only inside the served area.`}
-        />
-      ) : (
-        <Banner
-          mood="warning"
-          icon="location-outline"
-          title={t`Errand needs your location`}
-          message={t`Couriers cannot work without it. Allow location for Errand, and check that it is switched on.`}
-          action={{ label: t`Allow location`, onPress: () => void askAgain() }}
-        />
-      )}
+      <Banner mood="warning" icon="location-outline" {...banner} />
       {demo && (
         <Button
           variant="outline"

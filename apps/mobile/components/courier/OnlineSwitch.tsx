@@ -10,6 +10,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
 import { FieldError } from '@/components/ui/FieldError';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { offerNotices } from '@/lib/notices';
 import { standInCentre, useLocation } from '@/stores/location';
 
 import { LocationNotice } from './LocationNotice';
@@ -18,6 +19,8 @@ async function switchTo(online: boolean): Promise<'done' | 'no_position'> {
   const position = online ? await locate({ ask: true }) : null;
   if (online && !position) return 'no_position';
   await setCourierOnline({ online, ...position });
+  // A locked phone cannot ask, and that is when a new job needs a notification.
+  if (online) void offerNotices().catch(() => undefined);
   return 'done';
 }
 

@@ -1,21 +1,16 @@
-import { TIMINGS } from '@errand/core';
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
 import { useCourierState } from '@/api/couriers';
-import { startBackgroundPositions, stopBackgroundPositions } from '@/components/courier/background-positions';
-import {
-  forgetFix,
-  IDLE_EVERY_MS,
-  noteFix,
-  PACE_CHECK_MS,
-  publishIfDue,
-} from '@/components/courier/position-pace';
-import { locate } from '@/components/shared/location/location';
-import { watchPosition } from '@/components/courier/watch-position';
+import { locate, locateAskingOnce } from '@/components/shared/location/location';
 import { moveDemoSpot } from '@/stores/demo-spot';
 import { useLocation } from '@/stores/location';
 import { useUser } from '@/stores/session';
+
+import { startBackgroundPositions, stopBackgroundPositions } from './background-positions';
+import { isOnDuty, keepDuty } from './duty';
+import { forgetFix, noteFix, PACE_CHECK_MS } from './position-pace';
+import { watchPosition } from './watch-position';
 
 function nowAndOnReturn(action: () => unknown): () => void {
   action();
@@ -25,16 +20,20 @@ function nowAndOnReturn(action: () => unknown): () => void {
 
 function CourierPositions(): null {
   const state = useCourierState().data;
-  const jobId = state?.jobId;
   const known = state !== undefined;
-  const onJob = jobId !== undefined;
-  const working = onJob || state?.online === true;
+  const onJob = state?.jobId !== undefined;
+  const working = known && isOnDuty(state);
   const usesDevice = useLocation(
     ({ permission, standsInCentre }) => permission === 'granted' && !standsInCentre,
   );
 
   // The permission may have changed in Settings.
   useEffect(() => nowAndOnReturn(() => locate({ ask: false })), []);
+
+  // Safari forgets the permission with the page, and a phone forgets "Allow once".
+  useEffect(() => {
+    if (working) void locateAskingOnce();
+  }, [working]);
 
   useEffect(() => {
     if (!working || !usesDevice) return;
@@ -48,19 +47,19 @@ function CourierPositions(): null {
 
   useEffect(() => {
     if (!working) return;
-    const everyMs = onJob ? TIMINGS.positionEveryMs : IDLE_EVERY_MS;
-    const timer = setInterval(() => void publishIfDue(everyMs), PACE_CHECK_MS);
+    const timer = setInterval(() => void keepDuty(), PACE_CHECK_MS);
     return () => clearInterval(timer);
-  }, [working, onJob]);
+  }, [working]);
 
+  // One run covers jobs and the time between them: a locked phone could not start another.
   useEffect(() => {
-    if (!jobId || !usesDevice) return;
+    if (!working || !usesDevice) return;
     const stopRestarting = nowAndOnReturn(startBackgroundPositions);
     return () => {
       stopRestarting();
       void stopBackgroundPositions();
     };
-  }, [jobId, usesDevice]);
+  }, [working, usesDevice]);
 
   useEffect(() => {
     if (known && !onJob) moveDemoSpot(null);

@@ -1,7 +1,10 @@
+import { focusManager } from '@tanstack/react-query';
 import * as Location from 'expo-location';
+import { scheduleNotificationAsync } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
 import { api } from '@/api/client';
+import { recheckCourierState } from '@/api/couriers';
 import { queueStep } from '@/api/outbox';
 import { startSession } from '@/stores/session';
 import { PHONES, PLACES, standIn } from '@/testing/app';
@@ -15,6 +18,7 @@ const { lat, lng } = PLACES.tanDinh;
 // The phone's clock is years out, which `sentAt` must correct.
 let now = Date.UTC(2001, 0, 1);
 let customer;
+let courier;
 let order;
 let post;
 
@@ -26,11 +30,13 @@ const posts = () => post.mock.calls.filter(([path]) => path === '/couriers/locat
 
 beforeEach(async () => {
   customer = await standIn.api.signIn(PHONES.customer);
-  const courier = await standIn.api.signIn(PHONES.courier);
+  courier = await standIn.api.signIn(PHONES.courier);
   order = await courier.api.accept(await customer.api.order());
   startSession(courier.token, courier.user);
   now += 3_600_000;
   jest.spyOn(Date, 'now').mockImplementation(() => now);
+  await recheckCourierState();
+  focusManager.setFocused(false);
   post = jest.spyOn(api, 'post');
   Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
   Location.stopLocationUpdatesAsync.mockClear();
@@ -38,6 +44,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await customer.api.post(`/orders/${order.id}/cancel`).catch(() => undefined);
+  focusManager.setFocused(undefined);
   Date.now.mockRestore();
   post.mockRestore();
 });
@@ -72,8 +79,23 @@ test('a locked phone sends the steps that were waiting', async () => {
   expect((await customer.api.get(`/orders/${order.id}`)).status).toBe('at_pickup');
 });
 
-test('a locked phone stops publishing once the job is cancelled', async () => {
+test('after a job a locked phone reports less often, and stops once the courier is offline', async () => {
   await customer.api.post(`/orders/${order.id}/cancel`);
+  now += 30_000;
+  for (let second = 0; second < 60; second++, now += 1000) await report();
+  expect(posts()).toHaveLength(3);
+  expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+
+  await courier.api.post('/couriers/online', { online: false });
+  now += 30_000;
   await report();
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a locked phone whose location fails says so, once', async () => {
+  await report();
+  for (let second = 0; second < 60; second += 5, now += 5000) await task({ data: null, error: { code: 0 } });
+  expect(scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ content: { title: 'Your location has stopped' } }],
+  ]);
 });

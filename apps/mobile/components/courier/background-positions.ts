@@ -1,19 +1,16 @@
-import { TIMINGS } from '@errand/core';
 import { t } from '@lingui/core/macro';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
-import { fetchCourierState } from '@/api/couriers';
-import { isRefusal } from '@/api/errors';
-import { drainOutbox } from '@/api/outbox-sender';
 import { useSession } from '@/stores/session';
 
-import { noteFix, PACE_CHECK_MS, publishIfDue, type Fix } from './position-pace';
+import { isOnDuty, keepDuty } from './duty';
+import { noteFix, type Fix } from './position-pace';
 
 const TASK = 'errand.courier-position';
-const JOB_CHECK_MS = 30_000;
+/** Half of a job's pace, so that one late report does not double the gap. */
+const REPORT_EVERY_MS = 2500;
 
-let jobCheckedAt = -Infinity;
 let switching: Promise<unknown> = Promise.resolve();
 
 /** Keeps a stop from overtaking the start before it. A refusal leaves publishing to the open app. */
@@ -21,19 +18,19 @@ function inTurn(change: () => Promise<void>): Promise<unknown> {
   return (switching = switching.then(change).catch(() => undefined));
 }
 
-/** Call it in the foreground: started there, it needs only the "while using the app" permission. */
+/** Call it in the foreground: a foreground service starts only there, and needs only the "while using the app" permission. */
 export function startBackgroundPositions(): Promise<unknown> {
   return inTurn(() =>
     Location.startLocationUpdatesAsync(TASK, {
       accuracy: Location.Accuracy.High,
-      timeInterval: PACE_CHECK_MS,
+      timeInterval: REPORT_EVERY_MS,
       distanceInterval: 0,
       activityType: Location.ActivityType.OtherNavigation,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: {
-        notificationTitle: t`Job in progress`,
-        notificationBody: t`The customer sees your position until the job ends.`,
+        notificationTitle: t`You are on duty`,
+        notificationBody: t`Errand uses your location to find you jobs, and shows it to your customer.`,
       },
     }),
   );
@@ -45,18 +42,9 @@ export function stopBackgroundPositions(): Promise<unknown> {
   });
 }
 
-/** No events reach a locked phone, so it has to ask whether the job was cancelled. */
-async function jobHasEnded(): Promise<boolean> {
-  if (Math.abs(Date.now() - jobCheckedAt) < JOB_CHECK_MS) return false;
-  jobCheckedAt = Date.now();
-  return fetchCourierState().then(({ jobId }) => !jobId, isRefusal);
-}
-
 defineTask<{ locations?: Fix[] } | null>(TASK, async ({ data }) => {
   if (!useSession.getState().token) return stopBackgroundPositions();
   noteFix(data?.locations?.at(-1) ?? null);
-  if (!(await publishIfDue(TIMINGS.positionEveryMs))) return;
-  // Timers sleep on a locked phone, so the queue is retried from here too.
-  await drainOutbox();
-  if (await jobHasEnded()) await stopBackgroundPositions();
+  await keepDuty();
+  if (!isOnDuty()) await stopBackgroundPositions();
 });

@@ -1,12 +1,17 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { scheduleNotificationAsync } from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
 import { Linking } from 'react-native';
 
 import { api } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { useOutbox } from '@/stores/outbox';
-import { openApp, PHONES, PLACES, RECEIVER, standIn, tap, type } from '@/testing/app';
+import { openApp, PHONES, PLACES, RECEIVER, rideTo, standIn, tap, type } from '@/testing/app';
 import { device, setOnline } from '@/testing/device';
+
+import { PACE_CHECK_MS } from './position-pace';
 
 let customer;
 let courier;
@@ -21,6 +26,8 @@ beforeEach(async () => {
   customer = await standIn.api.signIn(PHONES.customer);
 });
 
+afterEach(() => focusManager.setFocused(undefined));
+
 const goOnline = async () => fireEvent(await screen.findByLabelText('Online'), 'valueChange', true);
 const read = ({ id }) => customer.api.get(`/orders/${id}`);
 const synced = () => waitFor(() => expect(useOutbox.getState().entries).toEqual([]));
@@ -31,30 +38,117 @@ async function withPhoto(confirm) {
   await tap(confirm);
 }
 
-test('a courier accepts a collection and finishes it, publishing in the background only meanwhile', async () => {
+test('a courier finishes a collection with no photo of goods, and the location task runs for as long as they are online', async () => {
   const order = await customer.api.order({ type: 'collect', collectAmount: 200_000 });
   openApp({ as: courier });
-  await goOnline();
-  await screen.findByText('Accept');
+  await screen.findByText('Ready to ride?');
   expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+  await goOnline();
+  // Without this option Android demands the background permission, which the app does not have.
+  await waitFor(() =>
+    expect(Location.startLocationUpdatesAsync.mock.calls).toMatchObject([
+      [expect.any(String), { foregroundService: {} }],
+    ]),
+  );
+  Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
   await tap('Accept');
   await tap('I have arrived');
-  await waitFor(() => expect(Location.startLocationUpdatesAsync).toHaveBeenCalled());
-  Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
-
   await tap(/^Record/);
   await tap('I have the cash');
-  await tap('Mark picked up');
-  await withPhoto('Confirm pick-up');
+  await tap('I have met the customer');
   await tap('Start delivery');
   await tap('Enter the cash collected');
+  await screen.findByText(/^You are 2.1.km from this stop/);
+  await tap('This is the right place');
   await type('Amount collected', '150.000');
-  expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
   await withPhoto('Confirm collection');
   await screen.findByText('Job done');
+  await synced();
+  const operator = await standIn.api.signIn(PHONES.operator);
+  expect(await operator.api.get(`/orders/${order.id}`)).toMatchObject({
+    settlement: { amount: 150_000, status: 'disputed' },
+    stops: [{}, { offPinM: expect.closeTo(2130, -2) }],
+  });
 
+  await tap('Back to jobs');
+  await screen.findByText('No jobs nearby yet');
+  expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+  fireEvent(screen.getByLabelText('Online'), 'valueChange', false);
   await waitFor(() => expect(Location.stopLocationUpdatesAsync).toHaveBeenCalled());
-  expect((await read(order)).settlement).toMatchObject({ amount: 150_000, status: 'disputed' });
+});
+
+test('a waiting courier whose phone has been locked for minutes is still told of a new job', async () => {
+  // On a locked Android phone, only the location task runs.
+  const realSetInterval = setInterval;
+  const timers = jest
+    .spyOn(globalThis, 'setInterval')
+    .mockImplementation((work, ms) => realSetInterval(ms === PACE_CHECK_MS ? () => undefined : work, ms));
+  openApp({ as: courier });
+  await goOnline();
+  await screen.findByText('No jobs nearby yet');
+  act(() => focusManager.setFocused(false));
+  const [[, task]] = defineTask.mock.calls;
+  const { lat, lng } = PLACES.benThanh;
+  const realNow = Date.now;
+  let lockedMs = 0;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + lockedMs);
+  const reportAfter = (ms) => {
+    lockedMs += ms;
+    return task({
+      data: { locations: [{ coords: { latitude: lat, longitude: lng }, timestamp: Date.now() }] },
+    });
+  };
+
+  await standIn.advanceClock(3 * 60_000);
+  await reportAfter(3 * 60_000);
+  scheduleNotificationAsync.mockClear();
+  const order = await customer.api.order();
+  await waitFor(async () => {
+    await reportAfter(5000);
+    expect(scheduleNotificationAsync.mock.calls).toMatchObject([
+      [{ content: { title: expect.stringMatching(/^New job nearby/) } }],
+    ]);
+  });
+  clock.mockRestore();
+  timers.mockRestore();
+  await customer.api.post(`/orders/${order.id}/cancel`);
+});
+
+test('a receipt that is being typed when the job is given to another courier becomes a claim, with its outcome', async () => {
+  const operator = await standIn.api.signIn(PHONES.operator);
+  const order = await customer.api.order({
+    type: 'purchase',
+    stops: [
+      { kind: 'buy', ...PLACES.benThanh },
+      { kind: 'dropoff', ...PLACES.tanDinh, ...RECEIVER },
+    ],
+    items: [{ text: 'Xoài', qty: 2 }],
+    goodsEstimate: 200_000,
+  });
+  await courier.api.accept(order);
+  await rideTo(courier, order, 'at_pickup');
+  openApp({ as: courier, path: `/job/${order.id}` });
+  await tap('Enter the receipt');
+  await type('Cost of the goods', '180k');
+  await operator.api.post(`/orders/${order.id}/reassign`);
+  await screen.findByText('You no longer have this job');
+  await withPhoto('Send as a claim');
+  await screen.findByText('This job is not yours');
+  await synced();
+
+  const [claim] = (await operator.api.get(`/orders/${order.id}`)).claims;
+  expect(claim).toMatchObject({ kind: 'receipt', amount: 180_000, photoId: expect.any(String) });
+  await operator.api.post(`/operator/orders/${order.id}/claims/${claim.id}`, {
+    decision: 'reject',
+    reason: 'Blurred',
+  });
+  await screen.findByText('The operator: Blurred');
+  screen.getByText('Rejected');
+  await tap('Back to jobs');
+  await tap('Earnings');
+  await tap(/No longer yours/);
+  await screen.findByText('File a receipt');
+  await customer.api.post(`/orders/${order.id}/cancel`);
 });
 
 test('without the location permission a courier cannot go online', async () => {
@@ -114,7 +208,7 @@ test('a denied camera blocks the step, and a job cancelled while offline says to
   await screen.findByText('Waiting for connection');
   await customer.api.post(`/orders/${order.id}/cancel`);
   act(() => setOnline(true));
-  await screen.findByText('Not recorded: Picked up');
+  await screen.findByText('Kept as a claim: Pick-up photo');
   await screen.findByText('If you still have them, return them to Chợ Bến Thành.');
 });
 
@@ -144,6 +238,8 @@ test("at a surprise gift's door the courier reads the exact note, collects nothi
 
   await screen.findByText('Collect nothing');
   expect(screen.getByTestId('gift-note').props.children).toBe(note);
+  screen.getByText('The sender is anonymous. Do not say who it is from.');
+  expect(screen.queryByText(new RegExp(customer.user.name))).toBeNull();
   expect(screen.queryByText('Call receiver')).toBeNull();
   await tap('Call sender');
   await tap('Directions');

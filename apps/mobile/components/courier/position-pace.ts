@@ -11,8 +11,6 @@ export interface Fix {
 }
 
 export const PACE_CHECK_MS = 1000;
-/** While waiting for a job. The server offers jobs to those heard from in the last minute. */
-export const IDLE_EVERY_MS = 20_000;
 const WALKING_M_PER_S = 1;
 const POST_TIMEOUT_MS = 5000;
 /** A first fix takes a while, and devices report a loss that mends itself. */
@@ -20,7 +18,19 @@ const PATIENCE_MS = 15_000;
 
 let latest: Fix | null = null;
 let lostAt = Infinity;
-let lastPostAt = -Infinity;
+
+/** Gives a function that says yes at most once in `everyMs`, however often it is asked. */
+export function pacer(): (everyMs: number) => boolean {
+  let lastAt = -Infinity;
+  return (everyMs) => {
+    // The distance also covers a clock that was set back.
+    if (Math.abs(Date.now() - lastAt) < everyMs - PACE_CHECK_MS / 2) return false;
+    lastAt = Date.now();
+    return true;
+  };
+}
+
+const isPostDue = pacer();
 
 /** Null when the device no longer knows where it is, so that the customer sees the signal as lost. */
 export function noteFix(fix: Fix | null): void {
@@ -57,18 +67,13 @@ function reportAt(now: number): PositionReport | null {
   if (!latest) return null;
 
   const { latitude: lat, longitude: lng, heading } = latest.coords;
-  useLocation.setState({ fix: { lat, lng } });
   return { lat, lng, heading, at: new Date(lastTrueAt(latest, now)).toISOString(), sentAt };
 }
 
-/** Posts at most once in `everyMs`, however often it is called. A lost position is not sent again. */
-export async function publishIfDue(everyMs: number): Promise<boolean> {
-  const now = Date.now();
-  // The distance also covers a clock that was set back.
-  if (Math.abs(now - lastPostAt) < everyMs - PACE_CHECK_MS / 2) return false;
-  const report = reportAt(now);
-  if (!report) return false;
-  lastPostAt = now;
+/** A lost position is not sent again. */
+export async function publishIfDue(everyMs: number): Promise<void> {
+  const report = reportAt(Date.now());
+  if (!report || !isPostDue(everyMs)) return;
+  if (!demoPosition()) useLocation.setState({ fix: { lat: report.lat, lng: report.lng } });
   await api.post('/couriers/location', report, { timeout: POST_TIMEOUT_MS }).catch(() => undefined);
-  return true;
 }

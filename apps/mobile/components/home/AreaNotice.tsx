@@ -6,19 +6,13 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useConfig } from '@/api/config';
 import { sendFromAfar, useSendsFromAfar } from '@/components/shared/location/afar';
-import { locate, useOutsideArea } from '@/components/shared/location/location';
+import { locateAskingOnce, useOutsideArea } from '@/components/shared/location/location';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useLang } from '@/lib/i18n';
 import { standInCentre, useLocation } from '@/stores/location';
 
 const AREA_CHECK_MS = 30_000;
-
-/** Prompts only someone who has never answered. */
-async function findDevice(): Promise<void> {
-  await locate({ ask: false });
-  if (useLocation.getState().permission === 'undetermined') await locate({ ask: true });
-}
 
 function NotServedHere(): ReactElement {
   const { t } = useLingui();
@@ -44,7 +38,9 @@ function NotServedHere(): ReactElement {
             ? t`You can still browse, or send something to someone in Ho Chi Minh City.`
             : t`You can still browse. More cities are planned.`
         }
-        action={servesCity ? { label: t`Send to Ho Chi Minh City`, onPress: () => sendFromAfar() } : undefined}
+        action={
+          servesCity ? { label: t`Send to Ho Chi Minh City`, onPress: () => sendFromAfar() } : undefined
+        }
       />
       {config?.demo && (
         <Button
@@ -66,7 +62,7 @@ export function AreaNotice(): ReactElement | null {
   const standsInCentre = useLocation((state) => state.standsInCentre);
   useFocusEffect(
     useCallback(() => {
-      if (!standsInCentre) void findDevice();
+      if (!standsInCentre) void locateAskingOnce();
     }, [standsInCentre]),
   );
 

@@ -1,5 +1,6 @@
 import type { UserEvent } from '@errand/core';
 import { t } from '@lingui/core/macro';
+import { focusManager } from '@tanstack/react-query';
 
 import { knownMessages } from '@/api/messages';
 import { knownOrder } from '@/api/orders';
@@ -69,7 +70,7 @@ export async function receiveMessage(message: PushMessage, userId: string, pages
   if (user?.id !== userId || !usePreferences.getState().notifications) return;
   const reader = { user, now: Date.parse(message.now), orderOf: knownOrder, messagesOf: knownMessages };
   const isBeingRead = ({ kind, orderId = '' }: UserEvent): boolean =>
-    kind === 'message' && pages.isShown(messagesPath(orderId));
+    kind === 'message' && focusManager.isFocused() && pages.isShown(messagesPath(orderId));
   const news = events.filter((event) => !isBeingRead(event));
   const notices = [...eventNotices(news, reader), ...positions.map((at) => arrivalNotice(at, reader))];
   if (notices.length === 0) return;

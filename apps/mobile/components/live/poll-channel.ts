@@ -3,6 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 
 import { fetchEvents } from '@/api/events';
 import { onOnlineChange } from '@/lib/connectivity';
+import { onWake } from '@/lib/wake';
 import { useAnnounced } from '@/stores/announced';
 
 import type { PushChannel, PushMessage } from './push-channel';
@@ -27,7 +28,7 @@ function toMessage({ items, cursor, positions, now }: EventsReply, since: number
   return { events: items, unseen: items.filter(({ seq }) => seq > seen), gap, positions, now };
 }
 
-/** The local channel: one held `GET /events` at a time, while someone listens and the app is in front. */
+/** The local channel: one held `GET /events` at a time, while someone listens and the app is in front. A locked phone polls when it is woken. */
 export class PollChannel implements PushChannel {
   private readonly listeners = new Set<(message: PushMessage) => void>();
   // Each tab has a cache of its own to refresh, so it follows its own cursor from the saved one.
@@ -49,6 +50,7 @@ export class PollChannel implements PushChannel {
       this.stopWatching = [
         focusManager.subscribe(() => this.restart()),
         onOnlineChange((online) => online && this.failures > 0 && this.restart()),
+        onWake(() => !this.request && !focusManager.isFocused() && void this.poll()),
       ];
       this.restart();
     }
@@ -62,9 +64,14 @@ export class PollChannel implements PushChannel {
 
   private restart(): void {
     this.request?.abort();
+    this.request = undefined;
     clearTimeout(this.timer);
     this.failures = 0;
     if (this.listeners.size > 0 && focusManager.isFocused()) void this.poll();
+  }
+
+  private pollAfter(delayMs: number, mark?: number): void {
+    if (focusManager.isFocused()) this.timer = setTimeout(() => void this.poll(mark), delayMs);
   }
 
   /** Without a mark the poll is not held, so that a start, a return or a retry learns the positions at once. */
@@ -75,8 +82,9 @@ export class PollChannel implements PushChannel {
     const wait = mark === undefined ? 0 : TIMINGS.pollWaitMs / 1000;
     const reply = await fetchEvents({ since, wait, mark }, signal).catch(() => undefined);
     if (signal.aborted) return;
+    this.request = undefined;
     if (!reply) {
-      this.timer = setTimeout(() => void this.poll(), backOffMs(++this.failures));
+      this.pollAfter(backOffMs(++this.failures));
       return;
     }
 
@@ -84,7 +92,7 @@ export class PollChannel implements PushChannel {
     this.since = reply.cursor;
     const brought = reply.cursor > since ? 'events' : reply.mark !== mark ? 'positions' : 'nothing';
     const restMs = wait === 0 ? 0 : SPACING_MS[brought] - (performance.now() - startedAt);
-    this.timer = setTimeout(() => void this.poll(reply.mark), Math.max(0, restMs));
+    this.pollAfter(Math.max(0, restMs), reply.mark);
 
     const message = toMessage(reply, since);
     for (const listener of this.listeners) listener(message);

@@ -1,36 +1,43 @@
 import { isServed, type LatLng } from '@errand/core';
-import * as Location from 'expo-location';
 
 import { useConfig } from '@/api/config';
 import { positionOf, useLocation } from '@/stores/location';
 
-const FIX_TIMEOUT_MS = 10_000;
+import { readDevice } from './device';
+import type { Wish } from './reading';
 
-async function readFix(ask: boolean): Promise<LatLng | null> {
-  const check = ask ? Location.requestForegroundPermissionsAsync : Location.getForegroundPermissionsAsync;
-  const { status, granted } = await check();
-  useLocation.setState({ permission: status });
-  const coords = granted
-    ? (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })).coords
-    : null;
-  const fix = coords && { lat: coords.latitude, lng: coords.longitude };
-  useLocation.setState({ fix });
-  return fix;
+/** Further off than this, a pin would be at somebody else's door. */
+const DOOR_ACCURACY_M = 100;
+
+async function read(wish: Wish): Promise<{ here: LatLng; rough: boolean } | null> {
+  const known = useLocation.getState();
+  const madeUp = known.standsInCentre && positionOf(known);
+  if (madeUp) return { here: madeUp, rough: false };
+
+  const reading = await readDevice(wish).catch(() => undefined);
+  if (!reading) return null;
+  const { permission, approximate = false, coords } = reading;
+  const here = coords && { lat: coords.latitude, lng: coords.longitude };
+  const fix = here ?? (permission === 'granted' ? useLocation.getState().fix : null);
+  useLocation.setState({ permission, approximate, fix });
+  return here ? { here, rough: approximate || (coords.accuracy ?? 0) > DOOR_ACCURACY_M } : null;
 }
 
-/**
- * Finds where the device is, or gives null: denied, switched off, or too slow.
- * Without `ask` it uses a permission already given, and shows no prompt.
- */
-export function locate({ ask }: { ask: boolean }): Promise<LatLng | null> {
-  const known = useLocation.getState();
-  if (known.standsInCentre) return Promise.resolve(positionOf(known));
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-    void readFix(ask)
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
+/** Finds about where the device is, or gives null: denied, switched off, or too slow. */
+export async function locate({ ask }: Pick<Wish, 'ask'>): Promise<LatLng | null> {
+  return (await read({ ask }))?.here ?? null;
+}
+
+/** Prompts only someone who has not answered. */
+export async function locateAskingOnce(): Promise<void> {
+  await locate({ ask: false });
+  if (useLocation.getState().permission === 'undetermined') await locate({ ask: true });
+}
+
+/** The same for a pin, which has to be at the right door. */
+export async function locateDoor(): Promise<LatLng | 'rough' | null> {
+  const found = await read({ ask: true, precise: true });
+  return found && (found.rough ? 'rough' : found.here);
 }
 
 export function usePosition(): LatLng | null {

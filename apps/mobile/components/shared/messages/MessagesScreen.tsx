@@ -1,8 +1,9 @@
 import { mayMessage, QUICK_REPLIES, type MessageRequest, type Order, type QuickReply } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
+import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { markMessagesRead, useMessages } from '@/api/messages';
@@ -37,7 +38,9 @@ function Conversation({ order }: { order: Order }): ReactElement {
   const typed = useTyped(id);
   const scroller = useRef<ScrollView>(null);
 
-  const isRead = useIsFocused();
+  // A courier's locked phone still hears of messages.
+  const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isRead = useIsFocused() && inFront;
   const shown = useMessages(id).data?.length;
   useEffect(() => {
     // After a failure the count stays, and the next message or visit asks again.

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { fetchPlaceAt } from '@/api/places';
-import { locate } from '@/components/shared/location/location';
+import { locateDoor } from '@/components/shared/location/location';
 import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
@@ -20,9 +20,10 @@ export function useLocationDenied(): boolean {
   return useLocation(({ permission, standsInCentre }) => permission === 'denied' && !standsInCentre);
 }
 
-async function placeHere(linkToken: string | undefined): Promise<ChosenPlace | null> {
-  const here = await locate({ ask: true });
-  return here && pinnedPlace(here, await fetchPlaceAt(here, linkToken).catch(() => undefined));
+async function placeHere(linkToken: string | undefined): Promise<ChosenPlace | 'rough' | null> {
+  const here = await locateDoor();
+  if (!here || here === 'rough') return here;
+  return pinnedPlace(here, await fetchPlaceAt(here, linkToken).catch(() => undefined));
 }
 
 /** Show it only while no other place is being chosen: a fix that comes after the row has gone is dropped. */
@@ -38,8 +39,15 @@ export function CurrentLocationRow({ onPick, linkToken }: Props): ReactElement {
         title={t`Use my current location`}
         disabled={isPending}
         right={isPending ? <Spinner /> : null}
-        onPress={() => mutate(undefined, { onSuccess: (place) => place && onPick(place) })}
+        onPress={() =>
+          mutate(undefined, { onSuccess: (place) => place && place !== 'rough' && onPick(place) })
+        }
       />
+      {data === 'rough' && (
+        <FieldError
+          message={t`Your device knows only roughly where you are. Allow precise location, or search for the place.`}
+        />
+      )}
       {data === null && <FieldError message={t`Your location could not be found. Search for the place.`} />}
     </>
   );
