@@ -8,8 +8,9 @@ export const keys = {
   product: (id: string) => ['products', 'one', id],
   tags: ['products', 'tags'],
   wallet: ['wallet'],
-  walletBalance: ['wallet', 'balance'],
-  walletTransactions: ['wallet', 'transactions'],
+  walletSummary: ['wallet', 'summary'],
+  walletTransactions: ['wallet', 'history'],
+  lastWithdrawal: ['wallet', 'withdrawal'],
   orders: ['orders'],
   orderLists: ['orders', 'list'],
   orderList: (scope: string) => ['orders', 'list', scope],
@@ -31,5 +32,5 @@ export const keys = {
   recentStops: ['recent-stops'],
   quote: (request: object | undefined) => ['quote', request],
   savedCards: ['cards'],
-  charge: (id: string | undefined) => ['charge', id],
+  payment: (subject: string, moment: unknown) => ['payment', subject, moment],
 } as const;

@@ -16,12 +16,8 @@ function remember(write: string, key: string | undefined): void {
   useUnanswered.setState({ keys: key ? { ...others, [write]: key } : others });
 }
 
-export function isUnanswered(write: string): boolean {
-  return write in useUnanswered.getState().keys;
-}
-
 /** Repeating a named write whose reply was lost reuses its idempotency key, even after a restart. */
-export async function withSavedKey<Reply>(
+async function withSavedKey<Reply>(
   write: string,
   send: (idempotencyKey: string) => Promise<Reply>,
 ): Promise<Reply> {

@@ -2,7 +2,7 @@ import type { Order } from '@errand/core';
 import type { ReactElement } from 'react';
 
 import { openPriceRequest } from '@/components/shared/order/attention';
-import { CheckingPayment } from '@/components/shared/payment/CheckingPayment';
+import { PaymentUnderWay } from '@/components/shared/payment/PaymentUnderWay';
 import { Banner } from '@/components/ui/Banner';
 
 import { orderBanners } from './order-banners';
@@ -14,7 +14,7 @@ export function OrderNews({ order }: { order: Order }): ReactElement {
   const priceRequest = openPriceRequest(order);
   return (
     <>
-      {order.pendingPayment && <CheckingPayment confirmUrl={order.pendingPayment.confirmUrl} />}
+      <PaymentUnderWay order={order} />
       {priceRequest && <PriceRequest order={order} request={priceRequest} />}
       {orderBanners(order).map((banner) => (
         <Banner key={banner.title} {...banner} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
@@ -11,7 +11,7 @@ export function QrCode({ text, label, side = 208 }: { text: string; label: strin
   const squares = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : ''))).join('');
   return (
     <View accessible role="img" aria-label={label}>
-      <Svg width={side} height={side} viewBox={`0 0 ${size} ${size}`}>
+      <Svg ref={ref} width={side} height={side} viewBox={`0 0 ${size} ${size}`}>
         <Rect width={size} height={size} fill="white" />
         <Path d={squares} fill="black" />
       </Svg>

@@ -81,6 +81,7 @@ const RULES: Record<string, Rule> = {
   'POST /me/addresses': [SIGNED_IN],
   'PATCH /me/addresses/{id}': [OWNER, 'address'],
   'DELETE /me/addresses/{id}': [OWNER, 'address'],
+  'POST /payments/recall': [SIGNED_IN],
   'POST /payments/{id}/cancel': [OWNER, 'charge'],
   'GET /gateway/return/{id}': [ANYONE, 'charge'],
   'POST /gateway/callback/{id}': [ANYONE, 'charge'],

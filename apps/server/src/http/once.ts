@@ -37,6 +37,23 @@ export async function committedResult<Result>(
   return first && (JSON.parse(first.result) as [Result])[0];
 }
 
+const CLOSED = 'closed';
+
+/** Like `committedResult`, and final: if no request with this key was committed, none ever will be. */
+export async function closeKey<Result>(
+  { sql, now }: Change,
+  callerId: string,
+  route: string,
+  given: string,
+): Promise<{ result: Result } | undefined> {
+  const key = storedKey(callerId, route, {}, given);
+  await claimKey(sql, { key, bodyHash: CLOSED, result: '[]', createdAt: now });
+  const [first] = await selectKey(sql, { key });
+  return first && first.bodyHash !== CLOSED
+    ? { result: (JSON.parse(first.result) as [Result])[0] }
+    : undefined;
+}
+
 /**
  * Commits a request's work together with its Idempotency-Key. A repeat does nothing and gets the first result,
  * so the work should return an id for the route to read afresh. `body` is what a repeat must match.

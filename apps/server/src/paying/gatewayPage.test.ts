@@ -179,7 +179,20 @@ test("the full history has a refund's card payment beside it, and still sums to 
   await customer.post(`/orders/${order.id}/cancel`);
   expect((await customer.get('/wallet')).items).toHaveLength(1);
   expect((await customer.get('/wallet?full=true')).items).toMatchObject([
-    { kind: 'refund', amount: 285_000, order: { type: 'gift', to: 'Mẹ' } },
+    { kind: 'refund', amount: 285_000, order: { type: 'gift', receiver: 'Mẹ' } },
     { kind: 'payment', amount: 0, byCard: { amount: 285_000, brand: 'Visa', last4: '4242' } },
   ]);
+});
+
+test('a payment whose reply was lost can be recalled, and one that had not arrived is then refused', async () => {
+  const world = await startWorld();
+  const customer = await world.customer();
+  const topUp = (key: string) => customer.attempt('/wallet/topup', { amount: 50_000, card: CARD }, key);
+  const recall = (key: string, who = customer) => who.post('/payments/recall', { key, topUp: true });
+  await topUp('arrived');
+  expect(await recall('arrived')).toEqual({ id: expect.any(String), status: 'done' });
+  expect((await recall('arrived', await world.customer())).status).toBe('failed');
+  for (const _ of [1, 2])
+    expect(await recall('delayed')).toEqual({ status: 'failed', error: 'payment_failed' });
+  expect([await topUp('delayed'), await customer.balance()]).toEqual(['key_reused', 50_000]);
 });

@@ -4,6 +4,7 @@ import {
   okSchema,
   pageQuerySchema,
   pageSchema,
+  paymentRecallSchema,
   paymentRequestSchema,
   paymentResultSchema,
   savedCardSchema,
@@ -11,10 +12,12 @@ import {
   walletQuerySchema,
   walletSchema,
 } from '@errand/core';
+import type { Charge } from '@errand/core';
 import { newestFirst } from '../db/paging';
 import { commit } from '../db/commit';
 import { OK } from '../http/api';
 import type { Api } from '../http/api';
+import { closeKey } from '../http/once';
 import { found } from '../http/refusal';
 import { readWallet } from '../ledger/wallet';
 import type { Services } from '../services';
@@ -48,6 +51,26 @@ export function paymentRoutes(api: Api, services: Services): void {
       },
     },
     async ({ caller, params }) => presentCharge(await ownCharge(read, caller.id, params.id)),
+  );
+
+  api.post(
+    '/payments/recall',
+    {
+      config: paying,
+      schema: {
+        summary: 'What became of a payment whose reply was lost. One that has not arrived never will',
+        body: paymentRecallSchema,
+        response: { 200: chargeSchema },
+      },
+    },
+    async ({ caller, body }): Promise<Charge> => {
+      const route = api.prefix + (body.topUp ? '/wallet/topup' : '/payments');
+      const sent = await commit(services, (change) =>
+        closeKey<string | undefined>(change, caller.id, route, body.key),
+      );
+      if (!sent) return { status: 'failed', error: 'payment_failed' };
+      return sent.result ? presentCharge(await ownCharge(read, caller.id, sent.result)) : { status: 'done' };
+    },
   );
 
   api.post(

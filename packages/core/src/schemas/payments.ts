@@ -80,8 +80,20 @@ export const chargeSchema = paymentResultSchema.extend({
 });
 export type Charge = z.output<typeof chargeSchema>;
 
+export const paymentRecallSchema = z.object({
+  key: z.string().min(1).max(200).describe("The request's Idempotency-Key."),
+  topUp: z.boolean().optional(),
+});
+
 export const savedCardSchema = z.object({ id: idField, brand: z.enum(CARD_BRANDS), last4: z.string() });
 export type SavedCard = z.output<typeof savedCardSchema>;
+
+const orderNameSchema = z
+  .object({ type: orderTypeSchema, receiver: z.string().optional(), store: z.string().optional() })
+  .describe('With `full`: what to call the order.');
+export type OrderName = z.output<typeof orderNameSchema>;
+
+const orderAmountSchema = z.object({ orderId: idField, amount: z.int(), order: orderNameSchema.optional() });
 
 export const walletTxnSchema = z.object({
   id: idField,
@@ -101,7 +113,7 @@ export const walletTxnSchema = z.object({
     .object({ amount: z.int(), brand: z.enum(CARD_BRANDS), last4: z.string() })
     .optional()
     .describe('With `full`: a payment that left the wallet alone. Its own `amount` is 0.'),
-  order: z.object({ type: orderTypeSchema, to: z.string().optional() }).optional().describe('With `full`.'),
+  order: orderNameSchema.optional(),
   withdrawal: withdrawalSchema.optional().describe('With `full`.'),
 });
 export type WalletTxn = z.output<typeof walletTxnSchema>;
@@ -113,10 +125,8 @@ export const walletQuerySchema = pageQuerySchema.extend({
 export const walletSchema = pageSchema(walletTxnSchema).extend({
   balance: z.int(),
   collected: z.int().describe('Cash collected for this customer, and not yet returned.'),
-  collections: z.array(z.object({ orderId: idField, amount: z.int() })).describe('`collected`, by order.'),
-  dues: z
-    .array(z.object({ orderId: idField, amount: z.int() }))
-    .describe('What the customer owes, by order.'),
+  collections: z.array(orderAmountSchema).describe('`collected`, by order.'),
+  dues: z.array(orderAmountSchema).describe('What the customer owes, by order.'),
 });
 export type Wallet = z.output<typeof walletSchema>;
 

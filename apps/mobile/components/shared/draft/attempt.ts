@@ -12,7 +12,7 @@ import { contentsOf } from './request';
 export const useSending = create<Partial<Record<OrderType, boolean>>>(() => ({}));
 
 export function wentAhead({ events }: Order): boolean {
-  return events.some(({ status }) => status === 'searching');
+  return events.some(({ status }) => status === 'searching' || status === 'scheduled');
 }
 
 /**

@@ -1,5 +1,6 @@
-import { cardBrand, SANDBOX_CARDS } from '@errand/core';
+import { cardBrand, needsCardCode, SANDBOX_CARDS } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
+import { useStore } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -9,7 +10,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 
-import { formatCardNumber, formatExpiry, type CardForm } from './card-form';
+import { afterEdit, formatCardNumber, formatExpiry, type CardForm } from './card-form';
 
 function TestCards({ form }: { form: CardForm }): ReactElement {
   const { t } = useLingui();
@@ -46,6 +47,7 @@ function brandOf(typed: string): string | undefined {
 
 export function CardFields({ form }: { form: CardForm }): ReactElement {
   const { t } = useLingui();
+  const needsCode = useStore(form.store, ({ values }) => needsCardCode(values.number));
   const demo = useConfig().data?.demo;
   return (
     <Column gap="md">
@@ -54,7 +56,7 @@ export function CardFields({ form }: { form: CardForm }): ReactElement {
         {(field) => (
           <field.TextField
             label={t`Card number`}
-            format={formatCardNumber}
+            format={(typed) => afterEdit(field.state.value, typed, formatCardNumber)}
             suffix={brandOf(field.state.value)}
             inputMode="numeric"
             autoComplete="cc-number"
@@ -68,7 +70,7 @@ export function CardFields({ form }: { form: CardForm }): ReactElement {
               <field.TextField
                 label={t`Expiry`}
                 placeholder={t`MM/YY`}
-                format={formatExpiry}
+                format={(typed) => afterEdit(field.state.value, typed, formatExpiry)}
                 inputMode="numeric"
                 autoComplete="cc-exp"
               />
@@ -80,6 +82,7 @@ export function CardFields({ form }: { form: CardForm }): ReactElement {
             {(field) => (
               <field.TextField
                 label={t`Security code`}
+ hint={needsCode ? undefined : t`If your card has one`}
                 inputMode="numeric"
                 autoComplete="cc-csc"
                 maxLength={4}

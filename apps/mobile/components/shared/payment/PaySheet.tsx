@@ -1,29 +1,34 @@
-import { highestTotal, PAYMENT_METHODS, refusalText, type Order, type QuoteRequest } from '@errand/core';
+import { highestTotal, PAYMENT_METHODS, type Order, type PaymentMethod, type QuoteRequest } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { errorText, isRefusal } from '@/api/errors';
-import { payOrder, useOrderBeingPaid, useTakesCards } from '@/api/payments';
+import { useConfig } from '@/api/config';
+import { isRefusal } from '@/api/errors';
+import { useOrderIfAny, useTakesTopUps } from '@/api/payments';
 import { useQuote } from '@/api/quotes';
-import { requestOf } from '@/components/shared/draft/request';
+import { requestOf, visitsSenderForCash } from '@/components/shared/draft/request';
 import { draftOf, draftStopOf } from '@/components/shared/draft/restore';
+import { useSendsFromAfar } from '@/components/shared/location/afar';
 import type { ChosenPlace } from '@/components/shared/places/chosen-place';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SummaryBox } from '@/components/ui/SummaryBox';
+import { call } from '@/lib/call';
+import { useOnline } from '@/lib/connectivity';
 import { useFormat } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
-import { useLang } from '@/lib/i18n';
 import { SERVICE_LOOKS } from '@/lib/services';
 import { useSingleFlight } from '@/lib/use-single-flight';
-import type { PayWith } from '@/stores/draft';
 
-import { CheckingPayment, openBankPage } from './CheckingPayment';
+import { startPayment } from './machine';
 import { PaymentChoices } from './PaymentChoices';
 import { PaymentFault } from './PaymentFault';
+import { isByTransfer, PayAnotherWay, PaymentProgress } from './PaymentProgress';
 import { SenderPlace } from './SenderPlace';
 import { TopUpSheet } from './TopUpSheet';
-import { shortfall, usePayer } from './use-payer';
+import { PREPAID, shortfall, usePayer } from './use-payer';
+import { paymentErrorText, usePayment } from './use-payment';
 
 interface Props {
   order: Order;
@@ -32,26 +37,39 @@ interface Props {
   onClose: () => void;
 }
 
-/** Cash is priced afresh, and for a gift only once the sender's place is known. */
+/** Cash is priced afresh, and with a ride to the sender only once her place is known. */
 function cashRequest(order: Order, sender: ChosenPlace | undefined): QuoteRequest | undefined {
   const draft = draftOf(order);
-  if (order.type !== 'gift') return requestOf(order.type, draft, 'cash');
-  return sender && requestOf('gift', { ...draft, start: draftStopOf(sender) }, 'cash');
+  if (!visitsSenderForCash(order.type, draft)) return requestOf(order.type, draft, 'cash');
+  return sender && requestOf(order.type, { ...draft, start: draftStopOf(sender) }, 'cash');
+}
+
+function PayInPerson(): ReactElement {
+  const { t } = useLingui();
+  const hotline = useConfig().data?.hotline;
+  return (
+    <Banner
+      icon="cash-outline"
+      title={t`Or pay in cash`}
+      message={t`Hand it to your courier or to an operator, who records it. An operator can also waive it.`}
+      action={hotline ? { label: t`Call ${hotline}`, onPress: () => call(hotline) } : undefined}
+    />
+  );
 }
 
 function OpenPaySheet({ order: given, onClose }: Props): ReactElement {
   const { t } = useLingui();
-  const lang = useLang();
   const { money } = useFormat();
-  const takesCards = useTakesCards();
-  const order = useOrderBeingPaid(given.id) ?? given;
+  const online = useOnline();
+  const takesTopUps = useTakesTopUps();
+  const afar = useSendsFromAfar();
+  const order = useOrderIfAny(given.id) ?? given;
+  const payment = usePayment(order, ({ outcome }) => outcome === 'paid' && haptics.success());
   const isDraft = order.status === 'draft';
-  const [wanted, setWanted] = useState<PayWith | undefined>(
-    given.paymentMethod === 'wallet' ? 'wallet' : undefined,
-  );
   const [sender, setSender] = useState<ChosenPlace>();
   const [sheet, setSheet] = useState<'sender' | 'top-up'>();
-  const payer = usePayer(wanted ?? 'card', isDraft ? PAYMENT_METHODS : ['wallet', 'card']);
+  const methods: readonly PaymentMethod[] = isDraft && !afar && !order.gift?.askAddress ? PAYMENT_METHODS : PREPAID;
+  const payer = usePayer({ methods, usual: given.paymentMethod });
 
   const inCash = payer.method === 'cash';
   const request = inCash ? cashRequest(order, sender) : undefined;
@@ -60,16 +78,15 @@ function OpenPaySheet({ order: given, onClose }: Props): ReactElement {
   const amount = isDraft ? price.total : order.amountDue;
   const short = shortfall(payer, amount);
 
-  const payment = useSingleFlight(async () => {
+  const paying = useSingleFlight(async () => {
     const how = await payer.read();
     if (!how) return;
+    payment.forgetFault();
     const terms = isDraft && { agreedTotal: amount, stops: request?.stops };
-    const result = await payOrder({ orderId: order.id, ...how, ...terms }).catch((error: unknown) => {
+    await startPayment({ orderId: order.id, ...how, ...terms }, amount).catch((error: unknown) => {
       if (inCash && isRefusal(error, 'price_changed')) void cashQuote.refetch();
       throw error;
     });
-    openBankPage(result.confirmUrl);
-    if (result.status === 'done') haptics.success();
   });
 
   const settled = !isDraft && order.amountDue === 0;
@@ -77,58 +94,64 @@ function OpenPaySheet({ order: given, onClose }: Props): ReactElement {
     if (settled) onClose();
   }, [settled, onClose]);
 
-  const failure = payment.error ?? (inCash ? cashQuote.error : undefined);
-  const lastCardError =
-    !inCash && !payment.busy && order.paymentError && refusalText(order.paymentError, lang);
+  const failure = paying.error ?? (inCash ? cashQuote.error : undefined);
   const [total, lack] = [money(amount), money(short)];
 
   function action(): ReactElement {
-    if (inCash && !request)
-      return <Button label={t`Choose where you pay`} onPress={() => setSheet('sender')} />;
-    if (short > 0 && takesCards)
-      return <Button label={t`Top up ${lack}`} onPress={() => setSheet('top-up')} />;
+    if (inCash && !request) return <Button label={t`Choose where you pay`} onPress={() => setSheet('sender')} />;
+    if (short > 0 && !paying.busy) {
+      if (takesTopUps) return <Button label={t`Top up ${lack}`} onPress={() => setSheet('top-up')} />;
+      return <Button disabled label={t`Your wallet is ${lack} short`} />;
+    }
     return (
       <Button
         label={inCash ? t`Find courier · ${total}` : t`Pay ${total}`}
-        busy={payment.busy || (inCash && cashQuote.isFetching)}
-        onPress={payment.run}
+        disabled={!online}
+        busy={paying.busy || payment.sending || (inCash && cashQuote.isFetching)}
+        onPress={paying.run}
       />
     );
   }
 
-  const footer = !order.pendingPayment && (
+  const ceiling = isDraft ? highestTotal(order.type, price) : amount;
+  const summary = (
+    <SummaryBox
+      lines={ceiling > amount ? [{ label: t`Without asking you, up to`, value: money(ceiling) }] : []}
+      total={{ label: t`Total`, value: total }}
+    />
+  );
+  const title = isDraft ? t`Pay for this order` : t`Pay the amount due`;
+
+  if (payment.underWay) {
+    const byTransfer = isByTransfer(payment);
+    return (
+      <Sheet open onClose={onClose} title={byTransfer ? t`Pay by transfer` : title} footer={<PayAnotherWay payment={payment} />}>
+        {!byTransfer && summary}
+        <PaymentProgress payment={payment} />
+      </Sheet>
+    );
+  }
+
+  const footer = (
     <>
-      <PaymentFault message={failure ? errorText(failure) : lastCardError || undefined} />
+      <PaymentFault message={failure ? paymentErrorText(failure) : payment.fault} />
       {action()}
     </>
   );
-  const ceiling = isDraft ? highestTotal(order.type, price) : amount;
-
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      title={isDraft ? t`Pay for this order` : t`Pay the amount due`}
-      footer={footer}
-    >
-      <SummaryBox
-        lines={ceiling > amount ? [{ label: t`Without asking you, up to`, value: money(ceiling) }] : []}
-        total={{ label: t`Total`, value: total }}
+    <Sheet open onClose={onClose} title={title} footer={footer}>
+      {summary}
+      <PaymentChoices
+        payer={payer}
+        cashHint={SERVICE_LOOKS[order.type].whoPaysCash()}
+        disabled={paying.busy}
+        onChange={() => {
+          paying.reset();
+          payment.forgetFault();
+        }}
       />
-      {order.pendingPayment ? (
-        <CheckingPayment confirmUrl={order.pendingPayment.confirmUrl} />
-      ) : (
-        <PaymentChoices
-          payer={payer}
-          cashHint={SERVICE_LOOKS[order.type].whoPaysCash()}
-          disabled={payment.busy}
-          onChange={(choice) => {
-            setWanted(choice);
-            payment.reset();
-          }}
-        />
-      )}
-      {inCash && order.type === 'gift' && (
+      {!isDraft && <PayInPerson />}
+      {inCash && visitsSenderForCash(order.type, draftOf(order)) && (
         <SenderPlace
           place={sender}
           onPick={setSender}

@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 
 import { ChoiceList, type Choice } from '@/components/ui/ChoiceList';
 import { useFormat } from '@/lib/format';
-import type { PayWith } from '@/stores/draft';
 
 import { cardName } from './card-name';
 import { CardFields } from './CardFields';
-import { methodOf, type Payer } from './use-payer';
+import { methodOf, type Payer, type Way } from './use-payer';
 
-export const METHOD_ICONS = { wallet: 'wallet-outline', card: 'card-outline', cash: 'cash-outline' } as const;
+export const METHOD_ICONS = { wallet: 'wallet-outline', card: 'card-outline', transfer: 'qr-code-outline', cash: 'cash-outline' } as const;
 
 interface Props {
   payer: Payer;
-  onChange: (payWith: PayWith) => void;
+  /** Called once the payer has taken the choice. */
+  onChange: (way: Way) => void;
   /** Who pays the cash, and where. */
   cashHint?: string;
   disabled?: boolean;
@@ -24,9 +24,11 @@ export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): 
   const { money } = useFormat();
   const balance = payer.balance === undefined ? undefined : money(payer.balance);
 
-  function describe(value: PayWith): Omit<Choice<PayWith>, 'value'> {
+  function describe(value: Way): Omit<Choice<Way>, 'value'> {
     if (value === 'wallet') return { label: t`Wallet`, hint: balance && t`Balance ${balance}` };
     if (value === 'cash') return { label: t`Cash`, hint: cashHint };
+    if (value === 'transfer') return { label: t`Bank transfer`, hint: t`Scan a QR code with a bank or e-wallet app` };
+    if (value === 'page') return { label: t`Payment page`, hint: t`Card or e-wallet, on the gateway's own page` };
     const saved = payer.savedCards.find(({ id }) => value === `saved:${id}`);
     if (saved) return { label: cardName(saved), hint: t`Saved card` };
     return {
@@ -40,8 +42,11 @@ export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): 
       {payer.offered.length > 1 && (
         <ChoiceList
           label={t`Pay with`}
-          value={payer.payWith}
-          onChange={onChange}
+          value={payer.way}
+          onChange={(way) => {
+ payer.choose(way);
+ onChange(way);
+ }}
           choices={payer.offered.map((value) => ({
             value,
             disabled,
@@ -50,7 +55,7 @@ export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): 
           }))}
         />
       )}
-      {payer.payWith === 'card' && <CardFields form={payer.cardForm} />}
+      {payer.way === 'card' && <CardFields form={payer.cardForm} />}
     </>
   );
 }

@@ -1,24 +1,26 @@
 import { formatCount, LIMITS, topUpField } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
 
-import { topUp } from '@/api/payments';
+import { Banner } from '@/components/ui/Banner';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useSchemaForm } from '@/components/ui/form';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
+import { SummaryBox } from '@/components/ui/SummaryBox';
+import { useOnline } from '@/lib/connectivity';
 import { useFormat } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
 import { useLang } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
-import type { PayWith } from '@/stores/draft';
 
-import { openBankPage } from './CheckingPayment';
+import { startPayment, stateOf, TOP_UP, type Ending } from './machine';
 import { PaymentChoices } from './PaymentChoices';
 import { PaymentFault } from './PaymentFault';
-import { UnsettledCharge, useUnsettled } from './UnsettledCharge';
+import { isByTransfer, PayAnotherWay, PaymentProgress } from './PaymentProgress';
 import { usePayer } from './use-payer';
+import { paymentErrorText, usePayment } from './use-payment';
 
 interface Props {
   open: boolean;
@@ -34,47 +36,66 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
   const { t } = useLingui();
   const lang = useLang();
   const { money } = useFormat();
-  const [wanted, setWanted] = useState<PayWith>();
-  const [lateError, setLateError] = useState<string>();
-  const payer = usePayer(wanted, ['card']);
-  const { chargeId } = useUnsettled();
-  const [startedId, setStartedId] = useState<string>();
-  const tries = useRef(0);
+  const online = useOnline();
+  const payer = usePayer({ methods: ['card', 'transfer'] });
   const needed = short && Math.min(LIMITS.topUp.max, Math.max(LIMITS.topUp.min, short));
+  const [refusal, setRefusal] = useState<unknown>();
+  // A top-up whose reply was lost before this sheet opened may be days old. It is not the one that she came to make.
+  const [isEarlier, setIsEarlier] = useState(() => (stateOf(TOP_UP)?.phase ?? 'waiting') !== 'waiting');
+  const [earlier, setEarlier] = useState<Ending>();
 
-  function finish(): void {
+  const payment = usePayment(TOP_UP, (ending) => {
+    if (isEarlier) return setEarlier(ending);
+    if (ending.outcome !== 'paid') return;
     haptics.success();
     toast.show(t`Your wallet is topped up`);
     onClose();
+  });
+
+  function forgetFaults(): void {
+    setRefusal(undefined);
+    payment.forgetFault();
   }
 
-  const { form, error } = useSchemaForm({
+  const { form } = useSchemaForm({
     schema,
     defaultValues: { amount: needed ? formatCount(needed, lang) : '' },
     onSubmit: async ({ amount }) => {
-      const card = (await payer.read())?.card;
-      if (!card) return;
-      setLateError(undefined);
-      const isRetry = tries.current++ > 0;
-      const result = await topUp({ amount, card });
-      if (result.status === 'done' || (result.status === 'credited_earlier' && isRetry)) return finish();
-      if (result.status !== 'pending')
-        return setLateError(t`Your earlier top-up did reach us. Check your wallet before you top up again.`);
-      setStartedId(result.id);
-      useUnsettled.setState({ chargeId: result.id });
-      openBankPage(result.confirmUrl);
+      const how = await payer.read();
+      if (!how) return;
+      forgetFaults();
+      setIsEarlier(false);
+      setEarlier(undefined);
+      const method = how.method === 'transfer' ? 'transfer' : 'card';
+      await startPayment({ amount, method, card: how.card }, amount).catch(setRefusal);
     },
   });
 
-  const lack = money(short ?? 0);
+  if (payment.underWay) {
+    const byTransfer = isByTransfer(payment);
+    return (
+      <Sheet
+        open
+        onClose={onClose}
+        title={byTransfer ? t`Top up by transfer` : t`Top up your wallet`}
+        footer={<PayAnotherWay payment={payment} />}
+      >
+        {!byTransfer && <SummaryBox lines={[]} total={{ label: t`Top-up`, value: money(payment.underWay.amount) }} />}
+        <PaymentProgress payment={payment} />
+      </Sheet>
+    );
+  }
+
+  const [lack, before] = [money(short ?? 0), money(earlier?.amount ?? 0)];
   const [min, max] = [money(LIMITS.topUp.min), money(LIMITS.topUp.max)];
-  const footer = !chargeId && (
+  const fault = refusal ? paymentErrorText(refusal) : payment.fault;
+  const footer = (
     <form.AppForm>
-      <PaymentFault message={error ?? lateError} />
+      <PaymentFault message={isEarlier ? undefined : fault} />
       <form.Subscribe selector={({ values }) => topUpField.safeParse(values.amount).data}>
         {(parsed) => {
           const amount = parsed && money(parsed);
-          return <form.SubmitButton label={amount ? t`Top up ${amount}` : t`Top up`} />;
+          return <form.SubmitButton disabled={!online} label={amount ? t`Top up ${amount}` : t`Top up`} />;
         }}
       </form.Subscribe>
     </form.AppForm>
@@ -82,40 +103,31 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
 
   return (
     <Sheet open onClose={onClose} title={t`Top up your wallet`} footer={footer}>
-      {chargeId ? (
-        <UnsettledCharge
-          chargeId={chargeId}
-          startedHere={chargeId === startedId}
-          onDone={finish}
-          onFailed={setLateError}
-        />
-      ) : (
-        <>
-          <form.AppField name="amount">
-            {(field) => (
-              <Column gap="xs">
-                <field.TextField
-                  label={t`Amount`}
-                  suffix="₫"
-                  inputMode="numeric"
-                  hint={short ? t`Your wallet is ${lack} short for this order.` : t`From ${min} to ${max}.`}
+      {earlier?.outcome === 'paid' && <Banner mood="success" title={t`Your earlier top-up of ${before} is in your wallet`} />}
+      {earlier?.outcome === 'failed' && <Banner title={t`Your earlier top-up of ${before} did not go through`} />}
+      <form.AppField name="amount">
+        {(field) => (
+          <Column gap="xs">
+            <field.TextField
+              label={t`Amount`}
+              suffix="₫"
+              inputMode="numeric"
+              hint={short ? t`Your wallet is ${lack} short for this order.` : t`From ${min} to ${max}.`}
+            />
+            <ChipRow>
+              {USUAL_AMOUNTS.filter((amount) => amount >= (needed ?? 0)).map((amount) => (
+                <Chip
+                  key={amount}
+                  label={money(amount)}
+                  selected={topUpField.safeParse(field.state.value).data === amount}
+                  onPress={() => field.handleChange(formatCount(amount, lang))}
                 />
-                <ChipRow>
-                  {USUAL_AMOUNTS.filter((amount) => amount >= (needed ?? 0)).map((amount) => (
-                    <Chip
-                      key={amount}
-                      label={money(amount)}
-                      selected={topUpField.safeParse(field.state.value).data === amount}
-                      onPress={() => field.handleChange(formatCount(amount, lang))}
-                    />
-                  ))}
-                </ChipRow>
-              </Column>
-            )}
-          </form.AppField>
-          <PaymentChoices payer={payer} onChange={setWanted} />
-        </>
-      )}
+              ))}
+            </ChipRow>
+          </Column>
+        )}
+      </form.AppField>
+      <PaymentChoices payer={payer} disabled={payment.sending} onChange={forgetFaults} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { cardBrand, fault, hasCardExpired, newCardSchema, readOr, type NewCard } from '@errand/core';
+import { cardBrand, fault, hasCardExpired, needsCardCode, newCardSchema, readOr, type NewCard } from '@errand/core';
 import * as z from 'zod';
 
 import { useSchemaForm } from '@/components/ui/form';
@@ -22,8 +22,16 @@ export function formatExpiry(typed: string): string {
   return year ? `${digits.slice(0, 2)}/${year}` : digits;
 }
 
+/**
+ * Tidies what is typed or deleted at the end, and what fills an empty field. A correction in the middle stays as typed:
+ * rewriting it would shift the digits after it, and the caret.
+ */
+export function afterEdit(before: string, typed: string, format: (typed: string) => string): string {
+  return typed.startsWith(before) || before.startsWith(typed) ? format(typed) : typed;
+}
+
 function parseExpiry(typed: string): Pick<NewCard, 'expMonth' | 'expYear'> | undefined {
-  const [, month, year] = /^(0[1-9]|1[0-2])\/(\d\d)$/.exec(typed) ?? [];
+  const [, month, year] = /^(0[1-9]|1[0-2])\/(\d\d)$/.exec(formatExpiry(typed.trim())) ?? [];
   return month && year ? { expMonth: Number(month), expYear: 2000 + Number(year) } : undefined;
 }
 
@@ -36,6 +44,12 @@ export const cardFormSchema = z
       .refine((expiry) => !hasCardExpired(expiry, Date.now()), fault('card_expired')),
     cvc: newCardSchema.shape.cvc,
     save: z.boolean(),
+  })
+  .refine(({ number, cvc }) => Boolean(cvc) || !needsCardCode(number), {
+    ...fault('card_code'),
+    path: ['cvc'],
+    // Also when another field is wrong, so that one tap marks them all.
+    when: () => true,
   })
   .transform(({ expiry, ...card }): NewCard => ({ ...card, ...expiry }));
 

@@ -1,15 +1,22 @@
-import type { CardInput, PaymentMethod, SavedCard } from '@errand/core';
+import type { CardInput, Config, PaymentMethod, SavedCard } from '@errand/core';
+import { useStore } from '@tanstack/react-form';
+import { useState } from 'react';
 
-import { useSavedCards, useTakesCards } from '@/api/payments';
+import { useConfig } from '@/api/config';
+import { useSavedCards } from '@/api/payments';
 import { useBalance } from '@/api/wallet';
 import type { PayWith } from '@/stores/draft';
 
 import { readCard, useCardForm, type CardForm } from './card-form';
 
+/** `page` is the gateway's own. */
+export type Way = PayWith | 'page';
+
 export interface Payer {
   /** Every way to pay that is on offer. */
-  offered: PayWith[];
-  payWith: PayWith;
+  offered: Way[];
+  way: Way;
+  choose: (way: Way) => void;
   method: PaymentMethod;
   balance: number | undefined;
   savedCards: SavedCard[];
@@ -18,43 +25,63 @@ export interface Payer {
   read: () => Promise<{ method: PaymentMethod; card?: CardInput } | undefined>;
 }
 
-const SAVED = 'saved:';
-
-export function methodOf(payWith: PayWith): PaymentMethod {
-  return payWith === 'wallet' || payWith === 'cash' ? payWith : 'card';
+interface Options {
+  methods: readonly PaymentMethod[];
+  /** How she paid last time. */
+  usual?: PayWith;
+  /** With nothing else to go by, cash comes before a card or a transfer. */
+  prefersCash?: boolean;
 }
 
-/** Keeps to the wanted way to pay while it is on offer, and otherwise takes the first that can work. */
-export function usePayer(
-  wanted: PayWith | undefined,
-  methods: readonly PaymentMethod[],
-  fallback: 'card' | 'cash' = 'card',
-): Payer {
-  const takesCards = useTakesCards();
+export const PREPAID = ['wallet', 'card', 'transfer'] as const;
+
+const SAVED = 'saved:';
+
+export function methodOf(way: Way): PaymentMethod {
+  return way === 'wallet' || way === 'cash' || way === 'transfer' ? way : 'card';
+}
+
+function waysOn(config: Config | undefined, saved: Way[]): Way[] {
+  // A config that an older app saved has no `cardEntries`.
+  const cards = config?.paymentMethods.includes('card') ? [...saved, ...(config.cardEntries ?? ['card'])] : [];
+  const transfer = config?.paymentMethods.includes('transfer') ? (['transfer'] as const) : [];
+  return ['wallet', ...transfer, ...cards, 'cash'];
+}
+
+/** Keeps to what was chosen here while it is on offer, then to the usual way, and otherwise takes the first that can work. */
+export function usePayer({ methods, usual, prefersCash }: Options): Payer {
   const balance = useBalance().data;
   const savedCards = useSavedCards().data ?? [];
   const cardForm = useCardForm();
+  const isTyping = useStore(cardForm.store, ({ isDirty }) => isDirty);
+  const [chosen, choose] = useState<Way>();
 
-  const saved = savedCards.map(({ id }): PayWith => `${SAVED}${id}`);
-  const all: PayWith[] = ['wallet', ...(takesCards ? [...saved, 'card' as const] : []), 'cash'];
-  const offered = all.filter((choice) => methods.includes(methodOf(choice)));
-  const preferred: (PayWith | undefined)[] = [
-    wanted,
+  const saved = savedCards.map(({ id }): Way => `${SAVED}${id}`);
+  const offered = waysOn(useConfig().data, saved).filter((way) => methods.includes(methodOf(way)));
+  const byCard: (Way | undefined)[] = [saved[0], 'card', 'page'];
+  const preferred: (Way | undefined)[] = [
+    chosen,
+    isTyping ? 'card' : undefined,
+    // Whoever typed a card and saved it does not want to type it again.
+    ...(usual === 'card' ? byCard : [usual]),
     balance === 0 ? undefined : 'wallet',
     saved[0],
-    fallback,
+    prefersCash ? 'cash' : undefined,
+    ...byCard,
+    'transfer',
     'cash',
   ];
-  const payWith = preferred.find((choice) => choice && offered.includes(choice)) ?? 'wallet';
-  const method = methodOf(payWith);
+  const way = preferred.find((choice) => choice && offered.includes(choice)) ?? 'wallet';
+  const method = methodOf(way);
 
   async function read(): ReturnType<Payer['read']> {
-    if (method !== 'card') return { method };
-    const card = payWith === 'card' ? await readCard(cardForm) : { savedId: payWith.slice(SAVED.length) };
+    choose(way);
+    if (method !== 'card' || way === 'page') return { method };
+    const card = way === 'card' ? await readCard(cardForm) : { savedId: way.slice(SAVED.length) };
     return card && { method, card };
   }
 
-  return { offered, payWith, method, balance, savedCards, cardForm, read };
+  return { offered, way, choose, method, balance, savedCards, cardForm, read };
 }
 
 /** How much the wallet lacks, when it is the way to pay. */

@@ -1,30 +1,28 @@
-import type { Order, OrderType } from '@errand/core';
+import { SERVICES, type OrderType } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { errorText } from '@/api/errors';
-import { cancelOrder } from '@/api/orders';
 import { pickStop } from '@/components/shared/draft/pick-stop';
 import { placeOf, visitsSenderForCash } from '@/components/shared/draft/request';
 import { useExits } from '@/components/shared/draft/steps';
+import { useSendsFromAfar } from '@/components/shared/location/afar';
 import { locate } from '@/components/shared/location/location';
-import { CheckingPayment } from '@/components/shared/payment/CheckingPayment';
 import { METHOD_ICONS, PaymentChoices } from '@/components/shared/payment/PaymentChoices';
+import { isByTransfer, PayAnotherWay, PaymentProgress } from '@/components/shared/payment/PaymentProgress';
 import { PaySheet } from '@/components/shared/payment/PaySheet';
 import { SenderPlace } from '@/components/shared/payment/SenderPlace';
 import { TopUpSheet } from '@/components/shared/payment/TopUpSheet';
+import type { Way } from '@/components/shared/payment/use-payer';
 import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { SERVICE_LOOKS } from '@/lib/services';
-import { useSingleFlight } from '@/lib/use-single-flight';
-import { choosePayWith, type PayWith } from '@/stores/draft';
+import { choosePayWith } from '@/stores/draft';
 import { standInCentre } from '@/stores/location';
 
 import { StepScreen } from '../StepScreen';
@@ -33,34 +31,6 @@ import type { Fix } from './obstacles';
 import { OrderMap, OrderOutline } from './OrderOutline';
 import { PriceSummary } from './PriceSummary';
 import { useCheckout } from './use-checkout';
-
-const DOUBLE_TAP_MS = 350;
-
-/** Find courier lies where Review was, so the second half of a double tap must not place the order unseen. */
-function useJustOpened(): boolean {
-  const [justOpened, setJustOpened] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return justOpened;
-}
-
-/** Giving up keeps the draft. Should the bank still pay, the server refunds it to the wallet. */
-function PendingFooter({ order }: { order: Order }): ReactElement {
-  const { t } = useLingui();
-  const confirmUrl = order.pendingPayment?.confirmUrl;
-  const givingUp = useSingleFlight(() => cancelOrder(order.id));
-  return (
-    <>
-      <CheckingPayment confirmUrl={confirmUrl} />
-      <FieldError message={givingUp.error ? errorText(givingUp.error) : undefined} />
-      {confirmUrl !== undefined && (
-        <Button variant="outline" label={t`Pay another way`} busy={givingUp.busy} onPress={givingUp.run} />
-      )}
-    </>
-  );
-}
 
 export function ReviewStep({ type }: { type: OrderType }): ReactElement {
   const { t } = useLingui();
@@ -72,9 +42,9 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
   const [cardFormsOpened, setCardFormsOpened] = useState(0);
   const showCardForm = (): void => setCardFormsOpened((count) => count + 1);
   const checkout = useCheckout(type, showCardForm);
-  const { draft, payer, quote, unpaid, owing, obstacle, busy } = checkout;
+  const { draft, edited, payer, payment, quote, owing, obstacle, busy } = checkout;
   const askSender = useCallback(() => setSheet('sender'), []);
-  const justOpened = useJustOpened();
+  const afar = useSendsFromAfar();
   const close = (): void => setSheet(undefined);
 
   // Where the device is decides whether it may order, and Home may not have been opened yet.
@@ -92,18 +62,41 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
     else setSheet(fix);
   }
 
-  function choose(payWith: PayWith): void {
-    choosePayWith(type, payWith);
+  function choose(way: Way): void {
+    if (way !== 'page') choosePayWith(type, way);
     checkout.forgetFailure();
-    if (payWith === 'card') showCardForm();
-    if (payWith === 'cash' && visitsSenderForCash(type, draft) && !draft.start.pin) setSheet('sender');
+    if (way === 'card') showCardForm();
+    if (way === 'cash' && visitsSenderForCash(type, draft) && !draft.start.pin) setSheet('sender');
   }
 
   const notice = obstacle ?? checkout.failure;
   const fix = notice?.fix;
   const total = quote && money(quote.total);
-  const footer = unpaid?.pendingPayment ? (
-    <PendingFooter order={unpaid} />
+  const editedNotice = edited && (
+    <Banner
+      mood="warning"
+      title={t`Your last changes are not in this payment`}
+      message={t`This is the order as it was when you began to pay. To send the new one, choose Pay another way.`}
+    />
+  );
+  const outline = <OrderOutline type={type} draft={draft} method={payer.method} onEditSender={askSender} />;
+
+  if (isByTransfer(payment)) {
+    return (
+      <StepScreen step="review" title={t`Pay by transfer`} key="transfer" footer={<PayAnotherWay payment={payment} />}>
+        {editedNotice}
+        <PaymentProgress payment={payment} />
+        {edited && quote && <PriceSummary type={type} draft={draft} quote={quote} />}
+        {edited && outline}
+      </StepScreen>
+    );
+  }
+
+  const footer = payment.underWay ? (
+    <>
+      <PaymentProgress payment={payment} />
+      <PayAnotherWay payment={payment} />
+    </>
   ) : (
     <>
       {notice && (
@@ -118,7 +111,7 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
         label={total ? t`Find courier · ${total}` : t`Find courier`}
         icon={METHOD_ICONS[payer.method]}
         disabled={obstacle !== undefined}
-        busy={busy || (!obstacle && (!quote || justOpened))}
+        busy={busy || (!obstacle && !quote)}
         onPress={() => checkout.place('now')}
       />
     </>
@@ -131,6 +124,7 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
       scrollRef={scroller}
       footer={footer}
     >
+      {editedNotice}
       {(quote ?? !obstacle) && (
         <>
           <OrderMap type={type} draft={draft} method={payer.method} legs={quote?.legs} />
@@ -143,7 +137,7 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
           payer={payer}
           onChange={choose}
           cashHint={SERVICE_LOOKS[type].whoPaysCash()}
-          disabled={busy || unpaid?.pendingPayment !== undefined}
+          disabled={busy || payment.underWay !== undefined}
         />
         {visitsSenderForCash(type, draft) && payer.method === 'cash' && (
           <SenderPlace
@@ -154,12 +148,13 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
           />
         )}
         <Text variant="small" tone="muted">
-          {type === 'gift' && `${t`The receiver pays nothing and sees no price.`} `}
+          {afar && `${t`You are ordering from afar, so please pay ahead.`} `}
+          {SERVICES[type].hasCard && `${t`The receiver pays nothing and sees no price.`} `}
           {t`Cancel free until pickup; refunds go to your wallet.`}
         </Text>
       </Column>
       <AfterFirstPaint>
-        <OrderOutline type={type} draft={draft} method={payer.method} onEditSender={askSender} />
+        {outline}
       </AfterFirstPaint>
       <TopUpSheet open={sheet === 'top-up'} onClose={close} short={checkout.walletShort} />
       {owing && <PaySheet order={owing} open={sheet === 'due'} onClose={close} />}

@@ -2,10 +2,9 @@ import type { CardInput, Order, OrderType, PaymentMethod } from '@errand/core';
 
 import { cancelOrder, fetchOrder } from '@/api/orders';
 import { queueOrder } from '@/api/outbox';
-import { payOrder } from '@/api/payments';
 import { useSending, wentAhead } from '@/components/shared/draft/attempt';
 import { contentsOf, photoOf, requestOf } from '@/components/shared/draft/request';
-import { openBankPage } from '@/components/shared/payment/CheckingPayment';
+import { startPayment } from '@/components/shared/payment/machine';
 import { newId } from '@/lib/ids';
 import { copyPhoto, discardPhoto } from '@/lib/photo-files';
 import { noteAttempt, readDraft, replaceOrderKey, useDrafts, type Attempt } from '@/stores/draft';
@@ -74,8 +73,7 @@ export async function placeOrder(type: OrderType, terms: Terms): Promise<void> {
     const order = (await earlierOrder(attempt, contents)) ?? (await newOrder(type, key, contents, terms));
     if (order?.status !== 'draft' || order.pendingPayment || payLater) return;
     const stops = method === 'cash' ? requestOf(type, draft, method).stops : undefined;
-    const { confirmUrl } = await payOrder({ orderId: order.id, method, card, stops, agreedTotal });
-    openBankPage(confirmUrl);
+    await startPayment({ orderId: order.id, method, card, stops, agreedTotal }, agreedTotal);
   } finally {
     useSending.setState({ [type]: false });
   }

@@ -2,7 +2,7 @@ import {
   goodsTotal,
   PAYMENT_METHODS,
   quoteSchema,
-  refusalText,
+  SERVICES,
   type Order,
   type OrderType,
 } from '@errand/core';
@@ -11,16 +11,19 @@ import { useEffect, useState } from 'react';
 
 import { useConfig } from '@/api/config';
 import { isRefusal } from '@/api/errors';
-import { useOrders } from '@/api/orders';
-import { useOrderBeingPaid } from '@/api/payments';
+import { useOrderIfAny } from '@/api/payments';
 import { loadProduct } from '@/api/products';
 import { storeQuote } from '@/api/quotes';
+import { useWalletSummary } from '@/api/wallet';
 import { settleAttempt, useSending } from '@/components/shared/draft/attempt';
 import { lineOf } from '@/components/shared/draft/basket';
-import { visitsSenderForCash } from '@/components/shared/draft/request';
+import { contentsOf, receiverChooses, visitsSenderForCash } from '@/components/shared/draft/request';
+import { draftOf } from '@/components/shared/draft/restore';
 import { useExits } from '@/components/shared/draft/steps';
+import { useSendsFromAfar } from '@/components/shared/location/afar';
 import { useOutsideArea } from '@/components/shared/location/location';
-import { shortfall, usePayer, type Payer } from '@/components/shared/payment/use-payer';
+import { PREPAID, shortfall, usePayer, type Payer } from '@/components/shared/payment/use-payer';
+import { paymentErrorText, usePayment, type Payment } from '@/components/shared/payment/use-payment';
 import { useOnline } from '@/lib/connectivity';
 import { haptics } from '@/lib/haptics';
 import { useLang } from '@/lib/i18n';
@@ -34,11 +37,13 @@ import { obstacleOf, obstacleOfError, type Obstacle } from './obstacles';
 import { placeOrder } from './place-order';
 
 export interface Checkout {
+  /** While a payment is under way, this and the quote are of the order that it pays. */
   draft: Draft;
+  /** The draft has been edited since that payment began. */
+  edited: boolean;
   payer: Payer;
+  payment: Payment;
   quote: Price['quote'];
-  /** The order that an earlier try left unpaid. */
-  unpaid: Order | undefined;
   /** An earlier order with an amount due. */
   owing: Order | undefined;
   walletShort: number;
@@ -70,9 +75,9 @@ async function repriceBasket(type: OrderType): Promise<void> {
 }
 
 function useOwingOrder(error: unknown): Order | undefined {
-  const listed = [...(useOrders('active').data ?? []), ...(useOrders('past').data ?? [])];
+  const [due] = useWalletSummary().data?.dues ?? [];
   const named = isRefusal(error, 'amount_due') ? String(error.details?.orderId) : undefined;
-  const order = useOrderBeingPaid(named ?? listed.find(({ amountDue }) => amountDue > 0)?.id);
+  const order = useOrderIfAny(due?.orderId ?? named);
   return order?.amountDue ? order : undefined;
 }
 
@@ -84,16 +89,19 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
   const draft = useShownDraft(type, leaving);
   // Outlives this page, which may be left and opened again while its order is on the way.
   const sending = useSending((services) => services[type] === true);
-  const payer = usePayer(
-    useDrafts(({ payWith }) => payWith[type]),
-    PAYMENT_METHODS,
-    type === 'gift' ? 'card' : 'cash',
-  );
-  const earlier = useOrderBeingPaid(useDrafts(({ attempts }) => attempts[type]?.orderId));
+  const afar = useSendsFromAfar();
+  const payer = usePayer({
+    methods: afar || receiverChooses(type, draft) ? PREPAID : PAYMENT_METHODS,
+    usual: useDrafts(({ payWith }) => payWith[type]),
+    prefersCash: !SERVICES[type].hasCard,
+  });
+  const attempt = useDrafts(({ attempts }) => attempts[type]);
+  const earlier = useOrderIfAny(attempt?.orderId);
+  const payment = usePayment(earlier);
   // Until a cash gift's sender names a place, its price is shown without that leg.
   const lacksSender = visitsSenderForCash(type, draft) && !draft.start.pin;
   const price = usePrice(type, lacksSender ? 'wallet' : payer.method);
-  const unpaid = earlier?.status === 'draft' ? earlier : undefined;
+  const beingPaid = payment.underWay && earlier;
   const [agreed, setAgreed] = useState<Price['quote']>();
 
   const placing = useSingleFlight(async (when: 'now' | 'pay-later') => {
@@ -103,7 +111,8 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
     if (!how) return onCardFault();
     if (!quote) return;
     setAgreed(quote);
-    choosePayWith(type, payer.payWith);
+    payment.forgetFault();
+    choosePayWith(type, payer.way === 'page' ? 'card' : payer.way);
     await placeOrder(type, { ...how, payLater, agreedTotal: quote.total }).catch((error: unknown) => {
       haptics.error();
       if (isRefusal(error, 'price_changed')) storeQuote(request, quoteSchema.parse(error.details?.quote));
@@ -115,8 +124,7 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
     const page = settleAttempt(type);
     if (!page) return;
     setLeaving(true);
-    const edited = useDrafts.getState().drafts[type] !== undefined;
-    if (edited) toast.show(t`This order was placed before your last changes`);
+    if (useDrafts.getState().drafts[type]) toast.show(t`This order was placed before your last changes`);
     else if (page === '/orders') toast.show(t`Your order is saved, and will be sent as soon as it can be`);
     else haptics.success();
     leave(page);
@@ -124,9 +132,11 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
 
   // Its own goods are reserved while a payment is under way, so a fresh quote could call them sold out.
   const busy = placing.busy || sending || leaving;
-  const underWay = busy || unpaid?.pendingPayment !== undefined;
-  const quote = underWay ? (agreed ?? unpaid ?? price.quote) : price.quote;
+  const underWay = busy || beingPaid !== undefined;
+  const quote = beingPaid ?? (busy ? agreed : undefined) ?? price.quote;
+  const edited = beingPaid !== undefined && attempt?.contents !== contentsOf(type, draft);
   const outdated =
+    !underWay &&
     draft.basket.length > 0 &&
     price.quote?.goodsEstimate !== undefined &&
     price.quote.goodsEstimate !== goodsTotal(draft.basket);
@@ -142,7 +152,7 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
     lang,
     method: payer.method,
     config: useConfig().data,
-    deviceOutside: useOutsideArea(),
+    deviceOutside: useOutsideArea() && !afar,
     hasPhone: Boolean(user?.phone ?? user?.contactPhone),
     online: useOnline(),
     amountDue: owing?.amountDue ?? 0,
@@ -153,22 +163,26 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
   function failure(): Obstacle | undefined {
     // These two come back as obstacles for as long as they hold.
     if (isRefusal(placing.error, 'amount_due', 'insufficient_balance')) return undefined;
+    if (isRefusal(placing.error, 'not_found')) return { title: paymentErrorText(placing.error) };
     if (placing.error) return obstacleOfError(placing.error, draft, lang);
-    const cardError = payer.method === 'card' && unpaid?.paymentError;
-    return cardError ? { title: refusalText(cardError, lang) } : undefined;
+    return payment.fault ? { title: payment.fault } : undefined;
   }
 
   return {
-    draft,
+    draft: edited ? { ...draftOf(beingPaid), deliverAt: beingPaid.deliverAt ?? null } : draft,
+    edited,
     payer,
+    payment,
     quote,
-    unpaid,
     owing,
     walletShort,
     obstacle: underWay ? undefined : obstacle,
     failure: underWay ? undefined : failure(),
     busy,
     place: placing.run,
-    forgetFailure: placing.reset,
+    forgetFailure: () => {
+ placing.reset();
+ payment.forgetFault();
+ },
   };
 }
