@@ -1,7 +1,5 @@
-import { LIMITS, type WalletTxn } from '@errand/core';
+import { LIMITS, TIMINGS, type WalletTxn } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -24,6 +22,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
+import { useServerNow } from '@/stores/live';
 import { useUser } from '@/stores/session';
 
 import { CollectedCash } from './CollectedCash';
@@ -37,7 +36,11 @@ function Figure({ label, amount }: { label: string; amount: number | undefined }
       <Text variant="small" tone="muted">
         {label}
       </Text>
-      {amount === undefined ? <Skeleton width="60%" height={40} /> : <Text variant="display">{money(amount)}</Text>}
+      {amount === undefined ? (
+        <Skeleton width="60%" height={40} />
+      ) : (
+        <Text variant="display">{money(amount)}</Text>
+      )}
     </Column>
   );
 }
@@ -47,7 +50,7 @@ function Earnings(): ReactElement {
   const { t } = useLingui();
   return (
     <Box>
-      <Figure label={t`Earned today`} amount={useCourierAccount().data?.earnedToday} />
+      <Figure label={t`Earned today`} amount={useCourierAccount().data?.earnedToday.amount} />
       <Button label={t`Earnings and cash to hand in`} onPress={() => router.push('/courier/account')} />
     </Box>
   );
@@ -62,7 +65,11 @@ function TopUpUnderWay({ onOpen }: { onOpen: () => void }): ReactElement | null 
   return (
     <Banner
       icon="hourglass-outline"
-      title={isByTransfer(payment) ? t`Waiting for your transfer of ${amount}` : t`Checking your top-up of ${amount}`}
+      title={
+        isByTransfer(payment)
+          ? t`Waiting for your transfer of ${amount}`
+          : t`Checking your top-up of ${amount}`
+      }
       action={{ label: t`See details`, onPress: onOpen }}
     />
   );
@@ -81,7 +88,9 @@ export function WalletScreen(): ReactElement {
   const balance = summary.data?.balance;
   const mayWithdraw = (balance ?? 0) >= LIMITS.withdrawal.min;
 
-  const dayOf = ({ at }: WalletTxn): string => (isToday(at) ? t`Today` : isYesterday(at) ? t`Yesterday` : date(at));
+  const now = useServerNow(60_000);
+  const nearDays = { [date(now)]: t`Today`, [date(now - TIMINGS.dayMs)]: t`Yesterday` };
+  const dayOf = ({ at }: WalletTxn): string => nearDays[date(at)] ?? date(at);
   const firstOfItsDay = new Set(
     transactions.data?.filter((row, index, all) => !all[index - 1] || dayOf(all[index - 1]!) !== dayOf(row)),
   );
@@ -95,7 +104,9 @@ export function WalletScreen(): ReactElement {
         {(mayTopUp || mayWithdraw) && (
           <Row wrap>
             {mayTopUp && <Button compact icon="add" label={t`Top up`} onPress={() => setSheet('top-up')} />}
-            {mayWithdraw && <Button compact variant="outline" label={t`Withdraw`} onPress={() => setSheet('withdraw')} />}
+            {mayWithdraw && (
+              <Button compact variant="outline" label={t`Withdraw`} onPress={() => setSheet('withdraw')} />
+            )}
           </Row>
         )}
       </Box>

@@ -1,4 +1,10 @@
-import { highestTotal, PAYMENT_METHODS, type Order, type PaymentMethod, type QuoteRequest } from '@errand/core';
+import {
+  highestTotal,
+  PAYMENT_METHODS,
+  type Order,
+  type PaymentMethod,
+  type QuoteRequest,
+} from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ReactElement } from 'react';
 
@@ -68,7 +74,8 @@ function OpenPaySheet({ order: given, onClose }: Props): ReactElement {
   const isDraft = order.status === 'draft';
   const [sender, setSender] = useState<ChosenPlace>();
   const [sheet, setSheet] = useState<'sender' | 'top-up'>();
-  const methods: readonly PaymentMethod[] = isDraft && !afar && !order.gift?.askAddress ? PAYMENT_METHODS : PREPAID;
+  const methods: readonly PaymentMethod[] =
+    isDraft && !afar && !order.gift?.askAddress ? PAYMENT_METHODS : PREPAID;
   const payer = usePayer({ methods, usual: given.paymentMethod });
 
   const inCash = payer.method === 'cash';
@@ -98,10 +105,11 @@ function OpenPaySheet({ order: given, onClose }: Props): ReactElement {
   const [total, lack] = [money(amount), money(short)];
 
   function action(): ReactElement {
-    if (inCash && !request) return <Button label={t`Choose where you pay`} onPress={() => setSheet('sender')} />;
+    if (inCash && !request)
+      return <Button label={t`Choose where you pay`} onPress={() => setSheet('sender')} />;
     if (short > 0 && !paying.busy) {
       if (takesTopUps) return <Button label={t`Top up ${lack}`} onPress={() => setSheet('top-up')} />;
-      return <Button disabled label={t`Your wallet is ${lack} short`} />;
+      return <Button disabled label={t`Your wallet is ${lack} short`} onPress={paying.run} />;
     }
     return (
       <Button
@@ -125,7 +133,12 @@ function OpenPaySheet({ order: given, onClose }: Props): ReactElement {
   if (payment.underWay) {
     const byTransfer = isByTransfer(payment);
     return (
-      <Sheet open onClose={onClose} title={byTransfer ? t`Pay by transfer` : title} footer={<PayAnotherWay payment={payment} />}>
+      <Sheet
+        open
+        onClose={onClose}
+        title={byTransfer ? t`Pay by transfer` : title}
+        footer={<PayAnotherWay payment={payment} />}
+      >
         {!byTransfer && summary}
         <PaymentProgress payment={payment} />
       </Sheet>

@@ -64,13 +64,26 @@ function PlayTheBank({ subject, id }: { subject: Subject; id: string }): ReactEl
   const playing = useSingleFlight(() => playTheBank(id).then(() => askAgain(subject)));
   return (
     <>
-      <Button variant="quiet" label={t`Demo: pretend that I have sent it`} busy={playing.busy} onPress={playing.run} />
+      <Button
+        variant="quiet"
+        label={t`Demo: pretend that I have sent it`}
+        busy={playing.busy}
+        onPress={playing.run}
+      />
       <FieldError message={playing.error ? errorText(playing.error) : undefined} />
     </>
   );
 }
 
-export function TransferDetails({ subject, id, transfer }: { subject: Subject; id: string; transfer: Transfer }): ReactElement {
+export function TransferDetails({
+  subject,
+  id,
+  transfer,
+}: {
+  subject: Subject;
+  id: string;
+  transfer: Transfer;
+}): ReactElement {
   const { t } = useLingui();
   const { money } = useFormat();
   const demo = useConfig().data?.demo;
@@ -80,22 +93,34 @@ export function TransferDetails({ subject, id, transfer }: { subject: Subject; i
 
   function save(): void {
     code.current?.toDataURL((png) => {
-      savePicture(`${memo}.png`, png).catch(() => toast.error(t`The code could not be saved. Take a screenshot instead.`));
+      savePicture(`${memo}.png`, png).catch(() =>
+        toast.error(t`The code could not be saved. Take a screenshot instead.`),
+      );
     });
   }
 
   return (
     <Column gap="md">
       {transfer.received > 0 && (
-        <Banner mood="warning" title={t`${received} has arrived`} message={t`Send the other ${rest} with the same message.`} />
+        <Banner
+          mood="warning"
+          title={t`${received} has arrived`}
+          message={t`Send the other ${rest} with the same message.`}
+        />
       )}
       <Column center gap="xxs">
         <Text variant="display">{rest}</Text>
         <Text variant="small" tone="muted" center>{t`Scan with any bank or e-wallet app`}</Text>
       </Column>
       <Column center>
-        <QrCode ref={code} text={transfer.qr} label={t`QR code of the transfer`} />
-        <Button compact variant="outline" icon="download-outline" label={t`Save the code to scan from photos`} onPress={save} />
+        <QrCode ref={code} side={232} text={transfer.qr} label={t`QR code of the transfer`} />
+        <Button
+          compact
+          variant="outline"
+          icon="download-outline"
+          label={t`Save the code to scan from photos`}
+          onPress={save}
+        />
       </Column>
       <Box rows>
         <Detail label={t`Bank`} value={bankName(transfer.bankBin)} />

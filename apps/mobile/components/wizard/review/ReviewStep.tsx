@@ -23,7 +23,6 @@ import { Heading, Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { SERVICE_LOOKS } from '@/lib/services';
 import { choosePayWith } from '@/stores/draft';
-import { standInCentre } from '@/stores/location';
 
 import { StepScreen } from '../StepScreen';
 import { ContactSheet } from './ContactSheet';
@@ -55,8 +54,6 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
 
   function applyFix(fix: Fix): void {
     if (fix === 'items' || fix === 'stops') backTo(fix);
-    else if (fix === 'centre') standInCentre(true);
-    else if (fix === 'locate') void locate({ ask: true });
     else if (fix === 'queue') checkout.place('pay-later');
     else if (fix === 'orders') leave('/orders');
     else setSheet(fix);
@@ -83,7 +80,12 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
 
   if (isByTransfer(payment)) {
     return (
-      <StepScreen step="review" title={t`Pay by transfer`} key="transfer" footer={<PayAnotherWay payment={payment} />}>
+      <StepScreen
+        step="review"
+        title={t`Pay by transfer`}
+        key="transfer"
+        footer={<PayAnotherWay payment={payment} />}
+      >
         {editedNotice}
         <PaymentProgress payment={payment} />
         {edited && quote && <PriceSummary type={type} draft={draft} quote={quote} />}
@@ -104,11 +106,17 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
           mood={obstacle ? 'warning' : 'danger'}
           title={notice.title}
           message={notice.message}
-          action={fix && { label: fix.label, onPress: () => applyFix(fix.kind) }}
+          action={fix && { label: fix.label, onPress: fix.run ?? (() => applyFix(fix.kind)) }}
         />
       )}
       <Button
-        label={total ? t`Find courier · ${total}` : t`Find courier`}
+        label={
+          total
+            ? quote.upTo
+              ? t`Find courier · up to ${total}`
+              : t`Find courier · ${total}`
+            : t`Find courier`
+        }
         icon={METHOD_ICONS[payer.method]}
         disabled={obstacle !== undefined}
         busy={busy || (!obstacle && !quote)}
@@ -153,9 +161,7 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
           {t`Cancel free until pickup; refunds go to your wallet.`}
         </Text>
       </Column>
-      <AfterFirstPaint>
-        {outline}
-      </AfterFirstPaint>
+      <AfterFirstPaint>{outline}</AfterFirstPaint>
       <TopUpSheet open={sheet === 'top-up'} onClose={close} short={checkout.walletShort} />
       {owing && <PaySheet order={owing} open={sheet === 'due'} onClose={close} />}
       {sheet === 'contact' && <ContactSheet onClose={close} />}

@@ -21,8 +21,7 @@ import { editDraft, useDrafts, type Draft } from '@/stores/draft';
 import { firstFault, itemsSchema, stopsSchema } from '../step-schemas';
 import { routeStops } from '../use-price';
 
-export type Fix =
-  'items' | 'stops' | 'centre' | 'locate' | 'sender' | 'due' | 'contact' | 'queue' | 'top-up' | 'orders' | 'run';
+export type Fix = 'items' | 'stops' | 'sender' | 'due' | 'contact' | 'queue' | 'top-up' | 'orders' | 'run';
 
 /** Why the order cannot be placed, and the way out. */
 export interface Obstacle {
@@ -72,7 +71,8 @@ export function obstacleOfError(error: unknown, draft: Draft, lang: Lang): Obsta
       fix,
     };
   }
-  if (error.code === 'supplier_closed' || error.code === 'slot_unavailable') return { title, fix: otherWindow(error.details?.earliest) };
+  if (error.code === 'supplier_closed' || error.code === 'slot_unavailable')
+    return { title, fix: otherWindow(error.details?.earliest) };
   if (error.code === 'outside_area') return { title, fix: { kind: 'stops', label: t`Change the stops` } };
   if (error.code === 'order_limit') return { title, fix: { kind: 'orders', label: t`See my orders` } };
   return { title };
@@ -137,7 +137,7 @@ function inPayment({ method, lang, config, online, walletShort }: Situation): Ob
   if (walletShort === 0) return undefined;
   const lack = formatsFor(lang).money(walletShort);
   const title = t`Your wallet is ${lack} short`;
-  return config?.paymentMethods.includes('card')
+  return config?.paymentMethods.some((way) => way === 'card' || way === 'transfer')
     ? { title, fix: { kind: 'top-up', label: t`Top up and carry on` } }
     : { title, message: t`Choose cash for this order.` };
 }
