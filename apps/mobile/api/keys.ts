@@ -20,6 +20,7 @@ export const keys = {
   conversations: ['messages'],
   messages: (orderId: string) => ['messages', orderId],
   receiverView: (token: string) => ['track', token],
+  shop: (token: string) => ['shop', token],
   courier: ['courier'],
   courierState: ['courier', 'state'],
   openJobs: ['courier', 'jobs'],

@@ -3,10 +3,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './client';
 import { isRefusal } from './errors';
+import { keys } from './keys';
 import { queryClient } from './query-client';
 
 const ASK_EVERY_MS = 10_000;
-const shopKey = (token: string): string[] => ['shop', token];
 
 function shopPath(token: string, orderId?: string): string {
   const shop = `/shop/${encodeURIComponent(token)}`;
@@ -16,7 +16,7 @@ function shopPath(token: string, orderId?: string): string {
 /** A shop has no account, and so no events. */
 export function useShop(token: string): UseQueryResult<ShopView> {
   return useQuery({
-    queryKey: shopKey(token),
+    queryKey: keys.shop(token),
     queryFn: ({ signal }) => api.get<ShopView>(shopPath(token), { signal }),
     refetchInterval: ({ state }) => (isRefusal(state.error) ? false : ASK_EVERY_MS),
     meta: { persist: false },
@@ -26,12 +26,12 @@ export function useShop(token: string): UseQueryResult<ShopView> {
 export async function answerAsShop(token: string, orderId: string, answer: ShopAnswer): Promise<void> {
   await api
     .post(shopPath(token, orderId), answer)
-    .finally(() => queryClient.invalidateQueries({ queryKey: shopKey(token), exact: true }));
+    .finally(() => queryClient.invalidateQueries({ queryKey: keys.shop(token), exact: true }));
 }
 
 export function usePrintedLink(token: string, orderId: string): UseQueryResult<PrintedLink> {
   return useQuery({
-    queryKey: [...shopKey(token), orderId],
+    queryKey: [...keys.shop(token), orderId],
     queryFn: () => api.post<PrintedLink>(`${shopPath(token, orderId)}/card`),
     gcTime: 0,
     meta: { persist: false },

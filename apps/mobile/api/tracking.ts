@@ -1,19 +1,8 @@
-import {
-  hasEnded,
-  TIMINGS,
-  type Order,
-  type ReceiverLink,
-  type ReceiverView,
-  type Review,
-  type ReviewRequest,
-} from '@errand/core';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { type Order, type ReceiverLink, type Review, type ReviewRequest } from '@errand/core';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { api } from './client';
-import { isRefusal } from './errors';
-import { keys } from './keys';
 import { refreshOrder, storeOrder } from './orders';
-import { queryClient } from './query-client';
 
 interface PriceDecision {
   amount: number;
@@ -49,25 +38,4 @@ export function useMakeLink(id: string, stopId: string): UseMutationResult<Recei
 export async function revokeLinks(id: string, stopId?: string): Promise<void> {
   await api.delete(`/orders/${id}/link`, { params: { stopId } });
   await refreshOrder(id);
-}
-
-function trackPath(token: string): string {
-  return `/track/${encodeURIComponent(token)}`;
-}
-
-/** A receiver has no account, and so no events: the page asks again until the order or the link ends. */
-export function useReceiverView(token: string): UseQueryResult<ReceiverView> {
-  return useQuery({
-    queryKey: keys.receiverView(token),
-    queryFn: ({ signal }) => api.get<ReceiverView>(trackPath(token), { signal }),
-    refetchInterval: ({ state }) =>
-      isRefusal(state.error) || (state.data && hasEnded(state.data.status)) ? false : TIMINGS.positionEveryMs,
-    meta: { persist: false },
-  });
-}
-
-export async function sendThanks(token: string, text: string): Promise<void> {
-  await api
-    .post(`${trackPath(token)}/thanks`, { text })
-    .finally(() => queryClient.invalidateQueries({ queryKey: keys.receiverView(token) }));
 }

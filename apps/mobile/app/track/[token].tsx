@@ -1,1 +1,1 @@
-export { ReceiverScreen as default } from '@/components/receiver/ReceiverScreen';
+export { ReceiverRoute as default } from '@/components/shell/ReceiverRoute';

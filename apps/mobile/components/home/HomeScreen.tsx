@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { refreshProducts } from '@/api/products';
+import { UnfinishedDrafts } from '@/components/shared/draft/UnfinishedDrafts';
 import { openSearch } from '@/components/shared/product/search-route';
 import { TagChips } from '@/components/shared/product/TagChips';
 import { Screen } from '@/components/ui/Screen';
@@ -52,10 +53,11 @@ export function HomeScreen(): ReactElement {
             <TagChips without={OCCASIONS} onPress={(tag) => search('', [tag])} />
             <AreaNotice />
             <ActiveOrders />
-<BasketNotices />
+            <UnfinishedDrafts />
+            <BasketNotices />
           </Column>
           <ServiceTiles />
-<ScheduledOrders />
+          <ScheduledOrders />
           <FeaturedStrip />
           <Occasions />
         </>

@@ -1,4 +1,11 @@
-import { addressRequestSchema, cityDate, cityTime, parsePhone, windowHours, type ReceiverView } from '@errand/core';
+import {
+  addressRequestSchema,
+  cityDate,
+  cityTime,
+  parsePhone,
+  windowHours,
+  type ReceiverView,
+} from '@errand/core';
 import { isRealPhone } from '@errand/core/reading';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
@@ -21,14 +28,18 @@ import { useLang } from '@/lib/i18n';
 import { GiftOffer } from './GiftOffer';
 import { ReceiverPage } from './ReceiverPage';
 
-const contactSchema = addressRequestSchema.shape.stop.pick({ contactName: true, contactPhone: true, directions: true });
+const contactSchema = addressRequestSchema.shape.stop.pick({
+  contactName: true,
+  contactPhone: true,
+  directions: true,
+});
 
 function looksWrong(typed: string): boolean {
   const phone = parsePhone(typed);
   return phone ? !isRealPhone(phone) : false;
 }
 
-export default function AddressForm({ token, view }: { token: string; view: ReceiverView }): ReactElement {
+export function AddressForm({ token, view }: { token: string; view: ReceiverView }): ReactElement {
   const { t } = useLingui();
   const lang = useLang();
   const [place, setPlace] = useState<ChosenPlace | null>(null);
@@ -74,10 +85,18 @@ export default function AddressForm({ token, view }: { token: string; view: Rece
       <Column gap="xs">
         <form.Subscribe selector={(state) => state.submissionAttempts > 0}>
           {(tried) => (
-            <PlaceField label={t`Where`} linkToken={token} value={place} onChange={choosePlace} missing={tried && !place} />
+            <PlaceField
+              label={t`Where`}
+              linkToken={token}
+              value={place}
+              onChange={choosePlace}
+              missing={tried && !place}
+            />
           )}
         </form.Subscribe>
-        {outside && <FieldError message={t`We do not deliver there yet. Choose a place in Ho Chi Minh City.`} />}
+        {outside && (
+          <FieldError message={t`We do not deliver there yet. Choose a place in Ho Chi Minh City.`} />
+        )}
       </Column>
       <form.AppField name="directions">
         {(field) => <field.TextField label={t`Floor, room or landmark (optional)`} />}
@@ -91,7 +110,11 @@ export default function AddressForm({ token, view }: { token: string; view: Rece
             label={t`Your phone, for the courier`}
             inputMode="tel"
             autoComplete="tel"
-            hint={looksWrong(field.state.value) ? t`Is this right? It does not look like a number in use.` : undefined}
+            hint={
+              looksWrong(field.state.value)
+                ? t`Is this right? It does not look like a number in use.`
+                : undefined
+            }
           />
         )}
       </form.AppField>
@@ -108,7 +131,11 @@ export default function AddressForm({ token, view }: { token: string; view: Rece
       )}
       <Column gap="xxs">
         <Button variant="quiet" label={t`No, thank you`} onPress={() => setDeclining(true)} />
-        <Text variant="small" tone="muted" center>{t`The gift waits for your answer until ${deadline}.`}</Text>
+        <Text
+          variant="small"
+          tone="muted"
+          center
+        >{t`The gift waits for your answer until ${deadline}.`}</Text>
       </Column>
       {declining && (
         <ActionSheet

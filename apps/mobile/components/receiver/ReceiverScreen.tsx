@@ -1,6 +1,7 @@
+import type { ReceiverView } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
 import { isRefusal } from '@/api/errors';
 import { useReceiverView } from '@/api/receiver';
@@ -15,10 +16,18 @@ import { Headline } from './Headline';
 import { OnItsWay } from './OnItsWay';
 import { ReceiverPage } from './ReceiverPage';
 
-// Few links ask for an address, and the others should not wait for the form and its search.
-const AddressForm = lazy(() => import('./AddressForm'));
+export interface AddressFormProps {
+  token: string;
+  view: ReceiverView;
+  /** Shown until the form's code has arrived. */
+  meanwhile: ReactNode;
+}
 
-export function ReceiverScreen(): ReactElement {
+export function ReceiverScreen({
+  AddressForm,
+}: {
+  AddressForm: ComponentType<AddressFormProps>;
+}): ReactElement {
   const { t } = useLingui();
   const { token } = useLocalSearchParams<{ token: string }>();
   const query = useReceiverView(token);
@@ -45,11 +54,7 @@ export function ReceiverScreen(): ReactElement {
         <SkeletonRows count={3} />
       </ReceiverPage>
     );
-    return (
-      <Suspense fallback={loading}>
-        <AddressForm token={token} view={view} />
-      </Suspense>
-    );
+    return <AddressForm token={token} view={view} meanwhile={loading} />;
   }
   return (
     <ReceiverPage view={view}>

@@ -1,4 +1,5 @@
-// All that needs an account. A browser fetches it as one script, which a receiver and a shop never need.
+// All that needs an account. A browser fetches it as one script, which a receiver needs only to
+// give an address. A shop's pages are in it too, to keep them out of the receiver's first load.
 // One, because Metro moves what two lazy scripts share into the first load.
 export { ProductScreen } from '@/components/catalogue/ProductScreen';
 export { SearchScreen } from '@/components/catalogue/SearchScreen';
@@ -7,7 +8,10 @@ export { JobScreen } from '@/components/courier/JobScreen';
 export { TabsLayout } from '@/components/navigation/TabsLayout';
 export { operatorPage } from '@/components/operator/operator-page';
 export { ProfileScreen } from '@/components/profile/ProfileScreen';
+export { AddressForm } from '@/components/receiver/AddressForm';
 export { MessagesScreen } from '@/components/shared/messages/MessagesScreen';
+export { CardScreen } from '@/components/shop/CardScreen';
+export { ShopScreen } from '@/components/shop/ShopScreen';
 export { TrackingScreen } from '@/components/tracking/TrackingScreen';
 export { WalletScreen } from '@/components/wallet/WalletScreen';
 export { WizardScreen } from '@/components/wizard/WizardScreen';

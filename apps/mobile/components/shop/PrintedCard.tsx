@@ -55,18 +55,32 @@ export function PrintedCard({ card: { design, from, photo }, note, url }: Props)
   const { t } = useLingui();
   const words = note ?? t`A gift for you`;
   return (
-    <View id="printed-card" role="group" aria-label={t`Gift card`} style={styles.paper(DESIGNS[design].paper)}>
+    <View
+      id="printed-card"
+      role="group"
+      aria-label={t`Gift card`}
+      style={styles.paper(DESIGNS[design].paper)}
+    >
       <CardFrame design={design} />
       {photo ? (
         <CardPhoto source={photo} width={words.length > LONG_NOTE ? 170 : 230} />
       ) : (
-        <Emoji name={DESIGNS[design].art} size={96} />
+        <View style={styles.art}>
+          <Emoji name={DESIGNS[design].art} size={96} />
+        </View>
       )}
-      <FittedNote key={words} note={words} from={from ? t`From ${from}` : t`From someone who thinks of you`} />
+      <FittedNote
+        key={words}
+        note={words}
+        from={from ? t`From ${from}` : t`From someone who thinks of you`}
+      />
       {url && (
         <View style={styles.code}>
           <QrCode text={url} label={t`QR code for the card's page`} side={92} />
-          <Text allowFontScaling={false} style={styles.caption}>{t`Scan to open your card and say thank you`}</Text>
+          <Text
+            allowFontScaling={false}
+            style={styles.caption}
+          >{t`Scan to open your card and say thank you`}</Text>
         </View>
       )}
     </View>
@@ -77,13 +91,14 @@ const styles = StyleSheet.create((theme) => ({
   paper: (paper: keyof Theme['colors']['card']) => ({
     ...A6,
     alignItems: 'center',
-    gap: theme.space.md,
-    paddingTop: theme.space.huge,
+    gap: theme.space.sm,
+    paddingTop: theme.space.xl,
     paddingBottom: theme.space.xl,
     paddingHorizontal: theme.space.xxl,
     overflow: 'hidden',
     backgroundColor: colors.card[paper],
   }),
+  art: { marginTop: theme.space.xxl },
   room: { flex: 1, minHeight: 0, alignSelf: 'stretch', justifyContent: 'center' },
   words: { gap: theme.space.sm },
   note: (fontSize: number) => ({

@@ -1,1 +1,3 @@
-export { CardScreen as default } from '@/components/shop/CardScreen';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.CardScreen);

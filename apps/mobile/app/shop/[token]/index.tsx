@@ -1,1 +1,3 @@
-export { ShopScreen as default } from '@/components/shop/ShopScreen';
+import { signedInPage } from '@/components/shell/signed-in-page';
+
+export default signedInPage((app) => app.ShopScreen);

@@ -1,4 +1,4 @@
-import type { Slots } from '@errand/core';
+import { cityTime, windowHours, type Slots } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, type ReactElement } from 'react';
 
@@ -7,12 +7,13 @@ import { Banner } from '@/components/ui/Banner';
 import { FieldError } from '@/components/ui/FieldError';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { isAwayFromCity } from '@/lib/format';
 import { useNow } from '@/lib/use-now';
 
 import { dayOf, daysOf, windowOn, windowsShown } from './calendar';
 import { ChoiceStrip, type Choice } from './ChoiceStrip';
 import { shopLimits, type NamedShop } from './shop-hours';
-import { cityDay, cityTime, isAwayFromCity, windowHours, windowWords } from './window-words';
+import { cityDay, windowWords } from './window-words';
 
 interface Props {
   /** The query for the windows that can be chosen. */

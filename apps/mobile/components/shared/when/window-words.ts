@@ -1,16 +1,12 @@
 import { cityDate, cityDayStart, inCity, TIMINGS, windowHours } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
+import { isAwayFromCity } from '@/lib/format';
 import { currentLang } from '@/lib/i18n';
 
-export { cityTime, windowHours } from '@errand/core';
+export { cityTime } from '@errand/core';
 
 type Moment = string | number;
-
-/** Whether the device's clock reads differently from the city's. */
-export function isAwayFromCity(at: Moment = Date.now()): boolean {
-  return new Date(at).getTimezoneOffset() !== inCity(at).getTimezoneOffset();
-}
 
 /** "Today", "Tomorrow" or the date. Always the date on a device whose own today is another day. */
 export function cityDay(at: Moment, now = Date.now()): string {
