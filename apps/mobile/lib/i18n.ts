@@ -3,12 +3,12 @@ import './intl';
 import type { Lang } from '@errand/core';
 import { i18n } from '@lingui/core';
 import { useLingui } from '@lingui/react';
-import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import { messages as en } from '@/locales/en.po';
 import { messages as vi } from '@/locales/vi.po';
 
+import { deviceLanguages } from './device-languages';
 import { storage } from './storage';
 
 const CHOICE_KEY = 'lang';
@@ -38,6 +38,4 @@ export function chooseLang(lang: Lang): void {
 }
 
 i18n.load({ en, vi });
-activate(
-  [storage.getString(CHOICE_KEY), ...getLocales().map((locale) => locale.languageCode)].find(isLang) ?? 'vi',
-);
+activate([storage.getString(CHOICE_KEY), ...deviceLanguages()].find(isLang) ?? 'vi');

@@ -1,4 +1,4 @@
-// Writes the Ionicons that the app's source names to the given folder: about a twentieth of the font.
+// Writes the Ionicons that the app's source names to the given folder: about a tenth of the font.
 const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
@@ -6,7 +6,7 @@ const subsetFont = require('subset-font');
 
 const IONICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
-/** Any quoted word may be an icon's name, and the tab bar adds `-outline` to its own. */
+/** Any quoted word may be an icon's name, so a name is never put together from parts. */
 function quotedWords() {
   const files = ['api', 'components', 'lib'].flatMap((name) => {
     const folder = join(__dirname, '..', name);
@@ -16,7 +16,7 @@ function quotedWords() {
     .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
     .map((file) => readFileSync(file, 'utf8'));
   const words = [...source.join().matchAll(/['"]([a-z][a-z-]*)(?=['"])/g)].map((found) => found[1]);
-  return new Set(words.flatMap((word) => [word, `${word}-outline`]));
+  return new Set(words);
 }
 
 async function main(folder) {

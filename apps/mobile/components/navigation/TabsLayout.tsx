@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { haptics } from '@/lib/haptics';
 
 import { HiddenWhenAway } from './HiddenWhenAway';
@@ -13,13 +13,11 @@ import { tabBarGround, tabBarPosition } from './tab-bar';
 
 const BAR_HEIGHT = 56;
 
-function tab(title: string, icon: 'home' | 'receipt' | 'wallet' | 'person'): BottomTabNavigationOptions {
+function tab(title: string, filled: IconName, outlined: IconName): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ color, focused }) => (
-      <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
-    ),
+    tabBarIcon: ({ color, focused }) => <Icon name={focused ? filled : outlined} size={24} color={color} />,
   };
 }
 
@@ -40,10 +38,10 @@ export function TabsLayout(): ReactElement {
         tabBarBackground: tabBarGround,
       }}
     >
-      <Tabs.Screen name="index" options={tab(t`Home`, 'home')} />
-      <Tabs.Screen name="orders" options={tab(t`Orders`, 'receipt')} />
-      <Tabs.Screen name="wallet" options={tab(t`Wallet`, 'wallet')} />
-      <Tabs.Screen name="profile" options={tab(t`Profile`, 'person')} />
+      <Tabs.Screen name="index" options={tab(t`Home`, 'home', 'home-outline')} />
+      <Tabs.Screen name="orders" options={tab(t`Orders`, 'receipt', 'receipt-outline')} />
+      <Tabs.Screen name="wallet" options={tab(t`Wallet`, 'wallet', 'wallet-outline')} />
+      <Tabs.Screen name="profile" options={tab(t`Profile`, 'person', 'person-outline')} />
     </Tabs>
   );
 }

@@ -23,6 +23,11 @@ import { Scrim, SheetContent, SheetFoot, SheetHead, type SheetProps } from './sh
 // The library takes its handle and footer as components, which must keep their identity, so their props come this way.
 const Current = createContext<SheetProps | null>(null);
 
+/** In place of the library's own, which screen readers announce in English. */
+function Ground(): ReactElement {
+  return <View pointerEvents="none" style={styles.ground} />;
+}
+
 function Handle(): ReactElement {
   const { title, onClose } = use(Current)!;
   return <SheetHead title={title} onClose={onClose} />;
@@ -40,7 +45,7 @@ function Footer(position: BottomSheetFooterProps): ReactElement {
 
 function OpenSheet(props: SheetProps): ReactElement {
   const { onClose, children } = props;
-  const { colors, radius, space } = useUnistyles().theme;
+  const { space } = useUnistyles().theme;
   const { top } = useSafeAreaInsets();
   const covered = useCovered();
   const sheet = useRef<BottomSheet>(null);
@@ -77,7 +82,7 @@ function OpenSheet(props: SheetProps): ReactElement {
             accessible={false}
             handleComponent={Handle}
             footerComponent={Footer}
-            backgroundStyle={{ backgroundColor: colors.background, borderRadius: radius.sheet }}
+            backgroundComponent={Ground}
             onClose={draggedAway}
           >
             <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
@@ -126,6 +131,12 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   fill: { flex: 1 },
+  ground: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: theme.radius.sheet,
+    backgroundColor: theme.colors.background,
+  },
   stage: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: theme.size.content },
 }));

@@ -38,12 +38,18 @@ export function Tappable({
         if (!repeats && event) guardSpot(event.nativeEvent);
         onPress();
       }}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        Platform.OS === 'web' ? styles.dimsItself : pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
+  // A second class for the pressed state would make Unistyles rewrite its whole style sheet under the finger.
+  dimsItself: { _web: { _active: { opacity: theme.opacity.pressed } } },
   pressed: { opacity: theme.opacity.pressed },
-  disabled: { opacity: theme.opacity.disabled },
+  disabled: { opacity: theme.opacity.disabled, _web: { _active: { opacity: theme.opacity.disabled } } },
 }));
