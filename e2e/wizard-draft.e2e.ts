@@ -20,7 +20,8 @@ test('a 301-character note jams no other service, leaks into none, and is kept',
   await p.sees('A note has at most 300 characters.');
   await p.tap('Back');
   await p.sees('2 of 4');
-  await p.tap('Back');
+  await p.tap('More');
+  await p.tap('Choose another service');
   await p.sees('1 of 4');
   await p.checkScreen('wizard-service');
 
@@ -62,6 +63,7 @@ test("the browser's back and forward walk the steps, and a reload on any of them
   await p.page.reload();
   await p.field('Card number').waitFor();
   await p.sees('Thương mẹ');
+  await p.tap('More');
   await p.tap('Finish later');
   await p.sees('What do you need?');
   await p.page.waitForURL('/');
@@ -140,9 +142,9 @@ test('each obstacle leads to its fix: the device outside, and no contact number'
   await reviewDelivery(p);
   await p.sees('Your device is outside the service area.');
   expect(await p.button(FIND_COURIER).isDisabled()).toBe(true);
-  await p.tap('Stand in the city centre (demo)');
+  await p.tap('Send to Ho Chi Minh City');
   await p.tap('Add a phone number');
-  await p.field('Your phone number').fill('091 234 5678');
+  await p.field('Your phone number').fill('+1 415 555 0123');
   await p.checkScreen('wizard-contact');
   await p.tap('Save');
   await p.tap(FIND_COURIER);

@@ -8,6 +8,7 @@ import { useSlots } from '@/api/quotes';
 import { cargoIn, receiverChooses, shopsOf } from '@/components/shared/draft/request';
 import { useExits } from '@/components/shared/draft/steps';
 import { goodsWords } from '@/components/shared/draft/unfinished';
+import { useBasketCheck } from '@/components/shared/draft/use-basket-check';
 import { WhenPicker } from '@/components/shared/when/WhenPicker';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
@@ -38,6 +39,8 @@ function RunningTotal({ type, quote }: { type: OrderType; quote: Quote | undefin
   const { backTo } = useExits();
   const basket = useDraft(type, (draft) => (cargoIn(type, draft) === 'products' ? draft.basket : undefined));
   const goods = useDraft(type, (draft) => goodsWords(type, draft));
+  // A resumed draft may not have passed the basket. This also brings its shops' hours up to date.
+  const hasNews = useBasketCheck(type).some(({ news }) => news) && basket !== undefined;
   if (!quote && !basket) return null;
 
   const shops = shopsOf({ basket: basket ?? [] }).length;
@@ -45,8 +48,8 @@ function RunningTotal({ type, quote }: { type: OrderType; quote: Quote | undefin
   const total = money(quote?.total ?? goodsTotal(basket ?? []));
   return (
     <Tappable onPress={() => backTo('items')} style={styles.total}>
-      <Text variant="small" tone="muted" numberOfLines={1}>
-        {label || t`Total`}
+      <Text variant="small" tone={hasNews ? 'warning' : 'muted'} numberOfLines={1}>
+        {hasNews ? t`Your basket has changed` : label || t`Total`}
       </Text>
       <Row gap="xs">
         <Text variant="strong">{quote?.upTo ? t`Up to ${total}` : total}</Text>
