@@ -63,7 +63,9 @@ test('a seller pastes six messages and has one order searching within 12 taps; a
   const byPhone = [...doors].sort((a, b) => a.contactPhone.localeCompare(b.contactPhone));
   expect(doors).not.toEqual(byPhone);
   expect(order).toMatchObject({ type: 'collect', collectAmount: 2_570_000, package: { weightKg: 4.5 } });
-  expect(byPhone.map((door) => [door.contactName, door.collectAmount, door.precision, door.directions])).toEqual([
+  expect(
+    byPhone.map((door) => [door.contactName, door.collectAmount, door.precision, door.directions]),
+  ).toEqual([
     ['Chị Mai', 350_000, 'street', 'lầu 3'],
     ['Anh Khoa', 510_000, 'exact', undefined],
     ['Bé Na', 1_200_000, 'exact', 'Tầng 5'],
@@ -158,7 +160,10 @@ test('a late location and a hanging search never choose for the customer', async
 
   await p.tap('Pick up where?');
   await p.field(SEARCH).fill('Chợ Bến Thành');
-  const market = p.page.getByRole('dialog').getByRole('button', { name: /^Chợ Bến Thành/ }).first();
+  const market = p.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Chợ Bến Thành/ })
+    .first();
   await market.waitFor();
   await p.field(SEARCH).fill('Ga Sài Gòn');
   await p.page.getByRole('dialog').getByRole('progressbar').waitFor();
@@ -179,7 +184,9 @@ test('at 320 px: repeats and an eleventh message are named, a message that searc
   await startDelivery(p);
   await choosePlace(p, 'Pick up where?', 'Chợ Bến Thành');
   const names = ['An', 'Bình', 'Chi', 'Dung', 'Giang', 'Hoa', 'Khánh', 'Lan', 'Minh', 'Nga', 'Oanh'];
-  const messages = names.map((name, index) => `Chị ${name} 09055501${10 + index}, 72 Lê Thánh Tôn Q1, thu 1tr${index ? '' : 2}`);
+  const messages = names.map(
+    (name, index) => `Chị ${name} 09055501${10 + index}, 72 Lê Thánh Tôn Q1, thu 1tr${index ? '' : 2}`,
+  );
   messages[1] = 'Chị Bình 0905550111, lầu 2, 284 Cống Quỳnh Q1, thu 1tr';
   await p.page.route(/\/api\/places\?q=.*284/, (route) => route.fulfill({ status: 500 }), { times: 1 });
   await p.tap('Deliver where?');
@@ -189,16 +196,20 @@ test('at 320 px: repeats and an eleventh message are named, a message that searc
   await fitsWindow(p);
 
   await p.tap('Review');
-  await p.sees('Not ready yet: Drop-off 2 · Choose a place.');
+  await p.sees('Not ready yet: Stop 3 · Choose a place.');
   await p.checkScreen('wizard-several-320');
-  await p.tap(/^Drop-off 2 .*Find it on the map$/);
-  await p.page.getByRole('dialog').getByRole('button', { name: /284 Cống Quỳnh/ }).first().click();
+  await p.tap(/^Stop 3 .*Find it on the map$/);
+  await p.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /284 Cống Quỳnh/ })
+    .first()
+    .click();
   await p.sees(/One order collects at most 10,000,000/);
-  await p.tap(/^Drop-off 3 /);
+  await p.tap(/^Stop 4 /);
   await p.field("Receiver's phone").fill('12');
-  await p.sees('Not ready yet: Drop-off 3 · Enter a Vietnamese phone number');
+  await p.sees('Not ready yet: Stop 4 · Enter a Vietnamese phone number');
   await p.tap('Earlier');
-  await p.sees('Not ready yet: Drop-off 2 · Enter a Vietnamese phone number');
+  await p.sees('Not ready yet: Stop 3 · Enter a Vietnamese phone number');
   await p.tap('Remove');
   await p.stopsSeeing(/Enter a Vietnamese phone number/);
   await p.tap('Review');

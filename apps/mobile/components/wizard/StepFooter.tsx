@@ -14,6 +14,7 @@ interface Props {
   form: DraftForm;
   schema: ZodType;
   label: string;
+  busy?: boolean;
   onReady: () => void;
   /** Brings the first fault into sight. */
   onFault?: () => void;
@@ -22,7 +23,7 @@ interface Props {
 }
 
 /** The first fault is named here too, since its field may be scrolled out of sight. */
-export function StepFooter({ form, schema, label, onReady, onFault, children }: Props): ReactElement {
+export function StepFooter({ form, schema, label, busy, onReady, onFault, children }: Props): ReactElement {
   const { t } = useLingui();
   const lang = useLang();
 
@@ -36,14 +37,16 @@ export function StepFooter({ form, schema, label, onReady, onFault, children }: 
   return (
     <>
       <form.Subscribe
-        selector={({ submissionAttempts, values }) => (submissionAttempts > 0 ? firstFault(schema, values, lang) : undefined)}
+        selector={({ submissionAttempts, values }) =>
+          submissionAttempts > 0 ? firstFault(schema, values, lang) : undefined
+        }
       >
         {(fault) => fault && <Text variant="small" tone="danger">{t`Not ready yet: ${fault}`}</Text>}
       </form.Subscribe>
       <Row gap="lg">
         {children}
         <Column grow>
-          <Button label={label} onPress={goOn} />
+          <Button label={label} busy={busy} onPress={goOn} />
         </Column>
       </Row>
     </>

@@ -61,17 +61,20 @@ export function usePrice(type: OrderType, method: PaymentMethod): Price {
   const basket = useDraft(type, (draft) => draft.basket);
   // As text it compares by value, so only a change of price draws the caller again.
   const text = useDraft(type, (draft) => JSON.stringify(priceable(requestOf(type, draft, method))));
+  // A request leaves out a door that has no pin, and would price less than the whole ride.
+  const isWhole = useDraft(type, ({ dropoffs }) => dropoffs.length === 1 || dropoffs.every(({ pin }) => pin));
 
   const request = useMemo(() => {
     const candidate = JSON.parse(text) as QuoteRequest;
     const served = !areas || isServed(routeStops(candidate, basket), areas);
-    return served && quoteRequestSchema.safeParse(candidate).success ? candidate : undefined;
-  }, [text, areas, basket]);
+    return isWhole && served && quoteRequestSchema.safeParse(candidate).success ? candidate : undefined;
+  }, [text, isWhole, areas, basket]);
 
   const { data, error } = useQuote(request);
   return useMemo(() => {
     // An order that cannot go at its time still has a price.
-    if (isRefusal(error)) return { request, quote: quoteSchema.safeParse(error.details?.quote).data, refusal: error };
+    if (isRefusal(error))
+      return { request, quote: quoteSchema.safeParse(error.details?.quote).data, refusal: error };
     if (data || !request || !isRetryable(error)) return { request, quote: data, refusal: undefined };
     // With no address there is no line to price.
     if (request.gift?.askAddress) return { request, quote: undefined, refusal: error as ApiError };

@@ -65,7 +65,7 @@ export function AsTypedRow({
   return (
     <ListRow
       {...row}
-      icon="pin-outline"
+      icon="map-outline"
       tone="tint"
       title={t`Use as typed, and place the pin`}
       subtitle={text}

@@ -76,7 +76,7 @@ function OpenPlaceSheet(props: Props): ReactElement {
     <>
       {current && (
         <ListRow
-          icon="pin-outline"
+          icon="move-outline"
           tone="tint"
           title={t`Move the pin`}
           subtitle={current.placeName}

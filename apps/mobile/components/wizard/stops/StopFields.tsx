@@ -25,7 +25,12 @@ interface Props {
   onMoved: (slot: Slot | undefined) => void;
 }
 
-function Arranging({ type, draft, index, onMoved }: Pick<Props, 'type' | 'draft' | 'onMoved'> & { index: number }): ReactElement {
+function Arranging({
+  type,
+  draft,
+  index,
+  onMoved,
+}: Pick<Props, 'type' | 'draft' | 'onMoved'> & { index: number }): ReactElement {
   const { t } = useLingui();
   const { dropoffs } = draft;
 
@@ -40,33 +45,59 @@ function Arranging({ type, draft, index, onMoved }: Pick<Props, 'type' | 'draft'
   return (
     <>
       {index > 0 && <Chip icon="arrow-up" label={t`Earlier`} onPress={() => moveTo(index - 1)} />}
-      {index < dropoffs.length - 1 && <Chip icon="arrow-down" label={t`Later`} onPress={() => moveTo(index + 1)} />}
+      {index < dropoffs.length - 1 && (
+        <Chip icon="arrow-down" label={t`Later`} onPress={() => moveTo(index + 1)} />
+      )}
       <Chip icon="trash-outline" label={t`Remove`} onPress={() => moveTo(undefined)} />
     </>
   );
 }
 
-export function StopFields({ form, type, draft, slot, onChoosePlace, onMovePin, onMoved }: Props): ReactElement {
+export function StopFields({
+  form,
+  type,
+  draft,
+  slot,
+  onChoosePlace,
+  onMovePin,
+  onMoved,
+}: Props): ReactElement {
   const { t } = useLingui();
   const { money } = useFormat();
   const words = stopWording(type, draft, slot);
   const path = slot === 'start' ? slot : (`dropoffs[${slot}]` as const);
   const id = slot === 'start' ? 'pickup' : 'dropoff';
   const [min, max] = [money(LIMITS.collect.min), money(LIMITS.collect.max)];
-  const amountHint = mayBePaid(type, draft) ? t`Leave it empty if this one is paid.` : t`From ${min} to ${max}.`;
+  const amountHint = mayBePaid(type, draft)
+    ? t`Leave it empty if this one is paid.`
+    : t`From ${min} to ${max}.`;
 
   return (
     <Column gap="md" style={styles.fields}>
       <form.AppField name={`${path}.contactName`}>
-        {(field) => <field.TextField label={words.name} testID={`${id}-name`} autoCapitalize="words" autoComplete="off" />}
+        {(field) => (
+          <field.TextField
+            label={words.name}
+            testID={`${id}-name`}
+            autoCapitalize="words"
+            autoComplete="off"
+          />
+        )}
       </form.AppField>
       <form.AppField name={`${path}.contactPhone`}>
-        {(field) => <field.TextField label={words.phone} testID={`${id}-phone`} inputMode="tel" autoComplete="off" />}
+        {(field) => (
+          <field.TextField label={words.phone} testID={`${id}-phone`} inputMode="tel" autoComplete="off" />
+        )}
       </form.AppField>
       {slot !== 'start' && collectsCash(type, draft) && (
         <form.AppField name={`${path}.amount`}>
           {(field) => (
-            <field.TextField {...AMOUNT_INPUT} label={t`Amount to collect`} suffix="₫" hint={amountUnderstood(field.state.value) ?? amountHint} />
+            <field.TextField
+              {...AMOUNT_INPUT}
+              label={t`Amount to collect`}
+              suffix="₫"
+              hint={amountUnderstood(field.state.value) ?? amountHint}
+            />
           )}
         </form.AppField>
       )}
@@ -74,9 +105,11 @@ export function StopFields({ form, type, draft, slot, onChoosePlace, onMovePin, 
         {(field) => <field.TextField label={words.directions} placeholder={t`Alley, floor, landmark`} />}
       </form.AppField>
       <Row wrap style={styles.actions}>
-        <Chip icon="pin-outline" label={t`Address and pin`} onPress={onMovePin} />
+        <Chip icon="map-outline" label={t`Address and pin`} onPress={onMovePin} />
         <Chip icon="search" label={t`Another place`} onPress={onChoosePlace} />
-        {slot !== 'start' && draft.dropoffs.length > 1 && <Arranging type={type} draft={draft} index={slot} onMoved={onMoved} />}
+        {slot !== 'start' && draft.dropoffs.length > 1 && (
+          <Arranging type={type} draft={draft} index={slot} onMoved={onMoved} />
+        )}
       </Row>
     </Column>
   );

@@ -35,7 +35,8 @@ function useAmountWords({ type, draft, slot }: Props): string | undefined {
   const { money } = useFormat();
   if (slot === 'start' || !collectsCash(type, draft)) return undefined;
   const { amount } = stopAt(draft, slot);
-  if (amount.trim() === '' && mayBePaid(type, draft)) return t({ message: 'Paid', context: 'nothing to collect' });
+  if (amount.trim() === '' && mayBePaid(type, draft))
+    return t({ message: 'Paid', context: 'nothing to collect' });
   const parsed = parseAmount(amount);
   return parsed === undefined ? undefined : money(parsed);
 }
@@ -50,17 +51,27 @@ export function StopRow(props: Props): ReactElement {
   const { address, pin, directions } = stop;
   const { question } = stopWording(type, draft, slot);
   const amount = useAmountWords(props);
-  const contact = unfolded ? '' : contactLine(stop);
-  const [title = question, ...details] = [contact, address, !unfolded && directions.trim()].filter((line): line is string => Boolean(line));
+  const isOneOfSeveral = slot !== 'start' && draft.dropoffs.length > 1;
+  const contact = unfolded ? '' : isOneOfSeveral ? stop.contactName.trim() : contactLine(stop);
+  const [title = question, ...details] = [contact, address, !unfolded && directions.trim()].filter(
+    (line): line is string => Boolean(line),
+  );
   const isBlank = address === '' && !pin;
   const pinTask = pin ? pin.unchecked && t`Check the pin` : !isBlank && t`Find it on the map`;
-  const issue = unfolded || pinTask || isBlank ? undefined : stopSchema(type, draft, slot).safeParse(stop).error?.issues[0];
+  const issue =
+    unfolded || pinTask || isBlank
+      ? undefined
+      : stopSchema(type, draft, slot).safeParse(stop).error?.issues[0];
   const isOutside = pin && areas && !isServed([pin], areas);
 
   return (
     <>
       <Tappable
-        aria-label={isBlank ? question : `${question} ${[address, contact, directions, amount, pinTask].filter(Boolean).join(', ')}`}
+        aria-label={
+          isBlank
+            ? question
+            : `${question} ${[address, contact, directions, amount, pinTask].filter(Boolean).join(', ')}`
+        }
         aria-expanded={isBlank || pinTask ? undefined : unfolded}
         onPress={onPress}
         style={styles.row}
@@ -72,15 +83,22 @@ export function StopRow(props: Props): ReactElement {
           </Text>
           {!isBlank && details.length > 0 && (
             <Text variant="small" tone="muted">
-              {details.join('\n')}
+              {details.join(' · ')}
             </Text>
           )}
-          {pinTask && <Badge mood="warning" icon="pin-outline" label={pinTask} />}
+          {pinTask && <Badge mood="warning" icon="map-outline" label={pinTask} />}
         </Column>
         {isBlank && <Icon name="search" size={20} tone="tint" />}
-        {!isBlank && (amount && !unfolded ? <Text variant="label">{amount}</Text> : <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />)}
+        {!isBlank &&
+          (amount && !unfolded ? (
+            <Text variant="label">{amount}</Text>
+          ) : (
+            <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
+          ))}
       </Tappable>
-      <FieldError message={isOutside ? refusalText('outside_area', lang) : issue && describeIssue(issue, lang)} />
+      <FieldError
+        message={isOutside ? refusalText('outside_area', lang) : issue && describeIssue(issue, lang)}
+      />
     </>
   );
 }

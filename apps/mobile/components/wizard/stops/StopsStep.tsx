@@ -28,6 +28,7 @@ import { useRememberedPickup } from '../use-remembered-pickup';
 import { CardEditor } from './CardEditor';
 import { TextReceiverSwitch, WhoChooses } from './GiftAddressing';
 import { RideSummary } from './RideSummary';
+import { ShortestOffer } from './ShortestOffer';
 import { StopList } from './StopList';
 import { StopSheets } from './StopSheets';
 import { useStopEditing } from './use-stop-editing';
@@ -38,18 +39,20 @@ function RunningTotal({ type, quote }: { type: OrderType; quote: Quote | undefin
   const { money } = useFormat();
   const { backTo } = useExits();
   const basket = useDraft(type, (draft) => (cargoIn(type, draft) === 'products' ? draft.basket : undefined));
-  const goods = useDraft(type, (draft) => goodsWords(type, draft));
+  const goods = useDraft(type, (draft) => (basket ? goodsWords(type, draft) : ''));
   // A resumed draft may not have passed the basket. This also brings its shops' hours up to date.
   const hasNews = useBasketCheck(type).some(({ news }) => news) && basket !== undefined;
   if (!quote && !basket) return null;
 
   const shops = shopsOf({ basket: basket ?? [] }).length;
-  const label = [goods, shops > 1 && plural(shops, { one: '# shop', other: '# shops' })].filter(Boolean).join(' · ');
+  const label = [goods, shops > 1 && plural(shops, { one: '# shop', other: '# shops' })]
+    .filter(Boolean)
+    .join(' · ');
   const total = money(quote?.total ?? goodsTotal(basket ?? []));
   return (
     <Tappable onPress={() => backTo('items')} style={styles.total}>
       <Text variant="small" tone={hasNews ? 'warning' : 'muted'} numberOfLines={1}>
-        {hasNews ? t`Your basket has changed` : label || t`Total`}
+        {hasNews ? t`Your basket has changed` : label || (quote?.goodsEstimate ? t`Total` : t`Fee`)}
       </Text>
       <Row gap="xs">
         <Text variant="strong">{quote?.upTo ? t`Up to ${total}` : total}</Text>
@@ -109,23 +112,27 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
       step="stops"
       title={SERVICE_LOOKS[type].stopsStepTitle()}
       footer={
-        <StepFooter
-          form={form}
-          schema={schema}
-          label={t({ message: 'Review', context: 'order step' })}
-          onReady={editing.finish}
-          onFault={editing.showFault}
-        >
-          <RunningTotal type={type} quote={price.quote} />
-        </StepFooter>
+        <>
+          {editing.unfolded === undefined && <ShortestOffer type={type} price={price} />}
+          <StepFooter
+            busy={editing.adding}
+            form={form}
+            schema={schema}
+            label={t({ message: 'Review', context: 'order step' })}
+            onReady={editing.finish}
+            onFault={editing.showFault}
+          >
+            <RunningTotal type={type} quote={price.quote} />
+          </StepFooter>
+        </>
       }
     >
       {hasCard && fromShops && <WhoChooses form={form} type={type} />}
       {!asks && (
         <>
           <StopList form={form} type={type} editing={editing} />
-          {cargo === 'package' && <CollectSwitch type={type} onTurnOn={() => editing.unfold(0)} />}
-          <RideSummary type={type} price={price} onReorder={() => editing.unfold(undefined)} />
+          {cargo === 'package' && <CollectSwitch type={type} onTurnOn={editing.askForAmount} />}
+          <RideSummary type={type} quote={price.quote} />
           <When type={type} request={price.request} />
         </>
       )}

@@ -12,9 +12,10 @@ interface StopWording {
   directions: string;
 }
 
+/** By its number in the list and on the map, where the pick-up is the first. */
 export function dropoffName(index: number): string {
-  const number = index + 1;
-  return t`Drop-off ${number}`;
+  const number = index + 2;
+  return t`Stop ${number}`;
 }
 
 export function stopWording(type: OrderType, draft: Draft, slot: Slot): StopWording {
@@ -40,5 +41,9 @@ export function stopWording(type: OrderType, draft: Draft, slot: Slot): StopWord
       ? { question: t`Collect where?`, name: t`Payer's name`, phone: t`Payer's phone` }
       : { question: t`Deliver where?`, name: t`Receiver's name`, phone: t`Receiver's phone` };
   const isOneOfSeveral = slot > 0 || draft.dropoffs.length > 1;
-  return { ...words, ...(isOneOfSeveral && { question: dropoffName(slot) }), directions: t`Directions (optional)` };
+  return {
+    ...words,
+    ...(isOneOfSeveral && { question: dropoffName(slot) }),
+    directions: t`Directions (optional)`,
+  };
 }

@@ -33,6 +33,7 @@ export interface StopEditing {
   adding: boolean;
   leftOut: LeftOut | undefined;
   showFault: () => void;
+  askForAmount: () => void;
   /** Goes on to Review, once every doubtful phone number has been asked about. */
   finish: () => void;
 }
@@ -43,7 +44,11 @@ function firstStop(type: OrderType, matches: (stop: DraftStop, slot: Slot) => un
 }
 
 function firstIncomplete(type: OrderType): Slot | undefined {
-  return firstStop(type, (stop, slot) => stop.pin && !stop.pin.unchecked && !stopSchema(type, readDraft(type), slot).safeParse(stop).success);
+  return firstStop(
+    type,
+    (stop, slot) =>
+      stop.pin && !stop.pin.unchecked && !stopSchema(type, readDraft(type), slot).safeParse(stop).success,
+  );
 }
 
 /** Leads from one thing that the stops lack to the next. */
@@ -84,6 +89,7 @@ export function useStopEditing(type: OrderType): StopEditing {
     adding: adding.busy,
     leftOut,
     showFault,
+    askForAmount: () => unfold(firstStop(type, ({ amount }, slot) => slot !== 'start' && amount === '')),
     open(slot) {
       const { pin, address } = stopAt(readDraft(type), slot);
       if (!pin) ask({ about: 'place', slot, text: address });
@@ -103,7 +109,9 @@ export function useStopEditing(type: OrderType): StopEditing {
       else ask(undefined);
     },
     paste() {
-      void readClipboard().then((text) => takeSeveral(text) || ask({ about: 'place', slot: freeSlot(), text }));
+      void readClipboard().then(
+        (text) => takeSeveral(text) || ask({ about: 'place', slot: freeSlot(), text }),
+      );
     },
     finish() {
       const slot = firstStop(type, (stop) => doubtfulPhone(stop.contactPhone, stop.vouchedPhone));
