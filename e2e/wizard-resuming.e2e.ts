@@ -51,7 +51,7 @@ test('a waiting draft shows on Home, is asked about before Order again or Gift t
   await p.button(`Add ${TEA}`).waitFor();
 });
 
-test('an offline order agrees an up-to price that covers a longer road, and a queued or refused one is edited', async () => {
+test('an offline order agrees an up-to price, and a queued or refused one is edited', async () => {
   const journey = await startJourney();
   const { customer } = await signInBoth(journey);
   const p = await journey.open({ as: customer });
@@ -76,7 +76,11 @@ test('an offline order agrees an up-to price that covers a longer road, and a qu
   expect(await p.button('Edit').count()).toBe(1);
 
   const blockers = await Promise.all(Array.from({ length: 10 }, () => customer.api.order()));
+  const sent = p.page.waitForRequest(
+    (request) => request.method() === 'POST' && request.url().endsWith('/api/orders'),
+  );
   await p.setOffline(false);
+  expect((await sent).postDataJSON()).toMatchObject({ agreedTotal: 30_000 });
   await p.sees('This order was not placed', 30_000);
   await customer.api.post(`/orders/${blockers[0].id}/cancel`);
   await p.tap('Edit');
@@ -90,9 +94,12 @@ test('a closed shop offers its earliest window in one tap, in city time on a dev
   const { customer } = await signInBoth(journey);
   const operator = await journey.api.signIn(PHONES.operator);
   const { supplierId } = await findProduct(customer, TEA);
-  const cityDay = (ahead: number) => new Date(Date.now() + (7 + 24 * ahead) * 3_600_000).toISOString().slice(0, 10);
+  const cityDay = (ahead: number) =>
+    new Date(Date.now() + (7 + 24 * ahead) * 3_600_000).toISOString().slice(0, 10);
   const p = await journey.open({ as: customer, timezoneId: 'America/Los_Angeles' });
-  await operator.api.send('PATCH', `/operator/suppliers/${supplierId}`, { closedDates: [cityDay(0), cityDay(1)] });
+  await operator.api.send('PATCH', `/operator/suppliers/${supplierId}`, {
+    closedDates: [cityDay(0), cityDay(1)],
+  });
   await startGift(p);
   await p.sees('is closed now.');
   await p.checkScreen('wizard-gift-stops');
@@ -104,7 +111,9 @@ test('a closed shop offers its earliest window in one tap, in city time on a dev
   await p.tap(/^Take the earliest: .*Vietnam time/);
   await p.sees(/^\w+ \d+ \w+, 0\d:\d0–0\d:\d0 \(Vietnam time\)$/);
   await p.tap(FIND_COURIER);
-  await expect.poll(() => ordersOf(customer)).toMatchObject([{ status: 'scheduled', gift: { textReceiver: true } }]);
+  await expect
+    .poll(() => ordersOf(customer))
+    .toMatchObject([{ status: 'scheduled', gift: { textReceiver: true } }]);
   const [{ deliverAt }] = await ordersOf(customer);
   expect(new Date(Date.parse(deliverAt) + 7 * 3_600_000).toISOString().slice(0, 10)).toBe(cityDay(2));
 });

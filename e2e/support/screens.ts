@@ -30,7 +30,12 @@ export async function searchPlace(
 }
 
 /** Also where the stop has a place already, as a remembered pick-up does. */
-export async function choosePlace(person: Person, question: string, words: string, name?: RegExp): Promise<void> {
+export async function choosePlace(
+  person: Person,
+  question: string,
+  words: string,
+  name?: RegExp,
+): Promise<void> {
   await person.page.getByRole('button', { name: question }).first().click();
   const another = person.button('Another place');
   const search = person.field('Search for a place or address');

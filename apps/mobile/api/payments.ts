@@ -1,5 +1,11 @@
 import type { Charge, Order, Page, PaymentRequest, SavedCard, TopUpRequest } from '@errand/core';
-import { skipToken, useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { api } from './client';
 import { useConfig } from './config';
@@ -14,7 +20,9 @@ const RETRY_MS = 2000;
 
 /** Whether money can come in from outside: by card or by transfer. */
 export function useTakesTopUps(): boolean {
-  return useConfig().data?.paymentMethods.some((method) => method === 'card' || method === 'transfer') ?? false;
+  return (
+    useConfig().data?.paymentMethods.some((method) => method === 'card' || method === 'transfer') ?? false
+  );
 }
 
 export function refreshCards(): Promise<void> {

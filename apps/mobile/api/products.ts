@@ -63,7 +63,11 @@ export function useProduct(id: string): UseQueryResult<Product> {
 /** No event tells of a new price or stock, so these are asked for again each minute. */
 export function useProductsNow(ids: string[]): UseQueryResult<Product>[] {
   return useQueries({
-    queries: ids.map((id) => ({ queryKey: keys.product(id), queryFn: () => loadProduct(id), refetchInterval: 60_000 })),
+    queries: ids.map((id) => ({
+      queryKey: keys.product(id),
+      queryFn: () => loadProduct(id),
+      refetchInterval: 60_000,
+    })),
   });
 }
 

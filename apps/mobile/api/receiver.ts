@@ -21,7 +21,10 @@ export function useReceiverView(token: string): UseQueryResult<ReceiverView> {
   return useQuery({
     queryKey: keys.receiverView(token),
     queryFn: ({ signal }) =>
-      api.get<ReceiverView>(trackPath(token), { params: { deviceKey: storage.getString(DEVICE_KEY) }, signal }),
+      api.get<ReceiverView>(trackPath(token), {
+        params: { deviceKey: storage.getString(DEVICE_KEY) },
+        signal,
+      }),
     refetchInterval: ({ state }) => (isRefusal(state.error) ? false : TIMINGS.positionEveryMs),
     meta: { persist: false },
   });

@@ -1,4 +1,12 @@
-import type { CardDesign, LatLng, Opening, OrderType, PackageSize, PaymentMethod, Precision } from '@errand/core';
+import type {
+  CardDesign,
+  LatLng,
+  Opening,
+  OrderType,
+  PackageSize,
+  PaymentMethod,
+  Precision,
+} from '@errand/core';
 
 export interface NamedPoint extends LatLng {
   placeName: string;

@@ -55,6 +55,11 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.box,
     backgroundColor: theme.colors[moods[mood].ground],
   }),
-  action: { minHeight: theme.size.touch, justifyContent: 'center', marginBottom: -theme.space.md },
+  action: {
+    minHeight: theme.size.touch,
+    paddingVertical: theme.space.md,
+    justifyContent: 'center',
+    marginBottom: -theme.space.md,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -24,15 +24,33 @@ export function StepMenu(): ReactElement {
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t`More`} onPress={() => setShown('menu')} style={styles.button} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t`More`}
+        onPress={() => setShown('menu')}
+        style={styles.button}
+      />
       <Sheet open={shown === 'menu'} onClose={close} title={t`This order`}>
         <Column gap="xxs">
           <ListRow icon="bookmark-outline" title={t`Finish later`} right={null} onPress={closing(leave)} />
-          <ListRow icon="swap-horizontal-outline" title={t`Choose another service`} right={null} onPress={closing(() => backTo('service'))} />
-          <ListRow icon="trash-outline" tone="danger" title={t`Start over`} right={null} onPress={() => setShown('start-over')} />
+          <ListRow
+            icon="swap-horizontal-outline"
+            title={t`Choose another service`}
+            right={null}
+            onPress={closing(() => backTo('service'))}
+          />
+          <ListRow
+            icon="trash-outline"
+            tone="danger"
+            title={t`Start over`}
+            right={null}
+            onPress={() => setShown('start-over')}
+          />
         </Column>
       </Sheet>
-      {shown === 'start-over' && <StartOverQuestion type={type} onClose={close} onDone={() => backTo('items')} />}
+      {shown === 'start-over' && (
+        <StartOverQuestion type={type} onClose={close} onDone={() => backTo('items')} />
+      )}
     </>
   );
 }

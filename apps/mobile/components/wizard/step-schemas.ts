@@ -114,12 +114,14 @@ function stopsRules(type: OrderType, draft: Draft): z.ZodType {
   const sum = collectsCash(type, draft) ? totalToCollect(draft) : undefined;
   return z.object({
     ...(startKind(type, draft) && { start: anyStop }),
-    ...(asks ? { to: giftRequestSchema.shape.to } : {
-      dropoffs: z
-        .array(stopSchema(type, draft, 0))
-        .refine(() => sum !== 0, fault('no_amount'))
-        .refine(() => (sum ?? 0) <= LIMITS.collect.max, fault('collect_total')),
-    }),
+    ...(asks
+      ? { to: giftRequestSchema.shape.to }
+      : {
+          dropoffs: z
+            .array(stopSchema(type, draft, 0))
+            .refine(() => sum !== 0, fault('no_amount'))
+            .refine(() => (sum ?? 0) <= LIMITS.collect.max, fault('collect_total')),
+        }),
     ...(hasCard && { note: noteField }),
     ...(hasCard && signatureOf(draft) && { from: giftRequestSchema.shape.from }),
   });

@@ -11,7 +11,9 @@ export function useRememberedPickup(type: OrderType): void {
   const { data, isFetching } = useRecentStops();
   // What is cached may be from before the last order.
   const last = isFetching ? undefined : data?.find(({ kind }) => kind === 'pickup');
-  const lacksOne = useDrafts(({ drafts: { [type]: draft } }) => draft && startKind(type, draft) === 'pickup' && !draft.start.pin);
+  const lacksOne = useDrafts(
+    ({ drafts: { [type]: draft } }) => draft && startKind(type, draft) === 'pickup' && !draft.start.pin,
+  );
   useEffect(() => {
     if (lacksOne && last) pickStop(type, 'start', last);
   }, [type, lacksOne, last]);

@@ -24,7 +24,12 @@ function UnfinishedDraft({ type }: { type: OrderType }): ReactElement {
         <Column grow>
           <DraftRow type={type} onPress={() => resumeDraft(type)} />
         </Column>
-        <IconButton icon="trash-outline" tone="muted" label={t`Start over: ${service}`} onPress={() => setErasing(true)} />
+        <IconButton
+          icon="trash-outline"
+          tone="muted"
+          label={t`Start over: ${service}`}
+          onPress={() => setErasing(true)}
+        />
       </Row>
       {erasing && <StartOverQuestion type={type} onClose={() => setErasing(false)} />}
     </Box>

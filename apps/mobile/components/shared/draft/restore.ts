@@ -85,6 +85,12 @@ function namedStops(order: Order): QuoteRequest['stops'] {
 /** The same order again, for now and at whatever it costs today. Its photo is of another day, and is left out. */
 export function draftOf(order: Order): Draft {
   const items = order.items.map(({ name, qty }) => ({ text: name, qty }));
-  const request = { ...order, items, stops: namedStops(order), collectAmount: undefined, deliverAt: undefined };
+  const request = {
+    ...order,
+    items,
+    stops: namedStops(order),
+    collectAmount: undefined,
+    deliverAt: undefined,
+  };
   return draftOfRequest(request, basketOf(order));
 }

@@ -8,7 +8,14 @@ import { cargoIn, receiverChooses } from './request';
 
 /** The customer has entered something. A remembered pick-up, or her own name, does not count. */
 export function isBegun({ basket, list, estimate, weight, photo, note, to, dropoffs }: Draft): boolean {
-  const typed = [estimate, weight, note, to, ...list.map(({ text }) => text), ...dropoffs.map(({ address }) => address)];
+  const typed = [
+    estimate,
+    weight,
+    note,
+    to,
+    ...list.map(({ text }) => text),
+    ...dropoffs.map(({ address }) => address),
+  ];
   return basket.length > 0 || photo !== null || typed.some((text) => text.trim() !== '');
 }
 
@@ -28,6 +35,9 @@ export function draftWords(type: OrderType, draft: Draft): string {
   const { dropoffs } = draft;
   const [{ contactName, address }] = dropoffs;
   const door = address && (contactName.trim() || address);
-  const doors = dropoffs.length > 1 ? plural(dropoffs.length, { one: '# drop-off', other: '# drop-offs' }) : door;
-  return [goodsWords(type, draft), receiverChooses(type, draft) ? draft.to.trim() : doors].filter(Boolean).join(' · ');
+  const doors =
+    dropoffs.length > 1 ? plural(dropoffs.length, { one: '# drop-off', other: '# drop-offs' }) : door;
+  return [goodsWords(type, draft), receiverChooses(type, draft) ? draft.to.trim() : doors]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -26,7 +26,12 @@ function renewed(line: BasketLine, product: Product | undefined): BasketLine {
   return chosenAtPrice === product.price ? fresh : { ...fresh, chosenAtPrice };
 }
 
-function checked(line: BasketLine, most: number, gone: boolean, money: (amount: number) => string): CheckedLine {
+function checked(
+  line: BasketLine,
+  most: number,
+  gone: boolean,
+  money: (amount: number) => string,
+): CheckedLine {
   const [was, now] = [money(line.chosenAtPrice ?? 0), money(line.unitPrice)];
   const news = [
     gone && t`No longer on sale`,

@@ -30,7 +30,9 @@ function totalToAgree({ body, refusal }: QueuedOrder): number {
 
 /** The server adds a supplier's stop, so its name is not known yet. */
 function titleOf({ body }: QueuedOrder): string {
-  return cargoOf(body) === 'products' && !SERVICES[body.type].hasCard ? SERVICE_LOOKS[body.type].name() : orderTitle(body);
+  return cargoOf(body) === 'products' && !SERVICES[body.type].hasCard
+    ? SERVICE_LOOKS[body.type].name()
+    : orderTitle(body);
 }
 
 function QueuedOrderRow({ entry }: { entry: QueuedOrder }): ReactElement {

@@ -59,9 +59,15 @@ export function BasketBar({ type }: { type: OrderType }): ReactElement {
         </Column>
       )}
       <Column grow>
-        <Button label={t`Continue`} disabled={!first} onPress={() => (hasNews ? setOpen(true) : openStep('stops'))} />
+        <Button
+          label={t`Continue`}
+          disabled={!first}
+          onPress={() => (hasNews ? setOpen(true) : openStep('stops'))}
+        />
       </Column>
-      {open && <BasketSheet type={type} lines={lines} onClose={() => setOpen(false)} onContinue={goOnFromSheet} />}
+      {open && (
+        <BasketSheet type={type} lines={lines} onClose={() => setOpen(false)} onContinue={goOnFromSheet} />
+      )}
     </Row>
   );
 }

@@ -125,4 +125,6 @@ export function BasketSheet({ type, lines, onClose, onContinue }: Props): ReactE
   );
 }
 
-const styles = StyleSheet.create((theme) => ({ ask: { alignSelf: 'flex-start', marginLeft: -theme.space.lg } }));
+const styles = StyleSheet.create((theme) => ({
+  ask: { alignSelf: 'flex-start', marginLeft: -theme.space.lg },
+}));

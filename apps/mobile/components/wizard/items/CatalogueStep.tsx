@@ -85,7 +85,7 @@ const Shelves = memo(function Shelves({ type, words }: { type: OrderType; words:
         renderAction={(product) => <AddToBasket type={type} product={product} occasion={occasion} />}
         header={
           <Column gap="xxs">
-{SERVICES[type].takesPackage && words === '' && <OwnGiftRow type={type} />}
+            {SERVICES[type].takesPackage && words === '' && <OwnGiftRow type={type} />}
             <ChipRow>
               <Chip label={t`All`} selected={!tag} onPress={() => setTag(undefined)} />
               {(isGift ? OCCASIONS : shopTags).map((name) => (

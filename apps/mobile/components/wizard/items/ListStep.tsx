@@ -88,9 +88,18 @@ function Estimate({ form }: { form: DraftForm }): ReactElement {
         const ceiling = estimate && money(unaskedCeiling(estimate));
         return (
           <>
-            <field.TextField label={t`Estimated cost of the goods`} suffix="₫" {...AMOUNT_INPUT} hint={amountUnderstood(field.state.value)} />
+            <field.TextField
+              label={t`Estimated cost of the goods`}
+              suffix="₫"
+              {...AMOUNT_INPUT}
+              hint={amountUnderstood(field.state.value)}
+            />
             {estimate !== undefined && estimate > LIMITS.cashEstimate && (
-              <Banner mood="warning" title={t`Cash covers goods up to ${cashLimit}`} message={t`You can pay for this order by wallet, card or transfer.`} />
+              <Banner
+                mood="warning"
+                title={t`Cash covers goods up to ${cashLimit}`}
+                message={t`You can pay for this order by wallet, card or transfer.`}
+              />
             )}
             <Banner
               title={
@@ -115,7 +124,9 @@ export function ListStep({ type }: { type: OrderType }): ReactElement {
     <StepScreen
       step="items"
       title={t`What should we buy?`}
-      footer={<StepFooter form={form} schema={schema} onReady={() => openStep('stops')} label={t`Continue`} />}
+      footer={
+        <StepFooter form={form} schema={schema} onReady={() => openStep('stops')} label={t`Continue`} />
+      }
     >
       <form.Subscribe selector={({ values }) => values.list.length}>
         {(rows) => <ShoppingList form={form} rows={rows} />}

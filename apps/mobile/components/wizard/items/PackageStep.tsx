@@ -71,19 +71,19 @@ function PackageFields({ form }: { form: DraftForm }): ReactElement {
 function PackagePhoto({ form }: { form: DraftForm }): ReactElement {
   const { t } = useLingui();
   return (
-      <form.AppField name="photo">
-        {(field) => (
-          <PhotoField
-            label={t`Photo (optional)`}
-            hint={t`It helps the courier know what to expect.`}
-            value={field.state.value}
-            onChange={(uri) => {
-              if (field.state.value) discardPhoto(field.state.value);
-              field.handleChange(uri ?? null);
-            }}
-          />
-        )}
-      </form.AppField>
+    <form.AppField name="photo">
+      {(field) => (
+        <PhotoField
+          label={t`Photo (optional)`}
+          hint={t`It helps the courier know what to expect.`}
+          value={field.state.value}
+          onChange={(uri) => {
+            if (field.state.value) discardPhoto(field.state.value);
+            field.handleChange(uri ?? null);
+          }}
+        />
+      )}
+    </form.AppField>
   );
 }
 
@@ -117,7 +117,12 @@ function CollectionFields({ form }: { form: DraftForm }): ReactElement {
               value={field.state.value}
               onChange={field.handleChange}
             />
-            {field.state.value && (<><PackageFields form={form} /><PackagePhoto form={form} /></>)}
+            {field.state.value && (
+              <>
+                <PackageFields form={form} />
+                <PackagePhoto form={form} />
+              </>
+            )}
           </>
         )}
       </form.AppField>
@@ -135,12 +140,18 @@ export function PackageStep({ type }: { type: OrderType }): ReactElement {
     <StepScreen
       step="items"
       title={collects ? t`Collect cash` : hasCard ? t`My own gift` : t`Your package`}
-      footer={<StepFooter form={form} schema={schema} onReady={() => openStep('stops')} label={t`Continue`} />}
+      footer={
+        <StepFooter form={form} schema={schema} onReady={() => openStep('stops')} label={t`Continue`} />
+      }
     >
       {collects ? <CollectionFields form={form} /> : <PackageFields form={form} />}
       {!collects && !hasCard && <PackagePhoto form={form} />}
       {hasCard && (
-        <Button variant="quiet" label={t`Choose from the shops instead`} onPress={() => form.setFieldValue('withPackage', false)} />
+        <Button
+          variant="quiet"
+          label={t`Choose from the shops instead`}
+          onPress={() => form.setFieldValue('withPackage', false)}
+        />
       )}
     </StepScreen>
   );

@@ -49,7 +49,8 @@ export function AddToBasket({ type, product, occasion }: Props): ReactElement {
 
   function add(): void {
     haptics.tap();
-    if (putInBasket(type, product, 1) && SERVICES[type].hasCard) suggestDesign(occasion ? [occasion] : product.tags);
+    if (putInBasket(type, product, 1) && SERVICES[type].hasCard)
+      suggestDesign(occasion ? [occasion] : product.tags);
   }
 
   return qty > 0 ? (
@@ -127,7 +128,10 @@ export function ProductSheet({ onClose, ...adding }: Props & { onClose: () => vo
       </Column>
       {description !== '' && <Text>{description}</Text>}
       {line && <Instruction type={type} line={line} />}
-      <SummaryBox lines={productFacts(product, now)} total={{ label: t`Price`, value: money(product.price) }} />
+      <SummaryBox
+        lines={productFacts(product, now)}
+        total={{ label: t`Price`, value: money(product.price) }}
+      />
       <MakeRoomSheet type={type} />
     </Sheet>
   );

@@ -34,20 +34,22 @@ export function ContactSheet({ onClose }: { onClose: () => void }): ReactElement
     </form.AppForm>
   );
   return (
-<>    <Sheet open onClose={onClose} title={t`Add a phone number`} footer={footer}>
-      <form.AppField name="contactPhone">
-        {(field) => (
-          <field.TextField
-            autoFocus
-            label={t`Your phone number`}
-            hint={t`Only the courier of your order sees it. A foreign number starts with its +.`}
-            inputMode="tel"
-            autoComplete="tel"
-            onSubmitEditing={() => void form.handleSubmit()}
-          />
-        )}
-      </form.AppField>
-    </Sheet>
+    <>
+      {' '}
+      <Sheet open onClose={onClose} title={t`Add a phone number`} footer={footer}>
+        <form.AppField name="contactPhone">
+          {(field) => (
+            <field.TextField
+              autoFocus
+              label={t`Your phone number`}
+              hint={t`Only the courier of your order sees it. A foreign number starts with its +.`}
+              inputMode="tel"
+              autoComplete="tel"
+              onSubmitEditing={() => void form.handleSubmit()}
+            />
+          )}
+        </form.AppField>
+      </Sheet>
       {doubted && (
         <PhoneQuestion
           contact={formatPhone(doubted)}
@@ -57,6 +59,7 @@ export function ContactSheet({ onClose }: { onClose: () => void }): ReactElement
             void form.handleSubmit();
           }}
         />
-      )}</>
+      )}
+    </>
   );
 }

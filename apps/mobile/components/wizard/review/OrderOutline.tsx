@@ -1,4 +1,11 @@
-import { parseAmount, parseWeight, SERVICES, type OrderType, type PaymentMethod, type Route } from '@errand/core';
+import {
+  parseAmount,
+  parseWeight,
+  SERVICES,
+  type OrderType,
+  type PaymentMethod,
+  type Route,
+} from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -68,25 +75,43 @@ function Contents(props: Props): ReactElement {
     <>
       {SERVICES[type].hasCard && <CardRow {...props} />}
       {cargo === 'list' && list.length > 0 && (
-        <ListRow left={<Emoji name={SERVICE_LOOKS[type].art} size={24} />} title={list.join('\n')} onPress={() => backTo('items')} />
+        <ListRow
+          left={<Emoji name={SERVICE_LOOKS[type].art} size={24} />}
+          title={list.join('\n')}
+          onPress={() => backTo('items')}
+        />
       )}
       {collectsCash(type, draft) && (
-        <ListRow left={<Emoji name="banknote" size={24} />} title={t`Collect ${amount}`} onPress={() => backTo('stops')} />
+        <ListRow
+          left={<Emoji name="banknote" size={24} />}
+          title={t`Collect ${amount}`}
+          onPress={() => backTo('stops')}
+        />
       )}
       {cargo === 'package' && (
-        <ListRow left={<Emoji name="package" size={24} />} title={t`Size ${size} · ${weight} kg`} onPress={() => backTo('items')} />
+        <ListRow
+          left={<Emoji name="package" size={24} />}
+          title={t`Size ${size} · ${weight} kg`}
+          onPress={() => backTo('items')}
+        />
       )}
     </>
   );
 }
 
 /** The map, under the time if there is one. A gift whose receiver chooses has neither yet. */
-export const OrderMap = memo(function OrderMap({ type, draft, method, legs = NO_LEGS }: Props & { legs?: Route[] }): ReactElement {
+export const OrderMap = memo(function OrderMap({
+  type,
+  draft,
+  method,
+  legs = NO_LEGS,
+}: Props & { legs?: Route[] }): ReactElement {
   const { t } = useLingui();
   const { backTo } = useExits();
   const request = useMemo(() => requestOf(type, draft, method), [type, draft, method]);
   const stops = useMemo(
-    () => routeStops(request, draft.basket).map(({ lat, lng, placeName }) => ({ lat, lng, label: placeName })),
+    () =>
+      routeStops(request, draft.basket).map(({ lat, lng, placeName }) => ({ lat, lng, label: placeName })),
     [request, draft.basket],
   );
   const { deliverAt, gift } = request;
@@ -126,7 +151,10 @@ export const OrderMap = memo(function OrderMap({ type, draft, method, legs = NO_
 });
 
 /** Each stop with all that the courier will read of it, and what travels. A row leads back to where it is edited. */
-export const OrderOutline = memo(function OrderOutline({ onEditSender, ...props }: Props & { onEditSender: () => void }): ReactElement {
+export const OrderOutline = memo(function OrderOutline({
+  onEditSender,
+  ...props
+}: Props & { onEditSender: () => void }): ReactElement {
   const { type, draft, method } = props;
   const { t } = useLingui();
   const { money } = useFormat();
@@ -139,7 +167,9 @@ export const OrderOutline = memo(function OrderOutline({ onEditSender, ...props 
       <Box rows>
         {stops.map((stop, index) => {
           const amount = parseAmount(String(stop.collectAmount ?? ''));
-          const [title = '', ...details] = [contactLine(stop), stop.placeName, stop.directions].filter(Boolean);
+          const [title = '', ...details] = [contactLine(stop), stop.placeName, stop.directions].filter(
+            Boolean,
+          );
           const isSender = stop.kind === 'pickup' && visitsSenderForCash(type, draft);
           return (
             <ListRow

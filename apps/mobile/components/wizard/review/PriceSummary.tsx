@@ -52,7 +52,9 @@ export function PriceSummary({ type, draft, quote }: Props): ReactElement {
 
   const distance = format.distance(quote.distanceM);
   const ride = quote.approximate ? t`Delivery fee · about ${distance}` : t`Delivery fee · ${distance}`;
-  const fee = asks ? line(t`Delivery fee, at most`, quote.fee) : { ...line(ride, quote.fee), detail: feeParts };
+  const fee = asks
+    ? line(t`Delivery fee, at most`, quote.fee)
+    : { ...line(ride, quote.fee), detail: feeParts };
   const allowance = quote.total - pricedBy(quote.priceLines).total;
   const longerRoad = allowance > 0 ? [line(t`If the road is longer`, allowance)] : [];
 
@@ -60,17 +62,27 @@ export function PriceSummary({ type, draft, quote }: Props): ReactElement {
   const wayBack = format.money(quote.returnFee);
   const notes = [
     cargo === 'list' && t`Up to ${ceiling} without asking you. The total follows the receipt.`,
-    asks && t`You pay for the farthest address in the city. Once they choose, the difference returns to your wallet.`,
-    allowance > 0 && t`Without a connection the road cannot be measured. You pay its real price, and never more than this.`,
+    asks &&
+      t`You pay for the farthest address in the city. Once they choose, the difference returns to your wallet.`,
+    allowance > 0 &&
+      t`Without a connection the road cannot be measured. You pay its real price, and never more than this.`,
     !asks && allowance === 0 && quote.approximate && t`The distance is estimated from a straight line.`,
     quote.returnFee > 0 &&
-      (quote.upTo ? t`If it cannot be handed over, the way back costs up to ${wayBack}.` : t`If it cannot be handed over, the way back costs ${wayBack}.`),
-    allowance > 0 && cargo !== 'nothing' && cargo !== 'list' && t`If it cannot be handed over, the way back costs half the fee for its distance.`,
+      (quote.upTo
+        ? t`If it cannot be handed over, the way back costs up to ${wayBack}.`
+        : t`If it cannot be handed over, the way back costs ${wayBack}.`),
+    allowance > 0 &&
+      cargo !== 'nothing' &&
+      cargo !== 'list' &&
+      t`If it cannot be handed over, the way back costs half the fee for its distance.`,
   ].filter(Boolean);
 
   return (
     <Column>
-      <SummaryBox lines={[...lines, fee, ...longerRoad]} total={line(quote.upTo ? t`Total, at most` : t`Total`, quote.total)} />
+      <SummaryBox
+        lines={[...lines, fee, ...longerRoad]}
+        total={line(quote.upTo ? t`Total, at most` : t`Total`, quote.total)}
+      />
       {notes.length > 0 && (
         <Text variant="small" tone="muted">
           {notes.join(' ')}

@@ -1,11 +1,4 @@
-import {
-  goodsTotal,
-  PAYMENT_METHODS,
-  quoteSchema,
-  SERVICES,
-  type Order,
-  type OrderType,
-} from '@errand/core';
+import { goodsTotal, PAYMENT_METHODS, quoteSchema, SERVICES, type Order, type OrderType } from '@errand/core';
 import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 
@@ -181,8 +174,8 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
     busy,
     place: placing.run,
     forgetFailure: () => {
- placing.reset();
- payment.forgetFault();
- },
+      placing.reset();
+      payment.forgetFault();
+    },
   };
 }

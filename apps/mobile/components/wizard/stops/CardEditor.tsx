@@ -24,7 +24,15 @@ function Preview(): ReactElement {
   const note = useDraft('gift', (draft) => draft.note);
   const from = useDraft('gift', signatureOf);
   const photo = useDraft('gift', (draft) => draft.photo);
-  return <GiftCard design={design} note={note} from={from} photo={photo} placeholder={t`Your words will appear here`} />;
+  return (
+    <GiftCard
+      design={design}
+      note={note}
+      from={from}
+      photo={photo}
+      placeholder={t`Your words will appear here`}
+    />
+  );
 }
 
 function Wishes({ form }: { form: DraftForm }): ReactElement {
@@ -121,16 +129,18 @@ export function CardEditor({ form }: { form: DraftForm }): ReactElement {
             </>
           )}
         </form.AppField>
-        {canSurprise && <form.AppField name="surprise">
-          {(field) => (
-            <SwitchRow
-              label={t`Keep it a surprise`}
-              hint={t`The courier calls you, not the receiver`}
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
-          )}
-        </form.AppField>}
+        {canSurprise && (
+          <form.AppField name="surprise">
+            {(field) => (
+              <SwitchRow
+                label={t`Keep it a surprise`}
+                hint={t`The courier calls you, not the receiver`}
+                value={field.state.value}
+                onChange={field.handleChange}
+              />
+            )}
+          </form.AppField>
+        )}
       </AfterFirstPaint>
     </>
   );

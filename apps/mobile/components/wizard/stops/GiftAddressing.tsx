@@ -19,13 +19,27 @@ export function WhoChooses({ form, type }: { form: DraftForm; type: OrderType })
   return (
     <>
       <Row wrap style={styles.choices}>
-        <Chip label={t`I know the address`} selected={!asks} onPress={() => editDraft(type, { askAddress: false })} />
-        <Chip label={t`Let them choose`} selected={asks} onPress={() => editDraft(type, { askAddress: true })} />
+        <Chip
+          label={t`I know the address`}
+          selected={!asks}
+          onPress={() => editDraft(type, { askAddress: false })}
+        />
+        <Chip
+          label={t`Let them choose`}
+          selected={asks}
+          onPress={() => editDraft(type, { askAddress: true })}
+        />
       </Row>
       {asks && (
         <>
           <form.AppField name="to">
-            {(field) => <field.TextField label={t`Who is it for? (optional)`} autoCapitalize="words" autoComplete="off" />}
+            {(field) => (
+              <field.TextField
+                label={t`Who is it for? (optional)`}
+                autoCapitalize="words"
+                autoComplete="off"
+              />
+            )}
           </form.AppField>
           <Banner
             icon="link-outline"

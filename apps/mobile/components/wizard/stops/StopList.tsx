@@ -30,7 +30,13 @@ interface Props {
 const SUGGESTIONS = 3;
 
 /** The likeliest places for an empty stop, each one tap away. */
-function Suggestions({ form, type, editing, draft, slot }: Props & { draft: Draft; slot: Slot }): ReactElement {
+function Suggestions({
+  form,
+  type,
+  editing,
+  draft,
+  slot,
+}: Props & { draft: Draft; slot: Slot }): ReactElement {
   const { t } = useLingui();
   const denied = useLocationDenied();
   const kind = slot === 'start' ? startKind(type, draft) : 'dropoff';
@@ -41,7 +47,9 @@ function Suggestions({ form, type, editing, draft, slot }: Props & { draft: Draf
       <form.Subscribe selector={(state) => state.submissionAttempts > 0}>
         {(tried) => tried && <FieldError message={t`Choose this place to go on.`} />}
       </form.Subscribe>
-      {likelyHere && !denied && !editing.asking && <CurrentLocationRow onPick={(place) => editing.pick(slot, place)} />}
+      {likelyHere && !denied && !editing.asking && (
+        <CurrentLocationRow onPick={(place) => editing.pick(slot, place)} />
+      )}
       <KnownPlaces kind={kind} limit={SUGGESTIONS} onPick={(place) => editing.pick(slot, place)} />
     </>
   );
@@ -54,10 +62,19 @@ function LeftOutNotice({ repeats, overLimit }: LeftOut): ReactElement {
   return (
     <>
       {overLimit.length > 0 && (
-        <Banner mood="warning" title={t`An order has at most ${limit} drop-offs`} message={t`Left for another order: ${names}`} />
+        <Banner
+          mood="warning"
+          title={t`An order has at most ${limit} drop-offs`}
+          message={t`Left for another order: ${names}`}
+        />
       )}
       {repeats > 0 && (
-        <Banner title={plural(repeats, { one: '# message was already in the list', other: '# messages were already in the list' })} />
+        <Banner
+          title={plural(repeats, {
+            one: '# message was already in the list',
+            other: '# messages were already in the list',
+          })}
+        />
       )}
     </>
   );
@@ -80,10 +97,27 @@ export function StopList(props: Props): ReactElement {
           return (
             <View key={slot}>
               {index > 0 && <Divider />}
-              <StopRow type={type} draft={draft} slot={slot} number={slots.length > 1 ? index + 1 : undefined} unfolded={unfolded} onPress={() => editing.open(slot)} />
+              <StopRow
+                type={type}
+                draft={draft}
+                slot={slot}
+                number={slots.length > 1 ? index + 1 : undefined}
+                unfolded={unfolded}
+                onPress={() => editing.open(slot)}
+              />
               {!pin && address === '' && <Suggestions {...props} draft={draft} slot={slot} />}
               {!pin && address !== '' && slot !== 'start' && (
-                <Button compact variant="quiet" label={t`Remove`} onPress={() => setDropoffs(type, draft.dropoffs.filter((_, other) => other !== slot))} />
+                <Button
+                  compact
+                  variant="quiet"
+                  label={t`Remove`}
+                  onPress={() =>
+                    setDropoffs(
+                      type,
+                      draft.dropoffs.filter((_, other) => other !== slot),
+                    )
+                  }
+                />
               )}
               {unfolded && (
                 <StopFields
@@ -103,9 +137,22 @@ export function StopList(props: Props): ReactElement {
       {mostDropoffs > 1 && draft.dropoffs.length < mostDropoffs && (
         <Row wrap>
           {hasDoor && (
-            <Button compact variant="outline" icon="add" label={t`Add a drop-off`} onPress={() => editing.ask({ about: 'place', slot: editing.freeSlot() })} />
+            <Button
+              compact
+              variant="outline"
+              icon="add"
+              label={t`Add a drop-off`}
+              onPress={() => editing.ask({ about: 'place', slot: editing.freeSlot() })}
+            />
           )}
-          <Button compact variant="outline" icon="clipboard-outline" label={t`Paste messages`} busy={editing.adding} onPress={editing.paste} />
+          <Button
+            compact
+            variant="outline"
+            icon="clipboard-outline"
+            label={t`Paste messages`}
+            busy={editing.adding}
+            onPress={editing.paste}
+          />
         </Row>
       )}
       {editing.leftOut && <LeftOutNotice {...editing.leftOut} />}

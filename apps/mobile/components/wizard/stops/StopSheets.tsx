@@ -14,7 +14,13 @@ import { stopWording } from './stop-wording';
 import type { StopEditing } from './use-stop-editing';
 
 /** Whichever question is open about a stop: its place, its pin or its phone number. */
-export function StopSheets({ type, editing }: { type: OrderType; editing: StopEditing }): ReactElement | null {
+export function StopSheets({
+  type,
+  editing,
+}: {
+  type: OrderType;
+  editing: StopEditing;
+}): ReactElement | null {
   const { asking } = editing;
   if (!asking) return null;
   const { slot } = asking;

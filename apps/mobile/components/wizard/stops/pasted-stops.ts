@@ -18,7 +18,12 @@ const MOST_MESSAGES = 3 * LIMITS.dropoffs;
 /** A message that search cannot place, as when offline, keeps all that it says, and waits for a pin. */
 function unplacedStop(message: string): DraftStop {
   const read = readAddress(message);
-  const parts = [[read.number, read.street].filter(Boolean).join(' '), read.quarter, read.ward, read.district];
+  const parts = [
+    [read.number, read.street].filter(Boolean).join(' '),
+    read.quarter,
+    read.ward,
+    read.district,
+  ];
   return {
     address: (parts.filter(Boolean).join(', ') || message.replace(/\s+/g, ' ')).slice(0, ADDRESS_CHARACTERS),
     pin: null,
@@ -42,14 +47,20 @@ async function stopIn(message: string, type: OrderType): Promise<DraftStop> {
 }
 
 function isSame(a: DraftStop, b: DraftStop): boolean {
-  return a.address === b.address && parsePhone(a.contactPhone) === parsePhone(b.contactPhone) && a.amount === b.amount;
+  return (
+    a.address === b.address &&
+    parsePhone(a.contactPhone) === parsePhone(b.contactPhone) &&
+    a.amount === b.amount
+  );
 }
 
 /** Adds a drop-off for each message, after those that the draft has. */
 export async function addPastedStops(type: OrderType, messages: string[]): Promise<LeftOut> {
   const read = await Promise.all(messages.slice(0, MOST_MESSAGES).map((message) => stopIn(message, type)));
   const kept = readDraft(type).dropoffs.filter(({ address }) => address !== '');
-  const fresh = read.filter((stop, index) => ![...kept, ...read.slice(0, index)].some((other) => isSame(stop, other)));
+  const fresh = read.filter(
+    (stop, index) => ![...kept, ...read.slice(0, index)].some((other) => isSame(stop, other)),
+  );
   const added = fresh.slice(0, LIMITS.dropoffs - kept.length);
   setDropoffs(type, [...kept, ...added]);
   if (added.some(({ amount }) => amount !== '')) editDraft(type, { collects: true });
