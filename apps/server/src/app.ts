@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import Fastify, { LogController } from 'fastify';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { addressRoutes } from './accounts/addressRoutes';
@@ -102,6 +103,8 @@ export async function buildApp(parts: Parts, options: AppOptions): Promise<App> 
     frameworkErrors: answerError,
   });
   const closing = new AbortController();
+  // Every pause of every timer listens to it.
+  setMaxListeners(0, closing.signal);
   const services: Services = {
     ...parts,
     secret: await firstValueOf(parts.db, 'secret', randomToken()),

@@ -94,6 +94,20 @@ describe.runIf(postgresUrl)('errand copy-to', () => {
 
   it('moves every row, so that the same tokens read the same orders, balances and photos', async () => {
     const { DATA_DIR, world, people, run, peopleOn } = await installationWithHistory();
+    const { customer, courier, orders } = people;
+    await customer.post(`/orders/${orders[2].id}/messages`, { text: 'Sample message' });
+    await courier.ride(await courier.order(orders[2]), 'delivered');
+    await courier.step(orders[3], 'accepted');
+    await courier.post(`/orders/${orders[3].id}/release`, { reason: 'Rain' });
+    await customer.post('/wallet/withdrawals', {
+      amount: 10_000,
+      bankBin: '970436',
+      account: '1',
+      name: 'A',
+    });
+    const feed = new Person(world.server, world.services.bankSecret);
+    await feed.post('/bank/transfers', { id: 'sample', amount: 50_000, memo: 'Sample' });
+    await world.wait(0);
     // More rows than one batch holds.
     for (let n = 0; n < 25; n += 1) await people.customer.photo();
     const told = await readHistory(people);

@@ -126,6 +126,41 @@ describe.runIf(postgresUrl)('PostgreSQL', () => {
     expect(signalled).not.toHaveBeenCalled();
   });
 
+  it("lets an order commit while a nearby courier's events are locked, and tells him afterwards", async () => {
+    const { db } = await linked();
+    const world = await startWorld({ db });
+    const [customer, courier] = [await world.customer(), await world.courier()];
+    const { cursor } = await courier.get('/events');
+    let placing;
+    await db.transact(async (inner) => {
+      await inner.sql
+        .updateTable('eventCursors')
+        .set({ seq: cursor })
+        .where('userId', '=', courier.id)
+        .execute();
+      placing = Promise.all([customer.place(delivery()), customer.place(delivery())]);
+      await expect.poll(async () => (await customer.get('/orders')).items, { timeout: 5000 }).toHaveLength(2);
+    });
+    await placing;
+    expect((await courier.get(`/events?since=${cursor}`)).items).toMatchObject([
+      { kind: 'job', seq: cursor + 1 },
+      { kind: 'job', seq: cursor + 2 },
+    ]);
+  });
+
+  it('sends reads that come together in one packet, and fails only the one that is at fault', async () => {
+    const { link, db } = await linked();
+    const divide = prepared((inner, { by }) => inner.selectNoFrom(sql`12 / ${by}::int`.as('share')));
+    link.sent.length = 0;
+    const outcomes = await Promise.allSettled([3, 0, 4].map((by) => divide(db.read, { by })));
+    expect(outcomes.map(({ value, reason }) => value?.[0].share ?? reason.message)).toEqual([
+      4,
+      'division by zero',
+      3,
+    ]);
+    expect(link.sent).toHaveLength(1);
+  });
+
   it('compiles a prepared query once for all transactions, which wait for none of their writes', async () => {
     const { link, db } = await linked();
     const build = vi.fn((inner, row) => inner.insertInto('meta').values(row));

@@ -77,6 +77,8 @@ async function fill(source: Sqlite.Database, target: Kysely<Tables>): Promise<nu
   if (tables.length > 0)
     throw new Error('That PostgreSQL database is not empty. Create a new one for Errand.');
   await migrate(target, 'postgres', { inTransaction: true });
+  // A migration sets the first timer, which the source has too.
+  await target.deleteFrom('timers').execute();
   let copied = 0;
   for (const table of Object.keys(ROWS_PER_INSERT) as (keyof Tables)[]) {
     copied += await copyTable(source, target, table);

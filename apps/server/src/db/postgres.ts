@@ -2,9 +2,9 @@ import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Database, Transaction } from './database';
 import { migrate } from './migrate';
-import { PipelinedDialect } from './postgresDriver';
+import { pipelineOver } from './postgresDriver';
 import { relaySignals } from './postgresSignals';
-import { shareCompiled, unawaited } from './prepared';
+import { shareCompiled, withHint } from './prepared';
 import { Signals } from './signals';
 import type { Tables } from './tables';
 import { DatabaseUnavailable, WRITE_REFUSED } from './unavailable';
@@ -31,22 +31,32 @@ export function connectPatiently(url: string): Kysely<Tables> {
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 
+/** A pooler greets its clients with a process id of its own, and may run each statement on another connection. */
+async function isDirect(pool: pg.Pool): Promise<boolean> {
+  const client = (await pool.connect()) as pg.PoolClient & { processID: number };
+  const { rows } = await client
+    .query<{ pid: number }>('select pg_backend_pid() as pid')
+    .finally(() => client.release());
+  return rows[0]?.pid === client.processID;
+}
+
 export async function openPostgres(url: string, patience = PATIENCE): Promise<Database> {
   const migrating = connectPatiently(url);
   await migrate(migrating, 'postgres').finally(() => migrating.destroy());
   const pool = connectionPool(url, { ...patience, pipeline: true });
-  const kysely = new Kysely<Tables>({ dialect: new PipelinedDialect(pool) });
+  const pipeline = pipelineOver(pool, { keepsStatements: await isDirect(pool) });
   const signals = new Signals();
   const relay = await relaySignals(pool, signals);
 
   async function transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     const topics = new Set<string>();
     try {
-      const result = await kysely.transaction().execute((inner) =>
+      const result = await pipeline.transact((inner) =>
         work({
-          sql: shareCompiled(inner, kysely),
+          sql: shareCompiled(inner, pipeline.read),
           // The weaker lock lets other transactions' foreign keys refer to the row meanwhile.
-          lock: async (rows) => void (await inner.executeQuery(unawaited(rows().forNoKeyUpdate().compile()))),
+          lock: async (rows) =>
+            void (await inner.executeQuery(withHint(rows().forNoKeyUpdate().compile(), 'unawaited'))),
           signal: (topic) => topics.add(topic),
         }),
       );
@@ -60,8 +70,8 @@ export async function openPostgres(url: string, patience = PATIENCE): Promise<Da
 
   async function close(): Promise<void> {
     await relay.stop();
-    await kysely.destroy();
+    await pool.end();
   }
 
-  return { dialect: 'postgres', read: kysely, transact, signals, close };
+  return { dialect: 'postgres', read: pipeline.read, transact, signals, close };
 }

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
+import { inBatches } from './batches';
 import type { Signals } from './signals';
 
 const CHANNEL = 'errand';
 const RELISTEN_MS = 500;
-const GATHER_MS = 5;
+/** Between two sendings, so that a busy process sends few. */
+const PAUSE_MS = 10;
 /** A payload must stay under 8,000 bytes, and a topic is about as long as an id. */
 const TOPICS_PER_NOTICE = 100;
 
@@ -21,7 +23,6 @@ export interface Relay {
  */
 export async function relaySignals(pool: pg.Pool, signals: Signals): Promise<Relay> {
   const self = randomUUID();
-  const outgoing = new Set<string>();
   let sending: Promise<void> | undefined;
   let listener: pg.Client;
   let retry: NodeJS.Timeout | undefined;
@@ -47,27 +48,22 @@ export async function relaySignals(pool: pg.Pool, signals: Signals): Promise<Rel
     }
   }
 
-  async function sendAll(): Promise<void> {
-    while (outgoing.size > 0) {
-      await sleep(GATHER_MS);
-      const topics = [...outgoing];
-      outgoing.clear();
-      const payloads = [];
-      while (topics.length > 0) payloads.push(JSON.stringify([self, ...topics.splice(0, TOPICS_PER_NOTICE)]));
-      await pool
-        .query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [CHANNEL, payloads])
-        .catch(() => undefined);
-    }
-    sending = undefined;
-  }
+  const send = inBatches<string>(async (all) => {
+    const topics = [...new Set(all)];
+    const payloads = [];
+    while (topics.length > 0) payloads.push(JSON.stringify([self, ...topics.splice(0, TOPICS_PER_NOTICE)]));
+    await pool
+      .query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [CHANNEL, payloads])
+      .catch(() => undefined);
+    await sleep(PAUSE_MS);
+  });
 
   await listen();
   return {
     spread(topics) {
       if (topics.size === 0) return;
       signals.wake(topics);
-      for (const topic of topics) outgoing.add(topic);
-      sending ??= sendAll();
+      sending = send([...topics]);
     },
     async stop() {
       stopped = true;

@@ -33,16 +33,19 @@ export function shareCompiled<Handle extends Reader>(handle: Handle, original: R
   return handle;
 }
 
-const unawaitedNodes = new WeakSet<CompiledQuery['query']>();
+/** Either is run often and is quick. Nobody reads an `unawaited` one's answer, so a transaction need not wait for it. */
+type Hint = 'frequent' | 'unawaited';
 
-/** Marks a query whose answer nobody reads, so that a transaction on PostgreSQL need not wait for it. */
-export function unawaited<Query extends CompiledQuery>(compiled: Query): Query {
-  unawaitedNodes.add(compiled.query);
+const hints = new WeakMap<CompiledQuery['query'], Hint>();
+
+/** For PostgreSQL's driver. */
+export function withHint<Query extends CompiledQuery>(compiled: Query, hint: Hint): Query {
+  hints.set(compiled.query, hint);
   return compiled;
 }
 
-export function isUnawaited({ query }: CompiledQuery): boolean {
-  return unawaitedNodes.has(query);
+export function hintOf({ query }: CompiledQuery): Hint | undefined {
+  return hints.get(query);
 }
 
 function givesNoRows({ query }: CompiledQuery): boolean {
@@ -69,7 +72,7 @@ export function prepared<Values extends object, Row>(
     let query = compiled.get(shape);
     if (!query) {
       query = build(db as Kysely<Tables>, slotsFor(values, (all) => all) as Values).compile();
-      compiled.set(shape, givesNoRows(query) ? unawaited(query) : query);
+      compiled.set(shape, withHint(query, givesNoRows(query) ? 'unawaited' : 'frequent'));
     }
     const parameters = query.parameters.map((given) => (given instanceof Slot ? given.read(values) : given));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Clock } from './commit';
 import type { Database } from './database';
+import { prepared } from './prepared';
 import type { Tables, TimerKind } from './tables';
 
 const LOOK_EVERY_MS = 500;
@@ -23,6 +24,8 @@ interface Surroundings {
 }
 
 type Timer = Tables['timers'];
+
+const deleteUntouched = prepared((db, timer: Timer) => db.deleteFrom('timers').where((eb) => eb.and(timer)));
 
 /** The timers of one kind. Each kind has its own lane, so a stalled gateway delays no deadline. */
 class Lane {
@@ -68,12 +71,7 @@ class Lane {
     const untouched = { kind, key, runAt, tries };
     try {
       await this.handler.run(key, tries);
-      await db.transact(({ sql }) =>
-        sql
-          .deleteFrom('timers')
-          .where((eb) => eb.and(untouched))
-          .execute(),
-      );
+      await db.transact(({ sql }) => deleteUntouched(sql, untouched));
     } catch (error) {
       reportError(error, `the ${kind} timer ${key}`);
       const later = { runAt: clock.now() + Math.min(1000 * 2 ** tries, LONGEST_BACK_OFF_MS) };

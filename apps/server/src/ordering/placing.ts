@@ -14,7 +14,7 @@ import type { OrderRecord } from '../orders/record';
 import type { Ahead } from '../orders/riding';
 import { addOrder } from '../orders/store';
 import { requireTimely, tripOf } from '../orders/timing';
-import { lockUser, phoneToCall } from '../people/users';
+import { holdUser, readUser, phoneToCall } from '../people/users';
 import { attachPhoto } from '../photos/photos';
 import type { Services } from '../services';
 import { paymentMethodsOn, readSettings } from '../settings/settings';
@@ -28,8 +28,7 @@ const selectOpen = prepared((db, { customerId }: { customerId: string }) => {
   return mine.where('active', '=', sql.lit(1)).union(mine.where('amountDue', '>', sql.lit(0)));
 });
 
-async function requireRoomForOrder(change: Change, customerId: string): Promise<void> {
-  const open = await selectOpen(change.sql, { customerId });
+function requireRoomForOrder(open: Awaited<ReturnType<typeof selectOpen>>): void {
   if (open.filter((order) => order.active).length >= LIMITS.activeOrders) throw new Refusal('order_limit');
   const due = open.find((order) => order.amountDue > 0);
   if (due) throw new Refusal('amount_due', { amount: due.amountDue, orderId: due.id });
@@ -68,13 +67,18 @@ export async function placeOrder(
   request: ParsedOrderRequest,
   planned: Ahead<Plan>,
 ): Promise<string> {
-  const settings = await readSettings(change.sql);
+  await holdUser(change, customerId);
+  // Asked together, they cost PostgreSQL one round trip.
+  const [settings, customer, open] = await Promise.all([
+    readSettings(change.sql),
+    readUser(change.sql, customerId),
+    selectOpen(change.sql, { customerId }),
+  ]);
   if (!paymentMethodsOn(services, settings).includes(request.paymentMethod))
     throw new Refusal('payment_method_off');
-  const customer = await lockUser(change, customerId);
   const phone = phoneToCall(customer);
   if (!phone) throw new Refusal('contact_needed');
-  await requireRoomForOrder(change, customerId);
+  requireRoomForOrder(open);
   const plan = planned();
   requireTimelyPlan(plan, request.deliverAt, change.now);
   requireAgreed(plan.quote, request.agreedTotal);

@@ -8,7 +8,7 @@ import { nearestFreeCouriers } from '../people/nearby';
 import type { OrderRecord } from './record';
 import { shopStopsOf, startOf } from './standing';
 import { holdStock } from './stock';
-import { sendLater, tell, tellBoth } from './telling';
+import { sendLater, tellBoth } from './telling';
 
 export interface Move {
   byUserId?: string;
@@ -46,7 +46,7 @@ export function setDeadlines({ now }: Change, order: OrderRecord): void {
 async function announceJob(change: Change, order: OrderRecord): Promise<void> {
   const except = [order.customerId, ...order.formerCouriers.map(({ id }) => id)];
   for (const courierId of await nearestFreeCouriers(change, startOf(order), except)) {
-    tell(change, order, courierId, { kind: 'job', amount: order.fee });
+    change.announce(courierId, { kind: 'job', amount: order.fee, orderId: order.id, orderType: order.type });
   }
 }
 

@@ -66,11 +66,12 @@ export async function prepareDraft(
 
 /** Its goods must still be for sale, its stops served and its time possible. This only reads. */
 async function requirePossible(change: Change, order: OrderRecord): Promise<void> {
-  await requireServed(change.sql, order.stops.filter(isPlaced));
   const wanted = order.items.map((item) => ({ ...item, held: item.hold !== 'none' }));
   const asGift = SERVICES[order.type].hasCard;
-  const shops =
-    cargoOf(order) === 'products' ? (await goodsForSale(change.sql, wanted, { asGift })).shops : [];
+  const [, { shops }] = await Promise.all([
+    requireServed(change.sql, order.stops.filter(isPlaced)),
+    cargoOf(order) === 'products' ? goodsForSale(change.sql, wanted, { asGift }) : { shops: [] },
+  ]);
   if (order.stops.every(isPlaced)) requireTimely(tripOf(order, shops), order.deliverAt, change.now);
 }
 
