@@ -3,10 +3,12 @@ import { expect, test } from 'vitest';
 
 import { PHONES, type Account } from './support/api';
 import { balanceOf, DROPOFF, oneGift, ordersOf, signInBoth } from './support/customers';
+import { comingSaturday, noteOn } from './support/gifts';
 import { startJourney, type Journey } from './support/journey';
 import type { Person } from './support/person';
 import { rideTo } from './support/rides';
 import { radio, searchPlace } from './support/screens';
+import { goTo, headline } from './support/tracking';
 import {
   countTaps,
   enterReceiver,
@@ -18,10 +20,6 @@ import {
 } from './support/wizard';
 
 const NOTE = '<b>Mẹ</b> ơi, con "thương" mẹ & \'ba\'\n\n  <script>alert(1)</script> 🎂👨‍👩‍👧';
-
-function noteOn({ page }: Person) {
-  return page.getByTestId('gift-note').filter({ visible: true }).innerText();
-}
 
 /** The courier rides, and the receiver opens the gift and thanks the sender, who sees it. */
 async function throughToThanks(journey: Journey, sender: Person, customer: Account, order: Order) {
@@ -159,7 +157,7 @@ test('an anonymous gift turns to cash after a declined card: the sender names a 
   expect(await noteOn(await throughToThanks(journey, p, customer, order))).toMatch(/^Chúc mừng năm mới!\n/);
 });
 
-test('a returning customer sends a gift to a recent receiver in 7 taps, the tap on the note among them', async () => {
+test('a returning customer sends a gift to a recent receiver in 7 taps, or 9 for a chosen day and time', async () => {
   const journey = await startJourney();
   const { customer } = await signInBoth(journey);
   await customer.api.order({ type: 'shop', stops: [DROPOFF], items: await oneGift(customer) });
@@ -177,6 +175,22 @@ test('a returning customer sends a gift to a recent receiver in 7 taps, the tap 
   await p.tap(FIND_COURIER);
   expect(await trackedOrder(p, customer)).toMatchObject({ type: 'gift', stops: [{}, { contactName: 'Mẹ' }] });
   expect(await taps()).toBe(7);
+
+  const { day, nine } = comingSaturday();
+  await goTo(p, '/');
+  await p.tap('Send a gift');
+  await p.tap(`Add ${TEA}`);
+  await p.tap('Continue');
+  await p.tap(/Mẹ · 090 555 0142/);
+  await p.tap(day);
+  await p.tap('10:00');
+  await p.field('Note (optional)').click();
+  await p.page.keyboard.type('Thứ Bảy vui nhé mẹ!');
+  await p.tap('Review');
+  await p.tap(FIND_COURIER);
+  await headline(p, `${day}, 10:00–11:00`);
+  expect((await ordersOf(customer))[0]?.deliverAt).toBe(new Date(nine + 3_600_000).toISOString());
+  expect(await taps()).toBe(7 + 9);
 });
 
 test('a gift is chosen from its sheet and sent in Vietnamese at 320 px', async () => {

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { refreshProducts } from '@/api/products';
 import { UnfinishedDrafts } from '@/components/shared/draft/UnfinishedDrafts';
+import { AmountsDue } from '@/components/shared/payment/AmountsDue';
 import { openSearch } from '@/components/shared/product/search-route';
 import { TagChips } from '@/components/shared/product/TagChips';
 import { Screen } from '@/components/ui/Screen';
@@ -52,6 +53,7 @@ export function HomeScreen(): ReactElement {
           <Column gap="md" style={styles.lead}>
             <TagChips without={OCCASIONS} onPress={(tag) => search('', [tag])} />
             <AreaNotice />
+            <AmountsDue />
             <ActiveOrders />
             <UnfinishedDrafts />
             <BasketNotices />
