@@ -105,13 +105,14 @@ test('a receipt for an order that was cancelled meanwhile reaches the operator, 
   await p.setOffline(false);
 
   await p.sees('The customer cancelled it.');
-  await p.sees('The operator has your record of 180,000');
+  await p.sees('Kept as a claim: Receipt for 180,000');
   await p.checkScreen('job-cancelled');
   expect(await operator.api.get(`/orders/${order.id}`)).toMatchObject({
-    problems: [{ kind: 'refused_receipt', amount: 180_000, photoId: expect.any(String) }],
+    claims: [{ kind: 'receipt', amount: 180_000, photoId: expect.any(String) }],
   });
   await p.tap('Got it');
-  await p.stopsSeeing('Not recorded');
+  await p.stopsSeeing('Kept as a claim');
+  await p.sees('With the operator');
 });
 
 test('queued orders wait, ask, show a refusal and lead to payment', async () => {

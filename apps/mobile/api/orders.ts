@@ -57,7 +57,10 @@ export function storeOrder(order: Order): void {
         })),
       },
   );
-  void queryClient.invalidateQueries({ queryKey: keys.orderLists });
+  // Invalidating alone would reuse a list's first load, which may have begun before this order existed.
+  void queryClient
+    .cancelQueries({ queryKey: keys.orderLists, predicate: ({ state }) => state.data === undefined })
+    .then(() => queryClient.invalidateQueries({ queryKey: keys.orderLists }));
 }
 
 export async function fetchOrder(id: string): Promise<Order> {

@@ -62,6 +62,19 @@ test('an order whose reply was lost stops showing as queued when the list has it
   expect(screen.getAllByText('Waiting for connection')).toHaveLength(1);
 });
 
+test('an order that is sent while Orders first loads is in the list', async () => {
+  await newCustomer();
+  const realGet = api.get;
+  let sent;
+  jest.spyOn(api, 'get').mockImplementation(async (path, ...rest) => {
+    const reply = await realGet(path, ...rest);
+    if (path === '/orders' && !sent) await (sent = queueOrder(delivery()));
+    return reply;
+  });
+  openApp({ path: '/orders' });
+  await screen.findByText('Finding a courier');
+});
+
 test('an order that is refused at once leaves nothing behind, and can be corrected', async () => {
   await newCustomer();
   const { error } = await queueOrder(delivery({ agreedTotal: 1 }));

@@ -1,4 +1,5 @@
-import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 
 import { endSession } from '@/stores/session';
 import { storedText } from '@/testing/app';
@@ -21,4 +22,17 @@ test('a save of the cache that a sign-out overtakes writes nothing of that user'
   await newCustomer();
   await save();
   expect(storedText()).toContain('Bí mật');
+});
+
+test('replies that were saved before stops had tasks are dropped, even by an app of the same version', async () => {
+  await newCustomer();
+  const restored = async (buster) => {
+    queryClient.setQueryData(keys.order('1'), { stops: [{ seq: 1 }] });
+    await persistQueryClientSave({ queryClient, ...persistOptions, buster });
+    queryClient.clear();
+    await persistQueryClientRestore({ queryClient, ...persistOptions });
+    return queryClient.getQueryData(keys.order('1'));
+  };
+  expect(await restored(persistOptions.buster)).toBeDefined();
+  expect(await restored(Constants.expoConfig?.version)).toBeUndefined();
 });

@@ -15,6 +15,8 @@ import { onUserChange, useSession } from '@/stores/session';
 import { isRetryable } from './errors';
 import { keys } from './keys';
 
+/** Raise it when screens come to need a field that saved replies lack. */
+const REPLY_SHAPES = 2;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 // Netinfo can be wrong, so nothing waits on it: a read is tried, and a write fails rather than queues.
@@ -58,7 +60,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     serialize: serializeAfterPaint,
   }),
   maxAge: 7 * DAY_MS,
-  buster: Constants.expoConfig?.version,
+  buster: `${Constants.expoConfig?.version}/${REPLY_SHAPES}`,
   dehydrateOptions: {
     // A mutation may hold a card number.
     shouldDehydrateMutation: () => false,

@@ -31,4 +31,5 @@ function show(type: 'success' | 'error', text: string, { detail, onPress, news }
 export const toast = {
   show: (text: string, options: Options = {}): void => show('success', text, options),
   error: (text: string, options: Options = {}): void => show('error', text, options),
+  hide: (): void => Toast.hide(),
 };

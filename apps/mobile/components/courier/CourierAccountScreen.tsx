@@ -114,14 +114,16 @@ export function CourierAccountScreen(): ReactElement {
             <Chip key={one} label={views[one]} selected={one === view} onPress={() => setView(one)} />
           ))}
         </ChipRow>
-        <QueryView query={account}>
-          {(known) => (
-            <>
-              {view !== 'statement' && <Earned account={known} view={view} />}
-              <ToSettle account={known} />
-            </>
-          )}
-        </QueryView>
+        {view !== 'statement' && (
+          <QueryView query={account}>
+            {(known) => (
+              <>
+                <Earned account={known} view={view} />
+                <ToSettle account={known} />
+              </>
+            )}
+          </QueryView>
+        )}
         <GoodsToBringBack />
         {leftJobs.map((job) => (
           <LeftJobRow key={job.id} {...job} />

@@ -73,6 +73,8 @@ export function CourierHomeScreen(): ReactElement {
     accept.mutate(id, {
       onSuccess: () => {
         haptics.success();
+        // The offer of this very job would cover its first task.
+        toast.hide();
         router.push(`/job/${id}`);
       },
       onError: (error) => toast.error(errorText(error)),

@@ -1,4 +1,4 @@
-import { formatPhone, isPlaced, straightRoute, type Order, type Stop } from '@errand/core';
+import { formatPhone, isPlaced, parcelsOf, straightRoute, type Order, type Stop } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
@@ -16,6 +16,7 @@ import { toast } from '@/lib/toast';
 import { moveDemoSpot, useOwnPosition } from '@/stores/demo-spot';
 import { useLocation } from '@/stores/location';
 
+import { parcelNumber } from './job-stops';
 import { StopLine } from './StopLine';
 import { readyWords, stopRole } from './wording';
 
@@ -30,7 +31,10 @@ export function CurrentStop({ job, stop }: { job: Order; stop: Stop }): ReactEle
 
   const awayM = position ? straightRoute(position, stop).distanceM : 0;
   const away = distance(awayM);
-  const role = stopRole(job, stop);
+  const parcel = parcelNumber(job, stop);
+  // With several parcels on the bike, another try has to say which one it is for.
+  const again = parcel !== undefined && parcel !== stop.seq && parcelsOf(job).length > 1;
+  const role = [stopRole(job, stop), again && t`Parcel ${parcel}`].filter(Boolean).join(' · ');
   const atGiftDoor = stop.tasks.includes('show_card');
   const surprise = atGiftDoor && job.gift?.surprise === true;
   const anonymous = atGiftDoor && !job.gift?.from;
@@ -89,8 +93,6 @@ export function CurrentStop({ job, stop }: { job: Order; stop: Stop }): ReactEle
         />
         {stopPhone && stopPhone !== customerPhone ? callButton(stopCall, stopPhone) : null}
         {customerPhone ? callButton(job.gift ? t`Call sender` : t`Call customer`, customerPhone) : null}
-      </Row>
-      <Row>
         <MessagesButton order={anonymous ? { ...job, customer: undefined } : job} />
       </Row>
       {standsInCentre && awayM > ARRIVED_M && (

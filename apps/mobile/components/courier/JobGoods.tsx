@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/Stack';
 import { Heading, Text } from '@/components/ui/Text';
 import { useLang } from '@/lib/i18n';
 
+import { parcelNumber } from './job-stops';
 import { collectWords, packageLabel, stopName } from './wording';
 
 interface Props {
@@ -61,7 +62,7 @@ function Parcels({ job, stop }: Props): ReactElement | null {
           .map((parcel) => (
             <ListRow
               key={parcel.id}
-              left={<StopMarker number={job.stops.find(({ id }) => id === parcel.parcelId)?.seq} />}
+              left={<StopMarker number={parcelNumber(job, parcel)} />}
               title={stopName(parcel)}
               subtitle={[parcel.placeName, loading && collectWords(parcel)].filter(Boolean).join(' · ')}
             />

@@ -118,6 +118,7 @@ function Job({ id }: { id: string }): ReactElement {
                 stop={stop}
                 steps={steps}
                 waiting={waiting}
+                discreet={card === 'showing'}
                 onChoose={choose}
                 onShowCard={atGiftDoor && card === 'shown' ? () => setCard('showing') : undefined}
               />
@@ -129,7 +130,7 @@ function Job({ id }: { id: string }): ReactElement {
       )}
       {known && <JobRecords job={known} />}
       {job && stop ? (
-        <JobTroubles id={id} at={{ job, stop }} />
+        <JobTroubles id={id} held={job} />
       ) : (
         <Afterwards id={id} job={job} onFileReceipt={fileReceipt} />
       )}

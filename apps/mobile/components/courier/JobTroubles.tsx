@@ -1,4 +1,4 @@
-import { isOpen, mayRelease, releaseRequestSchema, type Order, type Stop } from '@errand/core';
+import { mayRelease, releaseRequestSchema, type Order, type Stop } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -73,15 +73,36 @@ function Trouble({ icon, title, message, confirmLabel, usualReasons, onSubmit }:
   );
 }
 
+export function CantDeliver({ stop }: { stop: Stop }): ReactElement {
+  const { t } = useLingui();
+  return (
+    <Box rows>
+      <Trouble
+        icon="close-circle-outline"
+        title={t`Can't deliver`}
+        message={t`The customer has 10 minutes to choose what follows. Ride on to any other drop-offs meanwhile.`}
+        confirmLabel={t`Tell the customer`}
+        usualReasons={[t`Nobody answers`, t`Wrong address`, t`The receiver refused it`]}
+        onSubmit={(reason) =>
+          void queueStep(stop.orderId, {
+            kind: 'problem',
+            body: { reason, cantDeliver: true, stopId: stop.id },
+          })
+        }
+      />
+    </Box>
+  );
+}
+
 interface Props {
   id: string;
-  /** While the courier has a stop to work at. */
-  at?: { job: Order; stop: Stop };
+  /** The job, while the courier has a stop of it to work at. */
+  held?: Order;
   /** Given when a purchase ended, or was lost, before its receipt was in. */
   onFileReceipt?: () => void;
 }
 
-export function JobTroubles({ id, at, onFileReceipt }: Props): ReactElement {
+export function JobTroubles({ id, held, onFileReceipt }: Props): ReactElement {
   const { t } = useLingui();
 
   async function release(reason: string): Promise<void> {
@@ -107,7 +128,7 @@ export function JobTroubles({ id, at, onFileReceipt }: Props): ReactElement {
           onPress={onFileReceipt}
         />
       )}
-      {at && mayRelease(at.job) && (
+      {held && mayRelease(held) && (
         <Trouble
           icon="arrow-undo-outline"
           title={t`Release this job`}
@@ -117,24 +138,11 @@ export function JobTroubles({ id, at, onFileReceipt }: Props): ReactElement {
           onSubmit={release}
         />
       )}
-      {at?.stop.kind === 'dropoff' && isOpen(at.stop) && (
-        <Trouble
-          key={at.stop.id}
-          icon="close-circle-outline"
-          title={t`Can't deliver`}
-          message={t`The customer has 10 minutes to choose what follows. Ride on to any other drop-offs meanwhile.`}
-          confirmLabel={t`Tell the customer`}
-          usualReasons={[t`Nobody answers`, t`Wrong address`, t`The receiver refused it`]}
-          onSubmit={(reason) =>
-            void queueStep(id, { kind: 'problem', body: { reason, cantDeliver: true, stopId: at.stop.id } })
-          }
-        />
-      )}
       <Trouble
         icon="flag-outline"
         title={t`Report a problem`}
         message={
-          at
+          held
             ? t`An operator will look at this job. It stays yours meanwhile.`
             : t`An operator will look at this job.`
         }

@@ -1,4 +1,4 @@
-import { isFetching, isOnTheRoad, isPlaced, type Order, type Stop } from '@errand/core';
+import { isFetching, isOnTheRoad, isOpen, isPlaced, type Order, type Stop } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -20,6 +20,7 @@ import { choiceBehind, failedDoors } from './job-stops';
 import { endWords } from './JobEnd';
 import { JobGift } from './JobGift';
 import { JobGoods } from './JobGoods';
+import { CantDeliver } from './JobTroubles';
 import { LocationNotice } from './LocationNotice';
 import { MoneyNotice } from './MoneyNotice';
 import { PriceAnswer } from './PriceAnswer';
@@ -31,6 +32,8 @@ interface Props {
   steps: QueuedStep[];
   /** The hand-over at `stop` failed, and nothing is to be done until somebody decides. */
   waiting: boolean;
+  /** The receiver is looking at the screen. */
+  discreet: boolean;
   onChoose: (stop: Stop | undefined) => void;
   onShowCard?: () => void;
 }
@@ -52,7 +55,7 @@ function Turn({ job, stop, waiting, onChoose }: Props): ReactElement | undefined
 }
 
 export function JobUnderWay(props: Props): ReactElement {
-  const { job, stop, steps, waiting, onChoose, onShowCard } = props;
+  const { job, stop, steps, waiting, discreet, onChoose, onShowCard } = props;
   const { t } = useLingui();
   const fee = useFormat().money(job.courierPay ?? 0);
   const position = useOwnPosition();
@@ -68,7 +71,9 @@ export function JobUnderWay(props: Props): ReactElement {
       {live && <LocationNotice needed={!allowed} />}
       <Column gap="xxs" aria-live="polite">
         <Heading variant="title">{waiting ? waitingTitle(stop) : taskTitle(job, stop)}</Heading>
-        <Text variant="small" tone="muted">{t`Stop ${number} of ${count} · your fee is ${fee}`}</Text>
+        {!discreet && (
+          <Text variant="small" tone="muted">{t`Stop ${number} of ${count} · your fee is ${fee}`}</Text>
+        )}
         {hours ? <Text variant="label">{t`Deliver: ${hours}`}</Text> : null}
       </Column>
       <Turn {...props} />
@@ -79,6 +84,7 @@ export function JobUnderWay(props: Props): ReactElement {
       {waiting && <FailedDoor stop={stop} unsent={unsent} />}
       {atTheGoods && <JobGoods job={job} stop={stop} />}
       <CurrentStop job={job} stop={stop} />
+      {stop.kind === 'dropoff' && isOpen(stop) && <CantDeliver key={stop.id} stop={stop} />}
       {failedDoors(job)
         .filter(({ id }) => id !== stop.id)
         .map((door) => (

@@ -6,6 +6,7 @@ import { knownCourierState, recheckCourierState } from '@/api/couriers';
 import { drainOutbox } from '@/api/outbox-sender';
 import { showNotices } from '@/lib/notices';
 import { wake } from '@/lib/wake';
+import { usePreferences } from '@/stores/preferences';
 
 import { hasLocationStopped, pacer, publishIfDue } from './position-pace';
 
@@ -23,7 +24,7 @@ export function isOnDuty(state = knownCourierState()): boolean {
 async function warnOnceIfStopped(): Promise<void> {
   const wasWarned = warned;
   warned = hasLocationStopped(Date.now());
-  if (!warned || wasWarned) return;
+  if (!warned || wasWarned || !usePreferences.getState().notifications) return;
   const notice = { topic: 'location', path: '/', title: t`Your location has stopped` };
   await showNotices([notice], () => undefined).catch(() => undefined);
 }

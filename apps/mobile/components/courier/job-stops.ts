@@ -37,3 +37,8 @@ export function choiceBehind(job: Order, stop: Stop): 'retry' | 'redirect' | und
   const choice = before?.failure?.choice;
   return choice === 'retry' || choice === 'redirect' ? choice : undefined;
 }
+
+/** A parcel keeps the number of the stop that it was first meant for. */
+export function parcelNumber({ stops }: Order, { parcelId }: Stop): number | undefined {
+  return stops.find(({ id }) => id === parcelId)?.seq;
+}
