@@ -3,3 +3,4 @@ import '@formatjs/intl-locale/polyfill-force';
 import '@formatjs/intl-pluralrules/polyfill-force';
 import '@formatjs/intl-pluralrules/locale-data/en';
 import '@formatjs/intl-pluralrules/locale-data/vi';
+import './city-offset';
