@@ -81,7 +81,7 @@ test('a declined draft is paid from the wallet, its amount due later, and anothe
   await person.sees(/40,000\s₫ still to pay/);
   await person.checkScreen('tracking-amount-due');
   await payFromWallet(/^Pay 40,000/);
-  await person.button('Rate this order').waitFor();
+  await person.stopsSeeing(/still to pay/);
   await person.sees('Difference paid from the wallet');
 });
 

@@ -4,39 +4,60 @@ import {
   ORDER_TYPES,
   PAYMENT_METHODS,
   SANDBOX_CARDS,
-  sellsCatalogueGoods,
-  stopsToAskFor,
+  SERVICES,
+  cargoOf,
+  firstStopKind,
 } from '../packages/core/src';
-import type { NewCard, Order, OrderRequest, PaymentMethod, PaymentResult } from '../packages/core/src';
-import type { Client } from './client';
+import type {
+  NewCard,
+  Order,
+  OrderRequest,
+  PaymentMethod,
+  PaymentResult,
+  Withdrawal,
+} from '../packages/core/src';
 import type { Dice } from '../apps/server/src/testing/dice';
 import { SHOP } from '../apps/server/src/testing/requests';
+import type { Client } from './client';
+import { finishElsewhere } from './outside';
 import type { Town } from './town';
 
-function anyCard(dice: Dice): NewCard {
+/** Half of them pay on the gateway's page. */
+function anyCard(dice: Dice): NewCard | undefined {
+  if (dice.percent(50)) return undefined;
   const number = dice.percent(15) ? SANDBOX_CARDS.declined : SANDBOX_CARDS.succeeds;
   return { number, expMonth: 12, expYear: 2200, cvc: '123' };
+}
+
+export function anyPlace(dice: Dice): { placeName: string; lat: number; lng: number } {
+  const offset = (): number => dice.between(-200, 200) / 10_000;
+  return { placeName: 'Sample place', lat: SHOP.lat + offset(), lng: SHOP.lng + offset() };
 }
 
 function anyOrder({ products }: Town, dice: Dice): OrderRequest {
   const type = dice.pick(ORDER_TYPES);
   const paymentMethod = dice.pick(PAYMENT_METHODS);
-  const stops = stopsToAskFor(type, paymentMethod).map((kind) => ({
-    kind,
-    placeName: 'Sample place',
-    lat: SHOP.lat + dice.between(-200, 200) / 10_000,
-    lng: SHOP.lng + dice.between(-200, 200) / 10_000,
+  const { cargo: usualCargo, collects } = SERVICES[type];
+  const packed = usualCargo === 'package' || (collects && dice.percent(50));
+  const shipment = { type, package: packed ? ({ size: 'M', weightKg: 2 } as const) : undefined };
+  const cargo = cargoOf(shipment);
+  const first = firstStopKind(shipment, paymentMethod);
+  const dropoffs = Array.from({ length: packed || collects ? dice.between(1, 3) : 1 }, () => ({
+    kind: 'dropoff' as const,
+    ...anyPlace(dice),
     contactName: 'Sample receiver',
     contactPhone: '0900000008',
+    collectAmount: collects ? dice.between(1, 300) * 1000 : undefined,
   }));
   const goods = dice.percent(50) ? [dice.pick(products)] : products.slice(0, 2);
   const lines = goods.map(({ id }) => ({ productId: id, qty: dice.between(1, 3) }));
   return {
-    ...{ type, paymentMethod, stops, agreedTotal: LIMITS.anyAmount.max },
-    ...(sellsCatalogueGoods(type) && { items: dice.percent(50) ? lines : lines.toReversed() }),
-    ...(type === 'purchase' && { items: [{ text: 'Rice', qty: 1 }], goodsEstimate: 100_000 }),
-    ...(type === 'delivery' && { package: { size: 'M', weightKg: 2 } }),
-    ...(type === 'collect' && { collectAmount: dice.between(1, 300) * 1000 }),
+    ...shipment,
+    paymentMethod,
+    stops: [...(first ? [{ kind: first, ...anyPlace(dice) }] : []), ...dropoffs],
+    agreedTotal: LIMITS.anyAmount.max,
+    ...(cargo === 'products' && { items: dice.percent(50) ? lines : lines.toReversed() }),
+    ...(cargo === 'list' && { items: [{ text: 'Rice', qty: 1 }], goodsEstimate: 100_000 }),
   };
 }
 
@@ -55,29 +76,44 @@ async function pay(
   const card = method === 'card' ? anyCard(dice) : undefined;
   const answer = await client.write<PaymentResult>('/payments', { orderId, method, card });
   if (answer.ok && answer.body.status === 'done') town.promises.payments.push({ orderId, method });
+  if (answer.ok) await finishElsewhere(town, client, dice, answer.body);
   return answer.ok;
 }
 
-async function topUp({ promises }: Town, client: Client, dice: Dice): Promise<void> {
-  const amount = 300_000 + promises.topUps.size;
-  promises.topUps.set(amount, 'refused');
-  const answer = await client.write<PaymentResult>('/wallet/topup', { amount, card: anyCard(dice) });
-  if (answer.ok) promises.topUps.set(amount, answer.body.status);
+async function topUp(town: Town, client: Client, dice: Dice): Promise<void> {
+  const { topUps } = town.promises;
+  const amount = 300_000 + topUps.size;
+  const method = dice.pick(['card', 'transfer']);
+  topUps.set(amount, 'refused');
+  const card = method === 'card' ? anyCard(dice) : undefined;
+  const answer = await client.write<PaymentResult>('/wallet/topup', { amount, method, card });
+  if (!answer.ok) return;
+  topUps.set(amount, answer.body.status);
+  await finishElsewhere(town, client, dice, answer.body);
 }
 
-/** Tops up, or places and pays an order, which is sometimes paid twice at once or cancelled meanwhile. */
+async function withdraw({ promises }: Town, client: Client): Promise<void> {
+  const request = { amount: 30_000, bankBin: '000000', account: '2', name: 'SAMPLE' };
+  const answer = await client.write<Withdrawal>('/wallet/withdrawals', request);
+  // An operator may have decided it before its customer has heard.
+  if (answer.ok && !promises.withdrawals.has(answer.body.id))
+    promises.withdrawals.set(answer.body.id, 'waiting');
+}
+
+/** Tops up, withdraws, or places and pays an order, which is sometimes paid twice at once or cancelled meanwhile. */
 export async function actAsCustomer(town: Town, client: Client, dice: Dice): Promise<void> {
   await sleep(dice.between(0, 1000));
   if (dice.percent(20)) return topUp(town, client, dice);
+  if (dice.percent(8)) return withdraw(town, client);
 
   const placed = await client.write<Order>('/orders', anyOrder(town, dice));
   if (!placed.ok) {
     const owing = placed.details?.orderId;
-    if (owing) await pay(town, client, dice, owing, 'card');
+    if (owing) await pay(town, client, dice, owing, dice.pick(['card', 'transfer'] as const));
     return;
   }
   const { id, status, paymentMethod } = placed.body;
-  town.promises.orders.add(id);
+  town.owners.set(id, client);
   const taps = status === 'draft' ? dice.between(1, 2) : 0;
   const [paid] = await Promise.all([
     Promise.all(Array.from({ length: taps }, () => pay(town, client, dice, id, paymentMethod))),

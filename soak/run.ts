@@ -6,7 +6,7 @@ import type { Database } from '../apps/server/src/db/database';
 import { openPostgres } from '../apps/server/src/db/postgres';
 import { openSqlite } from '../apps/server/src/db/sqlite';
 import { startLocalGateway } from '../apps/server/src/testing/localGateway';
-import type { Mishap } from '../apps/server/src/testing/localGateway';
+import type { LocalGateway, Mishap } from '../apps/server/src/testing/localGateway';
 import { freePort, startLocalServer } from '../apps/server/src/testing/localServer';
 import { runErrand, startErrand } from '../apps/server/src/testing/program';
 import type { Env, RunningErrand } from '../apps/server/src/testing/program';
@@ -18,7 +18,7 @@ import type { Dice } from '../apps/server/src/testing/dice';
 import { startCluster } from './postgres';
 import type { Cluster } from './postgres';
 import { actAsCourier, actAsOperator } from './staff';
-import { OPERATOR_PHONE, foundTown } from './town';
+import { BANK_SECRET, OPERATOR_PHONE, foundTown } from './town';
 import type { Town } from './town';
 
 const MISHAPS: Mishap[] = ['lose_request', 'refuse', 'lose_reply', 'error'];
@@ -66,6 +66,18 @@ async function keepBusy(
     parts.map((part) => part.then(() => over.abort()).catch((error) => over.abort(error))),
   );
   await Promise.all(parts);
+}
+
+/** Pays every page that is still open, and spares the wait for look-ups that a kill or a back-off has put off. */
+async function settleCharges(db: Database, gateway: LocalGateway): Promise<boolean> {
+  gateway.plan.mishap = () => undefined;
+  for (const { key } of gateway.charges) gateway.approve(key);
+  const cards = db.read.selectFrom('charges').select('id').where('method', '=', 'card');
+  const waiting = await db.transact(({ sql }) =>
+    sql.updateTable('timers').set({ runAt: 0 }).where('key', 'in', cards).returning('key').execute(),
+  );
+  if (waiting.length > 0) await sleep(2000);
+  return waiting.length === 0;
 }
 
 class Fleet {
@@ -123,17 +135,23 @@ export async function soak(plan: Plan): Promise<Figures> {
     undo.push(gateway.close);
     const luck = dice.fork('gateway');
     gateway.plan.mishap = () => (luck.percent(20) ? luck.pick(MISHAPS) : undefined);
+    gateway.plan.delayMs = () => (luck.percent(20) ? luck.between(0, 500) : 0);
     const codes = new Map<string, string>();
     const sms = await startLocalServer((_request, response, body) => {
       const { to, text } = body as { to: string; text: string };
-      codes.set(to, text.slice(0, 6));
+      if (/^\d{6}/.test(text)) codes.set(to, text.slice(0, 6));
       response.end();
     });
     undo.push(sms.close);
 
     const env = {
       ...{ DATA_DIR: folder, DATABASE_URL: cluster?.url, PUBLIC_URL: 'http://localhost', SMS_URL: sms.url },
-      ...{ GATEWAY_URL: gateway.url, GATEWAY_SECRET: gateway.secret },
+      ...{
+        GATEWAY_URL: gateway.url,
+        GATEWAY_SECRET: gateway.secret,
+        GATEWAY_TAKES: 'card,page',
+        BANK_SECRET,
+      },
     };
     const { code, output } = await runErrand(['operator', OPERATOR_PHONE], env).ended;
     if (code !== 0) throw new Error(output);
@@ -142,13 +160,12 @@ export async function soak(plan: Plan): Promise<Figures> {
     while (fleet.servers.length < (cluster ? 3 : 1)) await fleet.add();
 
     const traffic = { urls: fleet.servers.map(({ url }) => url), writes: 0, interrupted: 0, repeats: 0 };
-    const town = await foundTown(traffic, dice, codes);
+    const town = await foundTown(traffic, dice, codes, gateway);
     await keepBusy(town, dice, (failed) => fleet.torment(plan, traffic, AbortSignal.any([signal, failed])));
 
     const db = await (cluster ? openPostgres(cluster.url) : openSqlite(join(folder, 'errand.sqlite')));
     undo.push(db.close);
-    const pending = db.read.selectFrom('charges').select('id').where('status', '=', 'pending');
-    await until('pending charges to settle', signal, async () => !(await pending.executeTakeFirst()));
+    await until('card charges to settle', signal, () => settleCharges(db, gateway));
     await fleet.requireAlive();
     await Promise.all(fleet.servers.map((server) => server.stop()));
 

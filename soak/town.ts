@@ -1,10 +1,12 @@
-import type { OrderStatus, PaymentMethod, Product, Session, Supplier } from '../packages/core/src';
+import type { PaymentMethod, Product, Session, Supplier, Withdrawal } from '../packages/core/src';
 import { AREA, SHOP } from '../apps/server/src/testing/requests';
+import type { LocalGateway } from '../apps/server/src/testing/localGateway';
 import { Client, accepted } from './client';
 import type { Traffic } from './client';
 import type { Dice } from '../apps/server/src/testing/dice';
 
 export const OPERATOR_PHONE = '+84900000001';
+export const BANK_SECRET = 'soak-bank-feed-secret';
 
 const CUSTOMERS = 12;
 const COURIERS = 8;
@@ -13,8 +15,12 @@ const STOCKS = [100_000, 100_000, 25];
 
 /** What the servers told their clients had happened. */
 export interface Promises {
-  orders: Set<string>;
-  statuses: { orderId: string; status: OrderStatus }[];
+  statuses: { orderId: string; status: 'accepted' | 'cancelled' }[];
+  doneStops: string[];
+  failedStops: string[];
+  /** The bank's id and the amount. */
+  transfers: string[];
+  withdrawals: Map<string, Withdrawal['status']>;
   payments: { orderId: string; method: PaymentMethod }[];
   /** Each has an amount of its own. Those that were refused are here too, since none may be charged twice. */
   topUps: Map<number, 'done' | 'pending' | 'refused'>;
@@ -27,6 +33,11 @@ export interface Town {
   operator: Client;
   customers: Client[];
   couriers: Client[];
+  /** The bank's feed. */
+  feed: Client;
+  gateway: LocalGateway;
+  /** Each order's customer. */
+  owners: Map<string, Client>;
   /** As first stocked. */
   products: Product[];
   promises: Promises;
@@ -53,7 +64,12 @@ async function stockShop(operator: Client): Promise<Product[]> {
 }
 
 /** Signs everyone in with the codes sent by SMS, and opens an area and a shop, all through the API. */
-export async function foundTown(traffic: Traffic, dice: Dice, codes: Map<string, string>): Promise<Town> {
+export async function foundTown(
+  traffic: Traffic,
+  dice: Dice,
+  codes: Map<string, string>,
+  gateway: LocalGateway,
+): Promise<Town> {
   async function signIn(phone: string): Promise<{ client: Client; id: string }> {
     const client = new Client(traffic, dice.fork(phone));
     accepted(await client.write('/auth/code', { phone }));
@@ -74,14 +90,22 @@ export async function foundTown(traffic: Traffic, dice: Dice, codes: Map<string,
     );
     accepted(await client.write('/couriers/online', { online: true, ...SHOP }));
   }
+  const bank = { bankBin: '000000', account: '0000000001', name: 'SAMPLE' };
+  accepted(await operator.write('/operator/settings', { bank }, 'PATCH'));
   return {
     operator,
+    feed: Object.assign(new Client(traffic, dice.fork('feed')), { token: BANK_SECRET }),
+    gateway,
+    owners: new Map(),
     customers: (await signInMany(CUSTOMERS, 920_000_000)).map(({ client }) => client),
     couriers: couriers.map(({ client }) => client),
     products: await stockShop(operator),
     promises: {
-      orders: new Set(),
       statuses: [],
+      doneStops: [],
+      failedStops: [],
+      transfers: [],
+      withdrawals: new Map(),
       payments: [],
       topUps: new Map(),
       returnedCollections: [],

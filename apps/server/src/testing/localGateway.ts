@@ -5,6 +5,8 @@ import { startLocalServer } from './localServer';
 /** `lose_request` and `refuse` act before the gateway does its work, the others after it. */
 export type Mishap = 'lose_request' | 'refuse' | 'lose_reply' | 'stall' | 'error';
 
+type Call = 'charge' | 'lookUp' | 'void';
+
 const SECRET = 'local-gateway-secret';
 
 function decide({ key, card }: ChargeRequest): Verdict {
@@ -20,8 +22,11 @@ function decide({ key, card }: ChargeRequest): Verdict {
 export async function startLocalGateway() {
   const verdicts = new Map<string, Verdict>();
   const charges: ChargeRequest[] = [];
-  const plan: { mishap(call: 'charge' | 'lookUp' | 'void'): Mishap | undefined } = {
-    mishap: () => undefined,
+  const plan = {
+    mishap: (_call: Call): Mishap | undefined => undefined,
+    /** How long a reply takes to travel. By then it may be out of date. */
+    delayMs: (_call: Call) => 0,
+    canVoid: true,
   };
 
   const server = await startLocalServer((request, response, body) => {
@@ -37,12 +42,14 @@ export async function startLocalGateway() {
     const known = verdicts.get(key);
     if (call === 'charge') charges.push(charge);
     if (call === 'charge' && !known) verdicts.set(key, decide(charge));
-    if (call === 'void' && (!known || known.status === 'pending')) verdicts.set(key, { status: 'voided' });
+    if (call === 'void' && plan.canVoid && (!known || known.status === 'pending'))
+      verdicts.set(key, { status: 'voided' });
 
     if (mishap === 'lose_reply') return response.destroy();
     if (mishap === 'stall') return undefined;
     if (mishap === 'error') return response.writeHead(500).end(JSON.stringify({ failedOn: body }));
-    return response.end(JSON.stringify(verdicts.get(key) ?? { status: 'not_found' }));
+    const reply = JSON.stringify(verdicts.get(key) ?? { status: 'not_found' });
+    return setTimeout(() => response.end(reply), plan.delayMs(call)).unref();
   });
 
   return {
@@ -52,6 +59,13 @@ export async function startLocalGateway() {
     plan,
     charges,
     verdicts,
+    /** The customer pays on its page, if that is still possible. */
+    approve(key: string) {
+      if (verdicts.get(key)?.status === 'pending') verdicts.set(key, { status: 'done' });
+    },
+    /** Where to call back about a charge, under `/api`. */
+    callbackPath: (key: string) =>
+      charges.find((charge) => charge.key === key)?.callbackUrl.replace(/^.*?\/api/, ''),
     /** The charges that took money. */
     paid: () => charges.filter(({ key }) => verdicts.get(key)?.status === 'done'),
   };
