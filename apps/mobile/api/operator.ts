@@ -1,9 +1,11 @@
 import type {
   AreaInput,
   CancelRequest,
+  ClaimDecision,
   CourierAccount,
   CourierBalance,
   CourierEntry,
+  DecisionRequest,
   ManagedUser,
   NamedSettlement,
   OperatorOrderQuery,
@@ -66,12 +68,24 @@ export function useWatchedOrder(id: string): UseQueryResult<Order> {
   return useRecord(`/orders/${encodeURIComponent(id)}`);
 }
 
-export function resolveProblems(orderId: string): Promise<Order> {
-  return refreshing(api.post(`/operator/orders/${orderId}/resolve`));
+export function resolveReport(orderId: string, problemId: string, answer: string): Promise<Order> {
+  return refreshing(api.post(`/operator/orders/${orderId}/resolve`, { problemId, answer }));
 }
 
-export function upholdClaim(orderId: string, problemId: string): Promise<Order> {
-  return refreshing(postOnce(`/operator/orders/${orderId}/uphold`, { problemId }));
+export function decideClaim(orderId: string, claimId: string, decision: ClaimDecision): Promise<Order> {
+  return refreshing(postOnce(`/operator/orders/${orderId}/claims/${claimId}`, decision));
+}
+
+export function decideForCustomer(orderId: string, decision: DecisionRequest): Promise<Order> {
+  return refreshing(postOnce(`/orders/${orderId}/decision`, decision));
+}
+
+export function reassignOrder(orderId: string): Promise<Order> {
+  return refreshing(api.post(`/orders/${orderId}/reassign`));
+}
+
+export function refundOrder(orderId: string, refund: { amount: number; reason: string }): Promise<Order> {
+  return refreshing(postOnce(`/operator/orders/${orderId}/refund`, refund));
 }
 
 export function cancelAsOperator(orderId: string, request: CancelRequest): Promise<Order> {

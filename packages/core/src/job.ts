@@ -63,8 +63,3 @@ export const SIMULATED_MARK = '(mô phỏng)';
 
 /** Sent to a simulated courier, it makes the next hand-over fail. */
 export const NOBODY_HOME = { en: 'Demo: nobody is home.', vi: 'Demo: không có ai ở nhà.' };
-
-// TRANSITION: goes once the console reads `claims`.
-export function mayUphold(_order: Order, claim: Order['problems'][number]): boolean {
-  return claim.kind.startsWith('refused_') && !claim.resolvedAt;
-}

@@ -1,4 +1,4 @@
-import { addressInputSchema, stopSchema, type Address } from '@errand/core';
+import { addressInputSchema, type Address } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 
@@ -18,7 +18,11 @@ import { Heading } from '@/components/ui/Text';
 
 const schema = addressInputSchema
   .pick({ label: true, directions: true })
-  .extend({ place: stopSchema.pick({ placeName: true, lat: true, lng: true }) });
+  .extend({
+    place: addressInputSchema
+      .pick({ lat: true, lng: true })
+      .extend({ placeName: addressInputSchema.shape.text }),
+  });
 
 function AddressSheet({ address, onClose }: { address?: Address; onClose: () => void }): ReactElement {
   const { t } = useLingui();

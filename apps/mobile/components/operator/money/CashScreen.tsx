@@ -12,20 +12,18 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useFormat } from '@/lib/format';
 
-import { ReturnCashSheet } from './ReturnCashSheet';
 import { SettlementBox } from './SettlementBox';
 
 export function CashScreen(): ReactElement {
   const { t } = useLingui();
   const { dateTime } = useFormat();
   const [shown, setShown] = useState<'unsettled' | 'returned'>('unsettled');
-  const [returning, setReturning] = useState<NamedSettlement>();
   const settlements = useSettlements(shown);
 
   function renderSettlement(settlement: NamedSettlement): ReactElement {
     const { orderId, courierName, customerName, at } = settlement;
     return (
-      <SettlementBox settlement={settlement} onReturn={() => setReturning(settlement)}>
+      <SettlementBox settlement={settlement}>
         <ListRow
           title={t`Collected by ${courierName} for ${customerName}`}
           subtitle={`${dateTime(at)} · ${shortCode(orderId)}`}
@@ -56,7 +54,6 @@ export function CashScreen(): ReactElement {
           />
         }
       />
-      {returning && <ReturnCashSheet settlement={returning} onClose={() => setReturning(undefined)} />}
     </Screen>
   );
 }

@@ -1,11 +1,22 @@
-import { amountField, cancelRequestSchema, fault, isCarrying, netPaid, type Order } from '@errand/core';
+import {
+  amountField,
+  cancelRequestSchema,
+  cargoOf,
+  fault,
+  goodsFateSchema,
+  isCarrying,
+  netPaid,
+  type Order,
+} from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 
 import { cancelAsOperator } from '@/api/operator';
+import { ChoiceList } from '@/components/ui/ChoiceList';
 import { useSchemaForm } from '@/components/ui/form';
 import { FormSheet } from '@/components/ui/FormSheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { toast } from '@/lib/toast';
@@ -18,9 +29,11 @@ export function CancelAndRefundSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useLingui();
+  const { money } = useFormat();
   const paid = netPaid(order);
-  const amount = useFormat().money(paid);
-  const mayRefundLess = isCarrying(order.status) && paid > 0;
+  const [amount, fee] = [money(paid), money(order.courierPay ?? 0)];
+  const carrying = isCarrying(order.status);
+  const wereBought = cargoOf(order) === 'list' || cargoOf(order) === 'products';
   const schema = z
     .object({
       reason: cancelRequestSchema.shape.reason,
@@ -29,20 +42,42 @@ export function CancelAndRefundSheet({
         (typed: string) => typed.trim() || undefined,
         amountField({ min: 0, max: paid }).optional(),
       ),
+      payCourier: z.boolean(),
+      goods: goodsFateSchema,
     })
-    .refine(({ reason, refund = paid }) => refund === paid || Boolean(reason), {
-      ...fault('required'),
-      path: ['reason'],
-    });
+    .refine(
+      ({ reason, goods, refund = paid }) => (refund === paid && goods !== 'customer') || Boolean(reason),
+      {
+        ...fault('required'),
+        path: ['reason'],
+      },
+    );
   const { form, error } = useSchemaForm({
     schema,
-    defaultValues: { reason: '', refund: '' },
-    onSubmit: async ({ reason, refund }) => {
-      await cancelAsOperator(order.id, { reason: reason || undefined, refundAmount: refund });
+    defaultValues: { reason: '', refund: '', payCourier: true, goods: 'return' },
+    onSubmit: async ({ reason, refund, ...terms }) => {
+      await cancelAsOperator(order.id, {
+        reason: reason || undefined,
+        refundAmount: refund,
+        ...(carrying && terms),
+      });
       toast.show(t`Order cancelled`);
       onClose();
     },
   });
+  const fates = [
+    { value: 'return', label: t`They go back`, hint: t`The courier returns them to where they came from` },
+    { value: 'write_off', label: t`Errand bears them`, hint: t`Written off: nothing is brought back` },
+    ...(wereBought
+      ? [
+          {
+            value: 'customer',
+            label: t`The customer bears them`,
+            hint: t`Their price is kept back, or becomes due`,
+          },
+        ]
+      : []),
+  ];
 
   return (
     <FormSheet
@@ -58,12 +93,29 @@ export function CancelAndRefundSheet({
           ? t`The customer paid ${amount}. Refunds go to their wallet.`
           : t`Nothing has been paid, so nothing is refunded.`}
       </Text>
-      {mayRefundLess && (
+      {carrying && order.stops.some(({ tasks }) => tasks.includes('hand_over')) && (
+        <form.AppField name="goods">
+          {({ state, handleChange }) => (
+            <>
+              <Text variant="label">{t`The goods`}</Text>
+              <ChoiceList label={t`The goods`} choices={fates} value={state.value} onChange={handleChange} />
+            </>
+          )}
+        </form.AppField>
+      )}
+      {carrying && (
+        <form.AppField name="payCourier">
+          {({ state, handleChange }) => (
+            <SwitchRow label={t`Pay the courier`} hint={fee} value={state.value} onChange={handleChange} />
+          )}
+        </form.AppField>
+      )}
+      {carrying && paid > 0 && (
         <form.AppField name="refund">
           {(field) => (
             <field.TextField
               label={t`Lower refund`}
-              hint={t`Leave it empty to refund in full. A lower refund needs a reason.`}
+              hint={t`Leave it empty to refund all but goods that the customer bears. Keeping any money needs a reason.`}
               inputMode="numeric"
               suffix="₫"
             />

@@ -1,77 +1,119 @@
-import { formatPhone, hasEnded, type Order } from '@errand/core';
+import { formatPhone, isHeld, isOnTheRoad, type Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 
-import { resolveProblems, useWatchedOrder } from '@/api/operator';
+import { useWatchedOrder } from '@/api/operator';
+import { Transcript } from '@/components/shared/messages/Transcript';
 import { CostBox } from '@/components/shared/order/CostBox';
 import { OrderContents } from '@/components/shared/order/OrderContents';
 import { Receipt } from '@/components/shared/order/Receipt';
 import { StatusBadge } from '@/components/shared/order/StatusBadge';
 import { Timeline } from '@/components/shared/order/Timeline';
-import { shortCode } from '@/components/shared/order/wording';
-import { ActionSheet } from '@/components/ui/ActionSheet';
-import { Button } from '@/components/ui/Button';
+import { placeOf, shortCode } from '@/components/shared/order/wording';
+import { Banner } from '@/components/ui/Banner';
+import { Box } from '@/components/ui/Box';
+import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SummaryBox } from '@/components/ui/SummaryBox';
+import { Heading } from '@/components/ui/Text';
+import { useFormat } from '@/lib/format';
 
-import { ReturnCashSheet } from '../money/ReturnCashSheet';
 import { SettlementBox } from '../money/SettlementBox';
-import { CancelAndRefundSheet } from './CancelAndRefundSheet';
-import { ProblemBox } from './ProblemBox';
+import { ClaimBox } from './ClaimBox';
+import { flagWords } from './flag-wording';
+import { HeldStopBox } from './HeldStopBox';
+import { OrderActions } from './OrderActions';
+import { ReportBox } from './ReportBox';
 
-function nameAndPhone(person: Order['customer']): string | undefined {
-  return person && [person.name, formatPhone(person.phone ?? '')].filter(Boolean).join('\n');
+function PartyRow({
+  id,
+  part,
+  person,
+}: {
+  id: string;
+  part: string;
+  person: Order['customer'];
+}): ReactElement {
+  const { t } = useLingui();
+  return (
+    <ListRow
+      title={person?.name || t`Deleted account`}
+      subtitle={[part, formatPhone(person?.phone ?? '')].filter(Boolean).join(' · ')}
+      onPress={() => router.push(`/operator/people/${id}`)}
+    />
+  );
 }
 
-function Parties({ order }: { order: Order }): ReactElement {
+function Outcome({ order }: { order: Order }): ReactElement | null {
   const { t } = useLingui();
-  const { review } = order;
+  const { money } = useFormat();
+  const { review, goodsFate, courierId, courierPay = 0, tip } = order;
+  const fates = {
+    return: t`They go back`,
+    write_off: t`Errand bears them`,
+    customer: t`The customer bears them`,
+  };
   const lines = [
-    { label: t`Customer`, value: nameAndPhone(order.customer) ?? t`Deleted account` },
-    { label: t`Courier`, value: nameAndPhone(order.courier) ?? '' },
     { label: t`Reason for cancelling`, value: order.endReason ?? '' },
+    { label: t`The goods`, value: goodsFate ? fates[goodsFate] : '' },
+    { label: t`The courier's pay`, value: courierId ? money(courierPay) : '' },
+    { label: t`Tip`, value: tip ? money(tip) : '' },
     { label: t`Rating`, value: review ? `${review.stars} / 5\n${review.comment ?? ''}`.trim() : '' },
-  ];
-  return <SummaryBox lines={lines.filter((line) => line.value)} />;
+  ].filter((line) => line.value);
+  return lines.length > 0 ? <SummaryBox lines={lines} /> : null;
 }
 
 function Case({ order }: { order: Order }): ReactElement {
   const { t } = useLingui();
-  const [step, setStep] = useState<'resolve' | 'return' | 'cancel'>();
-  const close = (): void => setStep(undefined);
-  const { settlement } = order;
+  const format = useFormat();
+  const { settlement, courierId, stops, claims } = order;
+  const held = isOnTheRoad(order.status) ? stops.filter(isHeld) : [];
+  const reports = order.problems.filter(({ id }) => !claims.some((claim) => claim.id === id));
+
   return (
     <>
       <StatusBadge order={order} />
-      {order.problems.map((problem) => (
-        <ProblemBox key={problem.id} order={order} problem={problem} />
+      {order.flags?.map((flag) => (
+        <Banner key={flag} mood="warning" icon="flag" {...flagWords(flag)} />
       ))}
-      {order.problems.some((problem) => !problem.resolvedAt) && (
-        <Button label={t`Mark resolved`} onPress={() => setStep('resolve')} />
-      )}
-      {settlement && <SettlementBox settlement={settlement} onReturn={() => setStep('return')} />}
-      <Parties order={order} />
+      {held.map((stop) => (
+        <HeldStopBox key={stop.id} order={order} stop={stop} />
+      ))}
+      {claims.map((claim) => (
+        <ClaimBox key={claim.id} order={order} claim={claim} />
+      ))}
+      {reports.map((report) => (
+        <ReportBox key={report.id} order={order} report={report} />
+      ))}
+      {settlement && <SettlementBox settlement={settlement} />}
+      <Box rows>
+        <PartyRow id={order.customerId} part={t`Customer`} person={order.customer} />
+        {courierId !== undefined && <PartyRow id={courierId} part={t`Courier`} person={order.courier} />}
+      </Box>
+      <OrderActions order={order} />
       <OrderContents order={order} />
       <Timeline order={order} />
+      {stops.map((stop) => {
+        const distance = format.distance(stop.offPinM ?? 0);
+        return (
+          stop.offPinM !== undefined && (
+            <Banner
+              key={stop.id}
+              mood="warning"
+              title={t`Handed over ${distance} from the pin`}
+              message={placeOf(stop)}
+            />
+          )
+        );
+      })}
       <CostBox order={order} />
       <Receipt order={order} />
-      {!hasEnded(order.status) && (
-        <Button variant="danger" label={t`Cancel order`} onPress={() => setStep('cancel')} />
-      )}
-      {step === 'resolve' && (
-        <ActionSheet
-          title={t`Mark the problems as resolved?`}
-          message={t`This clears the flag. It moves no money and does not cancel the order.`}
-          confirmLabel={t`Clear the flag`}
-          action={() => resolveProblems(order.id)}
-          onDone={close}
-          onClose={close}
-        />
-      )}
-      {step === 'return' && settlement && <ReturnCashSheet settlement={settlement} onClose={close} />}
-      {step === 'cancel' && !hasEnded(order.status) && <CancelAndRefundSheet order={order} onClose={close} />}
+      <Outcome order={order} />
+      <Heading>{t`Messages`}</Heading>
+      {/* Operators get no event for a message, but each one changes the order. */}
+      <Transcript key={order.revision} order={order} />
     </>
   );
 }
