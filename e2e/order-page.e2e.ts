@@ -70,7 +70,7 @@ test('customer and courier write to each other, also offline, and each reads a q
   await rider.checkScreen('messages-courier');
 
   await rideTo(courier, order, 'delivered', { goodsActual: 50_000 });
-  await journey.advanceClock(TIMINGS.messagesMs);
+  await journey.advanceClock(TIMINGS.messagesMs + 60_000);
   await person.sees('Messages can be sent while a courier has the order');
 });
 

@@ -6,6 +6,6 @@ export interface Notice {
   body?: string;
   /** The page that a tap opens. */
   path: string;
-  /** The outcome of the user's own Find courier, which the wizard and the order's page show themselves. */
+  /** The outcome of the user's own Find courier or Cancel, which the wizard and the order's page show themselves. */
   echo?: boolean;
 }

@@ -63,7 +63,8 @@ function noticeFor(topic: string, events: UserEvent[], reader: Reader): Notice[]
   const moved = news.filter((event) => event !== lead).map(walletWords);
   const body = [subject, ...moved].filter(Boolean).join(' · ') || undefined;
   const firstSearch = lead.status === 'searching' && !wasReleased(order);
-  const echo = firstSearch || lead.status === 'scheduled' || lead.kind === 'payment_failed';
+  const ownDoing = lead.status === 'scheduled' || (!asCourier && order?.endCause === 'customer');
+  const echo = firstSearch || ownDoing || lead.kind === 'payment_failed';
   return [{ topic, title, body, path: pathOf(lead, reader, order), echo }];
 }
 

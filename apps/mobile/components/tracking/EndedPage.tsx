@@ -27,7 +27,7 @@ export function EndedPage({
   const delivered = order.status === 'delivered';
   return (
     <Screen title={orderTitle(order)} footer={feedback.footer ?? (main && <Button {...main} />)}>
-      {delivered && <Hero order={order} />}
+      <Hero order={order} />
       <TrackingHead order={order} />
       <OrderNews order={order} />
       {delivered ? feedback.fields : order.courier && <CourierRow courier={order.courier} />}

@@ -1,10 +1,17 @@
-import { mayMessage, QUICK_REPLIES, type MessageRequest, type Order, type QuickReply } from '@errand/core';
+import {
+  currentStop,
+  mayMessage,
+  QUICK_REPLIES,
+  type MessageRequest,
+  type Order,
+  type QuickReply,
+} from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useSyncExternalStore, useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { markMessagesRead, useMessages } from '@/api/messages';
 import { useOrder } from '@/api/orders';
@@ -26,6 +33,13 @@ import { Transcript } from './Transcript';
 import { Unsent } from './Unsent';
 
 const MINUTE_MS = 60_000;
+const KEYBOARD_SETTLE_MS = 100;
+
+/** "Sold out" comes first at a shop, and makes no sense anywhere else. */
+function quickRepliesFor(order: Order, side: keyof typeof QUICK_REPLIES): QuickReply[] {
+  const others = (Object.keys(QUICK_REPLIES[side]) as QuickReply[]).filter((reply) => reply !== 'sold_out');
+  return side === 'courier' && currentStop(order)?.kind === 'buy' ? ['sold_out', ...others] : others;
+}
 
 function Conversation({ order }: { order: Order }): ReactElement {
   const { t } = useLingui();
@@ -40,6 +54,13 @@ function Conversation({ order }: { order: Order }): ReactElement {
 
   // A courier's locked phone still hears of messages.
   const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  useEffect(() => {
+    // The page shrinks a moment after the keyboard is up.
+    const showLatest = (): unknown => setTimeout(() => scroller.current?.scrollToEnd(), KEYBOARD_SETTLE_MS);
+    const listener = Keyboard.addListener('keyboardDidShow', showLatest);
+    return () => listener.remove();
+  }, []);
+
   const isRead = useIsFocused() && inFront;
   const shown = useMessages(id).data?.length;
   useEffect(() => {
@@ -60,7 +81,7 @@ function Conversation({ order }: { order: Order }): ReactElement {
   const footer =
     side && isOpen ? (
       <Composer
-        quickReplies={Object.keys(QUICK_REPLIES[side]) as QuickReply[]}
+        quickReplies={quickRepliesFor(order, side)}
         text={typed}
         onChangeText={(text) => keepTyped(id, text)}
         onSend={send}

@@ -10,7 +10,10 @@ import { messageText } from './message-text';
 /** The messages that are still in the outbox. A refused one stays until its writer removes it. */
 export function Unsent({ orderId }: { orderId: string }): ReactElement[] {
   const { t } = useLingui();
-  return useQueuedMessages(orderId).map(({ key, body, photo, delayed, refusal }) => (
+  const queued = useQueuedMessages(orderId);
+  // They go in turn, so one that waits holds up the rest.
+  const delayed = queued.some((message) => message.delayed && !message.refusal);
+  return queued.map(({ key, body, photo, refusal }) => (
     <Bubble
       key={key}
       own
