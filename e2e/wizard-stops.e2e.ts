@@ -208,7 +208,7 @@ test('at 320 px: repeats and an eleventh message are named, a message that searc
   await p.tap(/^Stop 4 /);
   await p.field("Receiver's phone").fill('12');
   await p.sees('Not ready yet: Stop 4 · Enter a Vietnamese phone number');
-  await p.tap('Earlier');
+  await p.tap('Move up');
   await p.sees('Not ready yet: Stop 3 · Enter a Vietnamese phone number');
   await p.tap('Remove');
   await p.stopsSeeing(/Enter a Vietnamese phone number/);

@@ -33,6 +33,11 @@ export function straightRoute(from: LatLng, to: LatLng): Route {
   };
 }
 
+/** The longest that the road is likely to be, given the straight route's length. It sets an offline order's "up to" price. */
+export function longestLikelyM(straightM: number): number {
+  return straightM * 1.25 + 1000;
+}
+
 // Within one city the earth is flat enough, and this is many times faster than a great circle.
 export function flatDistanceM(a: LatLng, b: LatLng): number {
   const shrink = Math.cos((a.lat * Math.PI) / 180);

@@ -2,6 +2,7 @@ import {
   cargoOf,
   goodsTotal,
   isServed,
+  longestLikelyM,
   quoteRequestSchema,
   quoteRide,
   quoteSchema,
@@ -30,9 +31,6 @@ export interface Price {
 
 export type RouteStop = QuoteRequest['stops'][number] & { isShop?: true };
 
-/** How much longer than the guess a road is allowed for. docs/ordering.md says how often that is enough. */
-const ROAD_ALLOWANCE = { factor: 1.25, extraM: 1000 };
-
 /** Every stop in riding order, the shops among them. */
 export function routeStops(request: QuoteRequest, basket: BasketLine[]): RouteStop[] {
   const shops = cargoOf(request) === 'products' ? shopsOf({ basket }) : [];
@@ -50,8 +48,7 @@ function ceilingQuote(request: QuoteRequest, basket: BasketLine[]): Quote {
   const legs = stops.slice(1).map((stop, index) => straightRoute(stops[index] ?? stop, stop));
   const goodsEstimate = quoteRequestSchema.parse(request).goodsEstimate ?? goodsTotal(basket);
   const ride = { stops, wayBack: [], goodsEstimate, size: request.package?.size };
-  const { factor, extraM } = ROAD_ALLOWANCE;
-  const longer = legs.map((leg) => ({ ...leg, distanceM: leg.distanceM * factor + extraM / legs.length }));
+  const longer = legs.map((leg) => ({ ...leg, distanceM: longestLikelyM(leg.distanceM) }));
   return { ...quoteRide({ ...ride, legs }), total: quoteRide({ ...ride, legs: longer }).total, upTo: true };
 }
 

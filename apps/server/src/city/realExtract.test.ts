@@ -1,7 +1,8 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { CITY_CENTRE, flatDistanceM } from '@errand/core';
+import { CITY_CENTRE, deliveryFee, flatDistanceM, longestLikelyM, straightRoute } from '@errand/core';
+import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import type { City } from '../ports/city';
 import { importCity, recompileCity } from './import/importCity';
@@ -40,6 +41,25 @@ describe.skipIf(!CITY_OSM_FILE || !CITY_ROUTES_FILE)('on a real extract of Ho Ch
         .toBeLessThanOrEqual(0.02);
     }
   });
+
+  test('an offline order\'s "up to" price covers 98% of rides between named places', () => {
+    const places = source.extract.points.filter(
+      (point) => point.tags.name && flatDistanceM(point, CITY_CENTRE) < 10_000,
+    );
+    const place = fc.noBias(fc.nat(places.length - 1)).map((index) => places[index]);
+    const rides = fc
+      .sample(fc.tuple(place, place), { seed: Number(ADDRESS_SEED), numRuns: 1000 })
+      .map(([from, to]) => ({
+        guessM: straightRoute(from, to).distanceM,
+        fee: deliveryFee(city.route(from, to).distanceM),
+      }));
+    const overGuess = rides.filter(({ guessM, fee }) => fee > deliveryFee(guessM)).length;
+    const overCeiling = rides.filter(({ guessM, fee }) => fee > deliveryFee(longestLikelyM(guessM))).length;
+    console.log(
+      `Of 1,000 rides, ${overGuess} cost more than the straight line, and ${overCeiling} more than "up to".`,
+    );
+    expect(overCeiling).toBeLessThanOrEqual(20);
+  }, 60_000);
 
   test('a table of distances holds what each route gives', async () => {
     const pins = JSON.parse(await readFile(CITY_ROUTES_FILE!, 'utf8')).map(({ from }) => from);

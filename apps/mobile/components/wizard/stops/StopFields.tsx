@@ -44,9 +44,9 @@ function Arranging({
 
   return (
     <>
-      {index > 0 && <Chip icon="arrow-up" label={t`Earlier`} onPress={() => moveTo(index - 1)} />}
+      {index > 0 && <Chip icon="arrow-up" label={t`Move up`} onPress={() => moveTo(index - 1)} />}
       {index < dropoffs.length - 1 && (
-        <Chip icon="arrow-down" label={t`Later`} onPress={() => moveTo(index + 1)} />
+        <Chip icon="arrow-down" label={t`Move down`} onPress={() => moveTo(index + 1)} />
       )}
       <Chip icon="trash-outline" label={t`Remove`} onPress={() => moveTo(undefined)} />
     </>
