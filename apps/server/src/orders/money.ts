@@ -5,6 +5,7 @@ import type { Cause } from '../db/tables';
 import { isoTime } from '../db/values';
 import { ERRAND, orderAccount, post, sumOf } from '../ledger/postings';
 import type { Account, Posting } from '../ledger/postings';
+import { cancelPendingPayment } from './pendingPayment';
 import type { OrderMoney, OrderRecord } from './record';
 
 export const NO_MONEY: OrderMoney = { held: 0, charged: 0, due: 0, payments: [], courierPaid: 0 };
@@ -62,7 +63,10 @@ export async function postForOrder(
   posting: Omit<Posting, 'orderId'>,
 ): Promise<void> {
   await post(change, { ...posting, orderId: order.id });
+  const wasDue = order.money.due;
   order.money = afterPosting(order.money, posting, change.now);
+  // An amount due that was waived, or paid in cash, must not be paid again.
+  if (wasDue > 0 && order.money.due === 0) await cancelPendingPayment(change, order);
 }
 
 /** The order's own account until it ends. That then stays empty, and Errand stands in for it. */

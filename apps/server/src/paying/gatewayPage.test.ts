@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { CARD } from '../testing/person';
-import { gift } from '../testing/requests';
+import { gift, purchase } from '../testing/requests';
 import { startWorld } from '../testing/world';
 
 const MINUTE = 60_000;
@@ -148,6 +148,23 @@ describe('giving a charge up', () => {
     expect(await customer.events()).toContainEqual(
       expect.objectContaining({ kind: 'kept_in_wallet', amount: 285_000 }),
     );
+    await world.audit();
+  });
+
+  test('follows when an operator waives the amount due that it was to pay', async () => {
+    const world = await startWorld();
+    const customer = await world.customer();
+    const order = await customer.placeAndPay(purchase({ paymentMethod: 'card' }));
+    await (await world.courier()).ride(order, 'delivered', { goodsActual: 230_000 });
+    const { id } = await customer.post('/payments', { orderId: order.id, method: 'card' });
+    await world.operator.post('/operator/adjustments', {
+      userId: customer.id,
+      account: 'due',
+      amount: 30_000,
+      reason: 'Sorry',
+    });
+    await world.wait(0);
+    expect(await world.bank.lookUp(id)).toEqual({ status: 'voided' });
     await world.audit();
   });
 

@@ -16,11 +16,14 @@ const KINDS = [
   'cancel',
   'release',
   'topUp',
+  'transfer',
+  'giveUp',
+  'withdraw',
   'return',
   'retry',
   'wait',
 ] as const;
-const METHODS = ['wallet', 'card', 'cash'];
+const METHODS = ['wallet', 'card', 'transfer', 'cash'];
 const MOODS = ['charge', 'charge', 'decline', 'loseReply', 'loseRequest', 'askBank'] as const;
 
 const action = fc.record({
@@ -40,6 +43,8 @@ test.each([1, 2, 3, 4, 5, 6])(
       numRuns: 70,
     });
     const world = await startWorld();
+    await world.openBankAccount();
+    const memos: string[] = [];
     const customers = [await world.customer(900_000), await world.customer(300_000)];
     const couriers = [await world.courier(), await world.courier()];
     const photos = await Promise.all(couriers.map((courier) => courier.photo()));
@@ -95,15 +100,13 @@ test.each([1, 2, 3, 4, 5, 6])(
       if (kind === 'pay') {
         const order = orders.find((candidate) => candidate.amountDue > 0) ?? among('draft');
         world.bank.mood = pick(MOODS, who);
-        const payment = { orderId: order?.id, method: pick(METHODS, how % 2), card: CARD };
+        const payment = { orderId: order?.id, method: pick(METHODS, how % 3), card: CARD };
         return (
           order &&
-          send(
-            ownerOf(order),
-            '/payments',
-            payment,
-            ({ status }) => status === 'done' && told.paid.add(order.id),
-          )
+          send(ownerOf(order), '/payments', payment, ({ status, transfer }) => {
+            if (transfer) memos.push(transfer.memo);
+            else if (status === 'done' && payment.method !== 'transfer') told.paid.add(order.id);
+          })
         );
       }
       if (kind === 'ride' && job) {
@@ -136,6 +139,24 @@ test.each([1, 2, 3, 4, 5, 6])(
       }
       if (kind === 'release')
         return job && how % 3 === 0 && send(courier, `/orders/${job.id}/release`, { reason: 'Rain' });
+      if (kind === 'transfer') {
+        const amount = pick([20_000, 135_000, 300_000], how);
+        return world.transfer({ id: `FT${who % 40}`, amount, memo: pick(memos.slice(-3), which) ?? '' });
+      }
+      if (kind === 'giveUp') {
+        const order = pick(
+          orders.filter(({ pendingPayment }) => pendingPayment),
+          which,
+        );
+        return order && send(ownerOf(order), `/payments/${order.pendingPayment.id}/cancel`, {});
+      }
+      if (kind === 'withdraw')
+        return send(pick(customers, who), '/wallet/withdrawals', {
+          amount: 50_000,
+          bankBin: '970436',
+          account: '1',
+          name: 'A',
+        });
       if (kind === 'topUp')
         return send(pick(customers, who), '/wallet/topup', { amount: 100_000, card: CARD });
       if (kind === 'return')
@@ -153,7 +174,7 @@ test.each([1, 2, 3, 4, 5, 6])(
       const orders = await allOrders();
       await Promise.all(round.map((step) => act(step, orders)));
     }
-    await world.wait(16 * 60_000);
+    await world.wait(31 * 60_000);
 
     const orders = await allOrders();
     await world.audit();

@@ -8,7 +8,12 @@ import { cardName } from './card-name';
 import { CardFields } from './CardFields';
 import { methodOf, type Payer, type Way } from './use-payer';
 
-export const METHOD_ICONS = { wallet: 'wallet-outline', card: 'card-outline', transfer: 'qr-code-outline', cash: 'cash-outline' } as const;
+export const METHOD_ICONS = {
+  wallet: 'wallet-outline',
+  card: 'card-outline',
+  transfer: 'qr-code-outline',
+  cash: 'cash-outline',
+} as const;
 
 interface Props {
   payer: Payer;
@@ -27,8 +32,8 @@ export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): 
   function describe(value: Way): Omit<Choice<Way>, 'value'> {
     if (value === 'wallet') return { label: t`Wallet`, hint: balance && t`Balance ${balance}` };
     if (value === 'cash') return { label: t`Cash`, hint: cashHint };
-    if (value === 'transfer') return { label: t`Bank transfer`, hint: t`Scan a QR code with a bank or e-wallet app` };
-    if (value === 'page') return { label: t`Payment page`, hint: t`Card or e-wallet, on the gateway's own page` };
+    if (value === 'transfer') return { label: t`Bank transfer`, hint: t`QR code for your bank or e-wallet` };
+    if (value === 'page') return { label: t`Payment page`, hint: t`Card or e-wallet, outside Errand` };
     const saved = payer.savedCards.find(({ id }) => value === `saved:${id}`);
     if (saved) return { label: cardName(saved), hint: t`Saved card` };
     return {
@@ -44,9 +49,9 @@ export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): 
           label={t`Pay with`}
           value={payer.way}
           onChange={(way) => {
- payer.choose(way);
- onChange(way);
- }}
+            payer.choose(way);
+            onChange(way);
+          }}
           choices={payer.offered.map((value) => ({
             value,
             disabled,

@@ -40,12 +40,12 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
   const payer = usePayer({ methods: ['card', 'transfer'] });
   const needed = short && Math.min(LIMITS.topUp.max, Math.max(LIMITS.topUp.min, short));
   const [refusal, setRefusal] = useState<unknown>();
-  // A top-up whose reply was lost before this sheet opened may be days old. It is not the one that she came to make.
-  const [isEarlier, setIsEarlier] = useState(() => (stateOf(TOP_UP)?.phase ?? 'waiting') !== 'waiting');
+  // One that ended before this sheet opened may be days old, and is not the top-up that she came to make.
+  const [atOpening] = useState(() => stateOf(TOP_UP));
   const [earlier, setEarlier] = useState<Ending>();
 
   const payment = usePayment(TOP_UP, (ending) => {
-    if (isEarlier) return setEarlier(ending);
+    if (ending.from === atOpening) return setEarlier(ending);
     if (ending.outcome !== 'paid') return;
     haptics.success();
     toast.show(t`Your wallet is topped up`);
@@ -64,7 +64,6 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
       const how = await payer.read();
       if (!how) return;
       forgetFaults();
-      setIsEarlier(false);
       setEarlier(undefined);
       const method = how.method === 'transfer' ? 'transfer' : 'card';
       await startPayment({ amount, method, card: how.card }, amount).catch(setRefusal);
@@ -80,18 +79,20 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
         title={byTransfer ? t`Top up by transfer` : t`Top up your wallet`}
         footer={<PayAnotherWay payment={payment} />}
       >
-        {!byTransfer && <SummaryBox lines={[]} total={{ label: t`Top-up`, value: money(payment.underWay.amount) }} />}
+        {!byTransfer && (
+          <SummaryBox lines={[]} total={{ label: t`Top-up`, value: money(payment.underWay.amount) }} />
+        )}
         <PaymentProgress payment={payment} />
       </Sheet>
     );
   }
 
-  const [lack, before] = [money(short ?? 0), money(earlier?.amount ?? 0)];
+  const [lack, before] = [money(short ?? 0), money(earlier?.from.amount ?? 0)];
   const [min, max] = [money(LIMITS.topUp.min), money(LIMITS.topUp.max)];
   const fault = refusal ? paymentErrorText(refusal) : payment.fault;
   const footer = (
     <form.AppForm>
-      <PaymentFault message={isEarlier ? undefined : fault} />
+      <PaymentFault message={earlier ? undefined : fault} />
       <form.Subscribe selector={({ values }) => topUpField.safeParse(values.amount).data}>
         {(parsed) => {
           const amount = parsed && money(parsed);
@@ -103,8 +104,12 @@ function OpenTopUpSheet({ onClose, short }: Props): ReactElement {
 
   return (
     <Sheet open onClose={onClose} title={t`Top up your wallet`} footer={footer}>
-      {earlier?.outcome === 'paid' && <Banner mood="success" title={t`Your earlier top-up of ${before} is in your wallet`} />}
-      {earlier?.outcome === 'failed' && <Banner title={t`Your earlier top-up of ${before} did not go through`} />}
+      {earlier?.outcome === 'paid' && (
+        <Banner mood="success" title={t`Your earlier top-up of ${before} is in your wallet`} />
+      )}
+      {earlier?.outcome === 'failed' && (
+        <Banner title={t`Your earlier top-up of ${before} did not go through`} />
+      )}
       <form.AppField name="amount">
         {(field) => (
           <Column gap="xs">

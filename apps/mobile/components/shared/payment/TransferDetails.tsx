@@ -4,14 +4,10 @@ import { useRef, type ReactElement } from 'react';
 import type Svg from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useConfig } from '@/api/config';
-import { errorText } from '@/api/errors';
-import { playTheBank } from '@/api/payments';
 import { countdown } from '@/components/shared/order/wording';
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { QrCode } from '@/components/ui/QrCode';
 import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
@@ -20,10 +16,7 @@ import { copyText } from '@/lib/clipboard';
 import { useFormat } from '@/lib/format';
 import { savePicture } from '@/lib/save-picture';
 import { toast } from '@/lib/toast';
-import { useSingleFlight } from '@/lib/use-single-flight';
 import { useServerNow } from '@/stores/live';
-
-import { askAgain, type Subject } from './machine';
 
 interface DetailProps {
   label: string;
@@ -59,34 +52,9 @@ function TimeLeft({ until }: { until: string }): ReactElement {
   );
 }
 
-function PlayTheBank({ subject, id }: { subject: Subject; id: string }): ReactElement {
-  const { t } = useLingui();
-  const playing = useSingleFlight(() => playTheBank(id).then(() => askAgain(subject)));
-  return (
-    <>
-      <Button
-        variant="quiet"
-        label={t`Demo: pretend that I have sent it`}
-        busy={playing.busy}
-        onPress={playing.run}
-      />
-      <FieldError message={playing.error ? errorText(playing.error) : undefined} />
-    </>
-  );
-}
-
-export function TransferDetails({
-  subject,
-  id,
-  transfer,
-}: {
-  subject: Subject;
-  id: string;
-  transfer: Transfer;
-}): ReactElement {
+export function TransferDetails({ transfer }: { transfer: Transfer }): ReactElement {
   const { t } = useLingui();
   const { money } = useFormat();
-  const demo = useConfig().data?.demo;
   const code = useRef<Svg>(null);
   const { amount, account, memo } = transfer;
   const [received, rest] = [money(transfer.received), money(amount)];
@@ -130,7 +98,6 @@ export function TransferDetails({
         <Detail label={t({ message: 'Message', context: 'of a transfer' })} value={memo} copy={memo} strong />
       </Box>
       <TimeLeft until={transfer.expiresAt} />
-      {demo && <PlayTheBank subject={subject} id={id} />}
     </Column>
   );
 }

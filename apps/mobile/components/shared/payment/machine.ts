@@ -26,12 +26,14 @@ export interface Waiting {
   transfer?: Transfer;
 }
 
-export type UnderWay = { phase: 'sending' | 'checking'; amount: number; key: string; sentAt: number } | Waiting;
+export type UnderWay =
+  { phase: 'sending' | 'checking'; amount: number; key: string; sentAt: number } | Waiting;
 
 export interface Ending {
   /** `in_wallet`: the money came, but its order could no longer take it. */
   outcome: 'paid' | 'in_wallet' | 'cancelled' | 'failed';
-  amount: number;
+  /** The state that it ended from. */
+  from: UnderWay;
   error?: PaymentError;
 }
 
@@ -71,9 +73,11 @@ function nameOf(state: UnderWay | undefined): string | undefined {
   return state?.phase === 'waiting' ? state.id : state?.key;
 }
 
-function endingOf({ status, inWallet, cancelled, error }: Charge, amount: number): Ending {
-  if (status === 'done') return { outcome: inWallet ? 'in_wallet' : 'paid', amount };
-  return cancelled ? { outcome: 'cancelled', amount } : { outcome: 'failed', amount, error: error ?? 'payment_failed' };
+function endingOf({ status, inWallet, cancelled, error }: Charge, from: UnderWay): Ending {
+  if (status === 'done') return { outcome: inWallet ? 'in_wallet' : 'paid', from };
+  return cancelled
+    ? { outcome: 'cancelled', from }
+    : { outcome: 'failed', from, error: error ?? 'payment_failed' };
 }
 
 /** The screen behind a payment is fresh before the payment ends, so it never asks for what has been paid. */
@@ -91,7 +95,7 @@ async function hear(subject: Subject, from: UnderWay, charge: Charge): Promise<v
   if (nameOf(stateOf(subject)) !== nameOf(from)) return;
   if (waits) return enter(subject, { phase: 'waiting', amount: from.amount, id, confirmUrl, transfer });
   enter(subject, undefined);
-  for (const listener of listeners) listener(subject, endingOf(charge, from.amount));
+  for (const listener of listeners) listener(subject, endingOf(charge, from));
 }
 
 /** Throws a refusal, after which nothing has been charged. Any other failure leaves the payment being checked. */
@@ -109,7 +113,8 @@ export async function startPayment(request: PaymentRequest | TopUpRequest, amoun
   } catch (error) {
     const refused = isRefusal(error);
     if (refused) await refreshPaidFor(subject).catch(() => undefined);
-    if (nameOf(stateOf(subject)) === sending.key) enter(subject, refused ? undefined : { ...sending, phase: 'checking' });
+    if (nameOf(stateOf(subject)) === sending.key)
+      enter(subject, refused ? undefined : { ...sending, phase: 'checking' });
     if (refused) throw error;
   } finally {
     sendingHere.delete(sending.key);
