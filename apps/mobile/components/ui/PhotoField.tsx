@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 
 import { useConfig } from '@/api/config';
@@ -36,8 +36,8 @@ export function PhotoField({ label, hint, error, value, onChange, required }: Pr
     if (result.status === 'taken') onChange(result.uri);
   }
 
-  const receiveLost = useEffectEvent(receive);
-  useEffect(() => void recoverPhoto(asker)?.then((result) => receiveLost(result)), [asker]);
+  // It gives a photo only once.
+  useEffect(() => void recoverPhoto(asker)?.then(receive));
 
   async function add(source: PhotoSource): Promise<void> {
     setBusy(source);

@@ -4,15 +4,7 @@ import BottomSheet, {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { Portal, PortalProvider } from '@gorhom/portal';
-import {
-  createContext,
-  use,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
@@ -50,15 +42,14 @@ function OpenSheet(props: SheetProps): ReactElement {
   const covered = useCovered();
   const sheet = useRef<BottomSheet>(null);
 
-  const closeByBack = useEffectEvent(onClose);
   useEffect(() => {
     if (covered) return;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeByBack();
+      onClose();
       return true;
     });
     return () => listener.remove();
-  }, [covered]);
+  }, [covered, onClose]);
 
   function draggedAway(): void {
     onClose();
