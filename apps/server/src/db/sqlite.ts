@@ -3,10 +3,10 @@ import { Kysely, SqliteDialect } from 'kysely';
 import type { Database, Transaction } from './database';
 import { migrate } from './migrate';
 import { Signals } from './signals';
+import { cachedPrepare } from './sqliteStatements';
 import type { Tables } from './tables';
 import { DatabaseUnavailable, WRITE_REFUSED } from './unavailable';
 
-const CACHED_STATEMENTS = 1000;
 const CACHED_KB = 48_000;
 const MOST_PER_COMMIT = 64;
 /** How long a write waits for another process's lock. A proxy waits 30 s for its answer. */
@@ -23,16 +23,6 @@ interface Write {
 
 function hasCode(error: unknown, code: RegExp): error is Error {
   return error instanceof Sqlite.SqliteError && code.test(error.code);
-}
-
-function cachedPrepare(file: Sqlite.Database): (sql: string) => Sqlite.Statement {
-  const statements = new Map<string, Sqlite.Statement>();
-  return (sql) => {
-    const statement = statements.get(sql) ?? file.prepare(sql);
-    if (statements.size >= CACHED_STATEMENTS) statements.clear();
-    statements.set(sql, statement);
-    return statement;
-  };
 }
 
 /**
@@ -65,7 +55,7 @@ export async function openSqlite(path: string): Promise<Database> {
   /** False while another process holds the write lock. Those who cannot wait for it, or for anything else, fail. */
   function begin(): boolean {
     try {
-      prepare('BEGIN IMMEDIATE').run();
+      prepare('BEGIN IMMEDIATE').run([]);
       return true;
     } catch (error) {
       if (!hasCode(error, /^SQLITE_BUSY/)) for (const write of waiting.splice(0)) fail(write, error);
@@ -77,14 +67,14 @@ export async function openSqlite(path: string): Promise<Database> {
 
   async function attempt(write: Write): Promise<() => void> {
     const topics = new Set<string>();
-    prepare('SAVEPOINT work').run();
+    prepare('SAVEPOINT work').run([]);
     try {
       const result = await write.work({
         sql,
         lock: async () => undefined,
         signal: (topic) => topics.add(topic),
       });
-      prepare('RELEASE work').run();
+      prepare('RELEASE work').run([]);
       return () => {
         write.resolve(result);
         signals.wake(topics);
@@ -107,7 +97,7 @@ export async function openSqlite(path: string): Promise<Database> {
     try {
       const answers = [];
       for (const write of batch) answers.push(await attempt(write));
-      prepare('COMMIT').run();
+      prepare('COMMIT').run([]);
       for (const answer of answers) answer();
     } catch (error) {
       if (file.inTransaction) file.exec('ROLLBACK');
@@ -129,7 +119,8 @@ export async function openSqlite(path: string): Promise<Database> {
   }
 
   // Kysely runs SQLite's migrations outside a transaction unless it finds itself in one.
-  await transact(() => migrate(sql, 'sqlite')).catch(async (error: unknown) => {
+  const forMigrating = new Kysely<Tables>({ dialect: new SqliteDialect({ database: file }) });
+  await transact(() => migrate(forMigrating, 'sqlite')).catch(async (error: unknown) => {
     await close();
     throw error;
   });

@@ -1,4 +1,4 @@
-import { TIMINGS, canMove, isOnTheRoad, rideToDoorMs, searchStartFor } from '@errand/core';
+import { TIMINGS, canMove, hasEnded, isOnTheRoad, rideToDoorMs, searchStartFor } from '@errand/core';
 import type { OrderStatus } from '@errand/core';
 import type { Change } from '../db/commit';
 import { isoTime, newId } from '../db/values';
@@ -62,6 +62,7 @@ export async function moveOrder(
   order.status = status;
   order.events.push({ ...move, id: newId(), status, at: move.at ?? isoTime(change.now) });
   setDeadlines(change, order);
+  if (hasEnded(status)) order.wayBack = [];
   tellBoth(change, order, { kind: 'status', status });
 
   if (order.courierId && wasOnTheRoad && !isOnTheRoad(status)) await freeCourier(change, order.courierId);
