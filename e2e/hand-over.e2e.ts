@@ -156,6 +156,27 @@ test('an order ends rightly with no answer, a cancel after pickup, or a silent c
   expect(await cancelled.spent()).toBe(15_000);
   expect((await earned()) - earnedBefore).toBe(20_000);
 
+  const stops = [{ kind: 'buy', ...PLACES.benThanh }, DROPOFF];
+  const list = { items: [{ text: 'Phở bò', qty: 1 }], goodsEstimate: 60_000 };
+  const bought = await follow('delivering', { type: 'purchase', stops, ...list });
+  await nobodyAnswers();
+  await radio(customer, /^Leave it to an operator/).click();
+  await customer.tap('Ask an operator');
+  await Promise.all([
+    headline(customer, 'An operator is deciding'),
+    courier.sees('Keep the goods and the receipt'),
+  ]);
+  await operator.tap('Cancel order');
+  await radio(operator, /^The customer bears them/).click();
+  await operator.field('Reason').fill('Quán không nhận lại');
+  await operator.tap('Cancel and tell the customer');
+  await Promise.all([
+    customer.sees('The goods will not go back, and are charged to you.'),
+    customer.sees(`${dong(60_000)} of what you paid was kept.`),
+    courier.sees('You need not bring the goods back'),
+  ]);
+  expect(await bought.spent()).toBe(60_000);
+
   const abandoned = await follow('accepted');
   await courier.button('I have arrived').waitFor();
   await courier.setOffline(true);
@@ -163,7 +184,7 @@ test('an order ends rightly with no answer, a cancel after pickup, or a silent c
   await Promise.all([
     headline(customer, /^No word from/),
     receiver.sees('We have lost touch with the courier'),
-    operator.sees('Courier out of contact'),
+    operator.sees('The courier has gone silent'),
   ]);
   await customer.checkScreen('hand-over-silent');
   await customer.tap('Find another courier');

@@ -1,9 +1,12 @@
+import { cityTime, type Order } from '@errand/core';
 import { expect, test } from 'vitest';
 
 import { signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
 import { ON_THE_WAY, reportPosition, rideTo } from './support/rides';
 import { headline, prepaid, step } from './support/tracking';
+
+const MINUTE = 60_000;
 
 test('check 5: a courier accepts, and the customer sees accepted, a push and the courier on the map', async () => {
   const journey = await startJourney();
@@ -51,9 +54,17 @@ test('the position shows its age, then "Signal lost", then the time left and a n
   await person.setOffline(true);
   await person.sees('You are offline');
   await person.checkScreen('tracking-offline');
-  await rideTo(courier, order, 'delivered');
+
+  // The courier was offline too, and the step reaches the server 23 minutes after it was taken.
+  await journey.advanceClock(23 * MINUTE);
+  const times = { at: new Date(Date.now() - 23 * MINUTE).toISOString(), sentAt: new Date().toISOString() };
+  const proof = { status: 'delivered', photoId: await courier.api.uploadPhoto(), ...times };
+  const { updatedAt, stops } = await courier.api.post<Order>(`/orders/${order.id}/status`, proof);
+  const doneAt = stops[1]!.doneAt!;
+  expect(Math.round((Date.parse(updatedAt) - Date.parse(doneAt)) / MINUTE)).toBe(23);
   await person.setOffline(false);
-  await headline(person, 'Delivered');
+  await headline(person, `Delivered at ${cityTime(doneAt)}`);
+  await step(person, 'Delivered').getByText(cityTime(doneAt)).waitFor();
 });
 
 test('the sheet drags and toggles at 320 px, and stands beside the map on a tablet', async () => {

@@ -22,7 +22,14 @@ export async function rideUntil(
       const finishes = step === 'picked_up' || step === 'delivered';
       const photoId = finishes && needsPhoto(stop) ? await api.uploadPhoto() : undefined;
       const collectedAmount = finishes ? stop.collectAmount : undefined;
-      order = await api.post(`/orders/${id}/status`, { status: step, photoId, collectedAmount, ...amounts });
+      const goodsActual = finishes && stop.tasks.includes('buy') ? order.goodsEstimate : undefined;
+      order = await api.post(`/orders/${id}/status`, {
+        status: step,
+        photoId,
+        collectedAmount,
+        goodsActual,
+        ...amounts,
+      });
     }
   }
   return order;

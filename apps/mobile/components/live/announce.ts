@@ -72,7 +72,10 @@ export async function receiveMessage(message: PushMessage, userId: string, pages
   const isBeingRead = ({ kind, orderId = '' }: UserEvent): boolean =>
     kind === 'message' && focusManager.isFocused() && pages.isShown(messagesPath(orderId));
   const news = events.filter((event) => !isBeingRead(event));
-  const notices = [...eventNotices(news, reader), ...positions.map((at) => arrivalNotice(at, reader))];
+  const notices = [
+    ...eventNotices(news, reader),
+    ...positions.flatMap((at) => arrivalNotice(at, reader) ?? []),
+  ];
   if (notices.length === 0) return;
   const inApp = (): void => showToast(notices, pages);
   await showNotices(notices, inApp).catch(inApp);

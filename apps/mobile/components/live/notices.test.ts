@@ -74,3 +74,25 @@ test('a courier is nearly there under two minutes away, unless the signal is los
   ];
   expect(cases.map((position) => isNearlyThere({ ...at, ...position }))).toEqual([false, true, false]);
 });
+
+test('a declined application is told as such, and what only refreshes says nothing', () => {
+  expect(
+    noticesFor('customer', [
+      { kind: 'application_declined' },
+      { ...gift, kind: 'changed' },
+      { kind: 'earnings' },
+    ]),
+  ).toMatchObject([{ title: 'Your application to be a courier was declined', path: '/profile' }]);
+});
+
+test("a message is a notice of its own beside the order's news, and opens the conversation", () => {
+  expect(
+    noticesFor('customer', [
+      { ...gift, kind: 'message' },
+      { ...gift, kind: 'status', status: 'delivering' },
+    ]),
+  ).toMatchObject([
+    { title: 'New message', path: '/messages/g' },
+    { title: 'Your order is on its way', path: '/order/g' },
+  ]);
+});

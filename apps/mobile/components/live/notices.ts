@@ -1,5 +1,6 @@
 import {
   isSignalLost,
+  situationOf,
   TIMINGS,
   type Message,
   type Order,
@@ -87,8 +88,10 @@ export function isNearlyThere({ etaS, ageS }: OrderPosition): boolean {
   return etaS < NEARLY_THERE_S && !isSignalLost(ageS);
 }
 
-export function arrivalNotice({ orderId, etaS }: OrderPosition, { orderOf }: Reader): Notice {
+/** None at a door that has failed, or on the way back. */
+export function arrivalNotice({ orderId, etaS }: OrderPosition, { orderOf }: Reader): Notice | undefined {
   const order = orderOf(orderId);
+  if (order && situationOf(order) !== 'on_its_way') return undefined;
   const minutes = etaMinutes(etaS);
   return {
     topic: `arrival.${orderId}`,

@@ -97,6 +97,9 @@ export function OrdersScreen(): ReactElement {
   const queued = useQueuedOrders().length;
   const isCustomer = useUser()?.role === 'customer';
   const open = active.data ?? [];
+  const scheduled = open
+    .filter(({ status }) => status === 'scheduled')
+    .sort((a, b) => (a.deliverAt ?? '').localeCompare(b.deliverAt ?? ''));
   const count = open.length;
   const limit = LIMITS.activeOrders;
 
@@ -108,8 +111,9 @@ export function OrdersScreen(): ReactElement {
       <Group
         title={t`Active`}
         note={isCustomer ? t`${count} of ${limit} in use` : undefined}
-        orders={open.filter(({ status }) => status !== 'draft')}
+        orders={open.filter(({ status }) => status !== 'draft' && status !== 'scheduled')}
       />
+      <Group title={t`Scheduled`} orders={scheduled} />
       {Boolean(past.data?.length) && <Heading style={styles.past}>{t`Past`}</Heading>}
     </>
   );

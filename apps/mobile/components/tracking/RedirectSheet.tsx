@@ -71,7 +71,7 @@ export function RedirectSheet({ order, stop, onClose }: Props): ReactElement {
   const payer = owesCash(stop)
     ? t`Added to the cash at the door`
     : order.paymentMethod === 'wallet'
-      ? t`From your wallet`
+      ? t`From your wallet, or to pay later`
       : t`You pay it here afterwards`;
 
   return (

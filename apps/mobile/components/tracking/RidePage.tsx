@@ -36,10 +36,10 @@ export function RidePage({ order, actions }: { order: Order; actions: Actions })
     <>
       {handOver?.choices}
       <OrderNews order={order} />
-      {order.courier && (
+      {order.courier && !handOver && (
         <Column gap="xs">
           <CourierRow courier={order.courier} />
-          {!handOver && !leadsToMessages && (
+          {!leadsToMessages && (
             <Row>
               <MessagesButton order={order} />
             </Row>

@@ -1,4 +1,4 @@
-import { hasEnded, TIMINGS, type Order } from '@errand/core';
+import { situationOf, TIMINGS, type Order, type Situation } from '@errand/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -12,6 +12,9 @@ import { useFormat } from '@/lib/format';
 
 import { headlineOf } from './headline';
 
+/** Elsewhere the total would be taken for a choice's price or a refund, as it would for a sum collected. */
+const PRICED: Situation[] = ['unpaid', 'paying', 'searching', 'fetching', 'price_asked', 'on_its_way'];
+
 /** The length of the wait that the bar under the headline counts down, if one is running. */
 function waitMs(order: Order): number | undefined {
   const failure = heldStop(order)?.failure;
@@ -24,9 +27,7 @@ export function TrackingHead({ order }: { order: Order }): ReactElement {
   const progress = useProgress(order);
   const { title, detail, arrival, worrying } = headlineOf(order, progress);
   const wait = waitMs(order);
-  // Beside a choice of prices, or a sum collected, it would be taken for one of those.
-  const showsTotal =
-    !hasEnded(order.status) && order.status !== 'scheduled' && !heldStop(order) && !order.collectAmount;
+  const showsTotal = PRICED.includes(situationOf(order)) && !order.collectAmount;
 
   return (
     <Column gap="xxs">

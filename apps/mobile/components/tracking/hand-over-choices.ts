@@ -20,14 +20,14 @@ export interface HandOverChoice extends Choice<DecisionRequest['choice']> {
 }
 
 /** What the way back leaves the customer with, or owing. Products are refunded, and the ride is not. */
-function settlementWords(order: Order, returnFee: number): string {
+export function settlementWords(order: Order, returnFee: number): string {
   const refundable = cargoOf(order) === 'products' ? order.goodsEstimate : 0;
   const owed = order.total - refundable + returnFee - netPaid(order) - order.amountDue;
   const amount = money(Math.abs(owed));
   if (owed <= 0) return t`${amount} returns to your wallet`;
   if (order.paymentMethod === 'cash' && refundable === 0) return t`You pay in cash when it is back`;
   return order.paymentMethod === 'wallet'
-    ? t`${amount} is taken from your wallet`
+    ? t`${amount} from your wallet, or to pay later`
     : t`You will have ${amount} to pay`;
 }
 

@@ -13,6 +13,7 @@ import { placeOf } from '@/components/shared/order/wording';
 import { currentLang } from '@/lib/i18n';
 
 import { endingBanner } from './ending-banner';
+import { settlementWords } from './hand-over-choices';
 import { money, type OrderBanner } from './banner';
 
 function dueReason(order: Order): string {
@@ -108,17 +109,20 @@ function trouble(order: Order): OrderBanner | undefined {
   }
 }
 
-function wayBack({ stops, priceLines, status }: Order): OrderBanner | undefined {
+function wayBack(order: Order): OrderBanner | undefined {
+  const { stops, priceLines, status } = order;
   const stop = stops.find(({ kind, state }) => kind === 'return' && state !== 'done');
   if (!stop || status === 'cancelled') return undefined;
   const place = placeOf(stop);
   const amount = money(priceLines.find(({ kind }) => kind === 'return')?.amount ?? 0);
+  // Its fee is in the total by now.
+  const refund = stop.supplierId && settlementWords(order, 0);
   return {
     mood: 'info',
     title: t`It is going back to ${place}`,
     message: stop.tasks.includes('take_cash')
       ? t`Have ${amount} in cash ready there, for the way back.`
-      : t`The way back costs ${amount}, charged once it is there.`,
+      : [t`The way back costs ${amount}, charged once it is there.`, refund].filter(Boolean).join('\n'),
   };
 }
 

@@ -43,7 +43,8 @@ test('an acceptance raises one notification, whose tap opens live tracking', asy
 });
 
 test('where the phone forbids notifications, the news is a toast', async () => {
-  jest.spyOn(Notifications, 'requestPermissionsAsync').mockResolvedValueOnce({ granted: false } as never);
+  for (const call of ['getPermissionsAsync', 'requestPermissionsAsync'] as const)
+    jest.spyOn(Notifications, call).mockResolvedValueOnce({ granted: false } as never);
   const customer = await standIn.api.signIn('0911000001');
   openApp({ as: customer, path: '/wallet' });
   await listening();

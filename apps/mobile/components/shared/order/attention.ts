@@ -22,6 +22,3 @@ export function attentionLabel({ amountDue, pendingPayment, unread }: Order): st
   if (amountDue > 0) return pendingPayment ? t`Checking payment` : t`Amount due`;
   return unread ? t`New message` : undefined;
 }
-
-// TRANSITION: goes once the tracking page has stopped using it.
-export const failedHandover = heldStop;
