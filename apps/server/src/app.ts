@@ -10,8 +10,10 @@ import { operatorProductRoutes } from './catalogue/operatorRoutes';
 import { catalogueRoutes } from './catalogue/routes';
 import { supplierRoutes } from './catalogue/supplierRoutes';
 import { cityRoutes } from './city/routes';
+import { dayRoutes } from './console/dayRoutes';
 import { moneyRoutes } from './console/moneyRoutes';
 import { operatorOrderRoutes } from './console/orderRoutes';
+import { supplierMoneyRoutes } from './console/supplierMoneyRoutes';
 import { firstValueOf } from './db/meta';
 import { timerRunner } from './db/timers';
 import { courierRoutes } from './dispatch/courierRoutes';
@@ -68,7 +70,9 @@ const ROUTES: Record<string, Routes[]> = {
     shopLinkRoutes,
     operatorProductRoutes,
     operatorOrderRoutes,
+    dayRoutes,
     moneyRoutes,
+    supplierMoneyRoutes,
     operatorTransferRoutes,
     settingsRoutes,
   ],

@@ -20,6 +20,7 @@ export * from './schemas/accounts';
 export * from './schemas/books';
 export * from './schemas/catalogue';
 export * from './schemas/city';
+export * from './schemas/console';
 export * from './schemas/dispatch';
 export * from './schemas/events';
 export * from './schemas/fields';

@@ -2,11 +2,13 @@ import {
   foldText,
   idParamsSchema,
   managedUserSchema,
+  pageQuerySchema,
   pageSchema,
   parsePhone,
   payoutRequestSchema,
   rolePatchSchema,
   userQuerySchema,
+  walletSchema,
 } from '@errand/core';
 import type { ManagedUser } from '@errand/core';
 import { sql } from 'kysely';
@@ -15,6 +17,7 @@ import { commit } from '../db/commit';
 import type { Api } from '../http/api';
 import { commitOnce } from '../http/once';
 import { BANK, moving, post, walletOf } from '../ledger/postings';
+import { readWallet } from '../ledger/wallet';
 import type { Services } from '../services';
 import { holdUser, presentUser, readUser, setRole } from '../people/users';
 import type { UserRow } from '../people/users';
@@ -51,6 +54,26 @@ export function operatorAccountRoutes(api: Api, services: Services): void {
         users = users.where(sql<boolean>`replace("foldedName", ${foldText(q)}, '') != "foldedName"`);
       return newestFirst(users, query, presentManaged);
     },
+  );
+
+  api.get(
+    '/operator/users/:id',
+    { config, schema: { summary: 'A person', params: idParamsSchema, response: { 200: managedUserSchema } } },
+    async ({ params }) => presentManaged(await readUser(services.db.read, params.id)),
+  );
+
+  api.get(
+    '/operator/users/:id/wallet',
+    {
+      config,
+      schema: {
+        summary: "A person's wallet, amounts due and collected cash",
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: walletSchema },
+      },
+    },
+    ({ params, query }) => readWallet(services.db.read, params.id, query, { withCards: true }),
   );
 
   api.patch(

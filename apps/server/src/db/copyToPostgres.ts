@@ -20,6 +20,7 @@ const ROWS_PER_INSERT: Record<keyof Tables, number> = {
   products: BATCH,
   orders: BATCH,
   couriers: BATCH,
+  orderTerms: BATCH,
   links: BATCH,
   formerJobs: BATCH,
   messages: BATCH,

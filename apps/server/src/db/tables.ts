@@ -130,6 +130,8 @@ export interface Tables {
     startLng: number;
     record: Json;
   };
+  /** Finds an ended order by its code, a contact's number, or a word of a contact's folded `name`. */
+  orderTerms: { term: string; orderId: string; name: string };
   /** Finds an order by a link's token. The order's record says whether the link still works. */
   links: { token: string; orderId: string };
   /** Jobs that a courier released, or was taken off. */

@@ -6,6 +6,7 @@ import { newestFirst } from '../db/paging';
 import { flag } from '../db/values';
 import type { Caller } from '../http/api';
 import type { Services } from '../services';
+import { findOrderIds } from './finding';
 import { presentOrder, viewerOf } from './present';
 import { mapReadable } from './store';
 
@@ -17,7 +18,7 @@ export async function listOrders(
   owner?: Caller,
 ): Promise<Page<Order>> {
   const { scope, status, type, flagged } = query;
-  let orders = services.db.read.selectFrom('orders').select(['id', 'record']);
+  let orders = services.db.read.selectFrom('orders');
   if (scope) orders = orders.where('active', '=', sql.lit(flag(scope === 'active')));
   if (flagged !== undefined) orders = orders.where('flagged', '=', sql.lit(flag(flagged)));
   if (status) orders = orders.where('status', '=', status);
@@ -28,7 +29,14 @@ export async function listOrders(
   const columns =
     owner?.role === 'customer' ? (['customerId'] as const) : (['customerId', 'courierId'] as const);
   const userId = owner?.id ?? query.userId;
-  const queries = userId ? columns.map((column) => orders.where(column, '=', userId)) : orders;
+  let lists = userId ? columns.map((column) => orders.where(column, '=', userId)) : [orders];
+  if (query.q) {
+    const found = await Promise.all(lists.map((list) => findOrderIds(services, list, query)));
+    lists = found.some((ids) => ids.length > 0)
+      ? [services.db.read.selectFrom('orders').where('id', 'in', found.flat())]
+      : [];
+  }
+  const queries = lists.map((list) => list.select(['id', 'record']));
   const { items, nextCursor } = await newestFirst(queries, query, (row) => row);
   const viewer = viewerOf(services, request);
   return {

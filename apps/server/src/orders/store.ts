@@ -9,6 +9,7 @@ import { holdUser } from '../people/users';
 import type { Services } from '../services';
 import type { OrderRecord } from './record';
 import { flagsOf, hasGoodsOut, nextWakeOf, settlementOf, shopStopsOf, startOf } from './standing';
+import { saveTerms, storedTermsOf } from './terms';
 
 export type OrderRow = Pick<Tables['orders'], 'id' | 'record'>;
 
@@ -75,6 +76,7 @@ export function setOrderTimer(change: Change, order: OrderRecord): void {
 export async function addOrder(change: Change, order: OrderRecord): Promise<void> {
   const { id, customerId, type } = order;
   await insertOrder(change.sql, { id, customerId, type, ...changingColumns(order) });
+  await saveTerms(change, order);
   setOrderTimer(change, order);
 }
 
@@ -92,10 +94,12 @@ export async function changeOrder<Result>(
   await holdUser(change, (eb) => eb.selectFrom('orders').select('customerId').where('orders.id', '=', id));
   const order = await readOrder(change.sql, id);
   const wakeAt = nextWakeOf(order);
+  const terms = storedTermsOf(order);
   const result = await edit(order);
   order.updatedAt = isoTime(change.now);
   order.revision += 1;
   await updateOrder(change.sql, { id, columns: changingColumns(order) });
+  await saveTerms(change, order, terms);
   if (nextWakeOf(order) !== wakeAt) setOrderTimer(change, order);
   return result;
 }

@@ -180,3 +180,18 @@ it('finishes every order that was unfinished, and all money that was open', asyn
   expect(open.map(({ balance }) => balance)).toEqual([0, 0, 0]);
   await audit();
 });
+
+it('finds a released order by its code and by its contacts', async () => {
+  const { people, order } = await upgradedWorld();
+  const { id, stops } = await order('delivery-delivered');
+  const { contactName, contactPhone } = stops.at(-1);
+  for (const q of [id.slice(-6), contactName, contactPhone]) {
+    const { items } = await people.operator.get(
+      `/operator/orders?${new URLSearchParams({ q, limit: '100' })}`,
+    );
+    expect(
+      items.map((found) => found.id),
+      q,
+    ).toContain(id);
+  }
+});
