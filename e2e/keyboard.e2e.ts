@@ -49,10 +49,13 @@ test('a gift is sent by keyboard alone, and a closed sheet gives the focus back'
   await expect.poll(() => hasFocus(p.button(/^Deliver where\? Nhà thờ/))).toBe(true);
   await type("Receiver's name", RECEIVER.contactName);
   await type("Receiver's phone", RECEIVER.contactPhone);
+  await tabTo(p.button('Now'));
+  await keyboard.press('ArrowRight');
+  expect(await hasFocus(p.button(/^(Today|Tomorrow)$/))).toBe(true);
   await type('Note (optional)', 'Thank you!');
   await press(p.button('Review'));
 
-  await tabTo(radio(p, /Card/));
+  await tabTo(radio(p, /^Card/));
   await keyboard.press('Space');
   await type('Card number', '4242424242424242');
   await type('Expiry', '1299');

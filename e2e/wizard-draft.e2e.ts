@@ -6,7 +6,15 @@ import { balanceOf, findProduct, ordersOf, signInBoth } from './support/customer
 import { startJourney } from './support/journey';
 import { rideTo } from './support/rides';
 import { choosePlace, radio, readyForOffline } from './support/screens';
-import { enterReceiver, FIND_COURIER, reviewDelivery, startGift, TEA, trackedOrder } from './support/wizard';
+import {
+  enterReceiver,
+  FIND_COURIER,
+  reviewDelivery,
+  startGift,
+  TEA,
+  trackedOrder,
+  typeCard,
+} from './support/wizard';
 
 test('a 301-character note jams no other service, leaks into none, and is kept', async () => {
   const journey = await startJourney();
@@ -52,7 +60,7 @@ test("the browser's back and forward walk the steps, and a reload on any of them
   await p.page.reload();
   expect(await p.field('Note (optional)').inputValue()).toBe('Thương mẹ ');
   await p.tap('Review');
-  await radio(p, /Card/).click();
+  await radio(p, /^Card/).click();
   await p.page.goBack();
   await p.sees('3 of 4');
   await p.page.goBack();
@@ -147,10 +155,12 @@ test('each obstacle leads to its fix: the device outside, and no contact number'
   await p.field('Your phone number').fill('+1 415 555 0123');
   await p.checkScreen('wizard-contact');
   await p.tap('Save');
+  await radio(p, /^Card/).click();
+  await typeCard(p, '4242424242424242');
   await p.tap(FIND_COURIER);
   expect(await trackedOrder(p, customer)).toMatchObject({
-    paymentMethod: 'cash',
-    customer: { phone: '+84912345678' },
+    paymentMethod: 'card',
+    customer: { phone: '+14155550123' },
   });
 });
 

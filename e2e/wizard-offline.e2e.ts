@@ -28,6 +28,8 @@ test('having seen only Home, a customer searches and orders offline, and the ord
   await p.tap('Choose on the map');
   await p.sees('The map needs a connection');
   await p.tap('Close');
+  await p.stopsSeeing('The map needs a connection');
+  await p.tap('Close');
   await p.tap(/Công ty/);
   await p.field("Receiver's name").fill(RECEIVER.contactName);
   await p.field("Receiver's phone").fill(RECEIVER.contactPhone);

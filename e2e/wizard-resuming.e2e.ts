@@ -35,6 +35,9 @@ test('a waiting draft shows on Home, is asked about before Order again or Gift t
   expect(await p.text('Unfinished').count()).toBe(0);
 
   await startGift(p);
+  await p.page.goto('/');
+  await p.tap(/^Unfinished: Gift/);
+  await p.sees('Mẹ · 090 555 0142');
   const cake = await findProduct(customer, 'Birthday cake');
   await p.page.goto(`/product/${cake.id}`);
   await p.tap('Gift this');

@@ -197,6 +197,7 @@ test('at 320 px: repeats and an eleventh message are named, a message that searc
 
   await p.tap('Review');
   await p.sees('Not ready yet: Stop 3 · Choose a place.');
+  await expect.poll(async () => (await p.button(/^Stop 3 /).boundingBox()).y).toBeLessThan(100);
   await p.checkScreen('wizard-several-320');
   await p.tap(/^Stop 3 .*Find it on the map$/);
   await p.page

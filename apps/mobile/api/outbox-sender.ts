@@ -1,5 +1,7 @@
 import { hasEnded, TIMINGS, type Message, type Order } from '@errand/core';
+import { t } from '@lingui/core/macro';
 
+import { toast } from '@/lib/toast';
 import {
   changeEntry,
   findEntry,
@@ -69,9 +71,10 @@ async function uploadPhotoOf({ key, kind, photo }: Entry): Promise<void> {
 
 function postOrder({ key, body }: QueuedOrder): Promise<Order | null> {
   return api.post<Order>('/orders', body, { idempotencyKey: key }).catch((error: unknown) => {
-    // Another tab sent the same draft first, with its own upload of the photo or another way to pay.
-    if (isRefusal(error, 'key_reused')) return placedOrder(key);
-    throw error;
+    if (!isRefusal(error, 'key_reused')) throw error;
+    // Another tab sent this draft first, or it had arrived before it was taken from the queue to be edited.
+    toast.show(t`This order was placed before your last changes`, { news: true });
+    return placedOrder(key);
   });
 }
 

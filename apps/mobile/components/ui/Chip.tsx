@@ -13,13 +13,14 @@ interface Props {
   icon?: IconName;
   /** Struck out: it is shown, and cannot be chosen. */
   struck?: boolean;
+  tabIndex?: 0 | -1;
 }
 
-export function Chip({ label, onPress, selected, icon, struck }: Props): ReactElement {
+export function Chip({ label, onPress, selected, icon, struck, tabIndex }: Props): ReactElement {
   const tone = selected ? 'inverse' : 'text';
   const state = Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };
   return (
-    <Tappable {...state} disabled={struck} onPress={onPress} style={styles.target}>
+    <Tappable {...state} tabIndex={tabIndex} disabled={struck} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text variant="small" tone={tone} numberOfLines={1} style={[styles.label, struck && styles.struck]}>

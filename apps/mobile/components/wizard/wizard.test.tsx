@@ -7,7 +7,7 @@ import { device } from '@/testing/device';
 async function choosePlace(question, name) {
   await tap(question);
   await type('Search for a place or address', name);
-  await tap(new RegExp(name));
+  await tap(new RegExp(`^${name}`));
 }
 
 async function enterReceiver() {

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { Platform, View, type ScrollView } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
 
@@ -13,10 +13,24 @@ export interface Choice {
 /** Leaves the choices just before the selected one in sight. */
 const LEAD_PX = 140;
 
-/** A row of chips that opens scrolled to the selected one. */
+const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
+
+function moveFocus(event: KeyboardEvent): void {
+  const step = ARROWS[event.key];
+  if (!step) return;
+  event.preventDefault();
+  const chips = [...(event.currentTarget as HTMLElement).querySelectorAll<HTMLElement>('button:enabled')];
+  chips[chips.indexOf(event.target as HTMLElement) + step]?.focus();
+}
+
+/** A row of chips that opens scrolled to the selected one. In a browser it is one tab stop, with arrows inside. */
 export function ChoiceStrip({ label, choices }: { label: string; choices: Choice[] }): ReactElement {
   const row = useRef<ScrollView>(null);
   const placed = useRef(false);
+
+  const tabStop =
+    choices.find(({ selected, choose }) => selected && choose) ?? choices.find(({ choose }) => choose);
+  const isWeb = Platform.OS === 'web';
 
   function reveal(x: number): void {
     if (!placed.current) row.current?.scrollTo({ x: Math.max(0, x - LEAD_PX), animated: false });
@@ -24,11 +38,17 @@ export function ChoiceStrip({ label, choices }: { label: string; choices: Choice
   }
 
   return (
-    <View role="group" aria-label={label}>
+    <View role="group" aria-label={label} {...(isWeb && { onKeyDown: moveFocus })}>
       <ChipRow ref={row}>
         {choices.map(({ label, selected, choose }, index) => (
           <View key={index} onLayout={({ nativeEvent }) => selected && reveal(nativeEvent.layout.x)}>
-            <Chip label={label} selected={selected} struck={!choose} onPress={() => choose?.()} />
+            <Chip
+              label={label}
+              selected={selected}
+              struck={!choose}
+              tabIndex={isWeb && choices[index] !== tabStop ? -1 : undefined}
+              onPress={() => choose?.()}
+            />
           </View>
         ))}
       </ChipRow>

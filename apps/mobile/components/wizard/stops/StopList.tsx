@@ -1,8 +1,8 @@
 import { LIMITS, SERVICES, type OrderType } from '@errand/core';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
+import { View, type ScrollView } from 'react-native';
 
 import { startKind } from '@/components/shared/draft/request';
 import { CurrentLocationRow, useLocationDenied } from '@/components/shared/places/CurrentLocationRow';
@@ -80,60 +80,74 @@ function LeftOutNotice({ repeats, overLimit }: LeftOut): ReactElement {
   );
 }
 
-export function StopList(props: Props): ReactElement {
+export function StopList({
+  scroller,
+  ...props
+}: Props & { scroller: RefObject<ScrollView | null> }): ReactElement {
   const { form, type, editing } = props;
   const { t } = useLingui();
   const draft = useDraft(type, (whole) => whole);
   const slots = slotsOf(type, draft);
   const { mostDropoffs } = SERVICES[type];
   const hasDoor = draft.dropoffs[0].address !== '';
+  const { sought } = editing;
+  const list = useRef<View>(null);
+  const soughtRow = useRef<View>(null);
+
+  // The list is at the top of its page.
+  useEffect(() => {
+    if (list.current)
+      soughtRow.current?.measureLayout(list.current, (_x, y) => scroller.current?.scrollTo({ y }));
+  }, [sought, scroller]);
 
   return (
     <>
-      <Box rows>
-        {slots.map((slot, index) => {
-          const { pin, address } = stopAt(draft, slot);
-          const unfolded = editing.unfolded === slot && pin !== null;
-          return (
-            <View key={slot}>
-              {index > 0 && <Divider />}
-              <StopRow
-                type={type}
-                draft={draft}
-                slot={slot}
-                number={slots.length > 1 ? index + 1 : undefined}
-                unfolded={unfolded}
-                onPress={() => editing.open(slot)}
-              />
-              {!pin && address === '' && <Suggestions {...props} draft={draft} slot={slot} />}
-              {!pin && address !== '' && slot !== 'start' && (
-                <Button
-                  compact
-                  variant="quiet"
-                  label={t`Remove`}
-                  onPress={() =>
-                    setDropoffs(
-                      type,
-                      draft.dropoffs.filter((_, other) => other !== slot),
-                    )
-                  }
-                />
-              )}
-              {unfolded && (
-                <StopFields
-                  form={form}
+      <View ref={list} collapsable={false}>
+        <Box rows>
+          {slots.map((slot, index) => {
+            const { pin, address } = stopAt(draft, slot);
+            const unfolded = editing.unfolded === slot && pin !== null;
+            return (
+              <View key={slot} ref={slot === sought?.slot ? soughtRow : undefined} collapsable={false}>
+                {index > 0 && <Divider />}
+                <StopRow
                   type={type}
                   draft={draft}
                   slot={slot}
-                  onChoosePlace={() => editing.ask({ about: 'place', slot })}
-                  onMovePin={() => editing.ask({ about: 'pin', slot })}
-                  onMoved={editing.unfold}
+                  number={slots.length > 1 ? index + 1 : undefined}
+                  unfolded={unfolded}
+                  onPress={() => editing.open(slot)}
                 />
-              )}
-            </View>
-          );
-        })}
-      </Box>
+                {!pin && address === '' && <Suggestions {...props} draft={draft} slot={slot} />}
+                {!pin && address !== '' && slot !== 'start' && (
+                  <Button
+                    compact
+                    variant="quiet"
+                    label={t`Remove`}
+                    onPress={() =>
+                      setDropoffs(
+                        type,
+                        draft.dropoffs.filter((_, other) => other !== slot),
+                      )
+                    }
+                  />
+                )}
+                {unfolded && (
+                  <StopFields
+                    form={form}
+                    type={type}
+                    draft={draft}
+                    slot={slot}
+                    onChoosePlace={() => editing.ask({ about: 'place', slot })}
+                    onMovePin={() => editing.ask({ about: 'pin', slot })}
+                    onMoved={editing.unfold}
+                  />
+                )}
+              </View>
+            );
+          })}
+        </Box>
+      </View>
       {mostDropoffs > 1 && draft.dropoffs.length < mostDropoffs && (
         <Row wrap>
           {hasDoor && (

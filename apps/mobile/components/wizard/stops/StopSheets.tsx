@@ -55,7 +55,7 @@ export function StopSheets({
         }}
         onChange={() => {
           close();
-          editing.unfold(slot);
+          editing.seek(slot);
         }}
       />
     );

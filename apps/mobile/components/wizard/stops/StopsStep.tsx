@@ -1,7 +1,8 @@
 import { goodsTotal, SERVICES, type OrderType, type Quote } from '@errand/core';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useSlots } from '@/api/quotes';
@@ -99,6 +100,7 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
   const { t } = useLingui();
   const schema = useMemo(() => stopsSchema(type), [type]);
   const form = useDraftForm(type, schema);
+  const scroller = useRef<ScrollView>(null);
   const editing = useStopEditing(type);
   // Asking for the price here also has it ready when Review opens.
   const price = usePrice(type, 'wallet');
@@ -110,6 +112,7 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
   return (
     <StepScreen
       step="stops"
+      scrollRef={scroller}
       title={SERVICE_LOOKS[type].stopsStepTitle()}
       footer={
         <>
@@ -130,7 +133,7 @@ export function StopsStep({ type }: { type: OrderType }): ReactElement {
       {hasCard && fromShops && <WhoChooses form={form} type={type} />}
       {!asks && (
         <>
-          <StopList form={form} type={type} editing={editing} />
+          <StopList form={form} type={type} editing={editing} scroller={scroller} />
           {cargo === 'package' && <CollectSwitch type={type} onTurnOn={editing.askForAmount} />}
           <RideSummary type={type} quote={price.quote} />
           <When type={type} request={price.request} />

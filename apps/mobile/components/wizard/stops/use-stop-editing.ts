@@ -19,6 +19,10 @@ type Asking = { about: 'place'; slot: Slot; text?: string } | { about: 'pin' | '
 export interface StopEditing {
   unfolded: Slot | undefined;
   unfold: (slot: Slot | undefined) => void;
+  /** The stop to scroll to. Each request is a new object. */
+  sought: { slot: Slot } | undefined;
+  /** Unfolds a stop, and brings it into sight. */
+  seek: (slot: Slot | undefined) => void;
   asking: Asking | undefined;
   ask: (asking: Asking | undefined) => void;
   /** What a tap on the stop's row does. */
@@ -43,12 +47,12 @@ function firstStop(type: OrderType, matches: (stop: DraftStop, slot: Slot) => un
   return slotsOf(type, draft).find((slot) => matches(stopAt(draft, slot), slot));
 }
 
+function isFaulty(type: OrderType, stop: DraftStop, slot: Slot): boolean {
+  return !stopSchema(type, readDraft(type), slot).safeParse(stop).success;
+}
+
 function firstIncomplete(type: OrderType): Slot | undefined {
-  return firstStop(
-    type,
-    (stop, slot) =>
-      stop.pin && !stop.pin.unchecked && !stopSchema(type, readDraft(type), slot).safeParse(stop).success,
-  );
+  return firstStop(type, (stop, slot) => stop.pin && !stop.pin.unchecked && isFaulty(type, stop, slot));
 }
 
 /** Leads from one thing that the stops lack to the next. */
@@ -57,10 +61,17 @@ export function useStopEditing(type: OrderType): StopEditing {
   const [asking, ask] = useState<Asking>();
   const [leftOut, setLeftOut] = useState<LeftOut>();
 
+  const [sought, setSought] = useState<{ slot: Slot }>();
+
+  function seek(slot: Slot | undefined): void {
+    unfold(slot);
+    if (slot !== undefined) setSought({ slot });
+  }
+
   function showFault(): void {
     const slot = firstStop(type, ({ pin }) => pin?.unchecked);
     ask(slot === undefined ? undefined : { about: 'pin', slot });
-    unfold(firstIncomplete(type));
+    seek(firstStop(type, (stop, at) => isFaulty(type, stop, at)));
   }
 
   const adding = useSingleFlight(async (messages: string[]) => {
@@ -82,6 +93,8 @@ export function useStopEditing(type: OrderType): StopEditing {
   return {
     unfolded,
     unfold,
+    sought,
+    seek,
     asking,
     ask,
     freeSlot,
