@@ -169,7 +169,7 @@ test('a basket holds three shops, and it and Home say when stock, a price or a s
   await p.tap(/^Tiệm hoa Nắng Sớm/);
   await p.tap('One more Birthday cake');
   await p.sees('4 items · 3 shops');
-  await p.tap('Finish later');
+  await p.tap('Back');
 
   await api.send('PATCH', `/operator/products/${tea.id}`, { price: 260_000 });
   await api.send('PATCH', `/operator/products/${cake.id}`, { stock: 1 });

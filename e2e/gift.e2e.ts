@@ -91,7 +91,7 @@ test('a gift by card is declined, then paid on the same draft, and no card numbe
     Storage.prototype.setItem = function (key, value) { window.written.push(value); write.call(this, key, value); }`);
   await startGift(p);
   await p.tap('Review');
-  await radio(p, /Card/).click();
+  await radio(p, /^Card/).click();
   await p.tap(FIND_COURIER);
   await p.sees('Check the card number.');
   expect(await ordersOf(customer)).toEqual([]);
@@ -133,7 +133,7 @@ test('an anonymous gift turns to cash after a declined card: the sender names a 
   await p.tap(/^Chúc mừng năm mới/);
   await p.page.getByRole('switch', { name: 'Send anonymously' }).click();
   await p.tap('Review');
-  await radio(p, /Card/).click();
+  await radio(p, /^Card/).click();
   await p.tap('No funds');
   await p.tap(/^Find courier · 270,000/);
   await p.sees('Your card has insufficient funds');
@@ -220,7 +220,7 @@ test('a gift is chosen from its sheet and sent in Vietnamese at 320 px', async (
   await p.field('Lời nhắn (không bắt buộc)').focus();
   await p.checkScreen('gift-card-320');
   await p.tap('Xem lại');
-  await radio(p, /Thẻ/).click();
+  await radio(p, /^Thẻ/).click();
   await p.tap('Thành công');
   await p.checkScreen('gift-review-320');
   await p.tap(/^Tìm tài xế/);

@@ -38,7 +38,7 @@ test('a shop that is sold out says which product, and the sender is refunded and
   await shop.tap('Cancel the order');
   await shop.sees('No orders to prepare');
 
-  await sender.sees(/sold out/i);
+  await sender.sees('The shop has sold out of Birthday cake');
   await sender.checkScreen('shop-sold-out-sender');
   expect(await customer.api.get<Order>(`/orders/${order.id}`)).toMatchObject({ endCause: 'sold_out' });
   expect(await balanceOf(customer)).toBe(2_000_000);

@@ -1,9 +1,8 @@
-import type { Order, Stop } from '@errand/core';
+import { cityTime, type Order, type Stop } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import { StopMarker } from '@/components/shared/map/Markers';
-import { cityTime } from '@/components/shared/when/window-words';
 import { Box } from '@/components/ui/Box';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';

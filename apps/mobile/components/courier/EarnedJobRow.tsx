@@ -1,9 +1,9 @@
-import { endedAt, parcelsOf, type Order } from '@errand/core';
+import { cityTime, endedAt, parcelsOf, type Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { cityDay, cityTime } from '@/components/shared/when/window-words';
+import { cityDay } from '@/components/shared/when/window-words';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';

@@ -1,4 +1,5 @@
 import {
+  cityTime,
   cashDueAt,
   isLoading,
   nextCourierStep,
@@ -9,7 +10,6 @@ import {
 } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
-import { cityTime } from '@/components/shared/when/window-words';
 import { formatsFor } from '@/lib/format';
 import { currentLang } from '@/lib/i18n';
 

@@ -13,7 +13,7 @@ import { themes, type Theme } from '@/styles/theme';
 /** 105 by 148 mm, at a browser's 96 pixels to the inch. */
 export const A6 = { width: 397, height: 559 };
 
-const NOTE_SIZE = { largest: 26, smallest: 7 };
+const NOTE_SIZE = { largest: 22, smallest: 7 };
 const LONG_NOTE = 140;
 /** Paper has no dark mode. */
 const { colors } = themes.light;

@@ -73,8 +73,15 @@ export function ShopOrderBox({ token, order }: { token: string; order: ShopOrder
           </Text>
         </Column>
       )}
+      {order.reprint && (
+        <Banner mood="warning" title={t`The sender has changed the words. Print the card again.`} />
+      )}
       {lines.some(({ soldOut }) => soldOut) ? (
-        <Banner mood="warning" title={t`Errand will sort this order out`} message={t`Another shop's goods are already on the bike.`} />
+        <Banner
+          mood="warning"
+          title={t`Errand will sort this order out`}
+          message={t`Another shop's goods are already on the bike.`}
+        />
       ) : (
         <Row wrap>
           {order.ready ? (
@@ -83,7 +90,12 @@ export function ShopOrderBox({ token, order }: { token: string; order: ShopOrder
             <Button compact label={t`Ready`} busy={ready.isPending} onPress={() => ready.mutate()} />
           )}
           {card && (
-            <Button compact variant="outline" label={t`Print the card`} onPress={() => router.push(`/shop/${token}/${orderId}`)} />
+            <Button
+              compact
+              variant="outline"
+              label={t`Print the card`}
+              onPress={() => router.push(`/shop/${token}/${orderId}`)}
+            />
           )}
           <Button compact variant="outline" label={t`Sold out`} onPress={() => setSellingOut(true)} />
         </Row>

@@ -1,11 +1,18 @@
-import { netPaid, type EndCause, type Order } from '@errand/core';
+import { nameIn, netPaid, type EndCause, type Order } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
 import { missedStops } from '@/components/shared/order/attention';
 import { placeOf } from '@/components/shared/order/wording';
+import { currentLang } from '@/lib/i18n';
 
 import { money, type OrderBanner } from './banner';
 import { receiverAt } from './names';
+
+function soldOutWords({ items }: Order): string {
+  const line = items.find(({ soldOut }) => soldOut);
+  const name = line && nameIn(currentLang(), line);
+  return name ? t`The shop has sold out of ${name}` : t`The shop has sold out`;
+}
 
 function causeWords(order: Order, cause: EndCause): string {
   const name = receiverAt(order);
@@ -19,7 +26,7 @@ function causeWords(order: Order, cause: EndCause): string {
     returned: t`The courier could not hand it over`,
     declined: t`Your gift was declined by ${name}`,
     no_address: t`No address was given within 7 days`,
-    sold_out: t`The shop has sold out`,
+    sold_out: soldOutWords(order),
   }[cause];
 }
 

@@ -116,7 +116,11 @@ test('Sold out cancels and refunds the order, empties that product, and frees th
   expect(await bakery.answer({ answer: 'sold_out', productId: roses })).toBe('not_found');
   const soldOut = { answer: 'sold_out', productId: cake };
   expect([await bakery.answer(soldOut), await bakery.answer(soldOut)]).toEqual(['ok', 'ok']);
-  expect(await customer.order(order)).toMatchObject({ status: 'cancelled', endCause: 'sold_out' });
+  expect(await customer.order(order)).toMatchObject({
+    status: 'cancelled',
+    endCause: 'sold_out',
+    items: [{}, { soldOut: true }],
+  });
   expect([await customer.balance(), await world.stock(cake), await world.stock(roses)]).toEqual([
     2_000_000, 0, 5,
   ]);
@@ -176,6 +180,17 @@ test('the printed QR shows no place, outlives a change of courier, and opens the
   expect((await customer.order(order)).thanks).toBe('Cảm ơn con');
   await customer.must('DELETE', `/orders/${order.id}/link`);
   expect(await world.stranger.call('GET', page)).toMatchObject({ status: 404 });
+});
+
+test('a note that is changed after printing asks for a new print', async () => {
+  const { customer, order, florist } = await twoShops({ deliverAt: '2027-01-09T02:00:00.000Z' });
+  const reprint = async () => (await florist.read()).items[0].reprint;
+  await florist.print();
+  expect(await reprint()).toBeUndefined();
+  await customer.patch(`/orders/${order.id}`, { note: 'Happy 60th' });
+  expect(await reprint()).toBe(true);
+  await florist.print();
+  expect(await reprint()).toBeUndefined();
 });
 
 test('a link reaches only its own shop’s orders, and dies when an operator replaces it', async () => {

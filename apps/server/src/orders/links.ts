@@ -4,7 +4,7 @@ import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { isoTime } from '../db/values';
 import { found } from '../http/refusal';
-import { randomToken } from '../secrets';
+import { digest, randomToken } from '../secrets';
 import type { LinkRecord, OrderRecord } from './record';
 
 const insertLink = prepared((sql, row: Tables['links']) => sql.insertInto('links').values(row));
@@ -58,7 +58,13 @@ export async function openPrintedLink(change: Change, order: OrderRecord): Promi
   if (order.links.length > 0 && !order.links.some(({ printed }) => printed)) {
     await addLink(change, order, { parcelId: firstParcelId(order), door: true, printed: true });
   }
-  return order.links.find(({ printed }) => printed)?.token;
+  const link = order.links.find(({ printed }) => printed);
+  if (link) link.noteHash = digest(order.note ?? '');
+  return link?.token;
+}
+
+export function isPrintOutdated({ links, note = '' }: OrderRecord): boolean {
+  return links.some(({ printed, noteHash }) => printed && noteHash !== digest(note));
 }
 
 export async function openLink(change: Change, order: OrderRecord, parcelId: string): Promise<void> {

@@ -34,7 +34,7 @@ export type StopRecord = z.output<typeof stopRecordSchema>;
 
 const itemRecordSchema = orderItemSchema
   .omit({ orderId: true })
-  .extend({ hold: z.enum(['none', 'reserved', 'taken']), soldOut: z.literal(true).optional() });
+  .extend({ hold: z.enum(['none', 'reserved', 'taken']) });
 export type ItemRecord = z.output<typeof itemRecordSchema>;
 export type StockHold = ItemRecord['hold'];
 
@@ -48,6 +48,8 @@ const linkRecordSchema = z.object({
   door: z.literal(true).optional(),
   /** With `door`: the code on the printed card, which stays with the gift whoever carries it. */
   printed: z.literal(true).optional(),
+  /** Of the note when the card was last printed, which its sender may since have changed. */
+  noteHash: z.string().optional(),
   createdAt: timeField,
 });
 export type LinkRecord = z.output<typeof linkRecordSchema>;

@@ -97,6 +97,7 @@ export const orderItemSchema = z.object({
   photo: z.string().optional(),
   qty: z.int(),
   unitPrice: z.int().optional(),
+  soldOut: z.literal(true).optional().describe('Its shop has said so.'),
   note: z.string().optional(),
 });
 export type OrderItem = z.output<typeof orderItemSchema>;

@@ -5,17 +5,16 @@ import { giftSchema, orderItemSchema } from './orders';
 const shopOrderSchema = z.object({
   orderId: idField,
   lines: z.array(
-    orderItemSchema
-      .pick({
-        productId: true,
-        name: true,
-        nameEn: true,
-        photo: true,
-        qty: true,
-        unitPrice: true,
-        note: true,
-      })
-      .extend({ soldOut: z.literal(true).optional() }),
+    orderItemSchema.pick({
+      productId: true,
+      name: true,
+      nameEn: true,
+      photo: true,
+      qty: true,
+      unitPrice: true,
+      note: true,
+      soldOut: true,
+    }),
   ),
   pickupAt: timeField,
   ready: z.literal(true).optional(),
@@ -25,6 +24,7 @@ const shopOrderSchema = z.object({
     .optional()
     .describe("A gift's card, for the first shop to print."),
   note: z.string().optional().describe("The card's words."),
+  reprint: z.literal(true).optional().describe('They have changed since the card was printed.'),
 });
 export type ShopOrder = z.output<typeof shopOrderSchema>;
 

@@ -12,7 +12,7 @@ import { useNow } from '@/lib/use-now';
 
 import { dayOf, daysOf, windowOn, windowsShown } from './calendar';
 import { ChoiceStrip, type Choice } from './ChoiceStrip';
-import { shopLimits, type NamedShop } from './shop-hours';
+import { shopLimit, type NamedShop } from './shop-hours';
 import { cityDay, windowWords } from './window-words';
 
 interface Props {
@@ -66,7 +66,7 @@ export function WhenPicker({
   const isLost = data && chosen !== undefined && !day?.windows.includes(chosen);
   const notes = [
     !data && (slots.isFetching ? t`Looking for days and times…` : waitingFor),
-    ...shops.flatMap((shop) => shopLimits(shop, chosen, now)),
+    ...shops.map((shop) => shopLimit(shop, chosen, now)),
     data && chosen === undefined && !data.now && days.length > 0 && t`Choose a day.`,
     data && days.length === 0 && t`No later time can be chosen in the next 30 days.`,
     data && isAwayFromCity(now) && t`Times are Vietnam's, where it is now ${cityTime(now)}.`,

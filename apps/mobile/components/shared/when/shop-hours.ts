@@ -10,23 +10,18 @@ function durationWords(minutes: number): string {
   return t`${minutes} min`;
 }
 
-function hoursWords({ name, hours, closedDates }: NamedShop, at: number): string | undefined {
+/** Why a shop rules out some windows on the day of `at`, or, with no day chosen, why it rules out now. */
+export function shopLimit(shop: NamedShop, at: number | undefined, now: number): string | undefined {
+  const { name, hours, closedDates, prepMinutes } = shop;
+  const time = prepMinutes ? durationWords(prepMinutes) : undefined;
+  const preparing = time && t`${name} needs ${time} to prepare.`;
+  if (at === undefined) return openUntil(shop, now) === undefined ? t`${name} is closed now.` : preparing;
+
   const day = inCity(at);
   const spans = hours && (hours[WEEKDAYS[day.getDay()] ?? 'sun'] ?? []);
   if (spans?.length === 0 || closedDates?.includes(formatISO(day, { representation: 'date' })))
     return t`${name} is closed that day.`;
   const open = spans?.map((span) => span.join('–')).join(', ');
-  return open && t`${name} is open ${open}.`;
-}
-
-/** Why a shop rules out some windows on the day of `at`, or, with no day chosen, why it rules out now. */
-export function shopLimits(shop: NamedShop, at: number | undefined, now: number): string[] {
-  const { name, prepMinutes } = shop;
-  const isClosed = at === undefined && openUntil(shop, now) === undefined;
-  const time = durationWords(prepMinutes ?? 0);
-  return [
-    isClosed && t`${name} is closed now.`,
-    at !== undefined && hoursWords(shop, at),
-    Boolean(prepMinutes) && t`${name} needs ${time} to prepare.`,
-  ].filter((words) => typeof words === 'string');
+  if (!open) return preparing;
+  return time ? t`${name} is open ${open} and needs ${time} to prepare.` : t`${name} is open ${open}.`;
 }

@@ -4,8 +4,6 @@ import { t } from '@lingui/core/macro';
 import { isAwayFromCity } from '@/lib/format';
 import { currentLang } from '@/lib/i18n';
 
-export { cityTime } from '@errand/core';
-
 type Moment = string | number;
 
 /** "Today", "Tomorrow" or the date. Always the date on a device whose own today is another day. */
@@ -17,7 +15,7 @@ export function cityDay(at: Moment, now = Date.now()): string {
 
 /** Says whose clock it is, on a device in another zone. */
 export function inCityTime(when: string, at: Moment): string {
-  return isAwayFromCity(at) ? t`${when} (Vietnam time)` : when;
+  return isAwayFromCity(at) ? t`${when} (Vietnam\u00a0time)` : when;
 }
 
 /** "Tomorrow, 09:00–10:00" or "Sat 9 Jan, 09:00–10:00". */

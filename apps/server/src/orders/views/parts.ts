@@ -55,9 +55,11 @@ export function stopWithContact(viewer: Viewer, order: OrderRecord, stop: StopRe
 }
 
 function itemsOf({ id: orderId, items }: OrderRecord): OrderItem[] {
-  return items.map(({ id, productId, supplierId, text, name, nameEn, photo, qty, unitPrice, note }) => {
-    return { id, orderId, productId, supplierId, text, name, nameEn, photo, qty, unitPrice, note };
-  });
+  return items.map(
+    ({ id, productId, supplierId, text, name, nameEn, photo, qty, unitPrice, note, soldOut }) => {
+      return { id, orderId, productId, supplierId, text, name, nameEn, photo, qty, unitPrice, note, soldOut };
+    },
+  );
 }
 
 function eventsOf(viewer: Viewer, { id: orderId, events }: OrderRecord): StatusEvent[] {

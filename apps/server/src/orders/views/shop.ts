@@ -1,5 +1,6 @@
 import { hasEnded, isOpen } from '@errand/core';
 import type { ShopOrder } from '@errand/core';
+import { isPrintOutdated } from '../links';
 import type { OrderRecord, StopRecord } from '../record';
 import { pickUpTimeOf, shopStopsOf } from '../standing';
 import type { Viewer } from './parts';
@@ -35,5 +36,6 @@ export function shopView(viewer: Viewer, order: OrderRecord, supplierId: string)
     },
     card: card && { design: card.design, from: card.from, photo: viewer.photo(card.photoId) },
     note: card && order.note,
+    reprint: card && isPrintOutdated(order) ? true : undefined,
   };
 }
