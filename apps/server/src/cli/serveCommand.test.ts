@@ -56,6 +56,7 @@ describe('errand serve', { timeout: 180_000 }, () => {
     await stranger.call('GET', `/track/${link.token}%`);
     const { code, output } = await server.stop();
     expect(code).toBe(0);
+    expect(output.match(/have it send X-Forwarded-For/g)).toHaveLength(1);
     const lines = output.match(/^\{.*/gm)!.map((line) => JSON.parse(line));
     expect(lines).toContainEqual(expect.objectContaining({ route: '/api/track/:token', status: 200 }));
     expect(lines).toContainEqual(expect.objectContaining({ route: '/api/payments', userId: customer.id }));

@@ -1,6 +1,5 @@
-import { formatMoney, hasEnded, inCity, orderCode } from '@errand/core';
+import { cityDate, cityTime, formatMoney, hasEnded, orderCode } from '@errand/core';
 import type { Lang } from '@errand/core';
-import { format } from 'date-fns/format';
 import { shopLinkPath, shopLinkToken } from '../catalogue/shopLink';
 import { readSupplier } from '../catalogue/suppliers';
 import { linkPath, receiverLinkOf } from '../orders/links';
@@ -67,7 +66,8 @@ async function toShop(
   const { phone } = await readSupplier(db.read, stop.supplierId);
   const token = await db.transact((transaction) => shopLinkToken(transaction, stop.supplierId));
   const common = { order: orderCode(order.id), link: services.origin() + shopLinkPath(token) };
-  const time = format(inCity(pickUpTimeOf(order, stop) ?? clock.now()), 'HH:mm dd/MM');
+  const pickUp = pickUpTimeOf(order, stop) ?? clock.now();
+  const time = `${cityTime(pickUp)} ${cityDate(pickUp, 'vi')}`;
   const content: MessageContent =
     kind === 'shop_new' ? { kind, ...common, time } : { kind: 'shop_cancelled', ...common };
   return { to: localPhone(phone), content, toCustomer: false };

@@ -149,7 +149,7 @@ describe('a gift', () => {
     const { world, courier, phone, order, news } = await send({ textReceiver: true });
     const [[to, text], ...others] = await news();
     expect([to, others]).toEqual([SHOP_PHONE, []]);
-    expect(text).toContain(`đơn ${orderCode(order.id)} cần sẵn hàng lúc 10:00 06/01`);
+    expect(text).toContain(`đơn ${orderCode(order.id)} cần sẵn hàng lúc 10:00 Thứ 4, 06/01`);
     const shop = await world.stranger.get(text.split(ORIGIN)[1]);
     expect(shop.items).toMatchObject([{ orderId: order.id }]);
 
@@ -176,9 +176,9 @@ describe('a gift', () => {
   test('tells its shop of a new time and of a cancel, whatever its sender has switched off', async () => {
     const { customer, order, news } = await send({}, { deliverAt: '2027-01-09T02:00:00.000Z' });
     await customer.patch('/me', { notices: false });
-    expect(await news()).toEqual([[SHOP_PHONE, expect.stringMatching(/ 08:\d\d 09\/01/)]]);
+    expect(await news()).toEqual([[SHOP_PHONE, expect.stringMatching(/ 08:\d\d Thứ 7, 09\/01/)]]);
     await customer.patch(`/orders/${order.id}`, { deliverAt: '2027-01-10T08:00:00.000Z' });
-    expect(await news()).toEqual([[SHOP_PHONE, expect.stringMatching(/ 14:\d\d 10\/01/)]]);
+    expect(await news()).toEqual([[SHOP_PHONE, expect.stringMatching(/ 14:\d\d CN, 10\/01/)]]);
     await customer.post(`/orders/${order.id}/cancel`);
     expect(await news()).toEqual([[SHOP_PHONE, expect.stringMatching(/đã huỷ.*\/shop\//)]]);
   });
