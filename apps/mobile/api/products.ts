@@ -40,7 +40,7 @@ export function useProducts(search: ProductSearch = {}): PagedQuery<Product> {
   return data.length > 0 ? Object.assign({}, query as PagedQuery<Product>, { data }) : query;
 }
 
-export function loadProduct(id: string): Promise<Product> {
+function loadProduct(id: string): Promise<Product> {
   return api.get(`/products/${encodeURIComponent(id)}`);
 }
 

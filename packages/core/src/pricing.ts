@@ -107,18 +107,3 @@ export function lessShare(amount: number, sharePercent: number): number {
 export function netPaid({ receipt }: Pick<Order, 'receipt'>): number {
   return sum(receipt);
 }
-
-// TRANSITION: the two below go once the app has stopped using them.
-export function feeParts(
-  distanceM: number,
-  size?: PackageSize,
-): { base: number; distance: number; largePackage: number } {
-  return {
-    base: BASE_FEE,
-    distance: distanceFee(distanceM),
-    largePackage: size === 'L' ? LARGE_PACKAGE_FEE : 0,
-  };
-}
-export function quoteFor(legs: Route[], goodsEstimate: number, size?: PackageSize): Quote {
-  return quoteRide({ stops: [], legs, wayBack: [], goodsEstimate, size });
-}

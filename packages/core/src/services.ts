@@ -100,18 +100,3 @@ export function tasksAt(
   };
   return TASKS.filter((task) => wanted[task]);
 }
-
-// TRANSITION: the four below go once the app has stopped using them.
-export function sellsCatalogueGoods(type: OrderType): boolean {
-  return SERVICES[type].cargo === 'products';
-}
-export function stopsToAskFor(type: OrderType, method: PaymentMethod): NamedKind[] {
-  const first = firstStopKind({ type }, method);
-  return first ? [first, 'dropoff'] : ['dropoff'];
-}
-export function cashStopKind(type: OrderType): NamedKind {
-  return SERVICES[type].cashAt;
-}
-export function withSupplierStop<Stop>(stops: Stop[], supplierStop: Stop): Stop[] {
-  return [...stops.slice(0, -1), supplierStop, ...stops.slice(-1)];
-}

@@ -26,6 +26,8 @@ interface Props {
   linkToken?: string;
 }
 
+const ONE_LINE_CHARACTERS = 40;
+
 function Advice({ place, moved }: { place: ChosenPlace; moved: LatLng | undefined }): ReactElement {
   const { t } = useLingui();
   const lang = useLang();
@@ -78,7 +80,11 @@ export function PinSheet({ title, place, onConfirm, onClose, linkToken }: Props)
   const isBlank = address.trim() === '';
 
   function confirm(): void {
-    onConfirm({ ...place, ...(moved && { ...moved, precision: undefined }), placeName: address.trim() });
+    onConfirm({
+      ...place,
+      ...(moved && { ...moved, precision: undefined }),
+      placeName: address.replace(/\s+/g, ' ').trim(),
+    });
   }
 
   return (
@@ -92,6 +98,7 @@ export function PinSheet({ title, place, onConfirm, onClose, linkToken }: Props)
       <Advice place={place} moved={moved} />
       <TextField
         label={t`Address`}
+        multiline={place.placeName.length > ONE_LINE_CHARACTERS}
         value={address}
         onChangeText={setTyped}
         maxLength={ADDRESS_CHARACTERS}

@@ -5,14 +5,14 @@ import { useEffect, useState } from 'react';
 import { useConfig } from '@/api/config';
 import { isRefusal } from '@/api/errors';
 import { useOrderIfAny } from '@/api/payments';
-import { loadProduct } from '@/api/products';
+import { refreshProducts } from '@/api/products';
 import { storeQuote } from '@/api/quotes';
 import { useWalletSummary } from '@/api/wallet';
 import { settleAttempt, useSending } from '@/components/shared/draft/attempt';
-import { lineOf } from '@/components/shared/draft/basket';
 import { contentsOf, receiverChooses, visitsSenderForCash } from '@/components/shared/draft/request';
 import { draftOf } from '@/components/shared/draft/restore';
 import { useExits } from '@/components/shared/draft/steps';
+import { useBasketCheck } from '@/components/shared/draft/use-basket-check';
 import { useSendsFromAfar } from '@/components/shared/location/afar';
 import { useOutsideArea } from '@/components/shared/location/location';
 import { PREPAID, shortfall, usePayer, type Payer } from '@/components/shared/payment/use-payer';
@@ -22,7 +22,7 @@ import { haptics } from '@/lib/haptics';
 import { useLang } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 import { useSingleFlight } from '@/lib/use-single-flight';
-import { BLANK_DRAFT, choosePayWith, editDraft, readDraft, useDrafts, type Draft } from '@/stores/draft';
+import { BLANK_DRAFT, choosePayWith, useDrafts, type Draft } from '@/stores/draft';
 import { useUser } from '@/stores/session';
 
 import { usePrice, type Price } from '../use-price';
@@ -55,16 +55,6 @@ function useShownDraft(type: OrderType, leaving: boolean): Draft {
   const [last, setLast] = useState(live ?? BLANK_DRAFT);
   if (live && live !== last) setLast(live);
   return live ?? (leaving ? last : BLANK_DRAFT);
-}
-
-/** A saved basket can be days old. When the quote disagrees with it, its lines take today's prices. */
-async function repriceBasket(type: OrderType): Promise<void> {
-  const products = await Promise.all(readDraft(type).basket.map(({ productId }) => loadProduct(productId)));
-  const basket = readDraft(type).basket.map((line) => {
-    const product = products.find(({ id }) => id === line.productId);
-    return product ? { ...line, ...lineOf(product, line.qty) } : line;
-  });
-  if (basket.length > 0) editDraft(type, { basket });
 }
 
 function useOwingOrder(error: unknown): Order | undefined {
@@ -133,9 +123,11 @@ export function useCheckout(type: OrderType, onCardFault: () => void): Checkout 
     draft.basket.length > 0 &&
     price.quote?.goodsEstimate !== undefined &&
     price.quote.goodsEstimate !== goodsTotal(draft.basket);
+  // When the quote disagrees with the basket, its lines take today's prices.
+  useBasketCheck(type);
   useEffect(() => {
-    if (outdated) repriceBasket(type).catch(() => undefined);
-  }, [outdated, type]);
+    if (outdated) refreshProducts();
+  }, [outdated]);
 
   const owing = useOwingOrder(placing.error);
   const walletShort = shortfall(payer, quote?.total ?? 0);

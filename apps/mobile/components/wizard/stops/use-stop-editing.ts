@@ -71,7 +71,7 @@ export function useStopEditing(type: OrderType): StopEditing {
   function showFault(): void {
     const slot = firstStop(type, ({ pin }) => pin?.unchecked);
     ask(slot === undefined ? undefined : { about: 'pin', slot });
-    seek(firstStop(type, (stop, at) => isFaulty(type, stop, at)));
+    if (slot === undefined) seek(firstStop(type, (stop, at) => isFaulty(type, stop, at)));
   }
 
   const adding = useSingleFlight(async (messages: string[]) => {
