@@ -28,10 +28,20 @@ export function applyAsCourier(vehicle: string): Promise<User> {
   return remember(api.post('/me/courier-application', { vehicle }));
 }
 
+let choseSignedOut = false;
+
+/** Whether a language was chosen on the way to signing in, which then outranks the account's. */
+export function takeLangChoice(): boolean {
+  const chose = choseSignedOut;
+  choseSignedOut = false;
+  return chose;
+}
+
 /** Every request names its language, so the account's copy can stay behind while offline. */
 export function changeLanguage(lang: Lang): void {
   chooseLang(lang);
   if (useSession.getState().token) updateProfile({ lang }).catch(() => undefined);
+  else choseSignedOut = true;
 }
 
 export async function deleteAccount(): Promise<void> {

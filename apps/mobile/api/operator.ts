@@ -2,12 +2,9 @@ import type {
   AreaInput,
   CancelRequest,
   ClaimDecision,
-  CourierAccount,
-  CourierBalance,
-  CourierEntry,
   DecisionRequest,
   ManagedUser,
-  NamedSettlement,
+  OperatorDay,
   OperatorOrderQuery,
   Order,
   Product,
@@ -15,20 +12,17 @@ import type {
   Role,
   RolePatch,
   ServiceArea,
-  SettlementReturn,
+  Settings,
+  SettingsPatch,
   Supplier,
   SupplierInput,
 } from '@errand/core';
-import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './client';
-import { keys } from './keys';
-import { usePagedQuery, type PagedQuery } from './paging';
+import { refreshing, useList, useRecord } from './operator-base';
+import type { PagedQuery } from './paging';
 import { postOnce } from './post-once';
-import { queryClient } from './query-client';
-
-/** Operators get no event for most of what they watch, so the console asks again. */
-const REFRESH_MS = 10_000;
 
 export type OrderFilter = Omit<OperatorOrderQuery, 'cursor' | 'limit'>;
 export interface PeopleFilter {
@@ -37,27 +31,16 @@ export interface PeopleFilter {
   applied?: boolean;
 }
 
-function useList<Item>(path: string, params?: object): PagedQuery<Item> {
-  return usePagedQuery(keys.operatorData(path, params), path, params, {
-    persist: false,
-    refetchInterval: REFRESH_MS,
-  });
+export function useDay(): UseQueryResult<OperatorDay> {
+  return useRecord('/operator/day');
 }
 
-function useRecord<Item>(path: string): UseQueryResult<Item> {
-  return useQuery({
-    queryKey: keys.operatorData(path),
-    queryFn: () => api.get<Item>(path),
-    refetchInterval: REFRESH_MS,
-    meta: { persist: false },
-  });
+export function useSettings(): UseQueryResult<Settings> {
+  return useRecord('/operator/settings');
 }
 
-/** A refusal often means that the screen was out of date, so it refreshes too. */
-function refreshing<Reply>(write: Promise<Reply>): Promise<Reply> {
-  return write.finally(() => {
-    for (const queryKey of [keys.operator, keys.config]) void queryClient.invalidateQueries({ queryKey });
-  });
+export function changeSettings(changes: SettingsPatch): Promise<Settings> {
+  return refreshing(api.patch('/operator/settings', changes));
 }
 
 export function useAllOrders(filter: OrderFilter): PagedQuery<Order> {
@@ -92,33 +75,6 @@ export function cancelAsOperator(orderId: string, request: CancelRequest): Promi
   return refreshing(postOnce(`/orders/${orderId}/cancel`, request));
 }
 
-export function useSettlements(status: 'unsettled' | 'returned'): PagedQuery<NamedSettlement> {
-  return useList('/operator/settlements', { status });
-}
-
-export function returnCash(orderId: string, request: SettlementReturn): Promise<NamedSettlement> {
-  return refreshing(postOnce(`/operator/settlements/${orderId}/return`, request));
-}
-
-export function useCourierBalances(): PagedQuery<CourierBalance> {
-  return useList('/operator/couriers');
-}
-
-/** The net and the entries that make it up come in one reply, so they always agree. */
-export function useCourierLedger(courierId: string): {
-  entries: PagedQuery<CourierEntry>;
-  net: number | undefined;
-} {
-  const path = `/operator/couriers/${encodeURIComponent(courierId)}/account`;
-  const entries = useList<CourierEntry>(path);
-  const replies = queryClient.getQueryData<InfiniteData<CourierAccount>>(keys.operatorData(path));
-  return { entries, net: replies?.pages[0]?.net };
-}
-
-export function settleCourier(courierId: string, net: number, newestEntryId?: string): Promise<unknown> {
-  return refreshing(postOnce(`/operator/couriers/${courierId}/settle`, { net }, newestEntryId));
-}
-
 export function usePeople(filter: PeopleFilter): PagedQuery<ManagedUser> {
   return useList('/operator/users', filter);
 }
@@ -127,11 +83,8 @@ export function setRole(userId: string, patch: RolePatch): Promise<ManagedUser> 
   return refreshing(api.patch(`/operator/users/${userId}`, patch));
 }
 
-export function recordPayout(
-  userId: string,
-  payout: { amount: number; reference: string },
-): Promise<ManagedUser> {
-  return refreshing(postOnce(`/operator/users/${userId}/payout`, payout));
+export function usePerson(id: string): UseQueryResult<ManagedUser> {
+  return useRecord(`/operator/users/${encodeURIComponent(id)}`);
 }
 
 export function useSuppliers(): PagedQuery<Supplier> {
@@ -148,6 +101,14 @@ export function addSupplier(supplier: SupplierInput): Promise<Supplier> {
 
 export function changeSupplier(id: string, changes: Partial<SupplierInput>): Promise<Supplier> {
   return refreshing(api.patch(`/operator/suppliers/${id}`, changes));
+}
+
+export function useShopLink(supplierId: string): UseQueryResult<{ url: string }> {
+  return useRecord(`/operator/suppliers/${supplierId}/link`);
+}
+
+export function replaceShopLink(supplierId: string): Promise<unknown> {
+  return refreshing(api.post(`/operator/suppliers/${supplierId}/link`));
 }
 
 export function useSupplierProducts(supplierId: string): PagedQuery<Product> {

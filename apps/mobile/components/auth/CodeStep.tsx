@@ -22,7 +22,7 @@ import { CodeBoxes } from './CodeBoxes';
 interface Props {
   contact: CodeRequest;
   sentAt: number;
-  onResent: () => void;
+  onResent: (sentAt: number) => void;
   onBack: () => void;
 }
 
@@ -42,10 +42,12 @@ export function CodeStep({ contact, sentAt, onResent, onBack }: Props): ReactEle
   });
   const resend = useMutation({
     mutationFn: () => requestCode(contact),
-    onSuccess: () => {
+    onSuccess: (sent) => {
       verify.reset();
-      onResent();
-      toast.show(t`A new code is on its way.`);
+      onResent(sent.sentAt);
+      toast.show(
+        sent.isNew ? t`A new code is on its way.` : t`A code was sent a moment ago. Enter that one.`,
+      );
     },
     onError: (error) => toast.error(errorText(error)),
   });

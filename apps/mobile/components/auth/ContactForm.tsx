@@ -15,7 +15,7 @@ interface Props {
   methods: Method[];
   /** What was typed before, for someone who came back to correct it. */
   previous: CodeRequest | undefined;
-  onSent: (contact: CodeRequest) => void;
+  onSent: (contact: CodeRequest, sentAt: number) => void;
 }
 
 const schemas = { phone: z.object({ contact: phoneField }), email: z.object({ contact: emailField }) };
@@ -31,8 +31,8 @@ function MethodForm({ method, previous, onSent }: Omit<Props, 'methods'> & { met
     schema: schemas[method],
     defaultValues: { contact: previous?.[method] ?? '' },
     onSubmit: async ({ contact }) => {
-      await requestCode({ [method]: contact });
-      onSent({ [method]: contact });
+      const { sentAt } = await requestCode({ [method]: contact });
+      onSent({ [method]: contact }, sentAt);
     },
   });
   return (

@@ -18,7 +18,7 @@ import { WelcomeArt } from './WelcomeArt';
 
 interface Props {
   previous: CodeRequest | undefined;
-  onSent: (contact: CodeRequest) => void;
+  onSent: (contact: CodeRequest, sentAt: number) => void;
 }
 
 export function ContactStep({ previous, onSent }: Props): ReactElement {

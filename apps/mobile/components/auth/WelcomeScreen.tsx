@@ -11,19 +11,14 @@ function SignInSteps(): ReactElement {
   const [contact, setContact] = useState<CodeRequest>();
   const [sentAt, setSentAt] = useState<number>();
 
-  function noteSent(to: CodeRequest): void {
+  function noteSent(to: CodeRequest, at: number): void {
     setContact(to);
-    setSentAt(Date.now());
+    setSentAt(at);
   }
 
   if (!contact || sentAt === undefined) return <ContactStep previous={contact} onSent={noteSent} />;
   return (
-    <CodeStep
-      contact={contact}
-      sentAt={sentAt}
-      onResent={() => noteSent(contact)}
-      onBack={() => setSentAt(undefined)}
-    />
+    <CodeStep contact={contact} sentAt={sentAt} onResent={setSentAt} onBack={() => setSentAt(undefined)} />
   );
 }
 

@@ -1,5 +1,5 @@
 import { amountField, reasonField, textField } from '@errand/core';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import * as z from 'zod';
 
 import { useSchemaForm } from '@/components/ui/form';
@@ -37,9 +37,13 @@ export function EntrySheet({
   children,
   ...sheet
 }: Props): ReactElement {
+  // After a lost reply the limit may have fallen by this very amount, which must still be able to go again.
+  const [firstMax] = useState(amount?.max ?? 0);
   const { form, error } = useSchemaForm({
     schema: z.object({
-      amount: amount ? amountField({ min: amount.min ?? 1, max: amount.max }) : z.string().transform(() => 0),
+      amount: amount
+        ? amountField({ min: amount.min ?? 1, max: Math.max(firstMax, amount.max) })
+        : z.string().transform(() => 0),
       note: note && !note.optional ? reasonField : textField(500),
     }),
     defaultValues: { amount: String(amount?.initial ?? ''), note: '' },

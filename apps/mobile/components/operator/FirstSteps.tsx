@@ -9,9 +9,10 @@ import { Banner } from '@/components/ui/Banner';
 /** Names what a new installation still lacks before it can take an order. */
 export function FirstSteps(): ReactElement {
   const { t } = useLingui();
+  const config = useConfig().data;
   const steps: { missing: boolean; title: string; message: string; label: string; href: Href }[] = [
     {
-      missing: useConfig().data?.areas.length === 0,
+      missing: config?.areas.length === 0,
       title: t`No service area is on`,
       message: t`Nobody can order until one is.`,
       label: t`Set up a service area`,
@@ -31,9 +32,23 @@ export function FirstSteps(): ReactElement {
       label: t`Add a supplier`,
       href: '/operator/suppliers',
     },
+    {
+      missing: config?.paymentMethods.every((method) => method !== 'card' && method !== 'transfer') === true,
+      title: t`Nobody can pay ahead`,
+      message: t`With your bank account set, customers can pay by transfer and fill their wallets.`,
+      label: t`Set the bank account`,
+      href: '/operator/settings',
+    },
   ];
   return (
     <>
+      {config?.hasStreets === false && (
+        <Banner
+          mood="warning"
+          title={t`No street map is loaded`}
+          message={t`Fees are priced by straight lines, and few addresses can be found. Load one on the server with the “errand city” command.`}
+        />
+      )}
       {steps
         .filter((step) => step.missing)
         .map(({ title, message, label, href }) => (

@@ -1,3 +1,4 @@
+import type { OperatorDay } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -5,117 +6,91 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { errorText } from '@/api/errors';
-import { useAllOrders, useCourierBalances, usePeople, useSettlements } from '@/api/operator';
-import type { PagedQuery } from '@/api/paging';
+import { useDay } from '@/api/operator';
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
 import { Emoji, type EmojiName } from '@/components/ui/Emoji';
 import { ListRow } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { Tappable } from '@/components/ui/Tappable';
+import { Column } from '@/components/ui/Stack';
+import { SummaryBox } from '@/components/ui/SummaryBox';
 import { Heading, Text } from '@/components/ui/Text';
+import { useFormat } from '@/lib/format';
 
 import { FirstSteps } from './FirstSteps';
+import { NeedRow } from './NeedRow';
 
-interface Queue {
-  label: string;
-  href: Href;
-  list: PagedQuery<unknown>;
-  needsAction?: boolean;
-}
+function Day({ day: { from, takings, activeOrders, needs, moreNeeds } }: { day: OperatorDay }): ReactElement {
+  const { t } = useLingui();
+  const format = useFormat();
+  const date = format.date(from);
+  const signed = (amount: number): string => `${amount < 0 ? '−' : ''}${format.money(Math.abs(amount))}`;
+  const parts = [
+    { label: t`To couriers`, amount: -takings.couriers },
+    { label: t`To suppliers`, amount: -takings.suppliers },
+    { label: t`Refunds`, amount: -takings.refunds },
+    { label: t`Corrections`, amount: takings.corrections },
+  ].filter(({ amount }) => amount !== 0);
 
-function QueueTile({ label, href, list, needsAction }: Queue): ReactElement {
-  const count = list.data?.length;
-  const lit = Boolean(needsAction && count);
   return (
-    <Tappable onPress={() => router.push(href)} style={[styles.queue, lit && styles.lit]}>
-      {list.isPending ? (
-        <Skeleton width={32} height={40} />
-      ) : (
-        <Text variant="display" tone={lit ? 'warning' : 'text'}>
-          {`${count ?? '–'}${list.hasNextPage ? '+' : ''}`}
-        </Text>
-      )}
-      <Text variant="small">{label}</Text>
-    </Tappable>
+    <View style={styles.halves}>
+      <Column role="group" aria-label={t`Today`} style={styles.half}>
+        <Heading>{t`Today, ${date}`}</Heading>
+        <SummaryBox
+          lines={[
+            { label: t`Orders under way`, value: String(activeOrders) },
+            { label: t`Orders finished`, value: String(takings.orders) },
+            { label: t`Sales`, value: signed(takings.sales) },
+            ...parts.map(({ label, amount }) => ({ label, value: signed(amount) })),
+          ]}
+          total={{ label: t`Errand's share`, value: signed(takings.errand) }}
+        />
+      </Column>
+      <Column style={styles.half}>
+        <Heading>{t`Needs you`}</Heading>
+        <Box rows>
+          {needs.map((need, index) => (
+            <NeedRow key={`${need.id} ${index}`} need={need} />
+          ))}
+          {needs.length === 0 && <ListRow icon="checkmark-circle-outline" title={t`Nothing is waiting`} />}
+        </Box>
+        {moreNeeds && <Text variant="small" tone="muted">{t`More will appear as you deal with these.`}</Text>}
+      </Column>
+    </View>
   );
 }
 
 export function OperatorHomeScreen(): ReactElement {
   const { t } = useLingui();
-  const flagged = useAllOrders({ flagged: true });
-  const queues: Queue[] = [
-    { label: t`Flagged orders`, href: '/operator/orders?show=flagged', list: flagged, needsAction: true },
-    {
-      label: t`Unsettled cash`,
-      href: '/operator/cash',
-      list: useSettlements('unsettled'),
-      needsAction: true,
-    },
-    {
-      label: t`Courier applications`,
-      href: '/operator/people?show=applied',
-      list: usePeople({ applied: true }),
-      needsAction: true,
-    },
-    {
-      label: t`Active orders`,
-      href: '/operator/orders?show=active',
-      list: useAllOrders({ scope: 'active' }),
-    },
-  ];
-  const unsettled = useCourierBalances().data?.length;
-  const sections: { title: string; subtitle: string; art: EmojiName; href: Href }[] = [
-    {
-      title: t`All orders`,
-      subtitle: t`Filter, inspect and cancel`,
-      art: 'package',
-      href: '/operator/orders',
-    },
-    {
-      title: t`Suppliers`,
-      subtitle: t`Approval, products and stock`,
-      art: 'store',
-      href: '/operator/suppliers',
-    },
-    {
-      title: t`People`,
-      subtitle: t`Courier roles and wallet payouts`,
-      art: 'purse',
-      href: '/operator/people',
-    },
-    {
-      title: t`Couriers' accounts`,
-      subtitle: unsettled === 0 ? t`Everyone is settled` : t`Cash taken, goods paid for and fees`,
-      art: 'scooter',
-      href: '/operator/couriers',
-    },
-    { title: t`Service areas`, subtitle: t`Where Errand delivers`, art: 'map', href: '/operator/areas' },
+  const day = useDay();
+  const sections: [title: string, subtitle: string, art: EmojiName, href: Href][] = [
+    [t`All orders`, t`Find one by code, name or phone`, 'package', '/operator/orders'],
+    [t`Suppliers`, t`Products, hours and payments`, 'store', '/operator/suppliers'],
+    [t`People`, t`Roles, wallets and amounts due`, 'purse', '/operator/people'],
+    [t`Couriers' accounts`, t`Cash taken, goods paid for and fees`, 'scooter', '/operator/couriers'],
+    [t`Collected cash`, t`Held for customers`, 'banknote', '/operator/cash'],
+    [t`Transfers`, t`Money into your bank account`, 'card', '/operator/transfers'],
+    [t`Withdrawals`, t`Money out of wallets`, 'receipt', '/operator/withdrawals'],
+    [t`Service areas`, t`Where Errand delivers`, 'map', '/operator/areas'],
+    [t`Settings`, t`Bank account, share, hotline and terms`, 'barrier', '/operator/settings'],
   ];
 
   return (
     <Screen wide title={t`Console`}>
-      {flagged.error && (
-        <Banner
-          mood="danger"
-          title={t`These figures may be out of date`}
-          message={errorText(flagged.error)}
-        />
+      {day.isRefetchError && (
+        <Banner mood="danger" title={t`These figures may be out of date`} message={errorText(day.error)} />
       )}
       <FirstSteps />
-      <View style={styles.grid}>
-        {queues.map((queue) => (
-          <QueueTile key={queue.label} {...queue} />
-        ))}
-      </View>
+      <QueryView query={day}>{(loaded) => <Day day={loaded} />}</QueryView>
       <Heading>{t`Manage`}</Heading>
       <View style={styles.grid}>
-        {sections.map(({ art, href, ...words }) => (
+        {sections.map(([title, subtitle, art, href]) => (
           <Box rows key={art} style={styles.section}>
             <ListRow
-              {...words}
               strong
+              title={title}
+              subtitle={subtitle}
               left={<Emoji name={art} size={36} />}
               onPress={() => router.push(href)}
             />
@@ -127,14 +102,8 @@ export function OperatorHomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  halves: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.lg },
+  half: { flexGrow: 1, flexBasis: { xs: '100%', md: '40%' } },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm },
-  queue: {
-    flexGrow: 1,
-    flexBasis: { xs: '40%', md: '20%' },
-    padding: theme.space.md,
-    borderRadius: theme.radius.box,
-    backgroundColor: theme.colors.surface,
-  },
-  lit: { backgroundColor: theme.colors.warningSoft },
-  section: { flexGrow: 1, flexBasis: { xs: '100%', md: '40%' }, justifyContent: 'center' },
+  section: { flexGrow: 1, flexBasis: { xs: '100%', md: '30%' }, justifyContent: 'center' },
 }));

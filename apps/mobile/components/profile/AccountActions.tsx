@@ -8,14 +8,22 @@ import { VehicleSheet } from '@/components/shared/person/VehicleSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Box } from '@/components/ui/Box';
 import { ListRow } from '@/components/ui/ListRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useFormat } from '@/lib/format';
 import { toast } from '@/lib/toast';
-import { useUnsentCount } from '@/stores/outbox';
+import { emptyOutbox, useUnsentCount } from '@/stores/outbox';
 
 export function AccountActions({ user }: { user: User }): ReactElement {
   const { t } = useLingui();
   const unsent = useUnsentCount();
   const [step, setStep] = useState<'apply' | 'signOut' | 'delete'>();
-  const close = (): void => setStep(undefined);
+  function close(): void {
+    setStep(undefined);
+    setErasing(false);
+  }
+  const [erasing, setErasing] = useState(false);
+  const { date } = useFormat();
+  const declinedOn = user.courierDeclinedAt && date(user.courierDeclinedAt);
   const applied = user.courierAppliedAt !== undefined;
 
   return (
@@ -25,7 +33,11 @@ export function AccountActions({ user }: { user: User }): ReactElement {
         <ListRow
           icon="motorbike"
           title={applied ? t`Courier application sent` : t`Apply as a courier`}
-          subtitle={applied ? t`An operator will look at it.` : undefined}
+          subtitle={
+            applied
+              ? t`An operator will look at it.`
+              : declinedOn && t`Your application was declined on ${declinedOn}. You can apply again.`
+          }
           onPress={() => setStep('apply')}
         />
       )}
@@ -58,10 +70,22 @@ export function AccountActions({ user }: { user: User }): ReactElement {
               : t`You will need a new code to sign in again.`
           }
           confirmLabel={t`Sign out`}
-          action={signOut}
+          action={() => {
+            if (erasing) emptyOutbox();
+            return signOut();
+          }}
           onDone={close}
           onClose={close}
-        />
+        >
+          {unsent > 0 && (
+            <SwitchRow
+              label={t`Erase it instead`}
+              hint={t`It will never be sent.`}
+              value={erasing}
+              onChange={setErasing}
+            />
+          )}
+        </ActionSheet>
       )}
       {step === 'delete' && (
         <ActionSheet

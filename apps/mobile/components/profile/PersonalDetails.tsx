@@ -1,26 +1,30 @@
-import { personNameField, phoneField, type User } from '@errand/core';
+import { contactPhoneField, formatPhone, personNameField, type User } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
 
 import { updateProfile } from '@/api/me';
-import { contactNumber, contactOf } from '@/components/shared/person/identity';
+import { contactOf } from '@/components/shared/person/identity';
 import { Box } from '@/components/ui/Box';
 import { useSchemaForm } from '@/components/ui/form';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 
+/** Empty unless it differs from the number that they sign in with. */
+function otherNumber({ phone, contactPhone = '' }: User): string {
+  return contactPhone === phone ? '' : formatPhone(contactPhone);
+}
+
 function DetailsSheet({ user, onClose }: { user: User; onClose: () => void }): ReactElement {
   const { t } = useLingui();
-  const known = contactNumber(user);
   const { form, error } = useSchemaForm({
     schema: z.object({
       name: personNameField,
       // Someone who signed in by e-mail need not give a number until they order.
-      contactPhone: z.preprocess((typed) => (typed === known ? undefined : typed), phoneField.optional()),
+      contactPhone: z.preprocess((typed: string) => typed.trim() || null, contactPhoneField.nullable()),
     }),
-    defaultValues: { name: user.name, contactPhone: known },
+    defaultValues: { name: user.name, contactPhone: otherNumber(user) },
     onSubmit: async (patch) => {
       await updateProfile(patch);
       onClose();
@@ -35,7 +39,7 @@ function DetailsSheet({ user, onClose }: { user: User; onClose: () => void }): R
         {(field) => (
           <field.TextField
             label={t`Contact number`}
-            hint={t`For calls about an order. It does not change how you sign in.`}
+            hint={t`For calls about an order. A foreign number starts with +. It does not change how you sign in.`}
             inputMode="tel"
             autoComplete="tel"
           />
@@ -56,7 +60,7 @@ export function PersonalDetails({ user }: { user: User }): ReactElement {
         {...edit}
         icon="call-outline"
         title={t`Contact number`}
-        subtitle={contactNumber(user) || t`Not given yet`}
+        subtitle={otherNumber(user) || (user.phone ? t`The one you sign in with` : t`Not given yet`)}
       />
       {editing && <DetailsSheet user={user} onClose={() => setEditing(false)} />}
     </Box>

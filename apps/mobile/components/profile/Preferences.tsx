@@ -1,9 +1,11 @@
-import type { Lang } from '@errand/core';
+import type { Lang, User } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
-import { changeLanguage } from '@/api/me';
+import { errorText } from '@/api/errors';
+import { changeLanguage, updateProfile } from '@/api/me';
 import { Box } from '@/components/ui/Box';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
@@ -19,10 +21,14 @@ const LANGUAGES: [Lang, string][] = [
   ['en', 'English'],
 ];
 
-export function Preferences(): ReactElement {
+export function Preferences({ user }: { user: User }): ReactElement {
   const { t } = useLingui();
   const current = useLang();
   const notifications = usePreferences((state) => state.notifications);
+  const notices = useMutation({
+    mutationFn: (on: boolean) => updateProfile({ notices: on }),
+    onError: (error) => toast.error(errorText(error)),
+  });
 
   async function switchNotifications(on: boolean): Promise<void> {
     if (await setNotifications(on)) return;
@@ -54,6 +60,13 @@ export function Preferences(): ReactElement {
           hint={t`Order status and wallet activity`}
           value={notifications}
           onChange={(on) => void switchNotifications(on)}
+        />
+        <SwitchRow
+          label={t`Notices by SMS or mail`}
+          hint={t`When an order needs you and the app is closed`}
+          value={notices.isPending ? notices.variables : user.notices}
+          disabled={notices.isPending}
+          onChange={notices.mutate}
         />
       </Box>
     </Column>

@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/stores/session';
 
 import { AccountActions } from './AccountActions';
+import { Help } from './Help';
 import { PersonalDetails } from './PersonalDetails';
 import { Preferences } from './Preferences';
 import { SavedAddresses } from './SavedAddresses';
@@ -19,7 +20,8 @@ export function ProfileScreen(): ReactElement | null {
       <PersonalDetails user={user} />
       <SavedAddresses />
       <SavedCards />
-      <Preferences />
+      <Preferences user={user} />
+      <Help />
       <AccountActions user={user} />
     </Screen>
   );

@@ -26,7 +26,7 @@ import { useServerNow } from '@/stores/live';
 import { useUser } from '@/stores/session';
 
 import { CollectedCash } from './CollectedCash';
-import { TransactionRow } from './TransactionRow';
+import { TransactionRow } from '@/components/shared/payment/TransactionRow';
 import { WithdrawSheet } from './WithdrawSheet';
 
 function Figure({ label, amount }: { label: string; amount: number | undefined }): ReactElement {

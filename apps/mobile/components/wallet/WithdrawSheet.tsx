@@ -14,7 +14,7 @@ import { useLang } from '@/lib/i18n';
 import { newId } from '@/lib/ids';
 import { toast } from '@/lib/toast';
 
-import { BankField } from './BankField';
+import { BankField } from '@/components/shared/payment/BankField';
 
 interface Props {
   balance: number;
@@ -74,13 +74,23 @@ export function WithdrawSheet({ balance, last, onClose }: Props): ReactElement {
         )}
       </form.AppField>
       <form.AppField name="bankBin">
-        {(field) => <BankField value={field.state.value} onChange={field.handleChange} missing={!field.state.meta.isValid} />}
+        {(field) => (
+          <BankField
+            value={field.state.value}
+            onChange={field.handleChange}
+            missing={!field.state.meta.isValid}
+          />
+        )}
       </form.AppField>
       <form.AppField name="account">
-        {(field) => <field.TextField label={t`Account number`} autoCapitalize="characters" autoCorrect={false} />}
+        {(field) => (
+          <field.TextField label={t`Account number`} autoCapitalize="characters" autoCorrect={false} />
+        )}
       </form.AppField>
       <form.AppField name="name">
-        {(field) => <field.TextField label={t`Account name`} autoCapitalize="characters" autoComplete="name" />}
+        {(field) => (
+          <field.TextField label={t`Account name`} autoCapitalize="characters" autoComplete="name" />
+        )}
       </form.AppField>
       <Text variant="small" tone="muted">
         {t`It leaves your wallet now, and an operator sends it. If they cannot, it comes back.`}

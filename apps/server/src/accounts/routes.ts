@@ -114,7 +114,13 @@ export function accountRoutes(api: Api, services: Services): void {
     },
     ({ caller, body: { vehicle } }) =>
       commit(services, async (change) =>
-        presentUser(await updateUser(change, caller.id, { vehicle, courierAppliedAt: change.now })),
+        presentUser(
+          await updateUser(change, caller.id, {
+            vehicle,
+            courierAppliedAt: change.now,
+            courierDeclinedAt: null,
+          }),
+        ),
       ),
   );
 }

@@ -59,6 +59,7 @@ export interface Tables {
     lang: Lang;
     vehicle: string | null;
     courierAppliedAt: Millis | null;
+    courierDeclinedAt: Millis | null;
     notices: Flag;
     /** The wallet's, and the only running balance. */
     balance: number;

@@ -33,6 +33,7 @@ export function presentUser(row: UserRow): User {
     notices: row.notices === 1,
     vehicle: row.vehicle ?? undefined,
     courierAppliedAt: optionalIsoTime(row.courierAppliedAt),
+    courierDeclinedAt: optionalIsoTime(row.courierDeclinedAt),
     createdAt: isoTime(row.createdAt),
   };
 }
@@ -128,7 +129,12 @@ export async function setRole(change: Change, id: string, { role, vehicle }: Rol
   }
   const declined = role === user.role && user.courierAppliedAt !== null;
   change.notify(id, { kind: declined ? 'application_declined' : 'role' });
-  return updateUser(change, id, { role, vehicle, courierAppliedAt: null });
+  return updateUser(change, id, {
+    role,
+    vehicle,
+    courierAppliedAt: null,
+    courierDeclinedAt: declined ? change.now : null,
+  });
 }
 
 export async function operatorIds(reader: Reader): Promise<string[]> {

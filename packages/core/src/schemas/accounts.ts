@@ -31,6 +31,7 @@ export const userSchema = z.object({
   notices: z.boolean().describe('Whether pressing news also comes by SMS or mail.'),
   vehicle: z.string().optional(),
   courierAppliedAt: timeField.optional(),
+  courierDeclinedAt: timeField.optional().describe('Until they apply again, or get another role.'),
   createdAt: timeField,
 });
 export type User = z.output<typeof userSchema>;

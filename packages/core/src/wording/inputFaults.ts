@@ -53,6 +53,16 @@ const INPUT_FAULTS = {
   ],
   window: ['A window opens on the hour or the half hour.', 'Khung giờ bắt đầu vào giờ tròn hoặc giờ rưỡi.'],
   time_of_day: ['Enter a time such as 08:30.', 'Hãy nhập giờ dạng 08:30.'],
+  opening_hours: [
+    'Enter hours such as 08:00-12:00, 14:00-20:00.',
+    'Hãy nhập giờ dạng 08:00-12:00, 14:00-20:00.',
+  ],
+  dates: ['Enter dates with the day first, such as 6/2/2027.', 'Hãy nhập ngày dạng 6/2/2027.'],
+  percent: ['Enter a percentage from 0 to 100.', 'Hãy nhập tỉ lệ từ 0 đến 100.'],
+  radius: [
+    `Enter ${LIMITS.areaRadiusM.min} m to ${LIMITS.areaRadiusM.max / 1000} km, in kilometres.`,
+    `Hãy nhập từ ${LIMITS.areaRadiusM.min} m đến ${LIMITS.areaRadiusM.max / 1000} km, tính bằng km.`,
+  ],
   contact_phone: [
     'Enter a Vietnamese phone number, or a foreign one with its +.',
     'Hãy nhập số Việt Nam, hoặc số nước ngoài kèm dấu +.',

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 
 import { errorText } from '@/api/errors';
 import { changeArea, useAreas } from '@/api/operator';
+import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Box } from '@/components/ui/Box';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,8 +18,17 @@ import { toast } from '@/lib/toast';
 import { AddButton } from '../AddButton';
 import { AreaSheet } from './AreaSheet';
 
-function AreaRow({ area, onEdit }: { area: ServiceArea; onEdit: () => void }): ReactElement {
+function AreaRow({
+  area,
+  isLast,
+  onEdit,
+}: {
+  area: ServiceArea;
+  isLast: boolean;
+  onEdit: () => void;
+}): ReactElement {
   const { t } = useLingui();
+  const [asking, setAsking] = useState(false);
   const { mutate, isPending } = useMutation({
     mutationFn: (active: boolean) => changeArea(area.id, { active }),
     onError: (error) => toast.error(errorText(error)),
@@ -33,17 +43,30 @@ function AreaRow({ area, onEdit }: { area: ServiceArea; onEdit: () => void }): R
             hint={area.active ? t`On: taking orders` : t`Off: no new orders`}
             value={area.active}
             disabled={isPending}
-            onChange={mutate}
+            onChange={(active) => (!active && isLast ? setAsking(true) : mutate(active))}
           />
         </Column>
         <IconButton icon="create-outline" label={t`Edit ${name}`} onPress={onEdit} />
       </Row>
+      {asking && (
+        <ActionSheet
+          danger
+          title={t`Switch off the last area?`}
+          message={t`Nobody can order until one is on again. Orders already placed carry on.`}
+          confirmLabel={t`Switch it off`}
+          action={() => changeArea(area.id, { active: false })}
+          onDone={() => setAsking(false)}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Box>
   );
 }
 
 export function AreasScreen(): ReactElement {
   const { t } = useLingui();
+  const areas = useAreas();
+  const lastOn = (areas.data?.filter(({ active }) => active).length ?? 0) <= 1;
   const [adding, setAdding] = useState(false);
   const [editing, setEditing] = useState<ServiceArea>();
   return (
@@ -53,9 +76,9 @@ export function AreasScreen(): ReactElement {
       right={<AddButton label={t`Add an area`} onPress={() => setAdding(true)} />}
     >
       <PagedList
-        query={useAreas()}
+        query={areas}
         keyOf={(area) => area.id}
-        renderItem={(area) => <AreaRow area={area} onEdit={() => setEditing(area)} />}
+        renderItem={(area) => <AreaRow area={area} isLast={lastOn} onEdit={() => setEditing(area)} />}
         empty={
           <EmptyState
             art="map"

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { useSettlements } from '@/api/operator';
+import { useSettlements } from '@/api/operator-money';
 import { shortCode } from '@/components/shared/order/wording';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';

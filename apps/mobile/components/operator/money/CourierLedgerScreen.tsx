@@ -1,10 +1,9 @@
-import { formatPhone } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { isRefusal } from '@/api/errors';
-import { settleCourier, useCourierBalances, useCourierLedger } from '@/api/operator';
+import { settleCourier, useCourierLedger } from '@/api/operator-money';
 import { EntryRow } from '@/components/shared/ledger/EntryRow';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Box } from '@/components/ui/Box';
@@ -12,20 +11,23 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { Row } from '@/components/ui/Stack';
 import { SummaryBox } from '@/components/ui/SummaryBox';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 
+import { AdjustSheet } from './AdjustSheet';
 import { whoOwes } from './net-wording';
 
 export function CourierLedgerScreen(): ReactElement {
   const { t } = useLingui();
   const { money } = useFormat();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { entries, net } = useCourierLedger(id);
-  const courier = useCourierBalances().data?.find(({ courierId }) => courierId === id);
+  const { entries, totals } = useCourierLedger(id);
+  const net = totals?.net;
+  const [adjusting, setAdjusting] = useState(false);
   // Held still while the operator counts the money. The server refuses it if the account moves meanwhile.
   const [seen, setSeen] = useState<{ net: number; newestId?: string }>();
 
@@ -41,8 +43,16 @@ export function CourierLedgerScreen(): ReactElement {
     <Box>
       <Text tone="muted">{whoOwes(net)}</Text>
       <Text variant="display">{money(Math.abs(net))}</Text>
-      {courier?.phone !== undefined && <Text selectable>{formatPhone(courier.phone)}</Text>}
       <Text variant="small" tone="muted">{t`Below, + is owed to the courier and − is owed to Errand.`}</Text>
+      <Row wrap>
+        <Button compact variant="outline" label={t`Adjust the account`} onPress={() => setAdjusting(true)} />
+        <Button
+          compact
+          variant="quiet"
+          label={t`Details and orders`}
+          onPress={() => router.push(`/operator/people/${id}`)}
+        />
+      </Row>
     </Box>
   );
   const unsettled = Boolean(net) || entries.data?.some((entry) => !entry.settledAt);
@@ -51,7 +61,7 @@ export function CourierLedgerScreen(): ReactElement {
   );
 
   return (
-    <Screen scroll={false} title={courier?.name || t`Courier`} footer={footer}>
+    <Screen scroll={false} title={totals?.name || t`Courier`} footer={footer}>
       <PagedList
         query={entries}
         header={header}
@@ -61,6 +71,7 @@ export function CourierLedgerScreen(): ReactElement {
         )}
         empty={<EmptyState art="receipt" title={t`No jobs done yet`} />}
       />
+      {adjusting && <AdjustSheet userId={id} account="courier" onClose={() => setAdjusting(false)} />}
       {seen && (
         <ActionSheet
           title={t`Has this money changed hands?`}

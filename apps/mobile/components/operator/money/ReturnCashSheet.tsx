@@ -2,7 +2,7 @@ import type { CashSettlement, SettlementReturn } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 
-import { returnCash } from '@/api/operator';
+import { returnCash } from '@/api/operator-money';
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { SummaryBox } from '@/components/ui/SummaryBox';
 import { useFormat } from '@/lib/format';

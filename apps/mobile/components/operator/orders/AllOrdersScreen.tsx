@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { useAllOrders, type OrderFilter } from '@/api/operator';
+import { useAllOrders, usePerson, type OrderFilter } from '@/api/operator';
 import { OrderRow } from '@/components/shared/order/OrderRow';
 import { statusLabel } from '@/components/shared/order/wording';
 import { Badge } from '@/components/ui/Badge';
@@ -13,14 +13,24 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SERVICE_LOOKS } from '@/lib/services';
+import { useDebounced } from '@/lib/use-debounced';
+
+function PersonChip({ id }: { id: string }): ReactElement {
+  const { t } = useLingui();
+  const name = usePerson(id).data?.name || t`One person`;
+  return <Chip selected icon="close" label={name} onPress={() => router.setParams({ userId: undefined })} />;
+}
 
 export function AllOrdersScreen(): ReactElement {
   const { t } = useLingui();
-  const { show } = useLocalSearchParams<{ show?: string }>();
+  const { show, userId } = useLocalSearchParams<{ show?: string; userId?: string }>();
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed).trim() || undefined;
   const [{ status, type }, setNarrowed] = useState<Pick<OrderFilter, 'status' | 'type'>>({});
   const [filtering, setFiltering] = useState(false);
   const views: { name?: string; label: string; filter: OrderFilter }[] = [
@@ -29,10 +39,17 @@ export function AllOrdersScreen(): ReactElement {
     { name: 'active', label: t`Active`, filter: { scope: 'active' } },
     { name: 'past', label: t`Past`, filter: { scope: 'past' } },
   ];
-  const orders = useAllOrders({ ...views.find(({ name }) => name === show)?.filter, status, type });
+  const orders = useAllOrders({
+    ...views.find(({ name }) => name === show)?.filter,
+    status,
+    type,
+    userId,
+    q,
+  });
 
   const chips = (
     <ChipRow>
+      {userId !== undefined && <PersonChip id={userId} />}
       {status && (
         <Chip selected icon="close" label={statusLabel(status)} onPress={() => setNarrowed({ type })} />
       )}
@@ -54,6 +71,17 @@ export function AllOrdersScreen(): ReactElement {
       ))}
     </ChipRow>
   );
+  const top = (
+    <>
+      <SearchField
+        label={t`Order code, name or phone`}
+        maxLength={100}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {chips}
+    </>
+  );
   const filterButton = (
     <Button
       compact
@@ -65,7 +93,7 @@ export function AllOrdersScreen(): ReactElement {
   );
 
   return (
-    <Screen scroll={false} title={t`All orders`} top={chips} right={filterButton}>
+    <Screen scroll={false} title={t`All orders`} top={top} right={filterButton}>
       <PagedList
         query={orders}
         keyOf={(order) => order.id}
@@ -73,7 +101,11 @@ export function AllOrdersScreen(): ReactElement {
           <EmptyState
             art="receipt"
             title={t`No orders here`}
-            message={t`New orders appear by themselves. Another filter may show more.`}
+            message={
+              q
+                ? t`Search by an order's six-character code, whole words of a name, or a whole phone number.`
+                : t`New orders appear by themselves. Another filter may show more.`
+            }
           />
         }
         renderItem={(order) => (

@@ -9,11 +9,12 @@ import { Row } from '@/components/ui/Stack';
 import { useFormat } from '@/lib/format';
 
 import { EntrySheet } from '../EntrySheet';
+import { AdjustSheet } from '../money/AdjustSheet';
 import { CancelAndRefundSheet } from './CancelAndRefundSheet';
 
 export function OrderActions({ order }: { order: Order }): ReactElement {
   const { t } = useLingui();
-  const [step, setStep] = useState<'reassign' | 'cancel' | 'refund'>();
+  const [step, setStep] = useState<'reassign' | 'cancel' | 'refund' | 'due'>();
   const close = (): void => setStep(undefined);
   const ended = hasEnded(order.status);
   const refundable = netPaid(order);
@@ -35,6 +36,18 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
       )}
       {ended && refundable > 0 && (
         <Button compact variant="outline" label={t`Give a refund`} onPress={() => setStep('refund')} />
+      )}
+      {(order.amountDue > 0 || (ended && order.courierId !== undefined)) && (
+        <Button compact variant="outline" label={t`Adjust the amount due`} onPress={() => setStep('due')} />
+      )}
+      {step === 'due' && (
+        <AdjustSheet
+          userId={order.customerId}
+          account="due"
+          orderId={order.id}
+          due={order.amountDue}
+          onClose={close}
+        />
       )}
       {step === 'reassign' && mayRelease(order) && (
         <ActionSheet

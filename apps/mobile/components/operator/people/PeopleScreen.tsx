@@ -1,4 +1,3 @@
-import type { ManagedUser } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -13,13 +12,10 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useDebounced } from '@/lib/use-debounced';
 
-import { PersonSheet } from './PersonSheet';
-
 export function PeopleScreen(): ReactElement {
   const { t } = useLingui();
   const { show } = useLocalSearchParams<{ show?: string }>();
   const [typed, setTyped] = useState('');
-  const [chosen, setChosen] = useState<ManagedUser>();
   const views: { name?: string; label: string; filter: PeopleFilter }[] = [
     { label: t`All`, filter: {} },
     { name: 'applied', label: t`Applications`, filter: { applied: true } },
@@ -51,10 +47,10 @@ export function PeopleScreen(): ReactElement {
         keyOf={(person) => person.id}
         renderItem={(person) => (
           <ListRow
-            title={person.name || t`No name yet`}
+            title={person.name || (person.deleted ? t`Deleted account` : t`No name yet`)}
             subtitle={contactOf(person)}
             right={<RoleBadge user={person} />}
-            onPress={() => setChosen(person)}
+            onPress={() => router.push(`/operator/people/${person.id}`)}
           />
         )}
         empty={
@@ -65,7 +61,6 @@ export function PeopleScreen(): ReactElement {
           />
         }
       />
-      {chosen && <PersonSheet person={chosen} onClose={() => setChosen(undefined)} />}
     </Screen>
   );
 }

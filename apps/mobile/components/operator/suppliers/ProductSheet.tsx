@@ -1,6 +1,6 @@
 import { GIFT_TAG, type Product } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { addProduct, changeProduct } from '@/api/operator';
 import { uploadPhoto } from '@/api/photos';
@@ -16,7 +16,8 @@ import { toast } from '@/lib/toast';
 
 import { changedFields } from '../changed-fields';
 import { PhotosField } from './PhotosField';
-import { productFormSchema, productValues } from './product-form';
+import { productFormSchema, productValues, type ProductValues } from './product-form';
+import { keepProductForm, keptProductValues } from './unsaved-product';
 
 interface Props {
   supplierId: string;
@@ -53,6 +54,15 @@ export function ProductSheet({ supplierId, product, onClose }: Props): ReactElem
     },
   });
 
+  // A browser's Back leaves the page without asking, so what is typed is kept until it is saved or discarded.
+  useEffect(() => {
+    const kept = keptProductValues(supplierId);
+    for (const [name, value] of Object.entries(kept ?? {}))
+      form.setFieldValue(name as keyof ProductValues, value);
+    const watch = form.store.subscribe(() => keepProductForm(supplierId, form.store.state.values));
+    return () => watch.unsubscribe();
+  }, [form, supplierId]);
+
   return (
     <FormSheet
       form={form}
@@ -79,6 +89,16 @@ export function ProductSheet({ supplierId, product, onClose }: Props): ReactElem
       <form.AppField name="giftable">
         {(field) => (
           <SwitchRow label={t`Offer it as a gift`} value={field.state.value} onChange={field.handleChange} />
+        )}
+      </form.AppField>
+      <form.AppField name="hidden">
+        {(field) => (
+          <SwitchRow
+            label={t`Hide it`}
+            hint={t`Customers cannot find or order it. Orders already placed go on.`}
+            value={field.state.value}
+            onChange={field.handleChange}
+          />
         )}
       </form.AppField>
       <form.AppField name="tags">

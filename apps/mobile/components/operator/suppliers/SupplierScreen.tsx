@@ -1,7 +1,7 @@
 import { nameIn, type Product } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useSupplier, useSupplierProducts } from '@/api/operator';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,6 +18,7 @@ import { useLang } from '@/lib/i18n';
 import { AddButton } from '../AddButton';
 import { ProductSheet } from './ProductSheet';
 import { SupplierFacts } from './SupplierFacts';
+import { closeProductForm, openProductForm, useProductForm } from './unsaved-product';
 
 export function SupplierScreen(): ReactElement {
   const { t } = useLingui();
@@ -26,18 +27,23 @@ export function SupplierScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const supplier = useSupplier(id);
   const products = useSupplierProducts(id);
-  const [editing, setEditing] = useState<{ product?: Product }>();
+  const editing = useProductForm(id);
 
   function renderProduct(product: Product): ReactElement {
     const { stock } = product;
     const reserved = stock - product.available;
-    const facts = [money(product.price), t`${stock} in stock`, reserved > 0 && t`${reserved} reserved`];
+    const facts = [
+      product.hidden && t`Hidden`,
+      money(product.price),
+      t`${stock} in stock`,
+      reserved > 0 && t`${reserved} reserved`,
+    ];
     return (
       <ListRow
         title={nameIn(lang, product)}
         subtitle={facts.filter(Boolean).join(' · ')}
         left={<Picture source={product.photos[0]} size={56} />}
-        onPress={() => setEditing({ product })}
+        onPress={() => openProductForm(id, product)}
       />
     );
   }
@@ -63,7 +69,7 @@ export function SupplierScreen(): ReactElement {
                 <SupplierFacts supplier={loaded} />
                 <Row between>
                   <Heading>{t`Products`}</Heading>
-                  <AddButton label={t`Add a product`} onPress={() => setEditing({})} />
+                  <AddButton label={t`Add a product`} onPress={() => openProductForm(id)} />
                 </Row>
               </>
             }
@@ -71,7 +77,7 @@ export function SupplierScreen(): ReactElement {
         )}
       </QueryView>
       {editing && (
-        <ProductSheet supplierId={id} product={editing.product} onClose={() => setEditing(undefined)} />
+        <ProductSheet supplierId={id} product={editing.product} onClose={() => closeProductForm(id)} />
       )}
     </Screen>
   );

@@ -10,10 +10,14 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 
 import { changedFields } from '../changed-fields';
+import { typedPercent } from '../typed-numbers';
 
 const schema = supplierInputSchema
   .pick({ name: true, originRegion: true, phone: true, approved: true })
-  .extend({ place: supplierInputSchema.pick({ placeName: true, lat: true, lng: true }) })
+  .extend({
+    sharePercent: typedPercent,
+    place: supplierInputSchema.pick({ placeName: true, lat: true, lng: true }),
+  })
   .transform(({ place, ...rest }) => ({ ...rest, ...place }));
 
 interface Props {
@@ -32,6 +36,7 @@ export function SupplierSheet({ supplier, onAdded, onClose }: Props): ReactEleme
       originRegion: supplier?.originRegion ?? '',
       phone: formatPhone(supplier?.phone ?? ''),
       approved: supplier?.approved ?? false,
+      sharePercent: String(supplier?.sharePercent ?? 0),
       place: (supplier ?? null) as ChosenPlace | null,
     },
     onSubmit: async (fields) => {
@@ -69,6 +74,16 @@ export function SupplierSheet({ supplier, onAdded, onClose }: Props): ReactEleme
             value={state.value}
             onChange={handleChange}
             missing={!state.meta.isValid}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="sharePercent">
+        {(field) => (
+          <field.TextField
+            label={t`Errand's share of its goods`}
+            hint={t`For new orders. It never changes what the customer pays.`}
+            inputMode="decimal"
+            suffix="%"
           />
         )}
       </form.AppField>

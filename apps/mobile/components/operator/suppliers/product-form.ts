@@ -12,6 +12,7 @@ export interface ProductValues {
   price: string;
   stock: string;
   giftable: boolean;
+  hidden: boolean;
   tags: string[];
   otherTags: string;
   /** Paths on the server, and URIs of photos not sent yet. */
@@ -44,6 +45,7 @@ export function productValues(product?: Product): ProductValues {
     price: product ? formatCount(product.price, currentLang()) : '',
     stock: String(product?.stock ?? ''),
     giftable: product?.giftable ?? false,
+    hidden: product?.hidden ?? false,
     tags: saved.filter((tag) => TRANSLATED_TAGS.includes(tag)),
     otherTags: saved.filter((tag) => !TRANSLATED_TAGS.includes(tag)).join(', '),
     photos: product?.photos ?? [],

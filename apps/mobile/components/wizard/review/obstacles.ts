@@ -98,7 +98,9 @@ function inDraft({ type, draft, method, lang, config }: Situation): Obstacle | u
     const isSender = sender !== undefined && place === sender.placeName;
     return {
       title: refusalText('outside_area', lang),
-      message: place ? t`${place} is outside the service area.` : t`All stops must be in the same city.`,
+      message: place
+        ? t`${place} is outside the service area.`
+        : t`These stops are in different service areas, and one order must stay inside one.`,
       fix: isSender ? chooseSender : outside?.isShop ? changeItems : changeStops,
     };
   }

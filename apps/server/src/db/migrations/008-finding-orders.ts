@@ -14,6 +14,7 @@ export function findingOrders(dialect: Database['dialect']): Migration {
       ${dialect === 'sqlite' ? 'without rowid' : ''}`,
     `create index ledger_takings on ledger (at, account, cause, amount, "orderId")
       where cause = 'earned' or account = 'errand'`,
+    `alter table users add column "courierDeclinedAt" bigint`,
     `create index users_deleted on users (id) where "deletedAt" is not null`,
   ];
   return {

@@ -52,7 +52,13 @@ function wordsOf(transaction: WalletTxn): Words {
   }
 }
 
-export function TransactionRow({ transaction }: { transaction: WalletTxn }): ReactElement {
+interface Props {
+  transaction: WalletTxn;
+  /** Where an order's page is, which depends on who reads. */
+  orderPages?: '/order' | '/operator/orders';
+}
+
+export function TransactionRow({ transaction, orderPages = '/order' }: Props): ReactElement {
   const { t } = useLingui();
   const { money, time } = useFormat();
   const { amount, status, method, orderId, byCard, withdrawal, at } = transaction;
@@ -64,10 +70,13 @@ export function TransactionRow({ transaction }: { transaction: WalletTxn }): Rea
     <ListRow
       title={unpaidTransfer ? t`Top-up` : title}
       subtitle={[time(at), unpaidTransfer ? t`Bank transfer` : about].filter(Boolean).join(' · ')}
-      onPress={orderId ? () => router.push(`/order/${orderId}`) : undefined}
+      onPress={orderId ? () => router.push(`${orderPages}/${orderId}`) : undefined}
       right={
         <Column gap="xxs" style={styles.amount}>
-          <Text variant={counts && amount > 0 ? 'strong' : 'body'} tone={counts ? (amount > 0 ? 'success' : 'text') : 'muted'}>
+          <Text
+            variant={counts && amount > 0 ? 'strong' : 'body'}
+            tone={counts ? (amount > 0 ? 'success' : 'text') : 'muted'}
+          >
             {counts ? `${amount > 0 ? '+' : '−'}${money(Math.abs(amount))}` : money(byCard?.amount ?? amount)}
           </Text>
           {status === 'pending' && <Badge mood="warning" label={t`Not arrived yet`} />}

@@ -3,54 +3,53 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 
 import { setRole } from '@/api/operator';
-import { contactOf, RoleBadge } from '@/components/shared/person/identity';
+import { contactOf } from '@/components/shared/person/identity';
 import { VehicleSheet } from '@/components/shared/person/VehicleSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
-import { SummaryBox } from '@/components/ui/SummaryBox';
-import { useFormat } from '@/lib/format';
+import { Row } from '@/components/ui/Stack';
 import { toast } from '@/lib/toast';
 
-import { PayoutSheet } from './PayoutSheet';
-
-export function PersonSheet({ person, onClose }: { person: ManagedUser; onClose: () => void }): ReactElement {
+export function RoleActions({ person }: { person: ManagedUser }): ReactElement | null {
   const { t } = useLingui();
-  const { money, date } = useFormat();
-  const [step, setStep] = useState<'grant' | 'revoke' | 'decline' | 'payout'>();
+  const [step, setStep] = useState<'grant' | 'revoke' | 'decline'>();
   const name = person.name || contactOf(person);
   const back = (): void => setStep(undefined);
   const makeCustomer = (): Promise<unknown> => setRole(person.id, { role: 'customer' });
+  const applied = person.courierAppliedAt !== undefined;
+  if (person.deleted || person.role === 'operator') return null;
 
   function finish(message: string): void {
     toast.show(message);
-    onClose();
+    back();
   }
 
   return (
-    <Sheet open title={name} onClose={onClose}>
-      <RoleBadge user={person} />
-      <SummaryBox
-        lines={[
-          { label: t`Signs in with`, value: contactOf(person) },
-          ...(person.vehicle ? [{ label: t`Vehicle`, value: person.vehicle }] : []),
-          { label: t`Joined`, value: date(person.createdAt) },
-        ]}
-        total={{ label: t`Wallet`, value: money(person.balance) }}
-      />
-      <Column>
-        {person.role === 'customer' && <Button label={t`Make a courier`} onPress={() => setStep('grant')} />}
-        {person.balance > 0 && (
-          <Button variant="outline" label={t`Record a payout`} onPress={() => setStep('payout')} />
-        )}
-        {person.role === 'customer' && person.courierAppliedAt !== undefined && (
-          <Button variant="danger" label={t`Decline the application`} onPress={() => setStep('decline')} />
-        )}
-        {person.role === 'courier' && (
-          <Button variant="danger" label={t`Revoke the courier role`} onPress={() => setStep('revoke')} />
-        )}
-      </Column>
+    <Row wrap>
+      {person.role === 'customer' && (
+        <Button
+          compact
+          variant={applied ? 'primary' : 'outline'}
+          label={t`Make a courier`}
+          onPress={() => setStep('grant')}
+        />
+      )}
+      {applied && (
+        <Button
+          compact
+          variant="danger"
+          label={t`Decline the application`}
+          onPress={() => setStep('decline')}
+        />
+      )}
+      {person.role === 'courier' && (
+        <Button
+          compact
+          variant="danger"
+          label={t`Revoke the courier role`}
+          onPress={() => setStep('revoke')}
+        />
+      )}
       {step === 'grant' && (
         <VehicleSheet
           title={t`Make ${name} a courier`}
@@ -86,9 +85,6 @@ export function PersonSheet({ person, onClose }: { person: ManagedUser; onClose:
           onClose={back}
         />
       )}
-      {step === 'payout' && (
-        <PayoutSheet person={person} onDone={() => finish(t`Payout recorded`)} onClose={back} />
-      )}
-    </Sheet>
+    </Row>
   );
 }
