@@ -117,12 +117,11 @@ test('the wallet shows an amount due, collected cash and card payments, and take
   await p.tap('Vietcombank');
   await p.field('Account number').fill('0071 000 123 456');
   await p.field('Account name').fill('TRAN THI LINH');
-  const submit = sheet(p, 'Withdraw to your bank').getByRole('button', { name: 'Withdraw', exact: true });
-  await submit.click();
+  await p.tap(/^Withdraw 600,000/);
   await p.sees(/Your wallet has only 520,000/);
   await p.checkScreen('withdraw');
   await p.field('Amount').fill('300k');
-  await submit.click();
+  await p.tap(/^Withdraw 300,000/);
   await p.sees('Being sent');
   const [withdrawal] = (await operator.api.get<Page<Withdrawal>>('/operator/withdrawals')).items;
   expect(withdrawal).toMatchObject({ amount: 300_000, bankBin: '970436', account: '0071000123456' });

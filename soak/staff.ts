@@ -69,6 +69,7 @@ async function takeStep(town: Town, client: Client, dice: Dice, job: Order): Pro
   if (step === 'cash') {
     const answer = await client.write(`/orders/${orderId}/cash`, { amount: cashDueAt(job, stop) });
     if (answer.ok) town.promises.payments.push({ orderId, method: 'cash' });
+    if (answer.ok && stop.tasks.length === 1) town.promises.doneStops.push(stop.id);
     return;
   }
   const finishes = step === 'picked_up' || step === 'delivered';

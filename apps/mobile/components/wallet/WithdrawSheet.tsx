@@ -1,5 +1,6 @@
 import { formatCount, LIMITS, withdrawalRequestSchema, type Withdrawal } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
+import { useStore } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 
 import { isRefusal } from '@/api/errors';
@@ -54,9 +55,19 @@ export function WithdrawSheet({ balance, last, onClose }: Props): ReactElement {
     },
   });
   const { form } = sheet;
+  const typed = useStore(
+    form.store,
+    ({ values }) => withdrawalRequestSchema.shape.amount.safeParse(values.amount).data,
+  );
+  const amount = typed && money(typed);
 
   return (
-    <FormSheet {...sheet} title={t`Withdraw to your bank`} submitLabel={t`Withdraw`} onClose={onClose}>
+    <FormSheet
+      {...sheet}
+      title={t`Withdraw to your bank`}
+      submitLabel={amount ? t`Withdraw ${amount}` : t`Withdraw`}
+      onClose={onClose}
+    >
       <form.AppField name="amount" listeners={{ onChange: () => setAsked(undefined) }}>
         {(field) => (
           <Column gap="xs">

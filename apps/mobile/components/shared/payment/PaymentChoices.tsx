@@ -33,7 +33,7 @@ export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): 
     if (value === 'wallet') return { label: t`Wallet`, hint: balance && t`Balance ${balance}` };
     if (value === 'cash') return { label: t`Cash`, hint: cashHint };
     if (value === 'transfer') return { label: t`Bank transfer`, hint: t`QR code for your bank or e-wallet` };
-    if (value === 'page') return { label: t`Payment page`, hint: t`Card or e-wallet, outside Errand` };
+    if (value === 'page') return { label: t`Payment page`, hint: t`By card or e-wallet, outside Errand` };
     const saved = payer.savedCards.find(({ id }) => value === `saved:${id}`);
     if (saved) return { label: cardName(saved), hint: t`Saved card` };
     return {
