@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { PHONES } from './support/api';
 import { startJourney } from './support/journey';
+import { startDelivery } from './support/wizard';
 
 test('a double tap is one action, whatever appears or is uncovered under it; a lost signal moves nothing', async () => {
   const journey = await startJourney();
@@ -20,18 +21,18 @@ test('a double tap is one action, whatever appears or is uncovered under it; a l
   await p.page.keyboard.press('Escape');
 
   await p.openTab('Home');
-  await p.tap('Deliver');
-  await p.sees('2 of 4');
+  await startDelivery(p);
+  await p.sees('3 of 4');
   // Each step has its Back in the same place.
   await doubleTap('Back');
-  await p.sees('1 of 4');
+  await p.sees('2 of 4');
 
   const heading = p.page.getByRole('heading', { level: 1 });
   await p.settle();
-  const before = [await heading.boundingBox(), await p.button(/^Deliver/).boundingBox()];
+  const before = [await heading.boundingBox(), await p.field('Weight').boundingBox()];
   await p.setOffline(true);
   await p.sees('You are offline');
-  expect([await heading.boundingBox(), await p.button(/^Deliver/).boundingBox()]).toEqual(before);
+  expect([await heading.boundingBox(), await p.field('Weight').boundingBox()]).toEqual(before);
   await p.checkScreen('offline-notice');
   await p.tap('Back');
   await p.page.getByRole('tab', { name: 'Home' }).waitFor();

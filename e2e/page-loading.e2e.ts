@@ -36,3 +36,24 @@ test("the wizard opens at the wanted step and follows the browser's history", as
   await customer.tap('Deliver');
   await customer.field('Weight').waitFor();
 });
+
+test("a receiver is spared the signed-in app's script, and a customer whose connection drops it gets it later", async () => {
+  const journey = await startJourney();
+  const account = await journey.api.signIn(PHONES.customer);
+  const { id } = await account.api.order();
+  const { url } = await account.api.post<{ url: string }>(`/orders/${id}/link`);
+  const receiver = await journey.open({ path: new URL(url).pathname });
+  await receiver.button('Tiếng Việt').waitFor();
+  const fetched = await receiver.page.evaluate<string>(
+    `performance.getEntriesByType('resource').map(({ name }) => name).join()`,
+  );
+  expect(fetched).toMatch(/\/index-\w+\.js/);
+  expect(fetched).not.toContain('signed-in-app');
+
+  const customer = await journey.open({ as: account });
+  await customer.page.route('**/signed-in-app-*', (route) => route.abort());
+  await customer.page.reload();
+  await customer.sees('This page opens by itself when the connection is back.');
+  await customer.page.unrouteAll();
+  await customer.sees('Send a gift');
+});
