@@ -67,6 +67,8 @@ test('an order that is sent while Orders first loads is in the list', async () =
   const realGet = api.get;
   let sent;
   jest.spyOn(api, 'get').mockImplementation(async (path, ...rest) => {
+    // A poll that starts after the order was placed brings no news of it.
+    if (path === '/events') return new Promise(() => undefined);
     const reply = await realGet(path, ...rest);
     if (path === '/orders' && !sent) await (sent = queueOrder(delivery()));
     return reply;

@@ -1,4 +1,4 @@
-import { situationOf } from '@errand/core';
+import { owesCash, situationOf } from '@errand/core';
 import { describe, expect, test } from 'vitest';
 import { MINUTE, startCast } from '../testing/cast';
 import {
@@ -115,6 +115,23 @@ test.each(['nothing yet', 'return', 'redirect'])(
     const done = await courier.step(order, 'delivered', { stopId });
     expect(done).toMatchObject({ status: 'delivered', flagged: false, total: 35_000, stops: { length: 2 } });
     expect(await customer.balance()).toBe(465_000);
+    await world.audit();
+  },
+);
+
+test.each(['retry', 'redirect', 'return'])(
+  'a receiver who appears after %s pays the first total in cash, and once',
+  async (choice) => {
+    const { world, customer, courier, order, stopId, decide, net } = await atTheDoor((id) =>
+      gift(id, { type: 'shop', paymentMethod: 'cash' }),
+    );
+    await decide(choice, { stop: { placeName: 'Văn phòng', ...northOfShop(7400) }, agreedTotal: 295_000 });
+    const cash = { amount: 285_000, stopId };
+    await courier.attempt(`/orders/${order.id}/cash`, cash);
+    expect((await courier.order(order)).stops.filter(owesCash)).toEqual([]);
+    const done = await courier.step(order, 'delivered', { stopId });
+    expect(done).toMatchObject({ status: 'delivered', total: 285_000, amountDue: 0, claims: [] });
+    expect([await customer.balance(), await net()]).toEqual([500_000, 250_000]);
     await world.audit();
   },
 );
