@@ -29,7 +29,7 @@ const CITY_TIME = { vi: 'giờ Việt Nam', en: 'Vietnam time' };
 // It gives way as soon as the app draws, and the app shows the same words until it has asked for itself.
 const STYLE = `<style>
 #root:empty::before{content:none!important}#root:not(:empty)~#first-words{display:none}
-#first-words{position:fixed;inset:0;padding:68px 16px;text-align:center;font:600 16px/22px system-ui,sans-serif;color:#0a7ea4}
+#first-words{position:fixed;inset:0;padding:68px 16px;text-align:center;font:600 16px/22px -apple-system,BlinkMacSystemFont,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;color:#0a7ea4}
 #first-words span{font-size:72px;line-height:88px}#first-words p{margin:0}
 #first-words h1{margin:4px 0;font-size:24px;line-height:32px;color:#11181c}
 @media(prefers-color-scheme:dark){#first-words{color:#5bc0e4}#first-words h1{color:#ecedee}}

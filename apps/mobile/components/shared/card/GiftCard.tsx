@@ -33,17 +33,15 @@ export const CardFrame = memo(function CardFrame({ design }: Pick<Props, 'design
   return (
     <>
       <View style={styles.rule(inks[0])} />
-      <AfterFirstPaint>
-        {(['top', 'bottom'] as const).flatMap((edge) =>
-          [styles.left, styles.right].map((side, index) => (
-            <View key={`${edge}${index}`} aria-hidden style={[styles.corner, styles[edge], side]}>
-              <Svg width={CORNER} height={CORNER} viewBox="0 0 120 120">
-                <CornerOrnament design={design} edge={edge} inks={inks} />
-              </Svg>
-            </View>
-          )),
-        )}
-      </AfterFirstPaint>
+      {(['top', 'bottom'] as const).flatMap((edge) =>
+        [styles.left, styles.right].map((side, index) => (
+          <View key={`${edge}${index}`} aria-hidden style={[styles.corner, styles[edge], side]}>
+            <Svg width={CORNER} height={CORNER} viewBox="0 0 120 120">
+              <CornerOrnament design={design} edge={edge} inks={inks} />
+            </Svg>
+          </View>
+        )),
+      )}
     </>
   );
 });
@@ -54,7 +52,13 @@ export function CardPhoto({ source, width }: { source: string; width: number }):
   const [shape, setShape] = useState(4 / 3);
   return (
     <View style={styles.print(width * Math.min(1, shape))}>
-      <Picture source={source} label={t`Photo on the card`} aspectRatio={shape} fit="contain" onShape={setShape} />
+      <Picture
+        source={source}
+        label={t`Photo on the card`}
+        aspectRatio={shape}
+        fit="contain"
+        onShape={setShape}
+      />
     </View>
   );
 }
@@ -64,7 +68,9 @@ export function GiftCard({ design, note, from, photo, placeholder }: Props): Rea
   const words = note?.trim() ? note : undefined;
   return (
     <View role="group" aria-label={t`Gift card`} style={styles.card(design)}>
-      <CardFrame design={design} />
+      <AfterFirstPaint>
+        <CardFrame design={design} />
+      </AfterFirstPaint>
       {photo ? <CardPhoto source={photo} width={220} /> : <Emoji name={DESIGNS[design].art} size={64} />}
       <Text variant="note" center tone={words ? 'text' : 'muted'} testID="gift-note" style={styles.note}>
         {words ?? placeholder ?? t`A gift for you`}

@@ -84,7 +84,7 @@ const Shelves = memo(function Shelves({ type, words }: { type: OrderType; words:
         onPressProduct={setViewed}
         renderAction={(product) => <AddToBasket type={type} product={product} occasion={occasion} />}
         header={
-          <Column gap="xxs">
+          <Column gap="xs">
             {SERVICES[type].takesPackage && words === '' && <OwnGiftRow type={type} />}
             <ChipRow>
               <Chip label={t`All`} selected={!tag} onPress={() => setTag(undefined)} />
