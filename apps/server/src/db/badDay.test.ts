@@ -53,7 +53,9 @@ describe('SQLite', () => {
   });
 
   it("makes only writes wait for another process's lock", async () => {
-    const { path, world, customer } = await worldInFile();
+    const { path, world, customer, run } = await worldInFile();
+    // Any waiting that SQLite did itself would stop the reads below for that long.
+    expect((await run('pragma busy_timeout')).rows).toEqual([{ timeout: 0 }]);
     const other = new Sqlite(path).exec('BEGIN IMMEDIATE');
     const renamed = vi.fn();
     const renaming = customer.patch('/me', { name: 'Linh' }).then(renamed);
