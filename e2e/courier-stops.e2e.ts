@@ -71,7 +71,7 @@ test('three collections: one door is taken early, one fails twice and comes back
   await p.sees('Not handed over: Chị Mai');
   await collectInFull(p);
   await heading(p, "Wait for the customer's choice");
-  await p.sees(/The customer has (9|10):\d\d to choose/);
+  await p.sees(/The customer has until \d\d:\d\d to choose/);
   await p.checkScreen('job-held');
   await customer.api.post(`/orders/${order.id}/decision`, { stopId: await held(), choice: 'retry' });
   await p.sees('Try this door once more');
@@ -175,7 +175,7 @@ test('two shops, a message and another address; after a cancel the goods go back
   await p.button(/· 1 new$/).waitFor();
   await p.tap('Start delivery');
   await cantDeliver(p);
-  await p.sees(/The customer has \d+:\d\d to choose/);
+  await p.sees(/The customer has until \d\d:\d\d to choose/);
   await customer.api.post(`/orders/${order.id}/decision`, {
     stopId: order.stops[2]?.id,
     choice: 'redirect',
@@ -239,7 +239,7 @@ test('a receipt typed while the customer cancels is booked, and a purchase that 
   await rideTo(courier, order, 'delivering', { goodsActual: 150_000 });
   await goTo(p, `/job/${order.id}`);
   await cantDeliver(p);
-  await p.sees(/The customer has \d+:\d\d to choose/);
+  await p.sees(/The customer has until \d\d:\d\d to choose/);
   await customer.api.post(`/orders/${order.id}/decision`, { stopId: order.stops[1]?.id, choice: 'return' });
   await heading(p, 'Wait for the operator');
   await operator.api.post(`/orders/${order.id}/cancel`, {

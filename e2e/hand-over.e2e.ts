@@ -44,7 +44,7 @@ async function gather() {
     await cantDeliver(courier);
     await Promise.all([
       headline(customer, 'Not handed over to Mẹ'),
-      courier.sees(/The customer has \d+:\d\d to choose/),
+      courier.sees(/The customer has until \d\d:\d\d to choose/),
       receiver.sees('The courier could not reach you'),
       step(operator, 'Could not hand over').waitFor(),
     ]);

@@ -2,9 +2,8 @@ import type { Stop } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import { countdown } from '@/components/shared/order/wording';
 import { Banner } from '@/components/ui/Banner';
-import { useServerNow } from '@/stores/live';
+import { useFormat } from '@/lib/format';
 
 import { stopName } from './wording';
 
@@ -20,11 +19,12 @@ interface Props {
 export function FailedDoor({ stop, unsent, onAppear }: Props): ReactElement {
   const { t } = useLingui();
   const name = stopName(stop);
-  const timeLeft = countdown(Date.parse(stop.failure?.decideBy ?? '') - useServerNow());
+  // Not a countdown: a screen reader would read the banner out again every second.
+  const until = useFormat().time(stop.failure?.decideBy ?? 0);
   const choice = stop.failure?.choice;
   const waiting = unsent
     ? t`The customer is asked as soon as this is sent.`
-    : t`The customer has ${timeLeft} to choose a second try, another address or the way back.`;
+    : t`The customer has until ${until} to choose a second try, another address or the way back.`;
   const decided =
     choice === 'operator'
       ? t`Keep the goods and the receipt. An operator will tell you what to do with them.`
