@@ -4,8 +4,9 @@ import { expect, test } from 'vitest';
 import { PHONES } from './support/api';
 import { startJourney } from './support/journey';
 import { rideTo } from './support/rides';
-import { choosePlace, dong, sheet } from './support/screens';
-import { TEA } from './support/wizard';
+import { choosePlace, dong, radio, sheet } from './support/screens';
+import { goTo } from './support/tracking';
+import { FIND_COURIER, reviewDelivery, TEA } from './support/wizard';
 
 test("Orders lists drafts, active and past orders, repeats one, and opens a courier's job as a job", async () => {
   const journey = await startJourney();
@@ -52,7 +53,7 @@ test('Wallet shows the balance and each transaction, and offers Top up', async (
   await p.tap('Top up');
   await sheet(p, 'Top up your wallet').waitFor();
   await p.tap('Close');
-  await p.tap(/^Order payment/);
+  await p.tap(/^Parcel for Mẹ/);
   await p.page.waitForURL(`**/order/${order.id}`);
 });
 
@@ -62,11 +63,13 @@ test('Profile changes the name, number, addresses, notifications and language, a
   const me = () => customer.api.get('/me');
   const p = await journey.open({ as: customer, path: '/profile' });
 
+  await p.sees('The one you sign in with');
+  expect(await p.text('091 234 5678').count()).toBe(1);
   await p.tap(/^Contact number/);
   await p.field('Your name').fill('Thuỳ Linh');
   await p.field('Contact number').fill('0905');
   await p.tap('Save');
-  await p.sees('Enter a Vietnamese phone number of 9 to 11 digits.');
+  await p.sees('Enter a Vietnamese phone number, or a foreign one with its +.');
   await p.checkScreen('profile-details');
   await p.tap('Close');
   await p.checkScreen('profile-discard');
@@ -79,6 +82,15 @@ test('Profile changes the name, number, addresses, notifications and language, a
     phone: '+84912345678',
     contactPhone: '+84905550142',
   });
+
+  await p.tap(/^Contact number/);
+  await p.field('Contact number').fill('');
+  await p.tap('Save');
+  await p.sees('The one you sign in with');
+  expect(await me()).not.toHaveProperty('contactPhone');
+
+  await p.page.getByRole('switch', { name: 'Notices by SMS or mail' }).click();
+  await expect.poll(me).toMatchObject({ notices: false });
 
   await p.tap('Add an address');
   await p.field('Name it').fill('Sạp của mẹ');
@@ -139,7 +151,7 @@ test('a saved address is renamed and given directions, which an order then takes
   await p.tap(`Add ${TEA}`);
   await p.tap('Continue');
   await p.tap(/^Văn phòng/);
-  await p.sees(/090 000 0004\sLầu 9, cổng sau/);
+  await p.button(/090 000 0004.*Lầu 9, cổng sau/).waitFor();
 });
 
 test('an account is deleted only once nothing is left open', async () => {
@@ -149,12 +161,37 @@ test('an account is deleted only once nothing is left open', async () => {
   const p = await journey.open({ as: customer, path: '/profile' });
   await p.tap('Delete account');
   await p.tap('Delete for good');
-  await p.sees('Finish your active orders and settle all money first.');
+  await p.sees('active order');
   await p.checkScreen('profile-delete');
 
   await customer.api.post(`/orders/${order.id}/cancel`);
+  await customer.api.post(`/orders/${order.id}/problem`, { reason: 'Nobody came' });
+  await p.tap('Delete for good');
+  await p.sees('an open report');
+
+  await (await journey.api.signIn(PHONES.operator)).api.post(`/operator/orders/${order.id}/resolve`);
   await p.tap('Delete for good');
   await p.button('Send code').waitFor();
   await p.sees('Your account has been deleted.');
   expect((await journey.api.signIn('0912345678')).user.id).not.toBe(customer.user.id);
+});
+
+test('signing out can erase an order that was never sent', async () => {
+  const journey = await startJourney();
+  const p = await journey.open({ as: await journey.api.signIn(PHONES.customer) });
+  await reviewDelivery(p);
+  await radio(p, /^Cash/).click();
+  await p.page.route('**/api/orders', (route) => route.abort());
+  await p.tap(FIND_COURIER);
+  const queued = () =>
+    p.page.evaluate<string>("Object.entries(localStorage).find(([key]) => key.endsWith('.outbox'))?.[1]");
+  await expect.poll(queued).toContain('"delayed":true');
+
+  await goTo(p, '/profile');
+  await p.tap('Sign out');
+  await p.page.getByRole('switch', { name: 'Erase it instead' }).click();
+  await p.checkScreen('profile-erase');
+  await sheet(p, 'Sign out?').getByRole('button', { name: 'Sign out' }).click();
+  await p.button('Send code').waitFor();
+  expect(JSON.parse(await queued()).state.entries).toEqual([]);
 });

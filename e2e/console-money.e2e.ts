@@ -1,21 +1,12 @@
-import type { Order, Wallet } from '@errand/core';
+import type { Order } from '@errand/core';
 import { expect, test } from 'vitest';
 
-import { PHONES } from './support/api';
-import { paidByWallet, signInBoth } from './support/customers';
-import { startJourney } from './support/journey';
-import { collectedOrder, rideTo } from './support/rides';
-import { dong, sheet } from './support/screens';
-
-const SAMPLE_BALANCE = 2_000_000;
-
-async function startConsole() {
-  const journey = await startJourney();
-  const people = await signInBoth(journey);
-  const operator = await journey.api.signIn(PHONES.operator);
-  const wallet = () => people.customer.api.get<Wallet>('/wallet');
-  return { journey, operator, wallet, ...people };
-}
+import { PLACES } from './support/api';
+import { checkAtBothWidths, SAMPLE_BALANCE, startConsole } from './support/console';
+import { paidByWallet } from './support/customers';
+import { cantDeliver, collectedOrder, rideTo } from './support/rides';
+import { dong, radio, searchPlace, sheet } from './support/screens';
+import { goTo, prepaid } from './support/tracking';
 
 test('check 8: collected cash is held, the operator returns it, and the wallet shows +200,000', async () => {
   const { journey, operator, customer, courier, wallet } = await startConsole();
@@ -25,9 +16,9 @@ test('check 8: collected cash is held, the operator returns it, and the wallet s
   await owner.sees(dong(SAMPLE_BALANCE));
 
   const p = await journey.open({ as: operator });
-  await p.button(/^1\s*Unsettled cash/).waitFor();
+  await p.button(/^Collected cash is held.*200,000/).waitFor();
   await p.checkScreen('console');
-  await p.tap(/Unsettled cash/);
+  await p.tap(/^Collected cash\s*Held for/);
   await p.sees('Held');
   await p.checkScreen('console-cash');
   await p.tap('Return the cash');
@@ -35,7 +26,7 @@ test('check 8: collected cash is held, the operator returns it, and the wallet s
   await p.tap('Mark returned');
   await p.sees('No cash is waiting');
 
-  await owner.button(/^Collected cash.*\+200,000\s₫/).waitFor();
+  await owner.button(/Collected cash.*\+200,000\s₫/).waitFor();
   await owner.sees(dong(SAMPLE_BALANCE + 200_000));
   expect((await wallet()).items[0]).toMatchObject({
     kind: 'collection_return',
@@ -46,7 +37,7 @@ test('check 8: collected cash is held, the operator returns it, and the wallet s
   await p.sees('Returned to the wallet');
 });
 
-test('a disputed collection needs its confirmed amount, and handing it over credits no wallet', async () => {
+test('a disputed collection is returned in part, later, and written off, and only the wallet part credits it', async () => {
   const { journey, operator, customer, courier, wallet } = await startConsole();
   const { id } = await collectedOrder(customer, courier, 150_000);
   const p = await journey.open({ as: operator, path: '/operator/cash' });
@@ -57,17 +48,28 @@ test('a disputed collection needs its confirmed amount, and handing it over cred
   await p.field('Confirmed amount').fill('250.000');
   await p.sees(`Enter an amount from ${dong(0)} to ${dong(200_000)}.`);
   await p.checkScreen('console-disputed');
-  await p.field('Confirmed amount').fill('180.000');
-  await p.page.getByRole('radio', { name: 'Handed over in person' }).click();
+  await p.field('Confirmed amount').fill('100.000');
+  await radio(p, /^Handed over in person/).click();
   await p.tap('Mark returned');
+  await p.sees(`${dong(50_000)} is not yet returned.`);
+  expect((await wallet()).balance).toBe(SAMPLE_BALANCE);
+
+  await p.tap('Return the cash');
+  await p.field('Confirmed amount').fill('30k');
+  await p.tap('Mark returned');
+  await p.sees(`${dong(20_000)} is not yet returned.`);
+  await p.tap('Return the cash');
+  await radio(p, /^Written off/).click();
+  await p.field('Confirmed amount').fill('20k');
+  await p.tap('Write it off');
   await p.sees('No cash is waiting');
 
   expect((await customer.api.get<Order>(`/orders/${id}`)).settlement).toMatchObject({
     status: 'returned',
-    via: 'in_person',
-    amount: 180_000,
+    via: 'written_off',
+    left: 0,
   });
-  expect((await wallet()).balance).toBe(SAMPLE_BALANCE);
+  expect((await wallet()).balance).toBe(SAMPLE_BALANCE + 30_000);
 });
 
 test('an operator finds a flagged order, cancels it after pickup with a lower refund, and resolves it', async () => {
@@ -75,12 +77,13 @@ test('an operator finds a flagged order, cancels it after pickup with a lower re
   const order = await paidByWallet(customer, await customer.api.order({ paymentMethod: 'wallet' }));
   await rideTo(courier, await courier.api.accept(order), 'delivering');
   await courier.api.post(`/orders/${order.id}/problem`, { reason: 'Nobody answers', cantDeliver: true });
+  await customer.api.post(`/orders/${order.id}/problem`, { reason: 'Please call her' });
   await customer.api.order({ type: 'collect', collectAmount: 50_000 });
 
   const p = await journey.open({ as: operator });
   await p.openTab('Orders');
   await p.sees('Cash from Mẹ');
-  await p.checkScreen('console-orders');
+  await checkAtBothWidths(p, 'console-orders');
   await p.tap('Filter');
   await p.tap('Cash collection');
   await p.checkScreen('console-filter');
@@ -91,7 +94,7 @@ test('an operator finds a flagged order, cancels it after pickup with a lower re
   await p.stopsSeeing('Cash from Mẹ');
   await p.tap(/^Parcel for Mẹ/);
   await p.sees('Nobody answers');
-  await p.checkScreen('console-order');
+  await checkAtBothWidths(p, 'console-order');
 
   await p.tap('Cancel order');
   await p.field('Lower refund').fill('5.000');
@@ -104,14 +107,16 @@ test('an operator finds a flagged order, cancels it after pickup with a lower re
   expect((await wallet()).balance).toBe(SAMPLE_BALANCE - order.total + 5_000);
 
   await p.tap('Mark resolved');
+  await p.field('Answer (optional)').fill('We called twice');
   await p.checkScreen('console-resolve');
-  await p.tap('Clear the flag');
+  await p.tap('Resolve it');
+  await p.sees('Answer: We called twice');
   await p.button('Mark resolved').waitFor({ state: 'detached' });
   await p.tap('Back');
   await p.sees('No orders here');
 });
 
-test("a courier's refused step reaches the operator as a dispute, with its photo", async () => {
+test("a courier's refused step reaches the operator as a claim, with its photo", async () => {
   const { journey, operator, customer, courier } = await startConsole();
   const order = await courier.api.accept(
     await customer.api.order({ type: 'collect', collectAmount: 200_000 }),
@@ -131,7 +136,8 @@ test("a courier's refused step reaches the operator as a dispute, with its photo
     .toBeGreaterThan(0);
 
   await p.page.keyboard.press('Escape');
-  await p.tap('Book this amount');
+  await p.tap('Book the claim');
+  await p.field('Reason').fill('The photo shows it');
   await p.checkScreen('console-book');
   await p.tap('Book it');
   await p.button('Return the cash').waitFor();
@@ -164,31 +170,43 @@ test("a courier's account is settled only at the figure that the operator saw", 
   await p.tap('Yes, it is settled');
   await p.sees('Everyone is settled');
   expect(await courier.api.get('/couriers/account')).toMatchObject({ net: 0 });
+
+  await goTo(p, `/operator/couriers/${courier.user.id}`);
+  await p.page.getByRole('heading', { name: /^Minh/ }).waitFor();
+  await p.tap('Adjust the account');
+  await radio(p, /^In Errand's favour/).click();
+  await p.field('Amount').fill('15k');
+  await p.field('Reason').fill('A lost bag');
+  await p.tap('Make the adjustment');
+  await p.sees('Adjusted by an operator');
+  expect(await courier.api.get('/couriers/account')).toMatchObject({ net: 15_000 });
 });
 
-test('a payout whose reply is lost is made once, though it is repeated after a restart', async () => {
-  const { journey, operator, wallet } = await startConsole();
-  const p = await journey.open({ as: operator, path: '/operator/people' });
-  async function payOut() {
-    await p.field('Name, phone or e-mail').fill('090 000 0004');
-    await p.stopsSeeing('Minh');
-    await p.tap(/^Lan/);
-    await p.tap('Record a payout');
-    await p.field('Amount').fill('300.000');
-    await p.field('Reference').fill('VCB 0042');
-    await p.tap('Take it off the wallet');
+test('an operator reads the messages, gives another address, and sees a distant hand-over', async () => {
+  const { journey, operator, customer, courier } = await startConsole();
+  const order = await rideTo(courier, await courier.api.accept(await prepaid(customer)), 'delivering');
+  await courier.api.post(`/orders/${order.id}/messages`, { text: 'Cổng khoá rồi' });
+  await cantDeliver(courier, order);
+  const p = await journey.open({ as: operator, path: `/operator/orders/${order.id}` });
+  await p.sees('Cổng khoá rồi');
+  await p.tap('Another address');
+  await searchPlace(p, 'Landmark 81');
+  await p.sees(/Going there costs the customer .* more/);
+  await p.tap('Tell them both');
+  await p.sees('Next: another address');
+
+  const step = { status: 'delivered', photoId: await courier.api.uploadPhoto(), position: PLACES.benThanh };
+  await courier.api.post(`/orders/${order.id}/status`, step);
+  await p.sees(/Handed over [\d.]+\skm from the pin/);
+
+  const { net } = await courier.api.get<{ net: number }>('/couriers/account');
+  for (const way of [/^They owe more/, /^They paid this order's courier/]) {
+    await p.tap('Adjust the amount due');
+    await radio(p, way).click();
+    await p.field('Amount').fill('5k');
+    await p.field('Reason').fill('Parking');
+    await p.tap('Make the adjustment');
+    await p.sees(way.source.includes('owe') ? /^Amount due$/ : 'Paid in cash');
   }
-  await p.page.context().route('**/payout', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await payOut();
-  await p.sees('Errand cannot be reached');
-  await p.checkScreen('console-payout');
-  expect((await wallet()).balance).toBe(SAMPLE_BALANCE - 300_000);
-
-  await p.page.reload();
-  await payOut();
-  await p.sees('Payout recorded');
-  expect((await wallet()).balance).toBe(SAMPLE_BALANCE - 300_000);
-
-  await payOut();
-  await expect.poll(async () => (await wallet()).balance, { timeout: 15_000 }).toBe(SAMPLE_BALANCE - 600_000);
+  expect(await courier.api.get('/couriers/account')).toMatchObject({ net: net + 5000 });
 });

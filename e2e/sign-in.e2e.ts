@@ -81,3 +81,20 @@ test('a 401 on a page deep in the stack comes back to that page, and Back leads 
   await customer.tap('Back');
   await customer.sees('What do you need?');
 });
+
+test("a new device takes the account's language, unless another was chosen on Welcome", async () => {
+  const journey = await startJourney();
+  const { api } = await journey.api.signIn('0912345678');
+  await api.send('PATCH', '/me', { lang: 'vi' });
+  const linh = await journey.open({ path: '/profile' });
+  await linh.signInWithPhone('0912345678');
+  await linh.sees('Địa chỉ đã lưu');
+
+  await linh.tap('Đăng xuất');
+  await linh.page.getByRole('dialog').getByRole('button', { name: 'Đăng xuất' }).click();
+  await linh.button('Gửi mã').waitFor();
+  await linh.tap('English');
+  await linh.signInWithPhone('0912345678');
+  await linh.sees('What do you need?');
+  await expect.poll(() => api.get('/me')).toMatchObject({ lang: 'en' });
+});

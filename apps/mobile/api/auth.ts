@@ -1,4 +1,11 @@
-import { TIMINGS, type CodeRequest, type Config, type Session, type VerifyRequest } from '@errand/core';
+import {
+  parsePhone,
+  TIMINGS,
+  type CodeRequest,
+  type Config,
+  type Session,
+  type VerifyRequest,
+} from '@errand/core';
 
 import { chooseLang, currentLang } from '@/lib/i18n';
 import { newId } from '@/lib/ids';
@@ -33,7 +40,7 @@ export async function verifyCode(request: VerifyRequest): Promise<void> {
   // An account that has not been used yet, or that all of the demo's visitors share, has no language of its own.
   const isSample = queryClient
     .getQueryData<Config>(keys.config)
-    ?.sampleAccounts?.some(({ phone }) => phone === user.phone);
+    ?.sampleAccounts?.some(({ phone }) => parsePhone(phone) === user.phone);
   const keepsDevices = takeLangChoice() || !user.name || isSample;
   if (!keepsDevices) chooseLang(user.lang);
   startSession(token, user);

@@ -1,10 +1,11 @@
-import { amountField, reasonField, textField } from '@errand/core';
+import { amountField, formatCount, reasonField, textField } from '@errand/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import * as z from 'zod';
 
 import { useSchemaForm } from '@/components/ui/form';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
+import { currentLang } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 
 interface Words {
@@ -46,7 +47,10 @@ export function EntrySheet({
         : z.string().transform(() => 0),
       note: note && !note.optional ? reasonField : textField(500),
     }),
-    defaultValues: { amount: String(amount?.initial ?? ''), note: '' },
+    defaultValues: {
+      amount: amount?.initial === undefined ? '' : formatCount(amount.initial, currentLang()),
+      note: '',
+    },
     onSubmit: async (entry) => {
       await onSubmit(entry);
       toast.show(done);

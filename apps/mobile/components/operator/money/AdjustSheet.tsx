@@ -7,15 +7,17 @@ import { ChoiceList, type Choice } from '@/components/ui/ChoiceList';
 
 import { EntrySheet } from '../EntrySheet';
 
-type Way = 'favour' | 'against' | 'cash';
+type Way = 'favour' | 'against' | 'cash' | 'courier';
 
 interface Props extends Pick<Adjustment, 'userId' | 'account' | 'orderId'> {
   /** What is due on `orderId`. */
   due?: number;
+  /** That order's courier, who may have been paid it. */
+  courierId?: string;
   onClose: () => void;
 }
 
-export function AdjustSheet({ due: dueNow, onClose, ...target }: Props): ReactElement {
+export function AdjustSheet({ due: dueNow, courierId, onClose, ...target }: Props): ReactElement {
   const { t } = useLingui();
   // Held still, or a retry after a lost reply would become another adjustment.
   const [due] = useState(dueNow);
@@ -33,6 +35,7 @@ export function AdjustSheet({ due: dueNow, onClose, ...target }: Props): ReactEl
       ways: [
         { value: 'favour', label: t`Waive it`, hint: t`Errand bears it` },
         { value: 'cash', label: t`They paid it in cash`, hint: t`To you, or into Errand's till` },
+        { value: 'courier', label: t`They paid this order's courier`, hint: t`Who then owes it to Errand` },
         { value: 'against', label: t`They owe more`, hint: t`They cannot order again until it is paid` },
       ],
     },
@@ -46,7 +49,9 @@ export function AdjustSheet({ due: dueNow, onClose, ...target }: Props): ReactEl
   };
   const { title, ways } = wordings[target.account];
   // With nothing due, the only thing to do is to raise it.
-  const offered = due === 0 ? ways.filter(({ value }) => value === 'against') : ways;
+  const offered = ways.filter(({ value }) =>
+    due === 0 ? value === 'against' : value !== 'courier' || courierId,
+  );
   const chosen = due === 0 ? 'against' : way;
 
   return (
@@ -60,7 +65,8 @@ export function AdjustSheet({ due: dueNow, onClose, ...target }: Props): ReactEl
           ...target,
           amount: chosen === 'against' ? -amount : amount,
           reason: note,
-          paidInCash: chosen === 'cash' || undefined,
+          paidInCash: chosen === 'cash' || chosen === 'courier' || undefined,
+          courierId: chosen === 'courier' ? courierId : undefined,
         })
       }
       done={t`Adjustment made`}

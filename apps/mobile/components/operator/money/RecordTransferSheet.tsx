@@ -1,4 +1,4 @@
-import { bankTransferSchema, type ExpectedTransfer } from '@errand/core';
+import { bankTransferSchema, formatCount, type ExpectedTransfer } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
@@ -6,6 +6,7 @@ import { recordTransfer } from '@/api/operator-money';
 import { useSchemaForm } from '@/components/ui/form';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
+import { currentLang } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
 
 const schema = bankTransferSchema.extend({ id: bankTransferSchema.shape.id.options[0] });
@@ -20,7 +21,11 @@ export function RecordTransferSheet({
   const { t } = useLingui();
   const { form, error } = useSchemaForm({
     schema,
-    defaultValues: { id: '', amount: String(expected?.amount ?? ''), memo: expected?.memo ?? '' },
+    defaultValues: {
+      id: '',
+      amount: expected ? formatCount(expected.amount, currentLang()) : '',
+      memo: expected?.memo ?? '',
+    },
     onSubmit: async (transfer) => {
       const { status } = await recordTransfer(transfer);
       toast.show(

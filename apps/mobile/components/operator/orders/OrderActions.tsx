@@ -46,6 +46,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           account="due"
           orderId={order.id}
           due={order.amountDue}
+          courierId={order.courierId}
           onClose={close}
         />
       )}
