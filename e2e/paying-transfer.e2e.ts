@@ -129,4 +129,11 @@ test('the wallet shows an amount due, collected cash and card payments, and take
   await p.sees('No such account');
   await p.sees(/^520,000/);
   await p.checkScreen('wallet-history');
+
+  const rider = await journey.open({ as: courier, path: '/wallet' });
+  await rider.sees(/^40,000/);
+  expect(await rider.button('Top up').count()).toBe(0);
+  await rider.checkScreen('wallet-courier');
+  await rider.tap('Earnings and cash to hand in');
+  await rider.page.waitForURL('**/courier/account');
 });

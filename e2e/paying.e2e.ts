@@ -109,7 +109,7 @@ test('no toast repeats what Find courier has just shown, and a top-up says when 
   await p.tap('Succeeds');
   await p.tap(FIND_COURIER);
   await customer.api.post(`/orders/${(await trackedOrder(p, customer)).id}/cancel`);
-  await p.sees('Your order was cancelled');
+  await p.sees(/is back in your wallet/);
   expect(await echoed()).toBe(false);
 
   await p.page.goto('/wallet');

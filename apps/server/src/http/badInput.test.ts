@@ -59,6 +59,13 @@ async function setScene(world: World) {
   parties.set(dispute.order.id, dispute.pair);
   const { supplierId } = await customer.get(`/products/${productId}`);
   const idsAt = async (person, path) => (await person.get(path)).items.slice(0, 1).map(({ id }) => id);
+  const bankAccount = { bankBin: '970436', account: '0000000001', name: 'SAMPLE' };
+  await operator.post('/operator/adjustments', {
+    userId: customer.id,
+    account: 'wallet',
+    amount: 100_000,
+    reason: 'Sample',
+  });
   const orderIds = [...parties.keys()];
   const ids = {
     orders: orderIds,
@@ -68,6 +75,8 @@ async function setScene(world: World) {
     products: [productId],
     suppliers: [supplierId],
     payments: [orders.find((order) => order.pendingPayment).pendingPayment.id],
+    transfers: [(await operator.post('/operator/transfers', { id: customer.id, amount: AMOUNT })).id],
+    withdrawals: [(await customer.post('/wallet/withdrawals', { ...bankAccount, amount: AMOUNT })).id],
     photos: [await customer.photo()],
     areas: await idsAt(operator, '/operator/areas'),
     addresses: await idsAt(customer, '/me/addresses'),
@@ -94,6 +103,7 @@ async function setScene(world: World) {
       agreedTotal: [1_000_000],
       refundAmount: [undefined],
     },
+    ...{ bankBin: [bankAccount.bankBin], account: [bankAccount.account, 'wallet'], userId: [customer.id] },
     problemId: [dispute.order.problems[0].id],
     net: [(await courier.get('/couriers/account')).net],
     ...{
@@ -114,6 +124,7 @@ async function setScene(world: World) {
   }));
   const newcomer = await world.customer();
   const callerOf = (access: string, sent: string) => {
+    if (sent.startsWith('/api/bank/')) return { token: 'test-bank-secret' };
     const pair = parties.get(orderIds.find((id) => sent.includes(id))) ?? { customer, courier };
     return { operator, courier: pair.courier, customer: newcomer }[access] ?? pair.customer;
   };

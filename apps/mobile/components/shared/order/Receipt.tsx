@@ -30,6 +30,8 @@ function lineOf({ cause, method, amount }: PaymentLine): Pick<SummaryLine, 'labe
 }
 
 function beforePayment({ status, stops }: Order): string {
+  // A card may have been charged without our having heard.
+  if (status === 'draft') return t`No payment has reached us yet.`;
   const place = hasEnded(status) ? undefined : stops.find(owesCash)?.placeName;
   return place ? t`To be paid in cash to the courier at ${place}.` : t`Nothing has been charged.`;
 }
