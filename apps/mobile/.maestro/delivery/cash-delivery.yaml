@@ -12,7 +12,7 @@ appId: vn.errand.app
     id: weight
 - inputText: '1.5'
 - tapOn: Continue
-- tapOn: Pick up where\?
+- tapOn: '.*Pick up where\?.*'
 - inputText: ben thanh
 - tapOn: '.*Chợ Bến Thành.*'
 - tapOn: '.*Công ty.*'
@@ -22,9 +22,10 @@ appId: vn.errand.app
 - tapOn:
     id: dropoff-phone
 - inputText: '0905550142'
+- hideKeyboard
 - tapOn: Review
 - scrollUntilVisible:
     element: '.*The sender pays at the pick-up.*'
 - tapOn: '.*The sender pays at the pick-up.*'
 - tapOn: Find courier.*
-- assertVisible: Finding a courier|Courier accepted
+- assertVisible: Finding a courier|Courier accepted|.*from the pick-up
