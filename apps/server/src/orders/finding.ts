@@ -18,14 +18,24 @@ interface Wanted {
 
 const CODE = /^(?:#\s*|[\da-f-]{30})?[\da-f]{6}$/i;
 
+/** The words that most Vietnamese names share, the least common first. */
+const COMMONEST = ['van', 'thi', 'nguyen'];
+
+/** The word likely to have the fewest rows, all of which may be read. A given name comes last. */
+function rarestOf(words: string[]): string[] {
+  return words
+    .toReversed()
+    .sort((a, b) => COMMONEST.indexOf(a) - COMMONEST.indexOf(b))
+    .slice(0, 1);
+}
+
 /** Six letters may be a code and a name at once. */
 function readWanted(q: string): { phone?: string; words: string[]; wanted: Wanted[] } {
   const phone = parseContactPhone(q);
   if (phone) return { phone, words: [], wanted: [{ term: phone, words: [] }] };
   const words = nameWords(q);
   const code = CODE.test(q) ? [{ term: codeTerm(q), words: [] }] : [];
-  // The last word of a Vietnamese name is the given one, and the rarest.
-  return { words, wanted: [...code, ...words.slice(-1).map((term) => ({ term, words }))] };
+  return { words, wanted: [...code, ...rarestOf(words).map((term) => ({ term, words }))] };
 }
 
 function hasWords(column: string, words: string[]): RawBuilder<boolean> {
@@ -73,7 +83,12 @@ export async function findOrderIds(
       .select('orderId as id')
       .distinct()
       .where('term', '=', term)
-      .where(hasWords('name', others))
+      .where(
+        hasWords(
+          'name',
+          others.filter((word) => word !== term),
+        ),
+      )
       .where((eb) => eb.exists(orders.select('id').where('orders.id', '=', sql.ref<string>('orderId'))));
     ids.push(...(await newestFirst(ended, page, ({ id }) => id, 'orderId')).items);
   }

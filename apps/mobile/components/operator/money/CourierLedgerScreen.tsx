@@ -48,7 +48,7 @@ export function CourierLedgerScreen(): ReactElement {
         <Button compact variant="outline" label={t`Adjust the account`} onPress={() => setAdjusting(true)} />
         <Button
           compact
-          variant="quiet"
+          variant="outline"
           label={t`Details and orders`}
           onPress={() => router.push(`/operator/people/${id}`)}
         />
