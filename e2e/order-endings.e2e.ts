@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import { PHONES } from './support/api';
 import { signInBoth } from './support/customers';
 import { startJourney } from './support/journey';
-import { rideTo } from './support/rides';
+import { cantDeliver, ON_THE_WAY, reportPosition, rideTo } from './support/rides';
+import { watchFor } from './support/screens';
 import { headline, prepaid, step } from './support/tracking';
 
 const MINUTE = 60_000;
@@ -103,8 +104,10 @@ test("a release, a failed handover and the customer's own report each show, in t
   await person.checkScreen('tracking-released');
 
   await rideTo(second, await second.api.accept(order), 'delivering');
-  await second.api.post(`/orders/${order.id}/problem`, { reason: 'Không ai mở cửa', cantDeliver: true });
+  await cantDeliver(second, order, 'Không ai mở cửa');
   await headline(person, 'Not handed over to Mẹ');
+  const sawArrival = await watchFor(person.page, /min from the drop-off/);
+  await reportPosition(second, ON_THE_WAY.nearlyThere);
   await person.sees('Không ai mở cửa');
 
   await person.tap('Report a problem');
@@ -121,5 +124,6 @@ test("a release, a failed handover and the customer's own report each show, in t
   await operator.api.post(`/operator/orders/${order.id}/resolve`, { problemId, answer: 'Đã gọi cho mẹ bạn' });
   await person.sees('An operator has dealt with your report');
   await person.sees('Đã gọi cho mẹ bạn');
+  expect(await sawArrival()).toBe(false);
   await headline(person, 'Not handed over to Mẹ');
 });

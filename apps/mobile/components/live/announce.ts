@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import { focusManager } from '@tanstack/react-query';
 
 import { knownMessages } from '@/api/messages';
-import { knownOrder } from '@/api/orders';
+import { fetchOrder, knownOrder } from '@/api/orders';
 import { messagesPath } from '@/components/shared/messages/message-text';
 import { claimAmongTabs } from '@/lib/claim';
 import type { Notice } from '@/lib/notice';
@@ -64,6 +64,8 @@ export async function receiveMessage(message: PushMessage, userId: string, pages
     claimed(message.unseen, ({ seq }) => `event.${userId}.${seq}`),
     claimed(arriving, ({ orderId }) => `arrival.${orderId}`),
     refreshed,
+    // Just after a start the order may not be known, and its door may have failed.
+    Promise.allSettled(arriving.map(({ orderId }) => fetchOrder(orderId))),
   ]);
 
   const { user } = useSession.getState();

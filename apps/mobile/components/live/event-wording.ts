@@ -63,7 +63,7 @@ function stopWords(stop: Stop | undefined): string | undefined {
   if (stop?.state !== 'done') return undefined;
   const name = stop.contactName || placeOf(stop);
   if (stop.kind === 'return') return t`Your goods are back at ${name}`;
-  if (stop.kind !== 'dropoff') return t`Picked up at ${name}`;
+  if (stop.kind !== 'dropoff') return stop.photo ? t`Picked up at ${name}` : undefined;
   const amount = money(stop.collectedAmount);
   return stop.collectedAmount === undefined ? t`Delivered to ${name}` : t`${amount} collected from ${name}`;
 }

@@ -91,12 +91,12 @@ export function isNearlyThere({ etaS, ageS }: OrderPosition): boolean {
 /** None at a door that has failed, or on the way back. */
 export function arrivalNotice({ orderId, etaS }: OrderPosition, { orderOf }: Reader): Notice | undefined {
   const order = orderOf(orderId);
-  if (order && situationOf(order) !== 'on_its_way') return undefined;
+  if (!order || situationOf(order) !== 'on_its_way') return undefined;
   const minutes = etaMinutes(etaS);
   return {
     topic: `arrival.${orderId}`,
     title: t`Your courier is about ${minutes} min from the drop-off`,
-    body: order && orderTitle(order),
+    body: orderTitle(order),
     path: `/order/${orderId}`,
   };
 }

@@ -50,14 +50,13 @@ interface Props {
 }
 
 /** Each drop-off has a link of its own, so with several the customer first says whose. */
-export function LinkSheet({ order, onClose }: Props): ReactElement | null {
+export function LinkSheet({ order, onClose }: Props): ReactElement {
   const stops = sharedStops(order);
   const [chosenId, setChosenId] = useState<string>();
   const several = parcelsOf(order).length > 1;
   const stop = several ? stops.find(({ parcelId }) => parcelId === chosenId) : stops[0];
   if (stop)
     return <StopLink order={order} stop={stop} onClose={several ? () => setChosenId(undefined) : onClose} />;
-  if (stops.length === 0) return null;
 
   return (
     <Sheet open onClose={onClose} title={t`Whose link?`}>

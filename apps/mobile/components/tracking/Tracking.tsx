@@ -10,6 +10,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { CancelSheet } from './CancelSheet';
 import { ContactSheet, NoteSheet, TimeSheet } from './EditSheets';
 import { EndedPage } from './EndedPage';
+import { sharedStops } from './links';
 import { LinkSheet } from './LinkSheet';
 import { courierName } from './names';
 import { PlannedPage } from './PlannedPage';
@@ -24,7 +25,8 @@ export function Tracking({ order }: { order: Order }): ReactElement {
   const actions = useActions(order, setSheet);
   const Page = hasEnded(order.status) ? EndedPage : order.status === 'scheduled' ? PlannedPage : RidePage;
   const courier = courierName(order);
-  // The courier may be heard from while the question is on screen.
+  // The order may move on while a sheet is open.
+  if (sheet === 'link' && sharedStops(order).length === 0) close();
   if (sheet === 'reassign' && !mayAskForAnother(order)) close();
 
   return (

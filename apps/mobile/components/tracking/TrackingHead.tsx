@@ -32,7 +32,13 @@ export function TrackingHead({ order }: { order: Order }): ReactElement {
   return (
     <Column gap="xxs">
       <Row between gap="md">
-        <Heading aria-level={1} variant="title" tone={worrying ? 'warning' : 'text'} style={styles.words}>
+        <Heading
+          aria-level={1}
+          numberOfLines={2}
+          variant="title"
+          tone={worrying ? 'warning' : 'text'}
+          style={styles.words}
+        >
           {title}
         </Heading>
         {showsTotal && (

@@ -1,4 +1,4 @@
-import { mayTip, reviewRequestSchema, tipRequestSchema, type Order } from '@errand/core';
+import { mayTip, reviewRequestSchema, tipField, type Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useStore } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
@@ -25,7 +25,7 @@ const MINUTE_MS = 60_000;
 const feedbackSchema = z.object({
   stars: z.int(),
   comment: reviewRequestSchema.shape.comment,
-  tip: z.preprocess((typed) => typed || undefined, tipRequestSchema.shape.amount.optional()),
+  tip: z.preprocess((typed) => typed || undefined, tipField.optional()),
 });
 
 /** A delivered order's rating and tip, sent by one button. Either can be given alone, or later. */

@@ -1,6 +1,7 @@
 import {
   countCharacters,
   LIMITS,
+  messageTextField,
   QUICK_REPLY_WORDS,
   type MessageRequest,
   type QuickReply,
@@ -36,7 +37,7 @@ export function Composer({ quickReplies, text, onChangeText, onSend }: Props): R
   const [photoUri, setPhotoUri] = useState<string>();
   const words = text.trim();
   const [count, limit] = [countCharacters(words), LIMITS.messageCharacters];
-  const tooLong = count > limit;
+  const tooLong = !messageTextField.safeParse(words).success;
 
   function sendWords(): void {
     if (words && !tooLong && onSend({ text: words })) onChangeText('');
