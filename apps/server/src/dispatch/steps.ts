@@ -82,7 +82,7 @@ export function bookCollection(
   return postForOrder(change, order, { cause: 'collection', byUserId, lines });
 }
 
-export function bookGoodsPaid(
+function bookGoodsPaid(
   change: Change,
   order: OrderRecord,
   courierId: string,

@@ -19,7 +19,7 @@ export function originsOf<Stop extends Pick<StopRecord, 'tasks'>>(stops: Stop[])
   return stops.filter(({ tasks }) => tasks.includes('load') || tasks.includes('buy')).reverse();
 }
 
-export function hasReturnStops({ stops }: OrderRecord): boolean {
+function hasReturnStops({ stops }: OrderRecord): boolean {
   return stops.some(({ kind }) => kind === 'return');
 }
 
