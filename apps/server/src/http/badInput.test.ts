@@ -59,6 +59,7 @@ async function setScene(world: World) {
   parties.set(dispute.order.id, dispute.pair);
   const { supplierId } = await customer.get(`/products/${productId}`);
   const idsAt = async (person, path) => (await person.get(path)).items.slice(0, 1).map(({ id }) => id);
+  await world.openBankAccount();
   const bankAccount = { bankBin: '970436', account: '0000000001', name: 'SAMPLE' };
   await operator.post('/operator/adjustments', {
     userId: customer.id,
@@ -104,6 +105,8 @@ async function setScene(world: World) {
       refundAmount: [undefined],
     },
     ...{ bankBin: [bankAccount.bankBin], account: [bankAccount.account, 'wallet'], userId: [customer.id] },
+    id: [`FT${customer.id}`],
+    paymentId: [(await customer.post('/wallet/topup', { amount: AMOUNT, method: 'transfer' })).id],
     problemId: [dispute.order.problems[0].id],
     net: [(await courier.get('/couriers/account')).net],
     ...{

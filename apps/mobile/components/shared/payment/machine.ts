@@ -4,7 +4,7 @@
 //                  └─▶ checking (the reply was lost) ─▶ waiting, or an ending
 //
 // Only the server's word moves a payment on. Nothing is ever sent twice, so no card need be kept.
-import type { Charge, PaymentError, PaymentRequest, TopUpRequest, Transfer } from '@errand/core';
+import type { Charge, Order, PaymentError, PaymentRequest, TopUpRequest, Transfer } from '@errand/core';
 
 import { isRefusal } from '@/api/errors';
 import { fetchOrder, knownOrder } from '@/api/orders';
@@ -18,7 +18,7 @@ import { createUserStore } from '@/stores/user-store';
 export type Subject = string;
 export const TOP_UP: Subject = 'top-up';
 
-export interface Waiting {
+interface Waiting {
   phase: 'waiting';
   amount: number;
   id: string;
@@ -121,9 +121,15 @@ export async function startPayment(request: PaymentRequest | TopUpRequest, amoun
   }
 }
 
-/** Takes up an order's payment that was started elsewhere, unless a fresher copy of the order is past it. */
-export function adoptPayment(subject: Subject, waiting: Waiting): void {
-  if (!stateOf(subject) && knownOrder(subject)?.pendingPayment?.id === waiting.id) enter(subject, waiting);
+/** The payment that the server says an order waits for. */
+export function waitingOn(order: Order | undefined): Waiting | undefined {
+  const amount = order?.status === 'draft' ? order.total : (order?.amountDue ?? 0);
+  return order?.pendingPayment && { phase: 'waiting', amount, ...order.pendingPayment };
+}
+
+/** Takes up an order's payment that was started elsewhere, going by the freshest copy of the order. */
+export function adoptPayment(orderId: string): void {
+  if (!stateOf(orderId)) enter(orderId, waitingOn(knownOrder(orderId)));
 }
 
 /** A server that was restored from a backup may not know the payment, which must not block the next one for ever. */

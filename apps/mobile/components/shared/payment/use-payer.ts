@@ -42,8 +42,7 @@ export function methodOf(way: Way): PaymentMethod {
 }
 
 function waysOn(config: Config | undefined, saved: Way[]): Way[] {
-  // A config that an older app saved has no `cardEntries`.
-  const cards = config?.paymentMethods.includes('card') ? [...saved, ...(config.cardEntries ?? ['card'])] : [];
+  const cards = config?.paymentMethods.includes('card') ? [...saved, ...config.cardEntries] : [];
   const transfer = config?.paymentMethods.includes('transfer') ? (['transfer'] as const) : [];
   return ['wallet', ...transfer, ...cards, 'cash'];
 }

@@ -1,7 +1,7 @@
 import { refusalText, type Order } from '@errand/core';
 import { t } from '@lingui/core/macro';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { errorText, isRefusal } from '@/api/errors';
 import { keys } from '@/api/keys';
@@ -13,7 +13,9 @@ import {
   askAgain,
   isBeingSent,
   onEnding,
+  stateOf,
   usePayments,
+  waitingOn,
   type Ending,
   type Subject,
   type UnderWay,
@@ -46,30 +48,32 @@ export function usePayment(of: Order | Subject | undefined, onEnd?: (ending: End
   // Null once forgotten. Until then, the order's own last error stands in.
   const [ending, setEnding] = useState<Ending | null>();
 
-  const amount = order?.status === 'draft' ? order.total : (order?.amountDue ?? 0);
-  const elsewhere = order?.pendingPayment && ({ phase: 'waiting', amount, ...order.pendingPayment } as const);
-  const state = known ?? elsewhere;
+  const state = known ?? waitingOn(order);
   const sending = isBeingSent(state);
 
-  const adopt = useEffectEvent(() => elsewhere && adoptPayment(subject, elsewhere));
-  const unfollowedId = known ? undefined : elsewhere?.id;
-  useEffect(() => void adopt(), [unfollowedId]);
+  const unfollowedId = known ? undefined : order?.pendingPayment?.id;
+  useEffect(() => {
+    if (unfollowedId) adoptPayment(subject);
+  }, [subject, unfollowedId]);
 
-  const end = useEffectEvent((ended: Subject, how: Ending) => {
-    if (ended !== subject) return;
-    closeBankPage();
-    setEnding(how);
-    onEnd?.(how);
-  });
-  useEffect(() => onEnding((ended, how) => end(ended, how)), []);
+  useEffect(() =>
+    onEnding((ended, how) => {
+      if (ended !== subject) return;
+      closeBankPage();
+      setEnding(how);
+      onEnd?.(how);
+    }),
+  );
 
   // The screen may leave on hearing of its order, before the payment has been heard of.
-  const leave = useEffectEvent(() => {
-    if (!known) return;
-    closeBankPage();
-    askAgain(subject).catch(() => undefined);
-  });
-  useEffect(() => () => leave(), []);
+  useEffect(
+    () => () => {
+      if (!stateOf(subject)) return;
+      closeBankPage();
+      askAgain(subject).catch(() => undefined);
+    },
+    [subject],
+  );
 
   useQuery({
     queryKey: keys.payment(subject, [known?.phase, order?.revision]),
@@ -89,5 +93,11 @@ export function usePayment(of: Order | Subject | undefined, onEnd?: (ending: End
     return error && refusalText(error, lang);
   }
 
-  return { subject, sending, underWay: sending ? undefined : state, fault: fault(), forgetFault: () => setEnding(null) };
+  return {
+    subject,
+    sending,
+    underWay: sending ? undefined : state,
+    fault: fault(),
+    forgetFault: () => setEnding(null),
+  };
 }
