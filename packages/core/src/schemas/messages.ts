@@ -31,7 +31,7 @@ export type QuickReply = keyof typeof QUICK_REPLY_WORDS;
 
 const quickReplySchema = z.enum(Object.keys(QUICK_REPLY_WORDS) as [QuickReply]);
 
-const messageTextField = textField(LIMITS.noteBytes).refine(
+export const messageTextField = textField(LIMITS.noteBytes).refine(
   (text) => countCharacters(text) <= LIMITS.messageCharacters,
   { ...fault('too_long'), params: { max: LIMITS.messageCharacters } },
 );
