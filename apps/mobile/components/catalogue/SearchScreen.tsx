@@ -48,7 +48,11 @@ export function SearchScreen(): ReactElement {
 
   return (
     <Screen wide scroll={false} title={t`Search`} top={top}>
-      <ProductGrid query={products} empty={empty} onPressProduct={(product) => openProduct(product, occasionOf(tags, typed))} />
+      <ProductGrid
+        query={products}
+        empty={empty}
+        onPressProduct={(product) => openProduct(product, occasionOf(tags, typed))}
+      />
     </Screen>
   );
 }

@@ -33,7 +33,10 @@ export function ActiveOrders(): ReactElement {
   return (
     <>
       <QueuedOrders />
-      <Cards orders={orders.filter(({ status }) => status !== 'scheduled')} seeAll={t`See all ${count} active orders`} />
+      <Cards
+        orders={orders.filter(({ status }) => status !== 'scheduled')}
+        seeAll={t`See all ${count} active orders`}
+      />
     </>
   );
 }

@@ -16,13 +16,11 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Heading } from '@/components/ui/Text';
 
-const schema = addressInputSchema
-  .pick({ label: true, directions: true })
-  .extend({
-    place: addressInputSchema
-      .pick({ lat: true, lng: true })
-      .extend({ placeName: addressInputSchema.shape.text }),
-  });
+const schema = addressInputSchema.pick({ label: true, directions: true }).extend({
+  place: addressInputSchema
+    .pick({ lat: true, lng: true })
+    .extend({ placeName: addressInputSchema.shape.text }),
+});
 
 function AddressSheet({ address, onClose }: { address?: Address; onClose: () => void }): ReactElement {
   const { t } = useLingui();

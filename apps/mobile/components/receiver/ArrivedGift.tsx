@@ -46,13 +46,18 @@ export function ArrivedGift({ token, view, gift }: Props): ReactElement {
 
   if (stage === 'wrapped' || stage === 'opening') {
     return (
-      <ReceiverPage view={view} footer={<Button icon="gift-outline" label={t`Open your gift`} onPress={unwrap} />}>
+      <ReceiverPage
+        view={view}
+        footer={<Button icon="gift-outline" label={t`Open your gift`} onPress={unwrap} />}
+      >
         <Column center gap="xs" style={styles.stage}>
           <Tappable aria-label={t`Unwrap the box`} onPress={unwrap} style={styles.box}>
             <WrappedGift opening={stage === 'opening'} still={still} onOpened={burst} />
           </Tappable>
           <Heading variant="title" center>{t`Your gift has arrived`}</Heading>
-          <Text tone="muted" center>{gift.from ? t`Tap the box to see who is thinking of you.` : t`Tap the box to open it.`}</Text>
+          <Text tone="muted" center>
+            {gift.from ? t`Tap the box to see who is thinking of you.` : t`Tap the box to open it.`}
+          </Text>
         </Column>
       </ReceiverPage>
     );
@@ -86,16 +91,20 @@ function GiftContents({ view, gift: { design, from, photo } }: Omit<Props, 'toke
         <Text tone="muted">{deliveredWords(view)}</Text>
       </Column>
       <GiftCard design={design} note={view.note} from={from} photo={photo} />
-      {items.length > 0 && <Box rows>
-        {items.map((item, index) => (
-          <ListRow
-            key={index}
-            left={<Picture source={item.photo} size={56} />}
-            title={item.qty > 1 ? itemLabel(item) : nameIn(lang, item)}
-          />
-        ))}
-        <Text variant="small" tone="muted" style={styles.shops}>{view.supplierName}</Text>
-      </Box>}
+      {items.length > 0 && (
+        <Box rows>
+          {items.map((item, index) => (
+            <ListRow
+              key={index}
+              left={<Picture source={item.photo} size={56} />}
+              title={item.qty > 1 ? itemLabel(item) : nameIn(lang, item)}
+            />
+          ))}
+          <Text variant="small" tone="muted" style={styles.shops}>
+            {view.supplierName}
+          </Text>
+        </Box>
+      )}
     </Column>
   );
 }

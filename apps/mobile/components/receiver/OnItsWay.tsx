@@ -1,4 +1,11 @@
-import { isCarrying, receiverOutlook, receiverTitle, SERVICES, type ReceiverView, type Situation } from '@errand/core';
+import {
+  isCarrying,
+  receiverOutlook,
+  receiverTitle,
+  SERVICES,
+  type ReceiverView,
+  type Situation,
+} from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
@@ -21,7 +28,15 @@ import { Headline } from './Headline';
 import { Milestones } from './Milestones';
 
 /** The situations in which it may still come, and those with a picture of their own because it may not. */
-const MAY_COME: Situation[] = ['scheduled', 'searching', 'fetching', 'on_its_way', 'silent', 'held', 'with_operator'];
+const MAY_COME: Situation[] = [
+  'scheduled',
+  'searching',
+  'fetching',
+  'on_its_way',
+  'silent',
+  'held',
+  'with_operator',
+];
 const TROUBLE_ART: Partial<Record<Situation, EmojiName>> = {
   silent: 'antenna',
   held: 'scooter',
@@ -77,7 +92,9 @@ export function OnItsWay({ view, heardAt }: Props): ReactElement {
               <Text>{dropoff.placeName}</Text>
               {!trouble && (
                 <Text variant="small" tone="muted">
-                  {position ? t`Position updated ${age}` : t`The courier appears on the map once on the way to you.`}
+                  {position
+                    ? t`Position updated ${age}`
+                    : t`The courier appears on the map once on the way to you.`}
                 </Text>
               )}
             </Column>

@@ -66,7 +66,11 @@ export function ShopScreen(): ReactElement {
   return (
     <Screen title={shop?.name ?? 'Errand'} back={false} right={<LanguageSwitch />} footer={owed}>
       {replaced ? (
-        <EmptyState art="store" title={t`This link no longer works`} message={t`Ask Errand for your shop's new link.`} />
+        <EmptyState
+          art="store"
+          title={t`This link no longer works`}
+          message={t`Ask Errand for your shop's new link.`}
+        />
       ) : (
         <QueryView query={query}>{(loaded) => <ComingOrders token={token} shop={loaded} />}</QueryView>
       )}

@@ -12,7 +12,11 @@ import { useFormat } from '@/lib/format';
 
 const SHOWN_AT_FIRST = 4;
 
-export function CollectedCash({ wallet: { collected, collections } }: { wallet: WalletSummary }): ReactElement | null {
+export function CollectedCash({
+  wallet: { collected, collections },
+}: {
+  wallet: WalletSummary;
+}): ReactElement | null {
   const { t } = useLingui();
   const { money } = useFormat();
   const [all, setAll] = useState(false);
@@ -37,7 +41,9 @@ export function CollectedCash({ wallet: { collected, collections } }: { wallet: 
           onPress={() => router.push(`/order/${collection.orderId}`)}
         />
       ))}
-      {shown.length < collections.length && <ListRow tone="tint" title={t`Show more`} right={null} onPress={() => setAll(true)} />}
+      {shown.length < collections.length && (
+        <ListRow tone="tint" title={t`Show more`} right={null} onPress={() => setAll(true)} />
+      )}
     </Box>
   );
 }

@@ -107,6 +107,7 @@ async function setScene(world: World) {
     ...{ bankBin: [bankAccount.bankBin], account: [bankAccount.account, 'wallet'], userId: [customer.id] },
     id: [`FT${customer.id}`],
     paymentId: [(await customer.post('/wallet/topup', { amount: AMOUNT, method: 'transfer' })).id],
+    ...{ deliverAt: [undefined], deviceKey: [undefined], stopId: [undefined] },
     problemId: [dispute.order.problems[0].id],
     net: [(await courier.get('/couriers/account')).net],
     ...{
@@ -128,11 +129,82 @@ async function setScene(world: World) {
   const newcomer = await world.customer();
   const callerOf = (access: string, sent: string) => {
     if (sent.startsWith('/api/bank/')) return { token: 'test-bank-secret' };
-    const pair = parties.get(orderIds.find((id) => sent.includes(id))) ?? { customer, courier };
+    const pair = parties.get([...parties.keys()].find((id) => sent.includes(id))) ?? { customer, courier };
     return { operator, courier: pair.courier, customer: newcomer }[access] ?? pair.customer;
   };
-  return { ids, known, orderBodies, callerOf };
+  return { ids, known, orderBodies, callerOf, parties, productId };
 }
+
+/** One more order, which is then the only one that a request names. */
+async function focusOn(world: World, scene, request, last?: string) {
+  const pair = { customer: await world.customer(500_000), courier: await world.courier() };
+  let order = await pair.customer.placeAndPay(request);
+  if (last) order = await pair.courier.ride(order, last);
+  scene.parties.set(order.id, pair);
+  scene.ids.orders = [order.id];
+  scene.ids.track = [order.linkUrl?.split('/').at(-1)];
+  return { ...pair, order, path: `/orders/${order.id}` };
+}
+
+/** What the routes that match need before a request can succeed. */
+const NEEDS: [RegExp, (world: World, scene) => Promise<unknown>][] = [
+  [
+    /^\w+ \/api\/shop\//,
+    async (world, scene) => {
+      await focusOn(world, scene, gift(scene.productId));
+      scene.ids.shop = [
+        (await world.operator.post(`/operator/suppliers/${scene.ids.suppliers[0]}/link`)).token,
+      ];
+      Object.assign(scene.known, { answer: ['ready'], productId: [undefined] });
+    },
+  ],
+  [
+    /track\/.*\/(places|address|decline|slots)/,
+    (world, scene) => focusOn(world, scene, gift(scene.productId, { stops: [], gift: { askAddress: true } })),
+  ],
+  [
+    /^patch \/api\/orders/,
+    (world, scene) =>
+      focusOn(world, scene, delivery({ deliverAt: new Date(world.now() + TIMINGS.dayMs).toISOString() })),
+  ],
+  [/\/cash$/, (world, scene) => focusOn(world, scene, delivery(), 'accepted')],
+  [
+    /\/price-/,
+    async (world, scene) => {
+      const { courier, path } = await focusOn(world, scene, purchase(), 'accepted');
+      await courier.post(`${path}/price-request`, { amount: 300_000 });
+      scene.known.amount = [300_000];
+    },
+  ],
+  [
+    /\/reassign$/,
+    async (world, scene) => {
+      await focusOn(world, scene, delivery(), 'accepted');
+      await world.wait(TIMINGS.silentMs);
+    },
+  ],
+  [
+    /\/(decision|redirect-quote)$/,
+    async (world, scene) => {
+      const { courier, order, path } = await focusOn(world, scene, delivery(), 'delivering');
+      await courier.post(`${path}/problem`, { reason: 'Nobody answers', cantDeliver: true });
+      scene.known.stopId = [order.stops[1].id];
+    },
+  ],
+  [
+    /\/claims/,
+    async (world, scene) => {
+      const { courier, path } = await focusOn(world, scene, delivery(), 'delivered');
+      scene.known.photoId = [await courier.photo()];
+      const { claims } = await courier.post(`${path}/claims`, {
+        amount: 1000,
+        photoId: scene.known.photoId[0],
+      });
+      scene.ids.claims = [claims[0].id];
+    },
+  ],
+  [/^post \/api\/operator\/transfers$/, async (_world, scene) => (scene.known.id = ['FT-new'])],
+];
 
 /** Every field, parameter and header of one route, spoilt in every way, one at a time. */
 function* badRequests(path: string, operation, scene, dice: Dice) {
@@ -194,6 +266,8 @@ it('answers bad input on every route without a 5xx', { timeout: 600_000 }, async
     for (const [method, operation] of Object.entries(operations)) {
       const dice = new Dice(`${method} ${path}`);
       const access = /Access: (\w+)/.exec(operation.description)![1];
+      const need = NEEDS.find(([routes]) => routes.test(`${method} ${path}`));
+      await need?.[1](world, scene);
       let reached = false;
       for (const { url, payload, headers } of badRequests(path, operation, scene, dice)) {
         const authorization = `Bearer ${scene.callerOf(access, url + payload).token}`;
@@ -206,7 +280,7 @@ it('answers bad input on every route without a 5xx', { timeout: 600_000 }, async
           failures.push(`${method} ${url.slice(0, 200)} ${payload?.slice(0, 300)} ${body}`);
       }
       if (!reached) neverReached.push(`${method} ${path}`);
-      if (method !== 'get') scene = await setScene(world);
+      if (method !== 'get' || need) scene = await setScene(world);
     }
   }
   expect({ failures: failures.slice(0, 10), errors: errors.slice(0, 10) }).toEqual({

@@ -32,7 +32,9 @@ export function AmountsDue(): ReactElement {
           />
         );
       })}
-      {Boolean(paying?.amountDue) && paying && <PaySheet open order={paying} onClose={() => setPayingId(undefined)} />}
+      {Boolean(paying?.amountDue) && paying && (
+        <PaySheet open order={paying} onClose={() => setPayingId(undefined)} />
+      )}
     </>
   );
 }

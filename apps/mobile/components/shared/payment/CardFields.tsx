@@ -82,7 +82,7 @@ export function CardFields({ form }: { form: CardForm }): ReactElement {
             {(field) => (
               <field.TextField
                 label={t`Security code`}
- hint={needsCode ? undefined : t`If your card has one`}
+                hint={needsCode ? undefined : t`If your card has one`}
                 inputMode="numeric"
                 autoComplete="cc-csc"
                 maxLength={4}

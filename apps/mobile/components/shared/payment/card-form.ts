@@ -1,4 +1,12 @@
-import { cardBrand, fault, hasCardExpired, needsCardCode, newCardSchema, readOr, type NewCard } from '@errand/core';
+import {
+  cardBrand,
+  fault,
+  hasCardExpired,
+  needsCardCode,
+  newCardSchema,
+  readOr,
+  type NewCard,
+} from '@errand/core';
 import * as z from 'zod';
 
 import { useSchemaForm } from '@/components/ui/form';
