@@ -16,7 +16,7 @@ const config: ExpoConfig = {
   name: 'Errand',
   slug: 'errand',
   scheme: 'errand',
-  version: '0.1.0',
+  version: '0.2.0',
   userInterfaceStyle: 'automatic',
   icon: './images/icon.png',
   locales: { en: './locales/permissions.en.json', vi: './locales/permissions.vi.json' },

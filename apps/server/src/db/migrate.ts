@@ -7,7 +7,7 @@ import { stopsLedgerTimers } from './migrations/003-stops-ledger-timers';
 import { dropStockRevision } from './migrations/004-drop-stock-revision';
 import { notices } from './migrations/005-notices';
 import { transfersWithdrawals } from './migrations/006-transfers-withdrawals';
-import { findingOrders } from './migrations/008-finding-orders';
+import { findingOrders } from './migrations/007-finding-orders';
 import type { Tables } from './tables';
 
 export async function migrate(
@@ -22,7 +22,7 @@ export async function migrate(
     '004-drop-stock-revision': dropStockRevision,
     '005-notices': notices,
     '006-transfers-withdrawals': transfersWithdrawals,
-    '008-finding-orders': findingOrders(dialect),
+    '007-finding-orders': findingOrders(dialect),
   };
   const migrator = new Migrator({
     db: sql,
