@@ -19,7 +19,7 @@ import { goodsFateSchema } from './orders';
 const anyAmountField = amountField(LIMITS.anyAmount);
 export const receiptField = amountField(LIMITS.receipt);
 export const collectedField = amountField({ min: 0, max: 2 * LIMITS.collect.max });
-const tipField = amountField(LIMITS.tip);
+export const tipField = amountField(LIMITS.tip);
 
 export const cancelRequestSchema = z.object({
   reason: textField(500).optional(),
