@@ -53,7 +53,7 @@ export function needsPhoto(stop: JobStop): boolean {
   return isUnloading(stop) || stop.tasks.some((task) => task === 'load' || task === 'buy');
 }
 
-/** The stop that the courier is at or riding to. The way back waits until every drop-off is settled. */
+/** The stop that the courier is at or riding to. The way back waits until no drop-off is open or held. */
 export function currentStop<Some extends JobStop>({ stops }: { stops: Some[] }): Some | undefined {
   return (
     stops.find((stop) => isOpen(stop) && stop.kind !== 'return') ?? stops.find(isHeld) ?? stops.find(isOpen)

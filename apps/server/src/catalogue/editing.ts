@@ -51,6 +51,7 @@ export async function addProduct(
     id: newId(),
     description,
     reserved: 0,
+    soldOut: flag(false),
     tags: tidyTags(tags),
     photos: await publishPhotos(transaction, operatorId, photos),
     giftable: flag(giftable),
@@ -65,19 +66,21 @@ export async function changeProduct(
   transaction: Transaction,
   operatorId: string,
   id: string,
-  { tags, photos, giftable, hidden, ...fields }: Partial<ProductFields>,
+  { tags, photos, giftable, hidden, stock: given, ...fields }: Partial<ProductFields>,
 ): Promise<void> {
   const { sql, lock } = transaction;
   const revision = await nextRevision(transaction);
-  const held = sql.selectFrom('products').select('reserved').where('id', '=', id);
+  const held = sql.selectFrom('products').select(['reserved', 'soldOut']).where('id', '=', id);
   await lock(() => held);
-  const { reserved } = found(await held.executeTakeFirst());
-  if ((fields.stock ?? reserved) < reserved) throw new Refusal('stock_reserved', { reserved });
+  const { reserved, soldOut } = found(await held.executeTakeFirst());
+  const stock = soldOut && given === 0 ? undefined : given;
+  if ((stock ?? reserved) < reserved) throw new Refusal('stock_reserved', { reserved });
   if (fields.supplierId) await checkSupplier(transaction, fields.supplierId);
   await sql
     .updateTable('products')
     .set({
       ...fields,
+      ...(stock !== undefined && { stock, soldOut: flag(false) }),
       tags: tags && tidyTags(tags),
       photos: photos && (await publishPhotos(transaction, operatorId, photos)),
       giftable: optionalFlag(giftable),

@@ -39,7 +39,7 @@ export function presentProduct(row: ProductRow): Product {
     description: row.description,
     descriptionEn: row.descriptionEn || undefined,
     price: row.price,
-    stock: row.stock,
+    stock: row.soldOut ? 0 : row.stock,
     available: row.stock - row.reserved,
     tags: JSON.parse(row.tags) as string[],
     photos: JSON.parse(row.photos) as string[],

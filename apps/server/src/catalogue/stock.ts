@@ -12,7 +12,16 @@ interface StockMove {
 const applyMove = prepared((sql, move: StockMove & { needed: number }) =>
   sql
     .updateTable('products')
-    .set((eb) => ({ stock: eb('stock', '-', move.taken), reserved: eb('reserved', '+', move.reserved) }))
+    .set((eb) => ({
+      // What an order gives up of a sold-out product is not there to be sold again.
+      stock: eb
+        .case()
+        .when(eb('soldOut', '>', eb.lit(0)))
+        .then(eb('reserved', '+', move.reserved))
+        .else(eb('stock', '-', move.taken))
+        .end(),
+      reserved: eb('reserved', '+', move.reserved),
+    }))
     .where('id', '=', move.productId)
     .where((eb) => eb(eb('stock', '-', eb.ref('reserved')), '>=', move.needed))
     .returning('id'),
@@ -30,7 +39,7 @@ export async function moveStock({ sql }: Transaction, moves: StockMove[]): Promi
 export async function sellOut({ sql }: Transaction, productId: string): Promise<void> {
   await sql
     .updateTable('products')
-    .set((eb) => ({ stock: eb.ref('reserved') }))
+    .set((eb) => ({ stock: eb.ref('reserved'), soldOut: 1 }))
     .where('id', '=', productId)
     .execute();
 }

@@ -2,7 +2,9 @@
 import { hasEnded } from '@errand/core';
 import type { Adjustment } from '@errand/core';
 import type { Change } from '../db/commit';
+import type { Reader } from '../db/database';
 import { Refusal, invalidField } from '../http/refusal';
+import { linesOf } from '../ledger/balances';
 import { ERRAND, TILL, courierAccount, dueFrom, moving, post, walletOf } from '../ledger/postings';
 import { paidFor, recordPayment, refund } from '../orders/charging';
 import type { Signature } from '../orders/charging';
@@ -11,7 +13,7 @@ import { hasWorkedOn } from '../orders/parties';
 import type { OrderRecord } from '../orders/record';
 import { changeOrder } from '../orders/store';
 import { tell } from '../orders/telling';
-import { readCourier } from '../people/couriers';
+import { findCourier, readCourier } from '../people/couriers';
 import { holdUser, readUser } from '../people/users';
 
 /** An amount due always names an order: the one given, those that owe, or for a new debt the newest. */
@@ -63,6 +65,12 @@ async function adjustDue(change: Change, adjustment: Adjustment, signature: Sign
   }
 }
 
+/** A former courier keeps their account. Nobody else would ever see money that was put on one. */
+async function hasCourierAccount(reader: Reader, userId: string): Promise<boolean> {
+  const anyLine = linesOf(reader, courierAccount(userId)).select('id').limit(1);
+  return Boolean((await findCourier(reader, userId)) ?? (await anyLine.executeTakeFirst()));
+}
+
 export async function adjust(change: Change, adjustment: Adjustment, byUserId: string): Promise<void> {
   const { userId, account, amount, orderId, reason } = adjustment;
   const signature = { byUserId, note: reason };
@@ -71,6 +79,8 @@ export async function adjust(change: Change, adjustment: Adjustment, byUserId: s
     await holdUser(change, userId);
     return adjustDue(change, adjustment, signature);
   }
+  if (account === 'courier' && !(await hasCourierAccount(change.sql, userId)))
+    throw invalidField('account', 'invalid');
   const lines = moving(amount, ERRAND, account === 'wallet' ? walletOf(userId) : courierAccount(userId));
   const posting = { ...signature, cause: 'adjustment' as const, lines };
   if (!orderId) return post(change, posting);

@@ -104,13 +104,14 @@ export interface Tables {
     price: number;
     stock: number;
     reserved: number;
+    /** Its shop said so, and no operator has set its stock since. `stock` is then only what orders have reserved. */
+    soldOut: Flag;
     tags: Json;
     photos: Json;
     giftable: Flag;
     hidden: Flag;
     /** The catalogue's revision when an operator last wrote this product. */
     revision: number;
-    /** The stock's revision when an order last moved it. */
   };
   /** `record` is the order. The other columns repeat what it is looked up by. */
   orders: {
@@ -233,5 +234,5 @@ export interface Tables {
     createdAt: Millis;
     bytes: Buffer;
   };
-  orderPhotos: { photoId: string; orderId: string };
+  orderPhotos: { photoId: string; orderId: string; keptFromCustomer: Flag };
 }

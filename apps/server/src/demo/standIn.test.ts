@@ -100,7 +100,7 @@ test('each sandbox card does as it says, and its number is not kept', async () =
   expect(JSON.stringify(books)).not.toMatch(new RegExp(`\\d{12}|${CARD.cvc}`));
 });
 
-test('a lost reply settles once, after a restart', async () => {
+test('a charge whose reply was lost counts once, after a restart', async () => {
   const first = await startStandIn();
   expect((await first.topUp(SANDBOX_CARDS.replyLost)).body.status).toBe('pending');
   await first.server.close();

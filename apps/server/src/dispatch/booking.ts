@@ -1,5 +1,5 @@
 // An operator's answer to a claim.
-import { hasEnded, isHeld, isOnTheRoad, isOpen, owesCash } from '@errand/core';
+import { hasEnded, isHeld, isOnTheRoad, isOpen, owesCash, parcelsOf, withoutStops } from '@errand/core';
 import type { ClaimDecision } from '@errand/core';
 import type { Change } from '../db/commit';
 import { isoTime } from '../db/values';
@@ -10,8 +10,10 @@ import type { Signature } from '../orders/charging';
 import { shareOut } from '../orders/earnings';
 import { postForOrder } from '../orders/money';
 import type { ClaimRecord, OrderRecord } from '../orders/record';
+import { hasGoodsOut } from '../orders/standing';
 import { holdStock } from '../orders/stock';
 import { tell, tellOperators } from '../orders/telling';
+import { isOnRecord } from './claims';
 import { bookCollection } from './steps';
 
 type Book = (
@@ -78,6 +80,23 @@ const BOOKINGS: Record<ClaimRecord['kind'], Book> = {
   delivery: bookGoods,
 };
 
+/** A cancel asked for the goods back, but they had all been handed over. So no store repays the courier either. */
+async function dropWayBack(change: Change, order: OrderRecord, signature: Signature): Promise<void> {
+  const handedOver = order.claims.filter(
+    ({ kind, status, byUserId }) =>
+      status === 'booked' && byUserId === order.courierId && (kind === 'delivery' || kind === 'collection'),
+  );
+  const left = parcelsOf(order).filter(({ state }) => state !== 'done');
+  if (!hasGoodsOut(order) || handedOver.length < left.length) return;
+  Object.assign(
+    order,
+    withoutStops(order, (stop) => stop.kind === 'return' && isOpen(stop)),
+  );
+  if (!order.goodsActual) return;
+  const lines = moving(order.goodsActual, ERRAND, courierAccount(found(order.courierId)));
+  await postForOrder(change, order, { ...signature, cause: 'goods_paid', lines });
+}
+
 export async function decideClaim(
   change: Change,
   order: OrderRecord,
@@ -90,19 +109,16 @@ export async function decideClaim(
   const premature = decision === 'book' && isOnTheRoad(order.status) && order.courierId === claim.byUserId;
   if (claim.status !== 'open' || premature) throw new Refusal('wrong_status', { status: order.status });
 
-  if (decision === 'book') {
-    await BOOKINGS[claim.kind](
-      change,
-      order,
-      { ...claim, amount: claim.amount ?? 0 },
-      { byUserId: operatorId, note: reason },
-    );
-  }
+  const signature = { byUserId: operatorId, note: reason };
+  const { amount = 0 } = claim;
+  if (decision === 'book' && !(amount && isOnRecord(order, claim.byUserId, claim)))
+    await BOOKINGS[claim.kind](change, order, { ...claim, amount }, signature);
   Object.assign(claim, {
     status: decision === 'book' ? 'booked' : 'rejected',
     reason,
     decidedAt: isoTime(change.now),
   });
+  if (decision === 'book') await dropWayBack(change, order, signature);
   tell(change, order, claim.byUserId, { kind: 'claim_decided', amount: claim.amount });
   tell(change, order, order.customerId, { kind: 'changed' });
   await tellOperators(change, order, 'changed');

@@ -1,5 +1,5 @@
 // Money that changed hands, and a photo that was taken, are real even when their step comes too late.
-import { LIMITS, isOnTheRoad, isUnloading } from '@errand/core';
+import { LIMITS, isOnTheRoad, isUnloading, parcelsOf } from '@errand/core';
 import type { StatusRequest, StepTimes } from '@errand/core';
 import { commit } from '../db/commit';
 import type { Change } from '../db/commit';
@@ -9,6 +9,7 @@ import { InvalidInput, Refusal } from '../http/refusal';
 import type { OrderRouteRequest } from '../orders/acting';
 import { hasWorkedOn, requireMayFile } from '../orders/parties';
 import type { ClaimRecord, OrderRecord } from '../orders/record';
+import { hasPrivateAddress } from '../orders/standing';
 import { changeOrder } from '../orders/store';
 import { tell, tellOperators } from '../orders/telling';
 import { attachPhoto } from '../photos/photos';
@@ -29,34 +30,53 @@ export function claimIn(step: StatusRequest): Claimed | undefined {
   return photoId ? { kind: withPhoto, photoId, stopId, times: step } : undefined;
 }
 
-/** The same step again, which the order already holds or has been claimed for. */
-function isOnRecord(
-  order: OrderRecord,
-  courierId: string,
-  { kind, amount, stopId, photoId }: Claimed,
-): boolean {
-  const claimed = order.claims.some(
+/** Several doors may pay the same amount. Where a step names none of them, only its photo tells them apart. */
+function isKnownByPhoto({ stops }: OrderRecord, { kind, amount, stopId }: Claimed): boolean {
+  const doors = parcelsOf({ stops }).filter(({ tasks }) => tasks.includes('collect'));
+  return amount === undefined || (kind === 'collection' && !stopId && doors.length > 1);
+}
+
+function isClaimed(order: OrderRecord, courierId: string, step: Claimed): boolean {
+  return order.claims.some(
     (claim) =>
       claim.byUserId === courierId &&
-      claim.kind === kind &&
-      claim.stopId === stopId &&
-      (amount === undefined ? claim.photoId === photoId : claim.amount === amount),
+      claim.kind === step.kind &&
+      claim.stopId === step.stopId &&
+      claim.amount === step.amount &&
+      (claim.photoId === step.photoId || !isKnownByPhoto(order, step)),
   );
-  if (claimed || order.courierId !== courierId) return claimed;
+}
+
+/** The order holds this step already. */
+export function isOnRecord(order: OrderRecord, courierId: string, step: Claimed): boolean {
+  const { kind, amount, stopId, photoId } = step;
+  if (order.courierId !== courierId) return false;
   if (kind === 'cash')
     return order.money.payments.some((line) => line.method === 'cash' && line.amount === amount);
   if (kind === 'receipt') return order.goodsActual === amount;
   const stops = order.stops.filter((stop) =>
     stopId ? stop.id === stopId : isUnloading(stop) === (kind !== 'pickup'),
   );
-  if (kind === 'collection') return stops.some((stop) => stop.collectedAmount === amount);
+  if (kind === 'collection') {
+    const byPhoto = isKnownByPhoto(order, step);
+    return stops.some((stop) => stop.collectedAmount === amount && (!byPhoto || stop.photoId === photoId));
+  }
   return (
     stops.every(({ state }) => state === 'done' || state === 'failed') &&
     stops.some(({ state }) => state === 'done')
   );
 }
 
-async function addClaim(
+/** A step that was refused, and then taken after all, has booked its own claim. */
+export async function closeClaimsOnRecord(change: Change, order: OrderRecord): Promise<void> {
+  const taken = order.claims.filter(
+    (claim) => claim.status === 'open' && claim.amount && isOnRecord(order, claim.byUserId, claim),
+  );
+  for (const claim of taken) Object.assign(claim, { status: 'booked', decidedAt: isoTime(change.now) });
+  if (taken.length > 0) await tellOperators(change, order, 'changed');
+}
+
+export async function addClaim(
   change: Change,
   order: OrderRecord,
   courierId: string,
@@ -64,7 +84,10 @@ async function addClaim(
 ): Promise<void> {
   if (order.claims.filter(({ byUserId }) => byUserId === courierId).length >= LIMITS.claims)
     throw new Refusal('too_many_reports');
-  if (claim.photoId) await attachPhoto(change, claim.photoId, courierId, order.id);
+  if (claim.photoId)
+    await attachPhoto(change, claim.photoId, courierId, order.id, {
+      keptFromCustomer: hasPrivateAddress(order),
+    });
   const at = isoTime(Math.max(Date.parse(order.createdAt), serverTimeOf(times, change.now)));
   order.claims.push({ ...claim, id: newId(), byUserId: courierId, at, status: 'open' });
   tell(change, order, courierId, { kind: 'claim', amount: claim.amount });
@@ -90,7 +113,8 @@ export async function keepClaimIfRefused(
         const mayResend =
           claim.amount === undefined && order.courierId === caller.id && isOnTheRoad(order.status);
         if (!hasWorkedOn(order, caller.id) || mayResend || isOnRecord(order, caller.id, claim)) throw error;
-        await addClaim(change, order, caller.id, { ...claim, refusal: error.code });
+        if (!isClaimed(order, caller.id, claim))
+          await addClaim(change, order, caller.id, { ...claim, refusal: error.code });
       }),
     );
     throw new Refusal(error.code, { ...error.details, claimed: true });
@@ -108,6 +132,7 @@ export async function fileReceipt(
   if (order.courierId === caller.id && isOnTheRoad(order.status))
     throw new Refusal('wrong_status', { status: order.status });
   const claim = { kind: 'receipt', ...receipt } as const;
-  if (isOnRecord(order, caller.id, claim)) throw new Refusal('already_done');
+  if (isOnRecord(order, caller.id, claim) || isClaimed(order, caller.id, claim))
+    throw new Refusal('already_done');
   await addClaim(change, order, caller.id, claim);
 }

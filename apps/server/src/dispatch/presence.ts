@@ -49,7 +49,7 @@ export async function setOnline(
     skip: 0,
     limit: JOBS_TOLD_ON_GOING_ONLINE,
   };
-  for (const { id, type, fee } of (await jobsNear({ reportError }, change.sql, search)).jobs) {
-    change.notify(userId, { kind: 'job', orderId: id, orderType: type, amount: fee });
+  for (const { id, type, courierPay } of (await jobsNear({ reportError }, change.sql, search)).jobs) {
+    change.notify(userId, { kind: 'job', orderId: id, orderType: type, amount: courierPay });
   }
 }

@@ -24,10 +24,12 @@ import type { Move } from '../orders/moves';
 import { requireParty } from '../orders/parties';
 import type { OrderRecord, StopRecord } from '../orders/record';
 import { addReport, closeHandOverReports } from '../orders/reports';
+import { collectAmountOf, hasPrivateAddress } from '../orders/standing';
 import { holdStock } from '../orders/stock';
 import { sendLater, tell, tellBoth, tellOperators } from '../orders/telling';
 import { findCourier } from '../people/couriers';
 import { attachPhoto } from '../photos/photos';
+import { addClaim, claimIn, closeClaimsOnRecord } from './claims';
 import { serverTimeOf } from './deviceTime';
 
 /** Never before the step before it. */
@@ -146,6 +148,13 @@ async function finishTasks(
   }
 }
 
+/** A courier who names no stop may not know that the way back is now the current one. The money taken is real. */
+async function keepStrayCollection(change: Change, order: OrderRecord, step: StatusRequest): Promise<void> {
+  if (step.stopId || !step.collectedAmount || !collectAmountOf(order)) return;
+  if (order.status === 'cancelled') throw new Refusal('wrong_status', { status: order.status });
+  await addClaim(change, order, found(order.courierId), found(claimIn(step)));
+}
+
 export async function takeStep(
   change: Change,
   order: OrderRecord,
@@ -155,8 +164,11 @@ export async function takeStep(
   const { photoId } = step;
   const at = stepTime(change, order, step);
   const taken = apply(order, caller, { ...step, kind: 'status', at });
-  if (photoId) await attachPhoto(change, photoId, caller.id, order.id);
+  const keptFromCustomer = hasPrivateAddress(order) && taken.stop?.kind === 'dropoff';
+  if (photoId) await attachPhoto(change, photoId, caller.id, order.id, { keptFromCustomer });
+  if (taken.stop?.kind === 'return') await keepStrayCollection(change, order, step);
   if (taken.stop?.state === 'done') await finishTasks(change, order, taken.stop, step);
+  await closeClaimsOnRecord(change, order);
   await follow(change, order, taken, { byUserId: caller.id, at, photoId });
 }
 
@@ -176,6 +188,7 @@ export async function takeCash(
     from: courierAccount(caller.id),
     byUserId: caller.id,
   });
+  await closeClaimsOnRecord(change, order);
   tell(change, order, order.customerId, { kind: 'cash', amount });
 }
 

@@ -1,7 +1,18 @@
 import { situationOf } from '@errand/core';
 import { describe, expect, test } from 'vitest';
 import { DAY, MINUTE, startCast } from '../testing/cast';
-import { DROPOFF, SENDER, SHOP, delivery, gift, northOfShop, purchase } from '../testing/requests';
+import {
+  DROPOFF,
+  PICKUP,
+  SENDER,
+  SHOP,
+  collect,
+  delivery,
+  doorsAt,
+  gift,
+  northOfShop,
+  purchase,
+} from '../testing/requests';
 
 const iso = (at: number) => new Date(at).toISOString();
 
@@ -122,6 +133,71 @@ describe('claims', () => {
     },
   );
 
+  test('a receipt that was refused, and then approved and taken, is repaid once and flags nothing', async () => {
+    const { world, customer, courier, operator, net } = await startCast();
+    const order = await courier.ride(await customer.placeAndPay(purchase()), 'at_pickup');
+    const receipt = { status: 'picked_up', goodsActual: 300_000, photoId: await courier.photo() };
+    for (const _ of ['first', 'its reply was lost']) {
+      const { body } = await courier.call('POST', `/orders/${order.id}/status`, receipt);
+      expect([body.code, body.details.claimed]).toEqual(['approval_needed', true]);
+    }
+    await courier.post(`/orders/${order.id}/price-request`, { amount: 300_000 });
+    await customer.post(`/orders/${order.id}/price-decision`, { amount: 300_000, approve: true });
+    await courier.ride(order, 'delivered', { goodsActual: 300_000 });
+    const { flagged, claims } = await operator.order(order);
+    await operator.attempt(`/operator/orders/${order.id}/uphold`, { problemId: claims[0].id });
+    expect([flagged, claims.length, await net()]).toEqual([false, 1, -335_000]);
+    await world.audit();
+  });
+
+  const PARCEL = { paymentMethod: 'wallet', package: { size: 'S', weightKg: 1 } };
+
+  test('cash collected offline at doors that pay alike is claimed for each, and booking it ends the way back', async () => {
+    const { world, customer, courier, operator } = await startCast();
+    const stops = [PICKUP, ...doorsAt([1000, 2000, 3000], { collectAmount: 100_000 })];
+    const request = collect({ ...PARCEL, stops, collectAmount: undefined });
+    const order = await courier.ride(await customer.placeAndPay(request), 'delivering');
+    const step = { status: 'delivered', collectedAmount: 100_000 };
+    const handOver = async () =>
+      courier.attempt(`/orders/${order.id}/status`, { ...step, photoId: await courier.photo() });
+    await handOver();
+    await operator.post(`/orders/${order.id}/cancel`);
+    expect([await handOver(), await handOver()]).toEqual(['wrong_status', 'wrong_status']);
+    for (const { id } of (await operator.order(order)).claims) {
+      expect((await courier.get('/couriers/me')).returnIds).toEqual([order.id]);
+      await operator.post(`/operator/orders/${order.id}/uphold`, { problemId: id });
+    }
+    expect((await courier.get('/couriers/me')).returnIds).toBeUndefined();
+    expect((await customer.get('/wallet')).collected).toBe(300_000);
+    await world.audit();
+  });
+
+  test('cash that comes with a step that names no stop, once the way back has begun, is claimed', async () => {
+    const { world, customer, courier, operator, cantDeliver } = await startCast();
+    const order = await courier.ride(await customer.placeAndPay(collect(PARCEL)), 'delivering');
+    await cantDeliver(order);
+    await world.wait(10 * MINUTE);
+    await courier.step(order, 'delivered', { collectedAmount: 200_000 });
+    expect((await operator.order(order)).claims).toMatchObject([{ kind: 'collection', amount: 200_000 }]);
+  });
+
+  test('a purchase that was delivered before its cancel arrived is repaid by Errand, not by its store', async () => {
+    const { world, customer, courier, operator, net } = await startCast();
+    const order = await courier.ride(await customer.placeAndPay(purchase()), 'delivering', {
+      goodsActual: 190_000,
+    });
+    await operator.post(`/orders/${order.id}/cancel`);
+    const step = { status: 'delivered', stopId: order.stops[1].id, photoId: await courier.photo() };
+    await courier.attempt(`/orders/${order.id}/status`, step);
+    const [{ id }] = (await operator.order(order)).claims;
+    await operator.post(`/operator/orders/${order.id}/claims/${id}`, {
+      decision: 'book',
+      reason: 'She has it',
+    });
+    expect([await net(), (await courier.get('/couriers/me')).returnIds]).toEqual([-225_000, undefined]);
+    await world.audit();
+  });
+
   test('a step that the order already holds is no claim', async () => {
     const { customer, courier, operator } = await startCast();
     const order = await courier.ride(await customer.place(delivery()), 'delivered');
@@ -195,11 +271,15 @@ test('resolving touches one report and tells its writer, and the 21st is refused
 });
 
 test('a courier who goes online beside an open job is told of it, once', async () => {
-  const { world, customer } = await startCast();
+  const { world, customer, courier } = await startCast();
+  await world.operator.patch('/operator/settings', { feeSharePercent: 20 });
   const order = await customer.place(delivery());
   const late = await world.courier();
   await late.post('/couriers/online', { online: true, ...SHOP });
-  expect((await late.events()).filter(({ kind }) => kind === 'job')).toMatchObject([{ orderId: order.id }]);
+  for (const told of [courier, late])
+    expect((await told.events()).filter(({ kind }) => kind === 'job')).toMatchObject([
+      { orderId: order.id, amount: 28_000 },
+    ]);
 });
 
 test('when a clock that jumped seven hours ahead is corrected, positions recover at once', async () => {

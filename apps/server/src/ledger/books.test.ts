@@ -172,3 +172,20 @@ test('the audit throws on a lost line, a changed balance and a record that disag
     await expect(world.audit()).rejects.toThrow(named);
   }
 });
+
+test.each([
+  ['unpaid', [{ amount: 20_000 }], 500_000],
+  ['paid', [], 480_000],
+])('a debt that an operator added outlives a cancel of its order: %s', async (state, dues, balance) => {
+  const { world, customer, operator } = await startCast();
+  const order = await customer.placeAndPay(delivery({ paymentMethod: 'wallet' }));
+  const debt = { userId: customer.id, account: 'due', amount: -20_000, reason: 'Sample' };
+  expect(await operator.attempt('/operator/adjustments', { ...debt, account: 'courier' })).toBe(
+    'invalid_input',
+  );
+  await operator.post('/operator/adjustments', debt);
+  if (state === 'paid') await customer.post('/payments', { orderId: order.id, method: 'wallet' });
+  await customer.post(`/orders/${order.id}/cancel`);
+  expect(await customer.get('/wallet')).toMatchObject({ dues, balance });
+  await world.audit();
+});

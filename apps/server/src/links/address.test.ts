@@ -140,3 +140,11 @@ test('only a prepaid gift of products can ask for an address', async () => {
   const draft = await customer.place(asking(productId));
   expect(await customer.attempt('/payments', { orderId: draft.id, method: 'cash' })).toBe('invalid_input');
 });
+
+test('the photo of a chosen door is kept from the sender, even if she learns its id', async () => {
+  const { customer, courier, order, link, receiver } = await awaitedGift();
+  await receiver.post(`${link}/address`, { stop: HOME });
+  const { stops } = await courier.ride(await customer.order(order), 'delivered');
+  const photos = await Promise.all(stops.map(({ photoId }) => customer.call('GET', `/photos/${photoId}`)));
+  expect(photos.map(({ status }) => status)).toEqual([200, 404]);
+});

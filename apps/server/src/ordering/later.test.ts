@@ -172,3 +172,10 @@ test("the sender's own package is priced as a delivery, with the card and its ph
   expect((await world.stranger.call('GET', shown.photo.replace('/api', ''))).status).toBe(200);
   await world.audit();
 });
+
+test('a search that starts more than ten minutes late is flagged at once', async () => {
+  const { world, customer, operator } = await startCast();
+  const order = await customer.placeAndPay(delivery({ deliverAt: SATURDAY }));
+  await world.wait(Date.parse(order.deadlineAt) + 10 * MINUTE - world.now());
+  expect(await operator.order(order)).toMatchObject({ status: 'searching', flags: ['no_courier_yet'] });
+});

@@ -51,9 +51,13 @@ async function repay(
   signature: Signature,
 ): Promise<void> {
   const borne = order.goodsFate === 'customer' ? loadedGoodsValue(order) : 0;
-  await changeDue(change, order, -order.money.due, signature);
-  await refund(change, order, 'ended', ending.refundAmount ?? paidFor(order) - borne, signature);
-  await changeDue(change, order, Math.max(0, borne - paidFor(order)), signature);
+  // A debt that an operator added outlives the order that it names, and is not refunded if it was paid.
+  const added = Math.max(0, order.money.adjusted ?? 0);
+  const stillOwed = Math.min(added, order.money.due);
+  const kept = borne + added - stillOwed;
+  await changeDue(change, order, stillOwed - order.money.due, signature);
+  await refund(change, order, 'ended', ending.refundAmount ?? paidFor(order) - kept, signature);
+  if (borne > 0) await changeDue(change, order, Math.max(0, kept - paidFor(order)), signature);
 }
 
 /** Ends an order before its last stop. Past pickup, the ending says what becomes of the goods and the courier's pay. */

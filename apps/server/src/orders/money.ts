@@ -33,6 +33,7 @@ export function afterPosting(
       { cause: purpose, method, amount: on('order', 'errand', 'due'), at: isoTime(at) },
     ];
   }
+  if (cause === 'adjustment' && on('due')) next.adjusted = (money.adjusted ?? 0) - on('due');
   if (cause === 'earned') next.courierPaid += on('courier');
   if (cause === 'tip') next.tip = on('courier');
 

@@ -5,6 +5,7 @@ import { isoTime, newId } from '../db/values';
 import { Refusal } from '../http/refusal';
 import { freeCourier } from '../people/couriers';
 import { nearestFreeCouriers } from '../people/nearby';
+import { courierPayOf } from './earnings';
 import type { OrderRecord } from './record';
 import { shopStopsOf, startOf } from './standing';
 import { holdStock } from './stock';
@@ -38,7 +39,9 @@ export function setDeadlines({ now }: Change, order: OrderRecord): void {
     const windowEnd = window ? window + TIMINGS.windowMs : 0;
     const isFirstSearch = order.formerCouriers.length === 0;
     order.deadlineAt = isoTime(window && isFirstSearch ? windowEnd : Math.max(usualEnd, windowEnd));
-    if (windowEnd > usualEnd) order.longSearchAt = isoTime(usualEnd);
+    // A search that starts late, as after the server was down, has been without a courier since it was due.
+    const since = window && isFirstSearch ? Math.min(now, searchStartFor(window, rideToDoorMs(order))) : now;
+    if (windowEnd > since + TIMINGS.searchMs) order.longSearchAt = isoTime(since + TIMINGS.searchMs);
   }
 }
 
@@ -46,7 +49,12 @@ export function setDeadlines({ now }: Change, order: OrderRecord): void {
 async function announceJob(change: Change, order: OrderRecord): Promise<void> {
   const except = [order.customerId, ...order.formerCouriers.map(({ id }) => id)];
   for (const courierId of await nearestFreeCouriers(change, startOf(order), except)) {
-    change.announce(courierId, { kind: 'job', amount: order.fee, orderId: order.id, orderType: order.type });
+    change.announce(courierId, {
+      kind: 'job',
+      amount: courierPayOf(order),
+      orderId: order.id,
+      orderType: order.type,
+    });
   }
 }
 

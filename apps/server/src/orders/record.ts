@@ -61,6 +61,8 @@ const moneySchema = z.object({
   /** What the customer has paid towards the total, or has been told is due. */
   charged: z.int(),
   due: z.int(),
+  /** What operators have added to the amount due, less what they have waived. It is no part of the price. */
+  adjusted: z.int().optional(),
   payments: z.array(paymentLineSchema),
   courierPaid: z.int(),
   tip: z.int().optional(),

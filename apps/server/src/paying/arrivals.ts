@@ -12,7 +12,7 @@ import { tell } from '../orders/telling';
 import { lockUser } from '../people/users';
 import { findCharge, lockCharge, updateCharge } from './charges';
 import type { ChargeRow } from './charges';
-import { settleTransfer, tellOperatorsOfBank } from './transfers';
+import { payIfCovered, tellOperatorsOfBank } from './transfers';
 import { memosIn } from './vietQr';
 
 type ArrivalRow = Tables['arrivals'];
@@ -47,7 +47,7 @@ async function creditTransfer(change: Change, id: string, { amount, from, byUser
   });
   await changeOrder(change, orderId, (order) =>
     waiting
-      ? settleTransfer(change, charge, order)
+      ? payIfCovered(change, charge, order)
       : tell(change, order, userId, { kind: 'kept_in_wallet', amount }),
   );
 }

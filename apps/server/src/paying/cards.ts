@@ -1,6 +1,7 @@
 import { LIMITS, cardBrand, hasCardExpired } from '@errand/core';
 import type { CardInput } from '@errand/core';
 import type { Change } from '../db/commit';
+import type { Reader } from '../db/database';
 import { flag, newId } from '../db/values';
 import { Refusal, invalidField } from '../http/refusal';
 import { GATEWAY_TIMEOUT_MS } from '../ports/gateway';
@@ -36,6 +37,21 @@ async function cardToCharge(
     .executeTakeFirst();
   if (!saved) throw new Refusal('not_found', { savedId: card.savedId });
   return { card: { token: saved.token }, brand: saved.brand, last4: saved.last4 };
+}
+
+/** The same card again, or the gateway's page again, is a repeat and no other way to pay. */
+export async function isChargeOn(
+  reader: Reader,
+  charge: ChargeRow,
+  card: CardInput | undefined,
+): Promise<boolean> {
+  if (!card || 'number' in card) return charge.last4 === (card?.number.slice(-4) ?? '');
+  const saved = reader
+    .selectFrom('savedCards')
+    .select('last4')
+    .where('id', '=', card.savedId)
+    .where('userId', '=', charge.userId);
+  return charge.last4 === (await saved.executeTakeFirst())?.last4;
 }
 
 export interface OpenedCardCharge extends Pick<ChargeRequest, 'card'> {

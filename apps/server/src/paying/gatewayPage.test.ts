@@ -22,6 +22,16 @@ async function giftOnThePage() {
 }
 
 describe("the gateway's page", () => {
+  test('is the same charge when asked for again, and gives way to a card', async () => {
+    const { world, bank, customer, order, payment, standing } = await giftOnThePage();
+    const pay = (card?: object) => customer.post('/payments', { orderId: order.id, method: 'card', card });
+    expect([(await pay()).id, (await pay(CARD)).status]).toEqual([payment.id, 'done']);
+    await world.wait(0);
+    bank.confirmAll();
+    expect([await standing(), bank.taken]).toEqual([['searching', 500_000], 785_000]);
+    await world.audit();
+  });
+
   test('takes a charge with no card, and coming back from it prompts a look-up', async () => {
     const { world, bank, payment, standing, returnPath } = await giftOnThePage();
     expect(payment).toMatchObject({ status: 'pending', confirmUrl: `https://bank.example/${payment.id}` });

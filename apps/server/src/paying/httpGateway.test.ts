@@ -86,7 +86,7 @@ describe('paying through the HTTP gateway', () => {
     },
   );
 
-  it('keeps a charge pending through an outage and a restart, and then settles it', async () => {
+  it('keeps a charge pending through an outage and a restart, and then finishes it', async () => {
     const { bank, gateway, world, customer, order, pay } = await setUp();
     bank.plan.mishap = () => 'error';
     const { body } = await pay();

@@ -21,7 +21,7 @@ function gatewayOf({ gateway }: Services): CardGateway {
 }
 
 /** A look-up that fails or is refused throws, and its timer then backs off. */
-async function settleCardCharge(services: Services, { id, status, createdAt }: ChargeRow): Promise<void> {
+async function followCardCharge(services: Services, { id, status, createdAt }: ChargeRow): Promise<void> {
   const gateway = gatewayOf(services);
   const overdue = services.clock.now() - createdAt > BANK_CONFIRMATION_MS;
   // Voiding comes first where nobody waits, so that the bank's page is dead at once.
@@ -46,7 +46,7 @@ export function chargeTimer(services: Services): TimerHandler {
     async run(id): Promise<void> {
       const charge = found(await findCharge(services.db.read, id));
       if (charge.method === 'transfer') await commit(services, (change) => expireTransfer(change, id));
-      else if (charge.status !== 'done') await settleCardCharge(services, charge);
+      else if (charge.status !== 'done') await followCardCharge(services, charge);
     },
   };
 }

@@ -120,7 +120,7 @@ describe('card', () => {
     expect(await customer.order(order)).toMatchObject({ status: 'searching', paymentMethod: 'wallet' });
   });
 
-  test('a lost reply and three taps make one charge, which settles itself and leaves the wallet alone', async () => {
+  test('a lost reply and three taps make one charge, which finishes by itself and leaves the wallet alone', async () => {
     const { world, bank, customer, order, byCard, byWallet, available } = await draftGift(500_000, 'card');
     bank.mood = 'loseReply';
     const taps = await Promise.all(['a', 'a', 'b'].map((key) => customer.post('/payments', byCard, key)));

@@ -9,6 +9,7 @@ import type { FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import { commit } from '../db/commit';
 import type { Change } from '../db/commit';
+import type { Reader } from '../db/database';
 import { isoTime } from '../db/values';
 import { originOf } from '../http/api';
 import { commitOnce } from '../http/once';
@@ -23,14 +24,14 @@ import { changeOrder } from '../orders/store';
 import { tell } from '../orders/telling';
 import { lockUser } from '../people/users';
 import type { Services } from '../services';
-import { openCardCharge } from './cards';
+import { isChargeOn, openCardCharge } from './cards';
 import type { OpenedCardCharge } from './cards';
 import { lockCharge, ownCharge, presentCharge, resultOf, withoutCardSecrets } from './charges';
 import type { Bill, ChargeRow } from './charges';
 import { addressesFor } from './gatewayRoutes';
 import { lookUpOnce } from './lookUps';
 import { amountOwed, applyPayment, planAsCash, prepareDraft, requireOwing } from './orderPayment';
-import { openTransfer, settleTransfer } from './transfers';
+import { openTransfer, payIfCovered } from './transfers';
 import { isFinal, orUnknown, recordVerdict, waitBriefly } from './verdicts';
 
 /** A draft whose payment is given up stays at least this long, so that another can be chosen. */
@@ -77,16 +78,30 @@ async function pay(
   return chargeId ? resultOf(await ownCharge(db.read, userId, chargeId)) : { status: 'done' };
 }
 
+/** Whether a request asks for the payment that is pending already. A card that the gateway has yet to answer for stands for any. */
+async function repeats(
+  reader: Reader,
+  pending: ChargeRow,
+  { method, card }: ParsedPaymentRequest,
+): Promise<boolean> {
+  return method === pending.method && (!pending.confirmUrl || (await isChargeOn(reader, pending, card)));
+}
+
 /** She may have approved at the bank a moment ago, and must not pay twice for want of asking. */
-async function catchUpWithBank(services: Services, userId: string, orderId: string): Promise<void> {
+async function catchUpWithBank(
+  services: Services,
+  userId: string,
+  body: ParsedPaymentRequest,
+): Promise<void> {
   const atTheBank = await services.db.read
     .selectFrom('charges')
-    .select('id')
+    .selectAll()
     .where('userId', '=', userId)
-    .where('orderId', '=', orderId)
+    .where('orderId', '=', body.orderId)
     .where('confirmUrl', 'is not', null)
     .executeTakeFirst();
-  if (atTheBank) await waitBriefly(services, lookUpOnce(services, atTheBank.id));
+  if (atTheBank && !(await repeats(services.db.read, atTheBank, body)))
+    await waitBriefly(services, lookUpOnce(services, atTheBank.id));
 }
 
 /** A payment that waits for the customer gives way to another method. One that waits for the gateway does not. */
@@ -104,15 +119,15 @@ export async function payOrder(
   body: ParsedPaymentRequest,
 ): Promise<PaymentResult> {
   const { method, orderId } = body;
-  if (method !== 'card') await catchUpWithBank(services, request.caller.id, orderId);
+  await catchUpWithBank(services, request.caller.id, body);
   const asCash = method === 'cash' ? await workAhead(planAsCash(services, request.caller, body)) : undefined;
   return pay(services, request, body, (change, startCharge) =>
     changeOrder(change, orderId, async (order) => {
       requireParty(order, request.caller, 'customer');
       requireOwing(order, method);
-      const { pendingPayment } = order;
-      if (pendingPayment && method === (pendingPayment.transfer ? 'transfer' : 'card'))
-        return pendingPayment.id;
+      const pending =
+        order.pendingPayment && (await ownCharge(change.sql, order.customerId, order.pendingPayment.id));
+      if (pending && (await repeats(change.sql, pending, body))) return pending.id;
       await makeWayFor(change, order);
       if (order.status === 'draft') await prepareDraft(change, order, body, asCash);
 
@@ -121,7 +136,7 @@ export async function payOrder(
       if (order.status === 'draft') await holdStock(change, order, 'reserved');
       const charge = await startCharge({ orderId, amount: amountOwed(order) });
       order.pendingPayment = { id: charge.id };
-      if (method === 'transfer') await settleTransfer(change, charge, order);
+      if (method === 'transfer') await payIfCovered(change, charge, order);
       return charge.id;
     }),
   );

@@ -20,7 +20,7 @@ test.each([
   [180_000, 285_000],
   [200_000, 265_000],
   [240_000, 225_000],
-])('a receipt of %i settles the wallet at %i, unasked', async (receipt, balance) => {
+])('a receipt of %i leaves the wallet at %i, unasked', async (receipt, balance) => {
   const { world, customer, order, buy } = await atTheStore();
   expect(await buy(receipt)).toBe('ok');
   expect(await customer.balance()).toBe(balance);

@@ -110,7 +110,7 @@ describe('errand serve', { timeout: 180_000 }, () => {
     });
   });
 
-  it('answers "pending" when the gateway takes 12 seconds, and settles by itself', async () => {
+  it('answers "pending" when the gateway takes 12 seconds, and finishes by itself', async () => {
     const { gateway, customer } = await withGatewayAndFeed();
     gateway.plan.delayMs = () => 12_000;
     expect((await customer.post('/wallet/topup', { amount: 50_000, card: CARD })).status).toBe('pending');

@@ -50,7 +50,7 @@ export async function expireTransfer(change: Change, id: string): Promise<void> 
 }
 
 /** Pays the order if enough has arrived for it, and otherwise asks for the rest. */
-export async function settleTransfer(change: Change, charge: ChargeRow, order: OrderRecord): Promise<void> {
+export async function payIfCovered(change: Change, charge: ChargeRow, order: OrderRecord): Promise<void> {
   // What arrived earlier may have been spent on something else since.
   const received = Math.min(charge.received, (await readUser(change.sql, charge.userId)).balance);
   const owed = amountOwed(order);

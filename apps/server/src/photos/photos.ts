@@ -1,5 +1,5 @@
 import type { Reader } from '../db/database';
-import { newId } from '../db/values';
+import { flag, newId } from '../db/values';
 import type { Change } from '../db/commit';
 import type { Caller } from '../http/api';
 import { invalidField } from '../http/refusal';
@@ -20,6 +20,7 @@ export async function attachPhoto(
   photoId: string,
   ownerId: string,
   orderId: string,
+  { keptFromCustomer = false } = {},
 ): Promise<void> {
   const owned = sql
     .selectFrom('photos')
@@ -29,7 +30,7 @@ export async function attachPhoto(
   if (!(await owned.executeTakeFirst())) throw invalidField('photoId', 'photo_unknown');
   await sql
     .insertInto('orderPhotos')
-    .values({ photoId, orderId })
+    .values({ photoId, orderId, keptFromCustomer: flag(keptFromCustomer) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
@@ -45,7 +46,9 @@ export async function maySeePhoto(
     .innerJoin('orders', 'orders.id', 'orderId')
     .select('id')
     .where('photoId', '=', photo.id)
-    .where((eb) => eb.or([eb('customerId', '=', caller.id), eb('courierId', '=', caller.id)]))
+    .where((eb) =>
+      eb.or([eb.and({ customerId: caller.id, keptFromCustomer: 0 }), eb('courierId', '=', caller.id)]),
+    )
     .executeTakeFirst();
   return order !== undefined;
 }

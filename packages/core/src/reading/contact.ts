@@ -70,8 +70,8 @@ export function cutAmount(whole: Part[]): Part[] {
       const isHouse =
         !label && /^\d{1,4} ?k$/i.test(sum) && STREET_FOLLOWS.test(after) && !hasTitle(nextWords(after));
       const isPostcode = !label && /^7\d{4,5}$/.test(sum);
-      const isSettled = NOT_TO_COLLECT.test(before.replace(LABEL_AT_END, '')) || PAID_ALREADY.test(after);
-      if (!amount || isName || isHouse || isPostcode || isSettled) return undefined;
+      const isPaid = NOT_TO_COLLECT.test(before.replace(LABEL_AT_END, '')) || PAID_ALREADY.test(after);
+      if (!amount || isName || isHouse || isPostcode || isPaid) return undefined;
       sums[seen] = { isLabelled: ASKS_TO_COLLECT.test(label) };
       return seen++ === wanted ? { kind: 'amount', text: String(amount) } : { kind: 'remark', text };
     });
