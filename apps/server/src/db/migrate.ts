@@ -8,8 +8,7 @@ import { dropStockRevision } from './migrations/004-drop-stock-revision';
 import { notices } from './migrations/005-notices';
 import { transfersWithdrawals } from './migrations/006-transfers-withdrawals';
 import { findingOrders } from './migrations/007-finding-orders';
-import { findingOrders } from './migrations/008-finding-orders';
-import { soldOutDoorPhotos } from './migrations/010-sold-out-door-photos';
+import { soldOutDoorPhotos } from './migrations/008-sold-out-door-photos';
 import type { Tables } from './tables';
 
 export async function migrate(
@@ -25,8 +24,7 @@ export async function migrate(
     '005-notices': notices,
     '006-transfers-withdrawals': transfersWithdrawals,
     '007-finding-orders': findingOrders(dialect),
-    '008-finding-orders': findingOrders(dialect),
-    '010-sold-out-door-photos': soldOutDoorPhotos,
+    '008-sold-out-door-photos': soldOutDoorPhotos,
   };
   const migrator = new Migrator({
     db: sql,
