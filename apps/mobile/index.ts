@@ -4,3 +4,8 @@ import './lib/i18n';
 // The system can wake the app for a position without showing any screen.
 import './components/courier/background-positions';
 import 'expo-router/entry';
+
+import { prefetchConfig } from './api/config';
+
+// Welcome's form and every map wait for it, so it travels while the first page is drawn.
+prefetchConfig();

@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { useConfig } from '@/api/config';
 import { useMe } from '@/api/me';
 import { persistOptions, queryClient } from '@/api/query-client';
 import { SignInGate } from '@/components/navigation/SignInGate';
@@ -34,7 +35,8 @@ function FetchSignedInApp(): null {
 
 /** While someone types their number, what comes after it is fetched. */
 function WelcomePreload(): ReactElement | null {
-  return usePathname() === '/welcome' ? <FetchSignedInApp /> : null;
+  const formIsShown = useConfig().data !== undefined;
+  return usePathname() === '/welcome' && formIsShown ? <FetchSignedInApp /> : null;
 }
 
 export function AppShell(): ReactElement {
