@@ -75,3 +75,29 @@ test('money that falls due to a deleted account is held where operators see it, 
   expect(await deleted()).toEqual([]);
   await world.audit();
 });
+
+test('couriers who leave while their customers review them wait for nobody in a circle', async () => {
+  const { world, customer, courier, operator } = await startCast();
+  const customers = [customer, await world.customer()];
+  const couriers = [courier, await world.courier()];
+  const reviews = [];
+  for (const rider of couriers) {
+    for (const sender of customers.reverse()) {
+      const { id } = await rider.ride(await sender.place(delivery()), 'delivered');
+      reviews.push(() => sender.call('POST', '/reviews', { orderId: id, stars: 5 }));
+    }
+  }
+  const leaving = couriers.map((rider) => rider.call('DELETE', '/me'));
+  const replies = await Promise.all([...leaving, ...reviews.map((review) => review())]);
+  expect(replies.map(({ status }) => status)).toEqual(replies.map(() => 200));
+  expect((await operator.get('/operator/couriers')).items).toMatchObject([{ name: '' }, { name: '' }]);
+});
+
+test('goods that a courier never brings back keep the courier’s account open, but not the customer’s', async () => {
+  const { world, courier, operator } = await startCast();
+  const customer = await world.customer();
+  const order = await courier.ride(await customer.place(delivery()), 'delivering');
+  await operator.post(`/orders/${order.id}/cancel`, { refundAmount: 0, reason: 'Repaid in cash' });
+  expect((await courier.call('DELETE', '/me')).body.details).toEqual({ cause: 'goods_to_return' });
+  expect((await customer.call('DELETE', '/me')).status).toBe(200);
+});

@@ -8,7 +8,7 @@ import { changeOrder } from '../orders/store';
 import { lockUser, refuseIfLastOperator, updateUser } from '../people/users';
 import type { UserRow } from '../people/users';
 
-async function openBusiness({ sql }: Change, { id, balance }: UserRow): Promise<AccountUse | undefined> {
+async function requireNoBusiness({ sql }: Change, { id, balance }: UserRow): Promise<void> {
   const orders = await sql
     .selectFrom('orders')
     .select(['customerId', 'active', 'flagged', 'amountDue', 'settlementStatus', 'goodsOut'])
@@ -22,7 +22,7 @@ async function openBusiness({ sql }: Change, { id, balance }: UserRow): Promise<
     .executeTakeFirst();
   const uses: Record<AccountUse, boolean> = {
     active_order: orders.some(({ active }) => active),
-    goods_to_return: orders.some(({ goodsOut }) => goodsOut),
+    goods_to_return: orders.some(({ customerId, goodsOut }) => customerId !== id && goodsOut),
     open_report: orders.some(({ flagged }) => flagged),
     due: orders.some(({ customerId, amountDue }) => customerId === id && amountDue > 0),
     collected: orders.some(
@@ -33,15 +33,19 @@ async function openBusiness({ sql }: Change, { id, balance }: UserRow): Promise<
     wallet: balance > 0,
     courier: (await balanceOf(sql, courierAccount(id))) !== 0,
   };
-  return (Object.keys(uses) as AccountUse[]).find((use) => uses[use]);
+  const cause = (Object.keys(uses) as AccountUse[]).find((use) => uses[use]);
+  if (cause) throw new Refusal('account_in_use', { cause });
 }
 
 async function eraseFromOrders(change: Change, userId: string): Promise<void> {
-  const orders = change.sql.selectFrom('orders').select('id');
+  const orders = change.sql.selectFrom('orders').select(['id', 'customerId']);
+  const former = change.sql.selectFrom('formerJobs').select('orderId').where('courierId', '=', userId);
   const theirs = await orders
     .where('customerId', '=', userId)
     .union(orders.where('courierId', '=', userId))
-    .union(change.sql.selectFrom('formerJobs').select('orderId as id').where('courierId', '=', userId))
+    .union(orders.where('id', 'in', former))
+    // Two couriers who leave together lock the customers that they share in the same order.
+    .orderBy('customerId')
     .execute();
   for (const { id } of theirs) await changeOrder(change, id, (order) => erasePerson(order, userId));
 }
@@ -75,11 +79,12 @@ export async function deleteAccount(change: Change, userId: string): Promise<voi
   const { sql } = change;
   const user = await lockUser(change, userId);
   await refuseIfLastOperator(change, user);
-  await sql.deleteFrom('couriers').where('userId', '=', userId).execute();
-  const cause = await openBusiness(change, user);
-  if (cause) throw new Refusal('account_in_use', { cause });
-
+  await requireNoBusiness(change, user);
   await eraseFromOrders(change, userId);
+  // A courier's row is always locked after customers. Until it is gone, a job can still be accepted.
+  await sql.deleteFrom('couriers').where('userId', '=', userId).execute();
+  await requireNoBusiness(change, user);
+
   await erasePhotosAndMessages(change, userId);
   for (const table of ['sessions', 'addresses', 'savedCards', 'events'] as const) {
     await sql.deleteFrom(table).where('userId', '=', userId).execute();
