@@ -42,7 +42,7 @@ test('a waiting draft shows on Home, is asked about before Order again or Gift t
   await p.page.goto(`/product/${cake.id}`);
   await p.tap('Gift this');
   await p.tap('Add to that order');
-  await p.sees(`${TEA} +1 · 2 shops`);
+  await p.sees('2 items · 2 shops');
   await p.sees('Mẹ · 090 555 0142');
   await p.tap('Back');
   await p.page.waitForURL(`/product/${cake.id}`);

@@ -93,7 +93,7 @@ export function CurrentStop({ job, stop }: { job: Order; stop: Stop }): ReactEle
         />
         {stopPhone && stopPhone !== customerPhone ? callButton(stopCall, stopPhone) : null}
         {customerPhone ? callButton(job.gift ? t`Call sender` : t`Call customer`, customerPhone) : null}
-        <MessagesButton order={anonymous ? { ...job, customer: undefined } : job} />
+        <MessagesButton large order={anonymous ? { ...job, customer: undefined } : job} />
       </Row>
       {standsInCentre && awayM > ARRIVED_M && (
         <Button

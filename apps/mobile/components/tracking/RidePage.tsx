@@ -7,7 +7,6 @@ import { CourierRow } from '@/components/shared/order/CourierRow';
 import { orderTitle } from '@/components/shared/order/wording';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { Column, Row } from '@/components/ui/Stack';
 
 import { Hero } from './Hero';
 import { MapPage } from './MapPage';
@@ -37,14 +36,9 @@ export function RidePage({ order, actions }: { order: Order; actions: Actions })
       {handOver?.choices}
       <OrderNews order={order} />
       {order.courier && !handOver && (
-        <Column gap="xs">
-          <CourierRow courier={order.courier} />
-          {!leadsToMessages && (
-            <Row>
-              <MessagesButton order={order} />
-            </Row>
-          )}
-        </Column>
+        <CourierRow courier={order.courier}>
+          {!leadsToMessages && <MessagesButton order={order} />}
+        </CourierRow>
       )}
       <OrderDetails order={order} actions={others} />
     </>

@@ -27,14 +27,20 @@ export function SummaryBox({ lines, total }: { lines: SummaryLine[]; total?: Sum
 function Line({ label, value, detail, strong }: SummaryLine & { strong?: boolean }): ReactElement {
   const variant = strong ? 'strong' : 'body';
   return (
-    <View accessible style={styles.line}>
-      <Text variant={variant} tone={strong ? 'text' : 'muted'} style={styles.label}>
-        {label}
-        {detail !== undefined && <Text variant="caption" tone="muted">{`\n${detail}`}</Text>}
-      </Text>
-      <Text variant={variant} style={styles.value}>
-        {value}
-      </Text>
+    <View accessible>
+      <View style={styles.line}>
+        <Text variant={variant} tone={strong ? 'text' : 'muted'} style={styles.label}>
+          {label}
+        </Text>
+        <Text variant={variant} style={styles.value}>
+          {value}
+        </Text>
+      </View>
+      {detail !== undefined && (
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { call } from '@/lib/call';
@@ -12,16 +12,19 @@ import { useFormat } from '@/lib/format';
 
 export function CourierRow({
   courier: { name, vehicle, phone, rating },
+  children,
 }: {
   courier: NonNullable<Order['courier']>;
+  /** Other ways to reach the courier, beside the call. */
+  children?: ReactNode;
 }): ReactElement {
   const { t } = useLingui();
   const { decimal } = useFormat();
   const stars = rating === undefined ? undefined : decimal(Math.round(rating * 10) / 10);
 
   return (
-    <Row wrap>
-      <Row gap="md" style={styles.who}>
+    <Column gap="xs">
+      <Row gap="md">
         <View aria-hidden style={styles.initial}>
           <Text variant="strong">{[...name][0]?.toUpperCase()}</Text>
         </View>
@@ -37,26 +40,21 @@ export function CourierRow({
             )}
           </Row>
           <Text variant="small" tone="muted">
-            {/* The plate is what people look for, so it must not break beside the button. */}
-            {phone === undefined ? vehicle : vehicle.replace(' · ', '\n')}
+            {vehicle}
           </Text>
         </Column>
       </Row>
-      {phone !== undefined && (
-        <Button
-          compact
-          variant="outline"
-          icon="call-outline"
-          label={t`Call courier`}
-          onPress={() => call(phone)}
-        />
-      )}
-    </Row>
+      <Row wrap>
+        {phone !== undefined && (
+          <Chip icon="call-outline" label={t`Call courier`} onPress={() => call(phone)} />
+        )}
+        {children}
+      </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  who: { flexGrow: 1, flexShrink: 1, flexBasis: 176 },
   initial: {
     width: theme.size.touch,
     height: theme.size.touch,

@@ -1,14 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { ChoiceList, type Choice } from '@/components/ui/ChoiceList';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
 
 import { cardName } from './card-name';
 import { CardFields } from './CardFields';
 import { methodOf, type Payer, type Way } from './use-payer';
 
-export const METHOD_ICONS = {
+const METHOD_ICONS = {
   wallet: 'wallet-outline',
   card: 'card-outline',
   transfer: 'qr-code-outline',
@@ -24,12 +28,12 @@ interface Props {
   disabled?: boolean;
 }
 
-export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): ReactElement {
+function useWayWords(payer: Payer, cashHint?: string): (way: Way) => Omit<Choice<Way>, 'value'> {
   const { t } = useLingui();
   const { money } = useFormat();
   const balance = payer.balance === undefined ? undefined : money(payer.balance);
 
-  function describe(value: Way): Omit<Choice<Way>, 'value'> {
+  return (value) => {
     if (value === 'wallet') return { label: t`Wallet`, hint: balance && t`Balance ${balance}` };
     if (value === 'cash') return { label: t`Cash`, hint: cashHint };
     if (value === 'transfer') return { label: t`Bank transfer`, hint: t`QR code for your bank or e-wallet` };
@@ -40,8 +44,27 @@ export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): 
       label: payer.savedCards.length > 0 ? t`Another card` : t`Card`,
       hint: t`Credit or debit`,
     };
-  }
+  };
+}
 
+/** Names the way to pay beside the button that pays, since the choices may be out of sight. It leads to them. */
+export function ChosenWay({ payer, onPress }: { payer: Payer; onPress: () => void }): ReactElement {
+  const { t } = useLingui();
+  const { label } = useWayWords(payer)(payer.way);
+  return (
+    <Tappable onPress={onPress} style={styles.chosen}>
+      <Icon name={METHOD_ICONS[payer.method]} size={20} />
+      <Text variant="label" style={styles.way}>
+        {label}
+      </Text>
+      <Text variant="label" tone="tint">{t`Other ways to pay`}</Text>
+    </Tappable>
+  );
+}
+
+export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): ReactElement {
+  const { t } = useLingui();
+  const describe = useWayWords(payer, cashHint);
   return (
     <>
       {payer.offered.length > 1 && (
@@ -64,3 +87,15 @@ export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): 
     </>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  chosen: {
+    minHeight: theme.size.touch,
+    // The footer's own spacing is part of the target.
+    marginVertical: -theme.space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.sm,
+  },
+  way: { flex: 1 },
+}));

@@ -61,7 +61,7 @@ function Details({ place }: { place: ChosenPlace }): ReactElement | null {
   const { t } = useLingui();
   const { money } = useFormat();
   const lines = [
-    { label: t`Directions`, value: place.directions ?? '' },
+    { label: t({ message: 'Directions', context: 'to a door' }), value: place.directions ?? '' },
     { label: t`Contact`, value: contactLine(place) },
     { label: t`Collect`, value: place.amount ? money(place.amount) : '' },
   ].filter(({ value }) => value !== '');

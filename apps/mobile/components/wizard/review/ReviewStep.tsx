@@ -8,13 +8,12 @@ import { placeOf, visitsSenderForCash } from '@/components/shared/draft/request'
 import { useExits } from '@/components/shared/draft/steps';
 import { useSendsFromAfar } from '@/components/shared/location/afar';
 import { locate } from '@/components/shared/location/location';
-import { METHOD_ICONS, PaymentChoices } from '@/components/shared/payment/PaymentChoices';
+import { ChosenWay, PaymentChoices } from '@/components/shared/payment/PaymentChoices';
 import { isByTransfer, PayAnotherWay, PaymentProgress } from '@/components/shared/payment/PaymentProgress';
 import { PaySheet } from '@/components/shared/payment/PaySheet';
 import { SenderPlace } from '@/components/shared/payment/SenderPlace';
 import { TopUpSheet } from '@/components/shared/payment/TopUpSheet';
 import type { Way } from '@/components/shared/payment/use-payer';
-import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SkeletonRows } from '@/components/ui/Skeleton';
@@ -36,7 +35,6 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
   const { money } = useFormat();
   const { backTo, leave } = useExits();
   const scroller = useRef<ScrollView>(null);
-  const paymentTop = useRef(0);
   const [sheet, setSheet] = useState<Fix>();
   const [cardFormsOpened, setCardFormsOpened] = useState(0);
   const showCardForm = (): void => setCardFormsOpened((count) => count + 1);
@@ -49,7 +47,8 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
   // Where the device is decides whether it may order, and Home may not have been opened yet.
   useEffect(() => void locate({ ask: false }), []);
   useEffect(() => {
-    if (cardFormsOpened > 0) scroller.current?.scrollTo({ y: paymentTop.current });
+    // The card form is at the foot of the page.
+    if (cardFormsOpened > 0) scroller.current?.scrollToEnd();
   }, [cardFormsOpened]);
 
   function applyFix(fix: Fix): void {
@@ -109,6 +108,9 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
           action={fix && { label: fix.label, onPress: fix.run ?? (() => applyFix(fix.kind)) }}
         />
       )}
+      {!notice && payer.offered.length > 1 && (
+        <ChosenWay payer={payer} onPress={() => scroller.current?.scrollToEnd()} />
+      )}
       <Button
         label={
           total
@@ -117,7 +119,6 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
               : t`Find courier · ${total}`
             : t`Find courier`
         }
-        icon={METHOD_ICONS[payer.method]}
         disabled={obstacle !== undefined}
         busy={busy || (!obstacle && !quote)}
         onPress={() => checkout.place('now')}
@@ -134,12 +135,15 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
     >
       {editedNotice}
       {(quote ?? !obstacle) && (
-        <>
-          <OrderMap type={type} draft={draft} method={payer.method} legs={quote?.legs} />
-          {quote ? <PriceSummary type={type} draft={draft} quote={quote} /> : <SkeletonRows count={2} />}
-        </>
+        <OrderMap type={type} draft={draft} method={payer.method} legs={quote?.legs} />
       )}
-      <Column gap="md" onLayout={({ nativeEvent }) => (paymentTop.current = nativeEvent.layout.y)}>
+      {outline}
+      {quote ? (
+        <PriceSummary type={type} draft={draft} quote={quote} />
+      ) : (
+        !obstacle && <SkeletonRows count={2} />
+      )}
+      <Column gap="md">
         <Heading>{t`Pay with`}</Heading>
         <PaymentChoices
           payer={payer}
@@ -161,7 +165,6 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
           {t`Cancel free until pickup; refunds go to your wallet.`}
         </Text>
       </Column>
-      <AfterFirstPaint>{outline}</AfterFirstPaint>
       <TopUpSheet open={sheet === 'top-up'} onClose={close} short={checkout.walletShort} />
       {owing && <PaySheet order={owing} open={sheet === 'due'} onClose={close} />}
       {sheet === 'contact' && <ContactSheet onClose={close} />}

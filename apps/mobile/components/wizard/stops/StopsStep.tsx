@@ -46,9 +46,10 @@ function RunningTotal({ type, quote }: { type: OrderType; quote: Quote | undefin
   if (!quote && !basket) return null;
 
   const shops = shopsOf({ basket: basket ?? [] }).length;
-  const label = [goods, shops > 1 && plural(shops, { one: '# shop', other: '# shops' })]
-    .filter(Boolean)
-    .join(' · ');
+  const count = basket?.reduce((sum, line) => sum + line.qty, 0) ?? 0;
+  // A name would leave no room for the shops.
+  const label =
+    shops > 1 ? `${plural(count, { one: '# item', other: '# items' })} · ${t`${shops} shops`}` : goods;
   const total = money(quote?.total ?? goodsTotal(basket ?? []));
   return (
     <Tappable onPress={() => backTo('items')} style={styles.total}>
