@@ -18,9 +18,12 @@ export function amountUnderstood(typed: string): string | undefined {
   return amount === undefined ? undefined : `= ${formatsFor(currentLang()).money(amount)}`;
 }
 
+/** Nothing where it would only repeat the field. */
 export function weightUnderstood(typed: string): string | undefined {
   const kg = parseWeight(typed);
-  return kg === undefined ? undefined : `= ${formatsFor(currentLang()).decimal(kg)} kg`;
+  if (kg === undefined) return undefined;
+  const number = formatsFor(currentLang()).decimal(kg);
+  return number === typed.trim() ? undefined : `= ${number} kg`;
 }
 
 /** The number in E.164, if it would be accepted and yet is none that its country gives out. */

@@ -91,8 +91,8 @@ export function PaymentChoices({ payer, onChange, cashHint, disabled }: Props): 
 const styles = StyleSheet.create((theme) => ({
   chosen: {
     minHeight: theme.size.touch,
-    // The footer's own spacing is part of the target.
-    marginVertical: -theme.space.sm,
+    // The footer's padding is part of the target.
+    marginTop: -theme.space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.space.sm,

@@ -108,7 +108,8 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
           action={fix && { label: fix.label, onPress: fix.run ?? (() => applyFix(fix.kind)) }}
         />
       )}
-      {!notice && payer.offered.length > 1 && (
+      {/* The card form needs the room, for the keyboard. */}
+      {payer.way !== 'card' && payer.offered.length > 1 && (
         <ChosenWay payer={payer} onPress={() => scroller.current?.scrollToEnd()} />
       )}
       <Button
