@@ -65,6 +65,7 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
     if (way === 'cash' && visitsSenderForCash(type, draft) && !draft.start.pin) setSheet('sender');
   }
 
+  const fillsInCard = payer.way === 'card' && cardFormsOpened > 0;
   const notice = obstacle ?? checkout.failure;
   const fix = notice?.fix;
   const total = quote && money(quote.total);
@@ -109,7 +110,7 @@ export function ReviewStep({ type }: { type: OrderType }): ReactElement {
         />
       )}
       {/* The card form needs the room, for the keyboard. */}
-      {payer.way !== 'card' && payer.offered.length > 1 && (
+      {!fillsInCard && payer.offered.length > 1 && (
         <ChosenWay payer={payer} onPress={() => scroller.current?.scrollToEnd()} />
       )}
       <Button
