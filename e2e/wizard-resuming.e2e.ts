@@ -112,7 +112,7 @@ test('a closed shop offers its earliest window in one tap, in city time on a dev
   expect(await p.button(FIND_COURIER).isDisabled()).toBe(true);
   await p.checkScreen('wizard-shop-closed');
   await p.tap(/^Take the earliest: .*Vietnam time/);
-  await p.sees(/^\w+ \d+ \w+, 0\d:\d0–0\d:\d0 \(Vietnam time\)$/);
+  await p.sees(/^\w+ \d+ \w+, 0\d:\d0–0\d:\d0 \(Vietnam\stime\)$/);
   await p.tap(FIND_COURIER);
   await expect
     .poll(() => ordersOf(customer))
