@@ -67,8 +67,8 @@ test('check 4: a delivery of 5.4 km, size M, shows a fee of 35,000 on Review', a
   const { customer } = await signInBoth(journey);
   const p = await journey.open({ as: customer });
   await reviewDelivery(p, 'Hồ Con Rùa', 'Đại học Bách Khoa');
-  const feeLine = p.text(/^Delivery fee · (about )?5\.4\skm/).locator('..');
-  expect(await feeLine.innerText()).toMatch(/15,000\s₫ base \+ 20,000\s₫ distance\s+35,000\s₫$/);
+  const feeLine = p.text(/^Delivery fee · (about )?5\.4\skm/).locator('../..');
+  expect(await feeLine.innerText()).toMatch(/km\s+35,000\s₫\s+15,000\s₫ base \+ 20,000\s₫ distance$/);
   await p.button(/^Find courier · 35,000/).waitFor();
 
   await p.tap(/Size M · 1\.5 kg/);
