@@ -51,6 +51,7 @@ export async function trackedOrder(person: Person, { api }: Account): Promise<Or
 
 /** Counts real clicks in the page from now on. */
 export async function countTaps({ page }: Person): Promise<() => Promise<number>> {
-  await page.evaluate("window.taps = 0; addEventListener('pointerdown', () => window.taps++, true)");
+  // Playwright stops a press that would miss at the window, and tries again. Such a press never reaches the document.
+  await page.evaluate("window.taps = 0; document.addEventListener('pointerdown', () => window.taps++, true)");
   return () => page.evaluate<number>('window.taps');
 }

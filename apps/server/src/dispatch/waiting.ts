@@ -61,7 +61,7 @@ export function orderTimer(services: Services): TimerHandler {
   return {
     kind: 'order',
     // Few enough that requests are answered between their commits.
-    atOnce: 25,
+    atOnce: 12,
     leaseMs: 10_000,
     run: (id) => commit(services, (change) => changeOrder(change, id, (order) => catchUp(change, order))),
   };
