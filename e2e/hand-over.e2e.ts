@@ -189,9 +189,10 @@ test('an order ends rightly with no answer, a cancel after pickup, or a silent c
   await customer.checkScreen('hand-over-silent');
   await customer.tap('Find another courier');
   await customer.tap('Yes, find another');
+  // A courier who is heard first is no longer silent, and rightly keeps the job.
+  await headline(customer, 'Finding a courier');
   await courier.setOffline(false);
   await Promise.all([
-    headline(customer, 'Finding a courier'),
     courier.sees('This job is not yours'),
     receiver.sees('We are finding a courier'),
     step(operator, 'The job was taken from the courier').waitFor(),
