@@ -33,6 +33,11 @@ export function straightRoute(from: LatLng, to: LatLng): Route {
   };
 }
 
+/** One straight route between each point and the next. */
+export function straightLegs(path: LatLng[]): Route[] {
+  return path.slice(1).map((point, index) => straightRoute(path[index] ?? point, point));
+}
+
 /** The longest that the road is likely to be, given the straight route's length. It sets an offline order's "up to" price. */
 export function longestLikelyM(straightM: number): number {
   return straightM * 1.25 + 1000;

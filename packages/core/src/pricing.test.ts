@@ -54,6 +54,8 @@ test('only a purchase can cost more unasked: 20% of its goods', () => {
 });
 
 test('the way back costs half its fee, rounded up, and a share is rounded down', () => {
-  expect([0, 2001, 5400].map(returnFeeFor)).toEqual([8000, 10_000, 18_000]);
+  const leg = (distanceM: number) => ({ distanceM, durationS: 0, polyline: '', approximate: false });
+  const ways = [[], [leg(0)], [leg(2001)], [leg(5000), leg(400)]];
+  expect(ways.map(returnFeeFor)).toEqual([0, 8000, 10_000, 18_000]);
   expect([lessShare(35_000, 0), lessShare(35_000, 12.5), lessShare(999, 10)]).toEqual([35_000, 30_625, 900]);
 });

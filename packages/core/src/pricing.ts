@@ -19,7 +19,7 @@ const FEE_KINDS: PriceLine['kind'][] = [
   'return',
 ];
 
-function sum(lines: { amount: number }[]): number {
+export function sumOf(lines: { amount: number }[]): number {
   return lines.reduce((total, line) => total + line.amount, 0);
 }
 
@@ -32,8 +32,9 @@ export function deliveryFee(distanceM: number, size?: PackageSize): number {
   return BASE_FEE + distanceFee(distanceM) + (size === 'L' ? LARGE_PACKAGE_FEE : 0);
 }
 
-export function returnFeeFor(distanceM: number): number {
-  return Math.ceil(deliveryFee(distanceM) / 2 / 1000) * 1000;
+/** Half the fee for its distance. What would not be brought back has no way back, and pays for none. */
+export function returnFeeFor(wayBack: Route[]): number {
+  return wayBack.length > 0 ? Math.ceil(deliveryFee(routeLengthM(wayBack)) / 2 / 1000) * 1000 : 0;
 }
 
 export function routeLengthM(legs: Route[]): number {
@@ -44,8 +45,8 @@ export function routeLengthM(legs: Route[]): number {
 export function pricedBy(priceLines: PriceLine[]): Pick<Quote, 'priceLines' | 'fee' | 'total'> {
   return {
     priceLines,
-    fee: sum(priceLines.filter(({ kind }) => FEE_KINDS.includes(kind))),
-    total: sum(priceLines),
+    fee: sumOf(priceLines.filter(({ kind }) => FEE_KINDS.includes(kind))),
+    total: sumOf(priceLines),
   };
 }
 
@@ -92,7 +93,7 @@ export function quoteRide({ stops, legs, wayBack, goodsEstimate, size }: Ride): 
     ...pricedBy(lines.filter(({ amount }) => amount > 0)),
     distanceM,
     goodsEstimate,
-    returnFee: wayBack.length > 0 ? returnFeeFor(routeLengthM(wayBack)) : 0,
+    returnFee: returnFeeFor(wayBack),
     approximate: legs.some((leg) => leg.approximate),
     legs,
   };
@@ -105,5 +106,5 @@ export function lessShare(amount: number, sharePercent: number): number {
 
 /** What was paid, less what was refunded. */
 export function netPaid({ receipt }: Pick<Order, 'receipt'>): number {
-  return sum(receipt);
+  return sumOf(receipt);
 }

@@ -12,7 +12,7 @@ import {
   returnFeeFor,
   routeLengthM,
   statusByStops,
-  straightRoute,
+  straightLegs,
 } from '@errand/core';
 import type { DecisionRequest, LatLng, LaterStop, RedirectQuote, Route } from '@errand/core';
 import type { Change } from '../db/commit';
@@ -24,6 +24,7 @@ import { partyOf } from '../orders/parties';
 import { requireServed } from '../orders/planning';
 import type { OrderRecord, StopRecord } from '../orders/record';
 import { legsThrough } from '../orders/riding';
+import type { Ahead } from '../orders/riding';
 import { startOf } from '../orders/standing';
 import { tellBoth, tellOperators } from '../orders/telling';
 import { originsOf, planReturn } from '../orders/wayBack';
@@ -68,19 +69,14 @@ export async function findDetour(
 
 /** Where no map can be asked. A second try is free, so nothing is priced by it. */
 export function straightDetour(order: OrderRecord, to: LatLng): Detour {
-  const path = detourPath(order, to);
-  const [leg, ...wayBack] = path.slice(1).map((stop, index) => straightRoute(found(path[index]), stop));
+  const [leg, ...wayBack] = straightLegs(detourPath(order, to));
   return { leg: found(leg), wayBack };
 }
 
 export function quoteRedirect(order: OrderRecord, { leg, wayBack }: Detour): RedirectQuote {
   const riddenM = routeLengthM(order.legs.slice(0, outwardStops(order).length - 1));
   const extra = deliveryFee(riddenM + leg.distanceM) - deliveryFee(riddenM);
-  return {
-    extra,
-    total: order.total + extra,
-    returnFee: wayBack.length > 0 ? returnFeeFor(routeLengthM(wayBack)) : 0,
-  };
+  return { extra, total: order.total + extra, returnFee: returnFeeFor(wayBack) };
 }
 
 /** One more stop for the same parcel, after the other drop-offs and before any way back. */
@@ -150,21 +146,23 @@ export async function bringBack(
   await choose(change, order, stop, 'return', byUserId);
 }
 
+/** Every choice but the way back comes with its detour. */
 export async function decide(
   change: Change,
   order: OrderRecord,
   caller: Caller,
   request: DecisionRequest,
-  detour: () => Detour,
+  planned: Ahead<{ detour: Detour }> | undefined,
 ): Promise<void> {
   const stop = heldStopOf(order, caller, request.stopId);
   if (request.choice === 'return') return bringBack(change, order, stop, caller.id);
-  if (request.choice === 'retry') return tryAgain(change, order, stop, detour());
+  const { detour } = found(planned)();
+  if (request.choice === 'retry') return tryAgain(change, order, stop, detour);
 
-  const { extra, total, returnFee } = quoteRedirect(order, detour());
+  const { extra, total, returnFee } = quoteRedirect(order, detour);
   if (total > (request.agreedTotal ?? order.total))
     throw new Refusal('price_changed', { amount: total, extra });
-  const next = addTry(order, stop, found(request.stop), detour());
+  const next = addTry(order, stop, found(request.stop), detour);
   order.returnFee = returnFee;
   if (extra > 0)
     Object.assign(

@@ -3,8 +3,8 @@ import type { CourierState, OnlineRequest } from '@errand/core';
 import { sql } from 'kysely';
 import type { Change } from '../db/commit';
 import type { Reader } from '../db/database';
-import { invalidField } from '../http/refusal';
-import { goOffline, readCourier, updateCourier } from '../people/couriers';
+import { found, invalidField } from '../http/refusal';
+import { goOffline, lockCourier, readCourier, updateCourier } from '../people/couriers';
 import type { Services } from '../services';
 import { jobsNear } from './openJobs';
 
@@ -34,8 +34,7 @@ export async function setOnline(
   if (!online) return goOffline(change, userId);
   if (lat === undefined || lng === undefined)
     throw invalidField(lat === undefined ? 'lat' : 'lng', 'required');
-  await change.lock(() => change.sql.selectFrom('couriers').select('userId').where('userId', '=', userId));
-  const before = await readCourier(change.sql, userId);
+  const before = found(await lockCourier(change, userId));
   const place = before.jobId ? {} : ({ lat, lng, positionAt: change.now, reported: 0 } as const);
   await updateCourier(change, userId, { online: 1, heardAt: change.now, ...place });
 

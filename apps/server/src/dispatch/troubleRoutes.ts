@@ -33,9 +33,12 @@ export function troubleRoutes(api: Api, services: Services): void {
     request: OrderRouteRequest,
     stopId: string,
     to?: LaterStop,
-  ): Promise<[OrderRecord, Detour]> {
+  ): Promise<{ order: OrderRecord; detour: Detour }> {
     const order = await readOrder(services.db.read, request.params.id);
-    return [order, await findDetour(services, order, heldStopOf(order, request.caller, stopId), to)];
+    return {
+      order,
+      detour: await findDetour(services, order, heldStopOf(order, request.caller, stopId), to),
+    };
   }
 
   api.post(
@@ -66,7 +69,10 @@ export function troubleRoutes(api: Api, services: Services): void {
         response: { 200: redirectQuoteSchema },
       },
     },
-    async (request) => quoteRedirect(...(await planDetour(request, request.body.stopId, request.body.stop))),
+    async (request) => {
+      const { order, detour } = await planDetour(request, request.body.stopId, request.body.stop);
+      return quoteRedirect(order, detour);
+    },
   );
 
   api.post(
@@ -82,12 +88,10 @@ export function troubleRoutes(api: Api, services: Services): void {
     },
     async (request) => {
       const { caller, body } = request;
-      const planned = await workAhead(
-        planDetour(request, body.stopId, body.choice === 'redirect' ? body.stop : undefined),
-      );
-      return actAndShow(services, request, (change, order) =>
-        decide(change, order, caller, body, () => planned()[1]),
-      );
+      const to = body.choice === 'redirect' ? body.stop : undefined;
+      const planned =
+        body.choice === 'return' ? undefined : await workAhead(planDetour(request, body.stopId, to));
+      return actAndShow(services, request, (change, order) => decide(change, order, caller, body, planned));
     },
   );
 

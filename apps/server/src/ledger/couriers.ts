@@ -1,4 +1,4 @@
-import { cityDayStart, cityWeekStart } from '@errand/core';
+import { cityDayStart, cityWeekStart, sumOf } from '@errand/core';
 import type { CourierAccount, CourierBalance, CourierEntry, Page, PageQuery } from '@errand/core';
 import type { Change } from '../db/commit';
 import type { Reader } from '../db/database';
@@ -9,7 +9,7 @@ import { Refusal } from '../http/refusal';
 import { holdUser, readUser } from '../people/users';
 import type { Parts } from '../services';
 import { balanceOf, linesOf } from './balances';
-import { TILL, courierAccount, moving, post, sumOf } from './postings';
+import { TILL, courierAccount, moving, post } from './postings';
 
 type Part = keyof CourierAccount['unsettled'];
 

@@ -1,3 +1,4 @@
+import { sumOf } from '@errand/core';
 import type { AccountKind, PaymentLine, PaymentMethod, WalletTxn } from '@errand/core';
 import type { Change } from '../db/commit';
 import { prepared } from '../db/prepared';
@@ -54,9 +55,7 @@ export function moving(amount: number, from: Account, to: Account): Line[] {
   ];
 }
 
-export function sumOf(lines: { amount: number }[]): number {
-  return lines.reduce((sum, line) => sum + line.amount, 0);
-}
+export { sumOf };
 
 /** Each cause that can touch a wallet has that name in the wallet's history. */
 export function walletKindOf(cause: Cause): WalletTxn['kind'] {

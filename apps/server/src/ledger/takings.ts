@@ -1,7 +1,7 @@
+import { sumOf } from '@errand/core';
 import type { Takings } from '@errand/core';
 import { sql } from 'kysely';
 import type { Reader } from '../db/database';
-import { sumOf } from './postings';
 
 /** An order counts when it ends, since that is when its money is shared out. */
 export async function takingsSince(reader: Reader, from: number): Promise<Takings> {

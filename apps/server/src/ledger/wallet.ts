@@ -1,3 +1,4 @@
+import { sumOf } from '@errand/core';
 import type { PageQuery, Wallet, WalletTxn } from '@errand/core';
 import { sql } from 'kysely';
 import type { Reader } from '../db/database';
@@ -7,7 +8,7 @@ import type { Tables } from '../db/tables';
 import { isoTime } from '../db/values';
 import { readUser } from '../people/users';
 import { linesOf } from './balances';
-import { sumOf, walletKindOf, walletOf } from './postings';
+import { walletKindOf, walletOf } from './postings';
 
 const selectOpenAmounts = prepared((db, { userId }: { userId: string }) =>
   db

@@ -1,8 +1,8 @@
 // What the customer pays, owes and gets back.
-import { isHeld, isOpen, owesCash } from '@errand/core';
+import { isHeld, isOpen, owesCash, sumOf } from '@errand/core';
 import type { PaymentLine, PaymentMethod } from '@errand/core';
 import type { Change } from '../db/commit';
-import { GATEWAY, dueFrom, moving, sumOf, walletOf } from '../ledger/postings';
+import { GATEWAY, dueFrom, moving, walletOf } from '../ledger/postings';
 import type { Account } from '../ledger/postings';
 import { readUser } from '../people/users';
 import { postForOrder, purseOf } from './money';

@@ -1,7 +1,7 @@
 // Where an order's money goes in the end.
-import { goodsTotal, lessShare } from '@errand/core';
+import { goodsTotal, lessShare, sumOf } from '@errand/core';
 import type { Change } from '../db/commit';
-import { ERRAND, courierAccount, orderAccount, sumOf, supplierAccount } from '../ledger/postings';
+import { ERRAND, courierAccount, orderAccount, supplierAccount } from '../ledger/postings';
 import type { Line } from '../ledger/postings';
 import type { Signature } from './charging';
 import { postForOrder } from './money';

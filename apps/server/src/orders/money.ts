@@ -1,9 +1,9 @@
-import { hasEnded } from '@errand/core';
+import { hasEnded, sumOf } from '@errand/core';
 import type { AccountKind, CashSettlement } from '@errand/core';
 import type { Change } from '../db/commit';
 import type { Cause } from '../db/tables';
 import { isoTime } from '../db/values';
-import { ERRAND, orderAccount, post, sumOf } from '../ledger/postings';
+import { ERRAND, orderAccount, post } from '../ledger/postings';
 import type { Account, Posting } from '../ledger/postings';
 import { cancelPendingPayment } from './pendingPayment';
 import type { OrderMoney, OrderRecord } from './record';

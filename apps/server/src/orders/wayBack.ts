@@ -6,12 +6,11 @@ import {
   parcelsOf,
   pricedBy,
   routeLengthM,
-  straightRoute,
+  straightLegs,
   withoutStops,
 } from '@errand/core';
 import type { Route } from '@errand/core';
 import { newId } from '../db/values';
-import { found } from '../http/refusal';
 import type { OrderRecord, StopRecord } from './record';
 
 /** The stops where something is put on the bike, in the order of the way back. */
@@ -24,10 +23,9 @@ function hasReturnStops({ stops }: OrderRecord): boolean {
 }
 
 /** The stored way back fits unless only some shops were reached, or the order has none. */
-function legsThrough(order: OrderRecord, added: StopRecord[]): Route[] {
+function legsBack(order: OrderRecord, added: StopRecord[]): Route[] {
   if (order.wayBack.length === added.length) return order.wayBack;
-  const path = [...order.stops.slice(-1), ...added].filter(isPlaced);
-  return path.slice(1).map((stop, index) => straightRoute(found(path[index]), stop));
+  return straightLegs([...order.stops.slice(-1), ...added].filter(isPlaced));
 }
 
 /** Adds a return stop for each place where something was loaded. Gives the last, if there is any. */
@@ -52,7 +50,7 @@ function addReturnStops(order: OrderRecord): StopRecord | undefined {
         state: 'waiting',
       }),
     );
-  order.legs = [...order.legs, ...legsThrough(order, added)];
+  order.legs = [...order.legs, ...legsBack(order, added)];
   order.stops = [...order.stops, ...added];
   order.distanceM = routeLengthM(order.legs);
   return added.at(-1);

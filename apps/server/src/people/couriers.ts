@@ -13,6 +13,11 @@ export async function readCourier(reader: Reader, userId: string): Promise<Couri
   return found(await findCourier(reader, userId));
 }
 
+export async function lockCourier(change: Change, userId: string): Promise<CourierRow | undefined> {
+  await change.lock(() => change.sql.selectFrom('couriers').select('userId').where('userId', '=', userId));
+  return findCourier(change.sql, userId);
+}
+
 export async function updateCourier(
   { sql }: Change,
   userId: string,
@@ -31,8 +36,7 @@ export async function engageCourier(
   userId: string,
   job: { id: string; customerId: string },
 ): Promise<CourierRow> {
-  await change.lock(() => change.sql.selectFrom('couriers').select('userId').where('userId', '=', userId));
-  const courier = await findCourier(change.sql, userId);
+  const courier = await lockCourier(change, userId);
   if (!courier?.online) throw new Refusal('courier_offline');
   if (courier.jobId) throw new Refusal('courier_busy');
   await updateCourier(change, userId, { jobId: job.id, customerId: job.customerId, heardAt: change.now });
