@@ -1,7 +1,9 @@
 const { execFileSync } = require('node:child_process');
-const { basename, join } = require('node:path');
+const { basename, dirname, join, relative } = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
+
+const { LIBRARIES } = require('./scripts/trim/libraries');
 
 const config = getDefaultConfig(__dirname);
 
@@ -13,9 +15,17 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
-// The whole icon font is a fifth of a first visit. While developing it stays whole, so that a new icon shows at once.
-const ICON_SUBSET = process.env.NODE_ENV === 'production' && join(__dirname, '.expo/icons');
-if (ICON_SUBSET) execFileSync(process.execPath, [require.resolve('./scripts/subset-icons'), ICON_SUBSET]);
+// While developing nothing is trimmed, so that a new icon or message shows at once.
+const TRIMMED = process.env.NODE_ENV === 'production' && join(__dirname, '.expo/trimmed');
+if (TRIMMED) execFileSync(process.execPath, [require.resolve('./scripts/trim/main'), TRIMMED]);
+
+/** Metro resolves a name once for each importing folder. */
+function trimmedName(name, folder) {
+  if (/\/Ionicons\.(ttf|json)$/.test(name)) return basename(name);
+  if (name === '@errand/core') return 'core';
+  if (LIBRARIES.includes(name) && !relative(__dirname, folder).includes('node_modules')) return name;
+  if (name.endsWith('.po') && folder === join(__dirname, 'lib')) return basename(name, '.po');
+}
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // zod's messages in some fifty languages are never shown: @errand/core words every fault.
@@ -27,10 +37,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
     const originModulePath = require.resolve('@tanstack/react-query');
     return context.resolveRequest({ ...context, originModulePath }, name, platform);
   }
-  if (ICON_SUBSET && platform === 'web' && /\/Ionicons\.(ttf|json)$/.test(name)) {
-    return context.resolveRequest(context, join(ICON_SUBSET, basename(name)), platform);
-  }
-  return context.resolveRequest(context, name, platform);
+  const trimmed = TRIMMED && platform === 'web' && trimmedName(name, dirname(context.originModulePath));
+  return context.resolveRequest(context, trimmed ? join(TRIMMED, trimmed) : name, platform);
 };
 
 module.exports = config;

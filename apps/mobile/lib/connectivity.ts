@@ -8,7 +8,6 @@ import { absoluteUrl } from './server';
 // The default check calls a Google host. What matters is whether our own server answers.
 NetInfo.configure({
   reachabilityUrl: absoluteUrl('/api/health'),
-  reachabilityMethod: 'GET',
   reachabilityTest: async (response) => response.ok,
   reachabilityShortTimeout: 3000,
   useNativeReachability: false,

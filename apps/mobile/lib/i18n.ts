@@ -5,6 +5,7 @@ import { i18n } from '@lingui/core';
 import { useLingui } from '@lingui/react';
 import { Platform } from 'react-native';
 
+// A web export cuts these to the public pages' messages.
 import { messages as en } from '@/locales/en.po';
 import { messages as vi } from '@/locales/vi.po';
 

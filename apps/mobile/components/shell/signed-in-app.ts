@@ -1,6 +1,8 @@
 // All that needs an account. A browser fetches it as one script, which a receiver needs only to
 // give an address. A shop's pages are in it too, to keep them out of the receiver's first load.
 // One, because Metro moves what two lazy scripts share into the first load.
+import './all-messages';
+
 export { ProductScreen } from '@/components/catalogue/ProductScreen';
 export { SearchScreen } from '@/components/catalogue/SearchScreen';
 export { CourierAccountScreen } from '@/components/courier/CourierAccountScreen';

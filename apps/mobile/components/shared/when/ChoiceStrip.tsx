@@ -1,6 +1,7 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Platform, View, type ScrollView } from 'react-native';
 
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 
 export interface Choice {
@@ -12,6 +13,7 @@ export interface Choice {
 
 /** Leaves the choices just before the selected one in sight. */
 const LEAD_PX = 140;
+const CHIPS_ACROSS_A_PHONE = 7;
 
 const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
@@ -27,6 +29,7 @@ function moveFocus(event: KeyboardEvent): void {
 export function ChoiceStrip({ label, choices }: { label: string; choices: Choice[] }): ReactElement {
   const row = useRef<ScrollView>(null);
   const placed = useRef(false);
+  const [inSight] = useState(() => choices.findIndex(({ selected }) => selected) + CHIPS_ACROSS_A_PHONE);
 
   const tabStop =
     choices.find(({ selected, choose }) => selected && choose) ?? choices.find(({ choose }) => choose);
@@ -37,20 +40,23 @@ export function ChoiceStrip({ label, choices }: { label: string; choices: Choice
     placed.current = true;
   }
 
+  const chips = choices.map(({ label, selected, choose }, index) => (
+    <View key={index} onLayout={({ nativeEvent }) => selected && reveal(nativeEvent.layout.x)}>
+      <Chip
+        label={label}
+        selected={selected}
+        struck={!choose}
+        tabIndex={isWeb && choices[index] !== tabStop ? -1 : undefined}
+        onPress={() => choose?.()}
+      />
+    </View>
+  ));
+
   return (
     <View role="group" aria-label={label} {...(isWeb && { onKeyDown: moveFocus })}>
       <ChipRow ref={row}>
-        {choices.map(({ label, selected, choose }, index) => (
-          <View key={index} onLayout={({ nativeEvent }) => selected && reveal(nativeEvent.layout.x)}>
-            <Chip
-              label={label}
-              selected={selected}
-              struck={!choose}
-              tabIndex={isWeb && choices[index] !== tabStop ? -1 : undefined}
-              onPress={() => choose?.()}
-            />
-          </View>
-        ))}
+        {chips.slice(0, inSight)}
+        <AfterFirstPaint>{chips.slice(inSight)}</AfterFirstPaint>
       </ChipRow>
     </View>
   );

@@ -31,7 +31,7 @@ export function BasketBar({ type }: { type: OrderType }): ReactElement {
   const shops = shopsOf({ basket: lines }).length;
   const hasNews = lines.some(({ news }) => news);
   const contents = [
-    first && count === 1 ? nameIn(lang, first) : plural(count, { one: '# item', other: '# items' }),
+    first && (count === 1 ? nameIn(lang, first) : plural(count, { one: '# item', other: '# items' })),
     shops > 1 && t`${shops} shops`,
   ];
 
