@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Lang, LatLng, Session } from '@errand/core';
+import type { AxeResults } from 'axe-core';
 import type { Browser, Locator, Page } from 'playwright-core';
 import { expect } from 'vitest';
 
@@ -19,6 +21,8 @@ export interface DeviceOptions {
 }
 
 type Name = string | RegExp;
+
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 /** Resolves once nothing has changed for a few frames, or after a second on a screen that never rests. */
 const AT_REST = `new Promise((resolve) => {
@@ -148,11 +152,11 @@ export class Person {
 
   private async checkAccess(screen: string): Promise<void> {
     await this.settle();
-    const { violations } = await new AxeBuilder({ page: this.page })
-      // Otherwise it opens a second page for each run, to reach frames of other origins. The app has none.
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
+    // Loading axe costs more than running it, so a page keeps its copy.
+    if (await this.page.evaluate('!window.axe')) await this.page.evaluate(AXE);
+    const violations = await this.page.evaluate<AxeResults['violations']>(
+      `axe.run({ resultTypes: ['violations'] }).then(({ violations }) => violations)`,
+    );
     const faults = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) =>
