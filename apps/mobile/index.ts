@@ -3,6 +3,7 @@ import './styles/unistyles';
 import './lib/i18n';
 // The system can wake the app for a position without showing any screen.
 import './components/courier/background-positions';
+import './components/navigation/first-page';
 import 'expo-router/entry';
 
 import { prefetchConfig } from './api/config';
