@@ -170,7 +170,7 @@ test('the kept app follows a new build, and holds nothing from the API', async (
   const folder = await mkdtemp(join(tmpdir(), 'errand-build-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   await cp(webBuild(), folder, { recursive: true, filter: (path) => !/index\.html\.\w+$/.test(path) });
-  const journey = await startJourney({ WEB_DIR: folder });
+  const journey = await startJourney(folder);
   const p = await journey.open({ as: await journey.api.signIn(PHONES.courier) });
   await p.sees('Ready to ride?');
   await readyForOffline(p);

@@ -1,10 +1,12 @@
 import { expect, onTestFinished } from 'vitest';
 
+import { openThrowAway } from '../../apps/server/src/db/throwAway';
+import { buildStandIn } from '../../apps/server/src/demo/standIn';
 import type { Account } from './api';
 import { sharedBrowser } from './browser';
 import { PROJECT_ROOT, webBuild } from './paths';
 import { Person, type DeviceOptions } from './person';
-import { startStandIn, type StandIn } from './stand-in';
+import { standInAt, type StandIn } from './stand-in';
 
 interface OpenOptions extends DeviceOptions {
   /** Opens the app already signed in. */
@@ -14,7 +16,7 @@ interface OpenOptions extends DeviceOptions {
 
 type Open = (options?: OpenOptions) => Promise<Person>;
 
-export interface Journey extends Omit<StandIn, 'stop'> {
+export interface Journey extends StandIn {
   open: Open;
 }
 
@@ -47,12 +49,12 @@ export function visitorsOf(url: string): Open {
   };
 }
 
-/** Call inside a test. Starts a fresh stand-in, and ends it with the test. */
-export async function startJourney(settings: Record<string, string> = {}): Promise<Journey> {
-  const [{ stop, ...standIn }] = await Promise.all([
-    startStandIn(PROJECT_ROOT, { WEB_DIR: webBuild(), ...settings }),
-    sharedBrowser(),
-  ]);
-  onTestFinished(stop);
-  return { ...standIn, open: visitorsOf(standIn.url) };
+/** Call inside a test. Starts a fresh stand-in, in this process to spare it loading, and ends it with the test. */
+export async function startJourney(webDir = webBuild()): Promise<Journey> {
+  const db = await openThrowAway(process.env.TEST_DATABASE_URL);
+  onTestFinished(() => db.close());
+  const { server } = await buildStandIn({ db }, { webDir });
+  onTestFinished(() => server.close());
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  return { ...standInAt(url, PROJECT_ROOT), open: visitorsOf(url) };
 }

@@ -40,7 +40,7 @@ const AT_REST = `new Promise((resolve) => {
 
 /** Someone with a browser of their own: storage, permissions and connection are theirs alone. */
 export class Person {
-  /** Exceptions that the page did not catch. Any of them fails the journey. */
+  /** Exceptions that the page did not catch, and messages that it had no words for. Any of them fails the journey. */
   readonly crashes: string[] = [];
 
   private constructor(
@@ -48,6 +48,10 @@ export class Person {
     private readonly scheme: 'light' | 'dark',
   ) {
     page.on('pageerror', (error) => this.crashes.push(error.stack ?? error.message));
+    page.on(
+      'console',
+      (line) => line.text().startsWith('Uncompiled message') && this.crashes.push(line.text()),
+    );
   }
 
   static async create(
