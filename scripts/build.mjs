@@ -54,6 +54,8 @@ async function exportWebApp() {
   const setup = fingerprint(['apps/mobile/babel.config.js', 'apps/mobile/metro.config.js']);
   const cache = join(ROOT, 'node_modules/.cache', `web-export-${setup}`);
   mkdirSync(cache, { recursive: true });
+  const trimmed = join(app, '.expo/trimmed');
+  await node(['scripts/trim/main.js', trimmed], { cwd: app });
   const expo = createRequire(join(app, 'package.json')).resolve('expo/bin/cli');
   await node([expo, 'export', '--platform', 'web', '--output-dir', web], {
     cwd: app,
@@ -64,6 +66,7 @@ async function exportWebApp() {
       // The web app calls the server that served it.
       EXPO_NO_DOTENV: '1',
       EXPO_PUBLIC_API_URL: '',
+      TRIMMED_DIR: trimmed,
       TMPDIR: cache,
       TEMP: cache,
     },

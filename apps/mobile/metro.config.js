@@ -1,4 +1,3 @@
-const { execFileSync } = require('node:child_process');
 const { basename, dirname, join, relative } = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
@@ -15,9 +14,8 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
-// While developing nothing is trimmed, so that a new icon or message shows at once.
-const TRIMMED = process.env.NODE_ENV === 'production' && join(__dirname, '.expo/trimmed');
-if (TRIMMED) execFileSync(process.execPath, [require.resolve('./scripts/trim/main'), TRIMMED]);
+// Set by the web build, to what scripts/trim wrote. While developing, a new icon or message shows at once.
+const { TRIMMED_DIR } = process.env;
 
 /** Metro resolves a name once for each importing folder. */
 function trimmedName(name, folder) {
@@ -37,8 +35,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
     const originModulePath = require.resolve('@tanstack/react-query');
     return context.resolveRequest({ ...context, originModulePath }, name, platform);
   }
-  const trimmed = TRIMMED && platform === 'web' && trimmedName(name, dirname(context.originModulePath));
-  return context.resolveRequest(context, trimmed ? join(TRIMMED, trimmed) : name, platform);
+  const trimmed = TRIMMED_DIR && trimmedName(name, dirname(context.originModulePath));
+  return context.resolveRequest(context, trimmed ? join(TRIMMED_DIR, trimmed) : name, platform);
 };
 
 module.exports = config;
