@@ -14,7 +14,7 @@ function readSource() {
     .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => join(folder, file)))
     .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
     .map((file) => readFileSync(file, 'utf8'))
-    .join();
+    .join('\n');
 }
 
 async function main(folder) {
