@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { SOURCE_FILE } from '../city/import/keptSource';
 import { MAP_FILE } from '../city/mapFile';
 import { openPostgres } from '../db/postgres';
 import { openSqlite } from '../db/sqlite';
@@ -38,7 +39,7 @@ const refusal = (words: string) => ({ code: 1, output: expect.stringContaining(w
 describe('errand backup', () => {
   it('takes one moment of a busy installation, with its map, for its owner alone', async () => {
     const { DATA_DIR, world, run, peopleOn, told } = await installationWithHistory();
-    writeFileSync(join(DATA_DIR, MAP_FILE), 'sample map');
+    for (const name of [MAP_FILE, SOURCE_FILE]) writeFileSync(join(DATA_DIR, name), name);
     const savers = await Promise.all(Array.from({ length: 4 }, () => world.customer(10_000)));
     const takenBefore = world.bank.taken;
     let busy = true;
@@ -52,9 +53,9 @@ describe('errand backup', () => {
     await Promise.all(load);
     expect(outcome.code).toBe(0);
     expect(['.', ...readdirSync(folder)].map((name) => statSync(join(folder, name)).mode & 0o777)).toEqual([
-      0o700, 0o600, 0o600,
+      0o700, 0o600, 0o600, 0o600,
     ]);
-    expect(readFileSync(join(folder, MAP_FILE), 'utf8')).toBe('sample map');
+    for (const name of [MAP_FILE, SOURCE_FILE]) expect(readFileSync(join(folder, name), 'utf8')).toBe(name);
 
     const restored = await worldIn(folder);
     const { '/operator/users': _savers, ...unchanged } = told;

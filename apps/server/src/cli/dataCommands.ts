@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, open, readFile, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { SOURCE_FILE } from '../city/import/keptSource';
 import { MAP_FILE } from '../city/mapFile';
 import { copyToPostgres } from '../db/copyToPostgres';
 import { failWith } from './failure';
@@ -47,9 +48,12 @@ export async function runBackup(folder: string): Promise<void> {
   if ((await readdir(folder)).length > 0) throw new Error(`${folder} is not empty. Name a new folder.`);
 
   await copyDatabase(source, join(folder, DATABASE_FILE)).catch(failed);
-  const map = join(DATA_DIR, MAP_FILE);
-  if (existsSync(map))
-    await writeFile(join(folder, MAP_FILE), await readFile(map), { flush: true }).catch(failed);
+  // Without its source, a map could not be opened by a later version.
+  for (const name of [MAP_FILE, SOURCE_FILE]) {
+    const file = join(DATA_DIR, name);
+    if (existsSync(file))
+      await writeFile(join(folder, name), await readFile(file), { flush: true }).catch(failed);
+  }
   console.log(`Backed up into ${folder}. To restore it, start Errand with that folder as DATA_DIR.`);
 }
 

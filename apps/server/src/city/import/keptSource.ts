@@ -9,7 +9,7 @@ import { replaceFile } from '../replaceFile';
 import type { Extract } from './extract';
 
 /** The clipped extract, beside the map. Every later version must read it, so its shape never changes. */
-const SOURCE_FILE = 'city.source';
+export const SOURCE_FILE = 'city.source';
 
 export interface KeptSource {
   sourceId: string;
