@@ -8,7 +8,7 @@ import { Refusal, found } from '../http/refusal';
 import { BANK, GATEWAY, UNMATCHED, moving, post, walletOf } from '../ledger/postings';
 import type { Account } from '../ledger/postings';
 import { changeOrder } from '../orders/store';
-import { tell } from '../orders/telling';
+import { sendLater, tell } from '../orders/telling';
 import { lockUser } from '../people/users';
 import { findCharge, lockCharge, updateCharge } from './charges';
 import type { ChargeRow } from './charges';
@@ -45,11 +45,12 @@ async function creditTransfer(change: Change, id: string, { amount, from, byUser
     received,
     ...(waiting && { expiresAt: change.now + TIMINGS.transferMs }),
   });
-  await changeOrder(change, orderId, (order) =>
-    waiting
-      ? payIfCovered(change, charge, order)
-      : tell(change, order, userId, { kind: 'kept_in_wallet', amount }),
-  );
+  await changeOrder(change, orderId, async (order) => {
+    if (waiting) return payIfCovered(change, charge, order);
+    tell(change, order, userId, { kind: 'kept_in_wallet', amount });
+    // She has paid, and may have left the app believing that her order is on its way.
+    if (order.endCause === 'unpaid') sendLater(change, order, 'ended');
+  });
 }
 
 /** Undefined for a repeat. */

@@ -115,6 +115,10 @@ describe('an order by transfer', () => {
     expect([await status(), (await charge()).error]).toEqual(['cancelled', 'transfer_expired']);
     await send(285_000);
     expect([await status(), await customer.balance()]).toEqual(['cancelled', 285_000]);
+    await world.wait(MINUTE);
+    expect(world.messages).toMatchObject([
+      { text: expect.stringContaining('ended without being delivered') },
+    ]);
     expect(await told('kept_in_wallet')).toMatchObject([{ amount: 285_000 }]);
     await world.audit();
   });
