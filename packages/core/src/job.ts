@@ -1,9 +1,10 @@
 import { TIMINGS } from './limits';
 import { unaskedCeiling } from './pricing';
 import type { Order } from './schemas/orders';
+import type { Claim } from './schemas/orderTroubles';
 import { hasEnded, isFetching, isOnTheRoad } from './status';
 import type { OrderStatus } from './status';
-import { triesOf } from './stops';
+import { isOpenReturn, triesOf } from './stops';
 import type { JobStop } from './stops';
 
 interface Progress {
@@ -21,6 +22,11 @@ export function mayAskForAnother(order: Progress & Pick<Order, 'silentSince'>): 
   return order.silentSince !== undefined && mayRelease(order);
 }
 
+/** Cancelled, with goods still on the bike. */
+export function hasGoodsOut({ status, stops }: Progress): boolean {
+  return status === 'cancelled' && stops.some(isOpenReturn);
+}
+
 export function needsApproval(order: Pick<Order, 'goodsEstimate' | 'approvedGoods'>, goods: number): boolean {
   return goods > Math.max(unaskedCeiling(order.goodsEstimate), order.approvedGoods ?? 0);
 }
@@ -34,6 +40,17 @@ export function mayRetry(job: Pick<Progress, 'stops'>, stop: JobStop): boolean {
 export function mayRedirect(order: Pick<Progress, 'stops'> & Pick<Order, 'gift'>, stop: JobStop): boolean {
   const once = triesOf(order, stop.parcelId).every(({ failure }) => failure?.choice !== 'redirect');
   return once && !order.gift?.askAddress;
+}
+
+/**
+ * While its courier is still on the job, the step itself can be taken, and would be booked twice. Goods and fees are
+ * shared out when the order ends, so a claim with no money of its own waits for that.
+ */
+export function mayBookClaim(
+  { status, courierId }: Pick<Order, 'status' | 'courierId'>,
+  claim: Claim,
+): boolean {
+  return hasEnded(status) || (claim.amount !== undefined && claim.byUserId !== courierId);
 }
 
 type Timeline = { status: OrderStatus; events: { at: string }[] };

@@ -19,6 +19,8 @@ const FEE_KINDS: PriceLine['kind'][] = [
   'return',
 ];
 
+const GOODS_KINDS: PriceLine['kind'][] = ['goods', 'goods_returned', 'sold_out'];
+
 export function sumOf(lines: { amount: number }[]): number {
   return lines.reduce((total, line) => total + line.amount, 0);
 }
@@ -52,6 +54,11 @@ export function pricedBy(priceLines: PriceLine[]): Pick<Quote, 'priceLines' | 'f
 
 export function goodsTotal(lines: { qty: number; unitPrice?: number }[]): number {
   return lines.reduce((total, line) => total + line.qty * (line.unitPrice ?? 0), 0);
+}
+
+/** What the goods still cost, after any that were sold out or have gone back. */
+export function goodsOnBill({ priceLines }: Pick<Quote, 'priceLines'>): number {
+  return sumOf(priceLines.filter(({ kind }) => GOODS_KINDS.includes(kind)));
 }
 
 /** The most that a courier may spend on a purchase without asking: the estimate plus 20%. */

@@ -29,6 +29,10 @@ export function isOpen({ state }: JobStop): boolean {
   return state === 'waiting' || state === 'arrived';
 }
 
+export function isOpenReturn(stop: JobStop): boolean {
+  return stop.kind === 'return' && isOpen(stop);
+}
+
 /** It takes `at_pickup` and `picked_up`. */
 export function isLoading({ tasks }: JobStop): boolean {
   return tasks.some((task) => task === 'load' || task === 'buy' || task === 'meet');

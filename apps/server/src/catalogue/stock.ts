@@ -28,10 +28,31 @@ const applyMove = prepared((sql, move: StockMove & { needed: number }) =>
 );
 
 /** Products are locked in the order of their ids, so two orders cannot wait for each other. */
+function inLockOrder<Line extends { productId: string }>(lines: Line[]): Line[] {
+  return lines.toSorted((a, b) => (a.productId < b.productId ? -1 : 1));
+}
+
 export async function moveStock({ sql }: Transaction, moves: StockMove[]): Promise<void> {
-  for (const move of moves.toSorted((a, b) => (a.productId < b.productId ? -1 : 1))) {
+  for (const move of inLockOrder(moves)) {
     const [changed] = await applyMove(sql, { ...move, needed: move.taken + move.reserved });
     if (!changed) throw new Refusal('out_of_stock', { productId: move.productId });
+  }
+}
+
+/** Takes as many as are still for sale. What other orders have reserved stays theirs. */
+export async function loseStock(
+  { sql }: Transaction,
+  lines: { productId: string; qty: number }[],
+): Promise<void> {
+  for (const { productId, qty } of inLockOrder(lines)) {
+    await sql
+      .updateTable('products')
+      .set((eb) => {
+        const left = eb('stock', '-', qty);
+        return { stock: eb.case().when('reserved', '<', left).then(left).else(eb.ref('reserved')).end() };
+      })
+      .where('id', '=', productId)
+      .execute();
   }
 }
 

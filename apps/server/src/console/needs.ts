@@ -40,6 +40,19 @@ async function collectedCash(services: Services): Promise<Need[]> {
   }));
 }
 
+async function goodsOut(services: Services): Promise<Need[]> {
+  const rows = services.db.read
+    .selectFrom('orders')
+    .select(['id', 'record'])
+    .where('goodsOut', '=', sql.lit(1))
+    .orderBy('courierId');
+  return mapReadable(services, await rows.limit(limit).execute(), (order) => ({
+    kind: 'goods_out',
+    id: order.id,
+    name: order.courier?.name ?? '',
+  }));
+}
+
 export async function listNeeds(services: Services): Promise<Pick<OperatorDay, 'needs' | 'moreNeeds'>> {
   const { read } = services.db;
   const expected = read
@@ -76,6 +89,7 @@ export async function listNeeds(services: Services): Promise<Pick<OperatorDay, '
     ofKind('transfer_unmatched', unmatched.limit(limit).execute()),
     ofKind('withdrawal', withdrawals.limit(limit).execute()),
     collectedCash(services),
+    goodsOut(services),
     ofKind('applicant', applicants.limit(limit).execute()),
     ofKind('deleted_account', deleted.limit(limit).execute()),
   ]);

@@ -1,5 +1,5 @@
 // An operator's answer to a claim.
-import { hasEnded, isHeld, isOnTheRoad, isOpen, owesCash, parcelsOf, withoutStops } from '@errand/core';
+import { hasEnded, hasGoodsOut, isHeld, isOpen, mayBookClaim, owesCash, parcelsOf } from '@errand/core';
 import type { ClaimDecision } from '@errand/core';
 import type { Change } from '../db/commit';
 import { isoTime } from '../db/values';
@@ -10,10 +10,10 @@ import type { Signature } from '../orders/charging';
 import { shareOut } from '../orders/earnings';
 import { postForOrder } from '../orders/money';
 import type { ClaimRecord, OrderRecord } from '../orders/record';
-import { hasGoodsOut } from '../orders/standing';
-import { holdStock } from '../orders/stock';
+import { markGone } from '../orders/stock';
 import { tell, tellOperators } from '../orders/telling';
 import { isOnRecord } from './claims';
+import { dropWayBack } from './goodsOut';
 import { bookCollection } from './steps';
 
 type Book = (
@@ -52,14 +52,14 @@ const bookReceipt: Book = async (change, order, { amount, byUserId }, signature)
 
 /** The products left their shops after all, which are owed for them. A delivery also earns its fee, once. */
 const bookGoods: Book = async (change, order, { kind, byUserId, stopId }, signature) => {
-  if (!hasEnded(order.status)) return;
   const shopId = kind === 'pickup' ? order.stops.find(({ id }) => id === stopId)?.supplierId : undefined;
   const sold = order.items.filter(
-    ({ supplierId, hold }) => supplierId && hold === 'none' && (shopId ?? supplierId) === supplierId,
+    ({ supplierId, hold, soldOut }) =>
+      supplierId && hold === 'none' && !soldOut && (shopId ?? supplierId) === supplierId,
   );
   const earnsFee = kind !== 'pickup' && order.money.courierPaid === 0;
   await shareOut(change, order, { ...signature, courierId: earnsFee ? byUserId : undefined, sold });
-  await holdStock(change, order, 'taken', (item) => sold.includes(item));
+  await markGone(change, sold);
 };
 
 const bookCollected: Book = async (change, order, claim, signature) => {
@@ -80,21 +80,14 @@ const BOOKINGS: Record<ClaimRecord['kind'], Book> = {
   delivery: bookGoods,
 };
 
-/** A cancel asked for the goods back, but they had all been handed over. So no store repays the courier either. */
-async function dropWayBack(change: Change, order: OrderRecord, signature: Signature): Promise<void> {
+/** A cancel asked for the goods back, but they had all been handed over. */
+function isWayBackNeedless(order: OrderRecord): boolean {
   const handedOver = order.claims.filter(
     ({ kind, status, byUserId }) =>
       status === 'booked' && byUserId === order.courierId && (kind === 'delivery' || kind === 'collection'),
   );
   const left = parcelsOf(order).filter(({ state }) => state !== 'done');
-  if (!hasGoodsOut(order) || handedOver.length < left.length) return;
-  Object.assign(
-    order,
-    withoutStops(order, (stop) => stop.kind === 'return' && isOpen(stop)),
-  );
-  if (!order.goodsActual) return;
-  const lines = moving(order.goodsActual, ERRAND, courierAccount(found(order.courierId)));
-  await postForOrder(change, order, { ...signature, cause: 'goods_paid', lines });
+  return hasGoodsOut(order) && handedOver.length >= left.length;
 }
 
 export async function decideClaim(
@@ -105,8 +98,7 @@ export async function decideClaim(
   operatorId: string,
 ): Promise<void> {
   const claim = found(order.claims.find(({ id }) => id === claimId));
-  // While its courier is still on the job, the step itself can be taken, and would be booked twice.
-  const premature = decision === 'book' && isOnTheRoad(order.status) && order.courierId === claim.byUserId;
+  const premature = decision === 'book' && !mayBookClaim(order, claim);
   if (claim.status !== 'open' || premature) throw new Refusal('wrong_status', { status: order.status });
 
   const signature = { byUserId: operatorId, note: reason };
@@ -118,7 +110,7 @@ export async function decideClaim(
     reason,
     decidedAt: isoTime(change.now),
   });
-  if (decision === 'book') await dropWayBack(change, order, signature);
+  if (decision === 'book' && isWayBackNeedless(order)) await dropWayBack(change, order, signature);
   tell(change, order, claim.byUserId, { kind: 'claim_decided', amount: claim.amount });
   tell(change, order, order.customerId, { kind: 'changed' });
   await tellOperators(change, order, 'changed');

@@ -9,7 +9,7 @@ import type { OrderRecord } from '../orders/record';
 import { addReport } from '../orders/reports';
 import { tell, tellBoth, tellOperators } from '../orders/telling';
 import { bringBack, straightDetour, tryAgain } from './decisions';
-import { failHandOver } from './steps';
+import { failHandOver, goOnWithoutSoldOut } from './steps';
 
 export async function reportProblem(
   change: Change,
@@ -28,10 +28,11 @@ async function resolve(
   report: Report,
   answer: string | undefined,
 ): Promise<void> {
+  const stop =
+    isOnTheRoad(order.status) && order.stops.filter(isPlaced).find(({ id }) => id === report.stopId);
+  if (stop && report.kind === 'sold_out') await goOnWithoutSoldOut(change, order, stop);
   // A failed hand-over is not over until something follows it: the free second try, or else the way back.
-  const held =
-    isOnTheRoad(order.status) &&
-    order.stops.filter(isPlaced).find((stop) => stop.id === report.stopId && isHeld(stop));
+  const held = stop && isHeld(stop) && stop;
   if (held && mayRetry(order, held)) await tryAgain(change, order, held, straightDetour(order, held));
   else if (held) await bringBack(change, order, held);
 

@@ -2,12 +2,11 @@ import {
   LIMITS,
   TIMINGS,
   applyStep,
-  goodsTotal,
   isLoading,
+  isOpen,
   isPlaced,
   isUnloading,
   needsPhoto,
-  pricedBy,
   straightDistanceM,
 } from '@errand/core';
 import type { LatLng, ProblemRequest, StatusRequest, Step, StepTimes } from '@errand/core';
@@ -16,8 +15,9 @@ import { isoTime } from '../db/values';
 import type { Caller } from '../http/api';
 import { Refusal, found, invalidField } from '../http/refusal';
 import { collectedFor, courierAccount, moving } from '../ledger/postings';
-import { recordPayment, squareUp } from '../orders/charging';
+import { recordPayment, squareUp, takeOffBill } from '../orders/charging';
 import { completeOrder } from '../orders/ending';
+import { firstParcelId } from '../orders/links';
 import { postForOrder, purseOf } from '../orders/money';
 import { moveOrder } from '../orders/moves';
 import type { Move } from '../orders/moves';
@@ -25,7 +25,6 @@ import { requireParty } from '../orders/parties';
 import type { OrderRecord, StopRecord } from '../orders/record';
 import { addReport, closeHandOverReports } from '../orders/reports';
 import { collectAmountOf, hasPrivateAddress } from '../orders/standing';
-import { holdStock } from '../orders/stock';
 import { sendLater, tell, tellBoth, tellOperators } from '../orders/telling';
 import { findCourier } from '../people/couriers';
 import { attachPhoto } from '../photos/photos';
@@ -95,17 +94,6 @@ function bookGoodsPaid(
   return postForOrder(change, order, { cause: 'goods_paid', byUserId, lines });
 }
 
-/** Products go back into stock, and off the bill. A cancel has done both already. */
-async function takeBack(change: Change, order: OrderRecord, { supplierId }: StopRecord): Promise<void> {
-  const items = order.items.filter((item) => item.hold === 'taken' && item.supplierId === supplierId);
-  if (items.length === 0) return;
-  Object.assign(
-    order,
-    pricedBy([...order.priceLines, { kind: 'goods_returned', amount: -goodsTotal(items) }]),
-  );
-  await holdStock(change, order, 'none', (item) => items.includes(item));
-}
-
 async function whereTaken(
   change: Change,
   courierId: string,
@@ -116,6 +104,16 @@ async function whereTaken(
   const { lat, lng, positionAt, reported } = (await findCourier(change.sql, courierId)) ?? {};
   const fresh = reported && Math.abs(Date.parse(at) - (positionAt ?? 0)) <= TIMINGS.signalLostMs;
   return fresh && lat && lng ? { lat, lng } : undefined;
+}
+
+async function refundSoldOut(change: Change, order: OrderRecord, shop: StopRecord): Promise<void> {
+  if (await takeOffBill(change, order, shop, 'sold_out')) await squareUp(change, order, 'sold_out');
+}
+
+function textReceiverOnceLoaded(change: Change, order: OrderRecord): void {
+  const allLoaded = order.stops.filter(isLoading).every(({ state }) => state === 'done');
+  if (allLoaded && order.gift?.textReceiver && !order.gift.surprise)
+    sendLater(change, order, 'receiver_link', firstParcelId(order));
 }
 
 /** The money, stock and news that each of a finished stop's tasks brings. */
@@ -132,20 +130,30 @@ async function finishTasks(
     await bookGoodsPaid(change, order, courierId, step.goodsActual);
     await squareUp(change, order, 'receipt');
   }
+  if (stop.tasks.includes('load')) await refundSoldOut(change, order, stop);
   if (stop.tasks.includes('collect')) {
     if (step.collectedAmount === undefined) throw invalidField('collectedAmount', 'required');
     await bookCollection(change, order, courierId, step.collectedAmount);
   }
-  if (stop.tasks.includes('give_back')) await takeBack(change, order, stop);
+  if (stop.tasks.includes('give_back')) await takeOffBill(change, order, stop, 'goods_returned');
 
   const position = isUnloading(stop) && (await whereTaken(change, courierId, step, found(stop.doneAt)));
   const offPinM = position && isPlaced(stop) ? straightDistanceM(position, stop) : 0;
   if (offPinM > LIMITS.handOverM) stop.offPinM = offPinM;
+  if (isLoading(stop)) textReceiverOnceLoaded(change, order);
+}
 
-  const allLoaded = isLoading(stop) && order.stops.filter(isLoading).every(({ state }) => state === 'done');
-  if (allLoaded && order.gift?.textReceiver && !order.gift.surprise) {
-    sendLater(change, order, 'receiver_link', order.stops.find(({ parcelId }) => parcelId)?.parcelId);
-  }
+/** A shop with nothing left to load is passed by. Its stop stays, as part of the ride that was priced. */
+export async function goOnWithoutSoldOut(
+  change: Change,
+  order: OrderRecord,
+  shop: StopRecord,
+): Promise<void> {
+  await refundSoldOut(change, order, shop);
+  const hasGoods = order.items.some(({ supplierId, soldOut }) => supplierId === shop.supplierId && !soldOut);
+  if (hasGoods || !isOpen(shop)) return;
+  Object.assign(shop, { tasks: [], state: 'done' });
+  textReceiverOnceLoaded(change, order);
 }
 
 /** A courier who names no stop may not know that the way back is now the current one. The money taken is real. */

@@ -8,6 +8,7 @@ import {
   redirectQuoteRequestSchema,
   redirectQuoteSchema,
   resolveRequestSchema,
+  wayBackClosingSchema,
 } from '@errand/core';
 import type { LaterStop } from '@errand/core';
 import * as z from 'zod';
@@ -21,6 +22,7 @@ import type { Services } from '../services';
 import { decideClaim } from './booking';
 import { decide, findDetour, heldStopOf, quoteRedirect } from './decisions';
 import type { Detour } from './decisions';
+import { closeWayBack } from './goodsOut';
 import { reportProblem, resolveReports } from './problems';
 
 export function troubleRoutes(api: Api, services: Services): void {
@@ -108,6 +110,23 @@ export function troubleRoutes(api: Api, services: Services): void {
     },
     (request) =>
       actAndShow(services, request, (change, order) => resolveReports(change, order, request.body)),
+  );
+
+  api.post(
+    '/operator/orders/:id/way-back',
+    {
+      config: operator,
+      schema: {
+        summary: "Close a cancelled order's way back in its courier's place",
+        params,
+        body: wayBackClosingSchema,
+        response,
+      },
+    },
+    (request) =>
+      actAndShow(services, request, (change, order) =>
+        closeWayBack(change, order, request.body, request.caller.id),
+      ),
   );
 
   api.post(

@@ -56,6 +56,8 @@ describe('a silent courier', () => {
 });
 
 describe('claims', () => {
+  const BOOK = { decision: 'book', reason: 'The photo shows it' };
+
   test('a gift delivered offline and cancelled meanwhile is flagged with its photos, and can be booked', async () => {
     const { world, customer, courier, operator, productId, books } = await startCast();
     const order = await courier.step(await customer.placeAndPay(gift(productId)), 'accepted');
@@ -72,11 +74,7 @@ describe('claims', () => {
     );
     expect((await customer.order(order)).claims).toEqual([]);
 
-    for (const { id } of claims)
-      await operator.post(`/operator/orders/${order.id}/claims/${id}`, {
-        decision: 'book',
-        reason: 'The photo shows it',
-      });
+    for (const { id } of claims) await operator.post(`/operator/orders/${order.id}/claims/${id}`, BOOK);
     expect(await books()).toEqual({
       gateway: -500_000,
       wallet: 500_000,
@@ -85,6 +83,42 @@ describe('claims', () => {
       errand: -285_000,
     });
     expect([await world.stock(productId), (await operator.order(order)).flagged]).toEqual([4, false]);
+    await world.audit();
+  });
+
+  test.each([0, 1])(
+    'goods that have left can be booked with none for sale, and %i reserved',
+    async (reserved) => {
+      const { world, customer, courier, operator, productId, books } = await startCast();
+      const order = await courier.ride(await customer.placeAndPay(gift(productId)), 'at_pickup');
+      await customer.post(`/orders/${order.id}/cancel`);
+      await courier.attempt(`/orders/${order.id}/status`, {
+        status: 'picked_up',
+        photoId: await courier.photo(),
+      });
+      if (reserved) await customer.placeAndPay(gift(productId));
+      await operator.patch(`/operator/products/${productId}`, { stock: reserved });
+      const [{ id }] = (await operator.order(order)).claims;
+      await operator.post(`/operator/orders/${order.id}/claims/${id}`, BOOK);
+      expect([(await books()).supplier, await world.stock(productId)]).toEqual([250_000, reserved]);
+    },
+  );
+
+  test('the delivery of a courier who was replaced is booked only once the order has ended, and so is paid', async () => {
+    const { world, customer, courier, operator, productId, books } = await startCast();
+    const order = await courier.step(await customer.placeAndPay(gift(productId)), 'accepted');
+    await operator.post(`/orders/${order.id}/reassign`);
+    await courier.attempt(`/orders/${order.id}/status`, {
+      status: 'delivered',
+      photoId: await courier.photo(),
+    });
+    const [{ id }] = (await operator.order(order)).claims;
+    const book = () => operator.attempt(`/operator/orders/${order.id}/claims/${id}`, BOOK);
+    const early = await book();
+    await operator.post(`/orders/${order.id}/cancel`);
+    const late = await book();
+    expect(await books()).toMatchObject({ courier: 35_000, supplier: 250_000 });
+    expect([early, late]).toEqual(['wrong_status', 'ok']);
     await world.audit();
   });
 

@@ -190,6 +190,7 @@ const RULES: Record<string, Rule> = {
   'PATCH /operator/products/{id}': [OPERATOR, 'product'],
   'GET /operator/orders': [OPERATOR],
   'POST /operator/orders/{id}/resolve': [OPERATOR, 'order'],
+  'POST /operator/orders/{id}/way-back': [OPERATOR, 'order', { goods: 'back', reason: 'Sample' }],
   'POST /operator/orders/{id}/uphold': [OPERATOR, 'order'],
   'POST /operator/orders/{id}/claims/{claimId}': [
     OPERATOR,

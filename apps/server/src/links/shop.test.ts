@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
-import { DROPOFF, delivery, gift, northOfShop } from '../testing/requests';
+import { cashDueAt, nextCourierStep } from '@errand/core';
+import { describe, expect, test } from 'vitest';
+import { DROPOFF, SENDER, delivery, gift, northOfShop } from '../testing/requests';
 import { startWorld } from '../testing/world';
 
 const HOUR = 3_600_000;
@@ -38,7 +39,17 @@ async function twoShops(changes: object = {}) {
     };
   };
   const shops = { florist: await pageOf(florist), bakery: await pageOf(bakery) };
-  return { world, customer, request, order, roses, cake, floristId: florist.id, ...shops };
+  return {
+    world,
+    customer,
+    request,
+    order,
+    roses,
+    cake,
+    floristId: florist.id,
+    bakeryId: bakery.id,
+    ...shops,
+  };
 }
 
 test('each shop sees its own lines and nobody’s contact, and only the first has the card', async () => {
@@ -161,6 +172,96 @@ test('Sold out with the flowers already loaded flags the order, and a cancel put
   expect((await bakery.read()).items[0].lines[0].soldOut).toBe(true);
   await world.operator.post(`/orders/${order.id}/cancel`, { reason: 'No cake', refundAmount: order.total });
   expect(await world.stock(cake)).toBe(0);
+});
+
+describe('a line that sells out with the flowers already loaded', () => {
+  async function withoutCake(changes: object = {}) {
+    const cast = await twoShops(changes);
+    const { world, order, bakery, florist } = cast;
+    const courier = await world.courier();
+    const job = await courier.ride(order, 'picked_up');
+    await bakery.answer({ answer: 'sold_out' });
+    return {
+      ...cast,
+      courier,
+      job,
+      resolve: () => world.operator.post(`/operator/orders/${order.id}/resolve`),
+      owed: async () => [(await florist.read()).owed, (await bakery.read()).owed],
+    };
+  }
+
+  test('is refunded as the courier leaves its shop, and owed to nobody, even if no operator ever looks', async () => {
+    const { world, customer, courier, order, job, owed, cake } = await withoutCake();
+    const left = 2_000_000 - 250_000 - order.fee;
+    await courier.ride(job, 'delivering');
+    expect(await customer.balance()).toBe(left);
+    await courier.ride(job, 'delivered');
+    expect([await customer.balance(), await owed(), await world.stock(cake)]).toEqual([
+      left,
+      [250_000, 0],
+      0,
+    ]);
+    expect((await world.stranger.get(`/track/${tokenOf(order.linkUrl)}`)).items).toMatchObject([
+      { name: 'Roses' },
+    ]);
+  });
+
+  test('is not asked for in cash', async () => {
+    const { customer, courier, order, job, resolve } = await withoutCake({
+      type: 'shop',
+      paymentMethod: 'cash',
+      gift: undefined,
+    });
+    await resolve();
+    await courier.ride(job, 'delivered');
+    expect((await customer.order(order)).receipt).toMatchObject([
+      { method: 'cash', amount: 250_000 + order.fee },
+    ]);
+  });
+
+  test('goes to the wallet if it was paid in cash, which the courier still holds', async () => {
+    const { customer, order, resolve } = await withoutCake({
+      paymentMethod: 'cash',
+      stops: [SENDER, DROPOFF],
+    });
+    const job = await resolve();
+    expect([await customer.balance(), cashDueAt(job, job.stops[0])]).toEqual([2_200_000, order.total]);
+  });
+
+  test('once resolved, takes its empty shop off the way there and back, and is refunded only once', async () => {
+    const { world, customer, courier, order, job, resolve, owed } = await withoutCake({
+      gift: { textReceiver: true },
+    });
+    expect(nextCourierStep(await resolve())).toBe('delivering');
+    expect(await customer.balance()).toBe(2_000_000 - order.total + 200_000);
+    await world.wait(0);
+    expect(world.messages.filter(({ text }) => text.includes('/track/'))).toHaveLength(1);
+
+    await courier.post(`/orders/${order.id}/problem`, { reason: 'Nobody answers', cantDeliver: true });
+    await customer.post(`/orders/${order.id}/decision`, { stopId: order.stops[2].id, choice: 'return' });
+    const { stops, fee } = await courier.ride(job, 'failed');
+    expect(stops.slice(3)).toMatchObject([{ kind: 'return', supplierId: order.stops[0].supplierId }]);
+    expect([await customer.balance(), await owed()]).toEqual([2_000_000 - fee, [0, 0]]);
+  });
+
+  test('leaves its shop’s other lines to be fetched, and only those are borne after a cancel', async () => {
+    const { world, customer, request, order: first, cake, bakery, bakeryId } = await twoShops();
+    await customer.post(`/orders/${first.id}/cancel`);
+    const candles = await world.product({ supplierId: bakeryId, price: 20_000 });
+    const order = await customer.placeAndPay({
+      ...request,
+      items: [...request.items, { productId: candles, qty: 1 }],
+    });
+    const courier = await world.courier();
+    const job = await courier.ride(order, 'picked_up');
+    await bakery.answer({ answer: 'sold_out', productId: cake }, order.id);
+    expect(nextCourierStep(await world.operator.post(`/operator/orders/${order.id}/resolve`))).toBe(
+      'at_pickup',
+    );
+    await courier.ride(job, 'delivering');
+    await world.operator.post(`/orders/${order.id}/cancel`, { goods: 'customer', reason: 'She asked' });
+    expect([await customer.balance(), (await bakery.read()).owed]).toEqual([2_000_000 - 270_000, 18_000]);
+  });
 });
 
 test('the printed QR shows no place, outlives a change of courier, and opens the card once delivered', async () => {

@@ -1,12 +1,13 @@
 // What the customer pays, owes and gets back.
-import { isHeld, isOpen, owesCash, sumOf } from '@errand/core';
+import { goodsTotal, isHeld, isOpen, isOpenReturn, owesCash, pricedBy, sumOf } from '@errand/core';
 import type { PaymentLine, PaymentMethod } from '@errand/core';
 import type { Change } from '../db/commit';
 import { GATEWAY, dueFrom, moving, walletOf } from '../ledger/postings';
 import type { Account } from '../ledger/postings';
 import { readUser } from '../people/users';
 import { postForOrder, purseOf } from './money';
-import type { OrderRecord } from './record';
+import type { OrderRecord, StopRecord } from './record';
+import { holdStock } from './stock';
 import { sendLater, tell } from './telling';
 
 type Purpose = PaymentLine['cause'];
@@ -69,9 +70,26 @@ export async function changeDue(
   sendLater(change, order, 'due');
 }
 
+/** A shop's products that will not reach the customer: nobody pays or is owed for them. Gives whether there were any. */
+export async function takeOffBill(
+  change: Change,
+  order: OrderRecord,
+  { id: stopId, supplierId }: StopRecord,
+  kind: 'goods_returned' | 'sold_out',
+): Promise<boolean> {
+  const items = order.items.filter(
+    (item) =>
+      item.hold === 'taken' && item.supplierId === supplierId && (kind === 'goods_returned' || item.soldOut),
+  );
+  if (items.length === 0) return false;
+  Object.assign(order, pricedBy([...order.priceLines, { kind, amount: -goodsTotal(items), stopId }]));
+  await holdStock(change, order, 'none', (item) => items.includes(item));
+  return true;
+}
+
 /** The way back is charged only once it has been ridden: until then, the receiver may still appear. */
 function chargeable({ priceLines, stops }: OrderRecord): number {
-  const unridden = stops.some((stop) => stop.kind === 'return' && isOpen(stop) && !stop.cashTakenAt);
+  const unridden = stops.some((stop) => isOpenReturn(stop) && !stop.cashTakenAt);
   return sumOf(priceLines.filter(({ kind }) => kind !== 'return' || !unridden));
 }
 

@@ -39,7 +39,7 @@ export interface Ending extends Pick<CancelRequest, 'refundAmount' | 'payCourier
   move?: Move;
 }
 
-function loadedGoodsValue(order: OrderRecord): number {
+export function loadedGoodsValue(order: OrderRecord): number {
   return order.goodsActual ?? goodsTotal(order.items.filter((item) => isOnTheBike(order, item)));
 }
 

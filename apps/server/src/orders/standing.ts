@@ -1,5 +1,5 @@
 // What follows from an order's record alone.
-import { isHeld, isOpen, isPlaced, parcelsOf, rideToDoorMs } from '@errand/core';
+import { isHeld, isPlaced, parcelsOf, rideToDoorMs } from '@errand/core';
 import type { CashSettlement, LatLng, OrderFlag } from '@errand/core';
 import { isoTime } from '../db/values';
 import { found } from '../http/refusal';
@@ -44,11 +44,6 @@ export function nextWakeOf(order: OrderRecord): number | undefined {
 
 export function hasPassed(time: string | undefined, now: number): boolean {
   return time !== undefined && Date.parse(time) <= now;
-}
-
-/** Cancelled, with goods still on the bike. */
-export function hasGoodsOut({ status, stops }: OrderRecord): boolean {
-  return status === 'cancelled' && stops.some((stop) => stop.kind === 'return' && isOpen(stop));
 }
 
 /** Its receiver chooses the drop-off, which its sender never sees. */

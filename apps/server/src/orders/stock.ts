@@ -1,8 +1,9 @@
-import { moveStock } from '../catalogue/stock';
+// The only place where an order changes stock.
+import { loseStock, moveStock } from '../catalogue/stock';
 import type { Change } from '../db/commit';
 import type { ItemRecord, OrderRecord, StockHold } from './record';
 
-/** The only place where an order changes stock. Each line remembers its hold, so nothing is taken or returned twice. */
+/** Each line remembers its hold, so nothing is taken or returned twice. */
 export async function holdStock(
   change: Change,
   order: OrderRecord,
@@ -20,8 +21,18 @@ export async function holdStock(
   await moveStock(change, moves);
 }
 
+/** Lines that were put back into stock had left their shops for good. That has happened, so it is never refused. */
+export async function markGone(change: Change, items: ItemRecord[]): Promise<void> {
+  for (const item of items) item.hold = 'taken';
+  await loseStock(
+    change,
+    items.flatMap(({ productId, qty }) => (productId ? { productId, qty } : [])),
+  );
+}
+
 /** Whether a line has left its shop, and has not come back. */
-export function isOnTheBike({ stops }: OrderRecord, { supplierId }: ItemRecord): boolean {
+export function isOnTheBike({ stops }: OrderRecord, { supplierId, soldOut }: ItemRecord): boolean {
+  if (soldOut) return false;
   const done = stops.filter((stop) => stop.supplierId === supplierId && stop.state === 'done');
   return done.some(({ kind }) => kind === 'buy') && !done.some(({ kind }) => kind === 'return');
 }

@@ -1,4 +1,4 @@
-import { hasEnded } from '@errand/core';
+import { hasEnded, hasGoodsOut } from '@errand/core';
 import type { Change } from '../db/commit';
 import type { Reader } from '../db/database';
 import { prepared } from '../db/prepared';
@@ -8,7 +8,7 @@ import { found } from '../http/refusal';
 import { holdUser } from '../people/users';
 import type { Services } from '../services';
 import type { OrderRecord } from './record';
-import { flagsOf, hasGoodsOut, nextWakeOf, settlementOf, shopStopsOf, startOf } from './standing';
+import { flagsOf, nextWakeOf, settlementOf, shopStopsOf, startOf } from './standing';
 import { saveTerms, storedTermsOf } from './terms';
 
 export type OrderRow = Pick<Tables['orders'], 'id' | 'record'>;

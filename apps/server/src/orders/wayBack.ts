@@ -1,6 +1,6 @@
 import {
   isLoading,
-  isOpen,
+  isOpenReturn,
   isPlaced,
   owesCash,
   parcelsOf,
@@ -70,10 +70,7 @@ export function planReturn(order: OrderRecord): void {
 /** After an operator's cancel nobody pays at the return, and goods that are not wanted back have no way back. */
 export function planReturnAfterCancel(order: OrderRecord): void {
   if (order.goodsFate !== 'return') {
-    Object.assign(
-      order,
-      withoutStops(order, (stop) => stop.kind === 'return' && isOpen(stop)),
-    );
+    Object.assign(order, withoutStops(order, isOpenReturn));
   } else if (!hasReturnStops(order) && parcelsOf(order).some(({ state }) => state !== 'done'))
     addReturnStops(order);
   for (const stop of order.stops) if (stop.kind === 'return' && owesCash(stop)) stop.tasks = ['give_back'];

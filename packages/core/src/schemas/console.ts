@@ -8,7 +8,9 @@ const takingsSchema = z.object({
   couriers: z.int(),
   suppliers: z.int(),
   refunds: z.int().describe('Of orders that had already ended.'),
-  corrections: z.int().describe("Adjustments, booked claims and write-offs, positive in Errand's favour."),
+  corrections: z
+    .int()
+    .describe("Adjustments, repaid receipts and written-off cash, positive in Errand's favour."),
   errand: z.int().describe('`sales`, less `couriers`, `suppliers` and `refunds`, plus `corrections`.'),
 });
 export type Takings = z.output<typeof takingsSchema>;
@@ -20,6 +22,7 @@ const needSchema = z.object({
     'transfer_unmatched',
     'withdrawal',
     'collected',
+    'goods_out',
     'applicant',
     'deleted_account',
   ]),

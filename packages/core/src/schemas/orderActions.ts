@@ -25,9 +25,20 @@ export const cancelRequestSchema = z.object({
   reason: textField(500).optional(),
   refundAmount: anyAmountField.optional().describe('Operators only, after pickup, with a reason.'),
   payCourier: z.boolean().optional().describe('Operators only, after pickup. True unless given.'),
-  goods: goodsFateSchema.optional().describe('Operators only, after pickup. `return` unless given.'),
+  goods: goodsFateSchema
+    .exclude(['courier'])
+    .optional()
+    .describe('Operators only, after pickup. `return` unless given.'),
 });
 export type CancelRequest = z.output<typeof cancelRequestSchema>;
+
+export const wayBackClosingSchema = z.object({
+  goods: z
+    .enum(['back', 'write_off', 'courier'])
+    .describe('They are back after all; or they are lost, and Errand or the courier bears them.'),
+  reason: reasonField,
+});
+export type WayBackClosing = z.output<typeof wayBackClosingSchema>;
 
 const stepTimes = {
   at: timeField.optional().describe('When the step was taken.'),

@@ -21,11 +21,12 @@ export const priceLineSchema = z.object({
       'redirect',
       'return',
       'goods_returned',
+      'sold_out',
       'covered',
     ])
-    .describe('`goods_returned` and `covered`, which Errand bears, are negative.'),
+    .describe('`goods_returned`, `sold_out` and `covered`, which Errand bears, are negative.'),
   amount: z.int(),
-  stopId: idField.optional().describe('The added stop that this line pays for.'),
+  stopId: idField.optional().describe('The stop that added this line.'),
 });
 export type PriceLine = z.output<typeof priceLineSchema>;
 
@@ -97,7 +98,7 @@ export const orderItemSchema = z.object({
   photo: z.string().optional(),
   qty: z.int(),
   unitPrice: z.int().optional(),
-  soldOut: z.literal(true).optional().describe('Its shop has said so.'),
+  soldOut: z.literal(true).optional().describe('Its shop has said so. It is neither brought nor paid for.'),
   note: z.string().optional(),
 });
 export type OrderItem = z.output<typeof orderItemSchema>;
@@ -135,6 +136,7 @@ export const paymentLineSchema = z.object({
       'redirect',
       'return',
       'address',
+      'sold_out',
       'goodwill',
     ])
     .describe(
@@ -183,8 +185,10 @@ export const endCauseSchema = z.enum([
 export type EndCause = z.output<typeof endCauseSchema>;
 
 export const goodsFateSchema = z
-  .enum(['return', 'write_off', 'customer'])
-  .describe('After a cancel past pickup, the goods go back, or Errand bears them, or the customer does.');
+  .enum(['return', 'write_off', 'customer', 'courier'])
+  .describe(
+    'After a cancel past pickup the goods go back, or are borne by Errand, the customer, or a courier who kept them.',
+  );
 
 export const priceRequestStateSchema = z.object({
   amount: z.int(),

@@ -18,6 +18,10 @@ const shopOrderSchema = z.object({
   ),
   pickupAt: timeField,
   ready: z.literal(true).optional(),
+  othersLoaded: z
+    .literal(true)
+    .optional()
+    .describe("Another shop's goods are on the bike, so `sold_out` drops only its line."),
   courier: z.object({ name: z.string(), vehicle: z.string(), here: z.literal(true).optional() }).optional(),
   card: giftSchema
     .pick({ design: true, from: true, photo: true })

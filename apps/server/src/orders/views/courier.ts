@@ -1,9 +1,9 @@
-import { isOnTheRoad, isOpen, isPlaced, straightDistanceM } from '@errand/core';
+import { hasGoodsOut, isOnTheRoad, isOpenReturn, isPlaced, straightDistanceM } from '@errand/core';
 import type { LatLng, OpenJob, Order } from '@errand/core';
 import { courierPayOf } from '../earnings';
 import { isCouriersLink } from '../links';
 import type { OrderRecord } from '../record';
-import { collectAmountOf, hasGoodsOut, startOf } from '../standing';
+import { collectAmountOf, startOf } from '../standing';
 import {
   claimOf,
   customerOf,
@@ -36,12 +36,7 @@ export function courierView(viewer: Viewer, order: OrderRecord, courierId: strin
     customer: holding || hasGoodsOut(order) ? customerOf(order) : undefined,
     courier: shared.courier && { ...shared.courier, phone: courier?.phone },
     stops: order.stops.map((stop, index) =>
-      (holding || (stop.kind === 'return' && isOpen(stop)) ? stopWithContact : stopWithPlace)(
-        viewer,
-        order,
-        stop,
-        index,
-      ),
+      (holding || isOpenReturn(stop) ? stopWithContact : stopWithPlace)(viewer, order, stop, index),
     ),
     note: holding ? order.note : undefined,
     gift: holding ? giftCard(viewer, order) : gift && { design: gift.design, surprise: gift.surprise },

@@ -32,7 +32,9 @@ function unwrapped(viewer: Viewer, order: OrderRecord): Partial<ReceiverView> {
   return {
     note,
     gift: gift && { design: gift.design, from: gift.from, photo: viewer.photo(gift.photoId) },
-    items: items.map(({ name, nameEn, photo, qty }) => ({ name, nameEn, photo, qty })),
+    items: items
+      .filter(({ soldOut }) => !soldOut)
+      .map(({ name, nameEn, photo, qty }) => ({ name, nameEn, photo, qty })),
     supplierName:
       shopStopsOf(order)
         .flatMap(({ contactName }) => contactName ?? [])

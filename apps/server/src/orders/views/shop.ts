@@ -1,4 +1,4 @@
-import { hasEnded, isOpen } from '@errand/core';
+import { hasEnded, isCarrying, isOpen } from '@errand/core';
 import type { ShopOrder } from '@errand/core';
 import { isPrintOutdated } from '../links';
 import type { OrderRecord, StopRecord } from '../record';
@@ -29,6 +29,7 @@ export function shopView(viewer: Viewer, order: OrderRecord, supplierId: string)
       }),
     pickupAt: pickUpTimeOf(order, stop) ?? order.createdAt,
     ready: stop.readyAt ? true : undefined,
+    othersLoaded: isCarrying(order.status) || undefined,
     courier: courier && {
       name: courier.name,
       vehicle: courier.vehicle,
