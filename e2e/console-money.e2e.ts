@@ -106,6 +106,11 @@ test('an operator finds a flagged order, cancels it after pickup with a lower re
   await p.sees('Refunded to the wallet');
   expect((await wallet()).balance).toBe(SAMPLE_BALANCE - order.total + 5_000);
 
+  await p.tap('Say what became of them');
+  await p.field('Reason').fill('The sender has it');
+  await p.tap('Close the way back');
+  await p.stopsSeeing('Goods are still to come back');
+
   await p.tap('Mark resolved');
   await p.field('Answer (optional)').fill('We called twice');
   await p.checkScreen('console-resolve');

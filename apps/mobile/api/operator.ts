@@ -16,6 +16,7 @@ import type {
   SettingsPatch,
   Supplier,
   SupplierInput,
+  WayBackClosing,
 } from '@errand/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 
@@ -57,6 +58,10 @@ export function resolveReport(orderId: string, problemId: string, answer: string
 
 export function decideClaim(orderId: string, claimId: string, decision: ClaimDecision): Promise<Order> {
   return refreshing(postOnce(`/operator/orders/${orderId}/claims/${claimId}`, decision));
+}
+
+export function closeWayBack(orderId: string, closing: WayBackClosing): Promise<Order> {
+  return refreshing(postOnce(`/operator/orders/${orderId}/way-back`, closing));
 }
 
 export function decideForCustomer(orderId: string, decision: DecisionRequest): Promise<Order> {

@@ -22,6 +22,7 @@ export function AllStops({ job, inHand, onChoose }: Props): ReactElement {
 
   function standing(stop: Stop): string | undefined {
     if (stop.state === 'failed') return t`Not handed over`;
+    if (stop.tasks.length === 0) return t`Sold out`;
     const time = stop.doneAt && cityTime(stop.doneAt);
     return time ? t`Done at ${time}` : (readyWords(stop) ?? collectWords(stop));
   }

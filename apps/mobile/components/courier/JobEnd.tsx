@@ -51,6 +51,8 @@ function Outcome({ job, unsent }: { job: Order; unsent: boolean }): ReactElement
 function GoodsInHand({ job, steps }: { job: Order; steps: QueuedStep[] }): ReactElement | null {
   if (job.goodsFate === 'write_off' || job.goodsFate === 'customer')
     return <Banner title={t`You need not bring the goods back`} />;
+  if (job.goodsFate === 'courier')
+    return <Banner mood="warning" title={t`The goods did not come back, and are charged to you`} />;
   const late = steps.flatMap((step) => (step.kind === 'status' && step.refusal ? step.body : []));
   const loaded = late.find(({ status }) => status === 'picked_up');
   const place = job.stops.find(

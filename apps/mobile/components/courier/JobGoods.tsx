@@ -35,7 +35,13 @@ function Lines({ job, stop }: Props): ReactElement | null {
             title={nameIn(lang, item)}
             subtitle={item.note && `“${item.note}”`}
             left={item.photo ? <Picture source={item.photo} size={48} /> : undefined}
-            right={<Text variant="strong">{`×\u00a0${item.qty}`}</Text>}
+            right={
+              item.soldOut ? (
+                <Text variant="label" tone="danger">{t`Sold out`}</Text>
+              ) : (
+                <Text variant="strong">{`×\u00a0${item.qty}`}</Text>
+              )
+            }
           />
         ))}
       </Box>

@@ -1,4 +1,4 @@
-import type { Order, OrderStatus, Stop, UserEvent } from '@errand/core';
+import { hasGoodsOut, type Order, type OrderStatus, type Stop, type UserEvent } from '@errand/core';
 import { t } from '@lingui/core/macro';
 
 import { missedStops } from '@/components/shared/order/attention';
@@ -54,7 +54,7 @@ function customerStatus(status: OrderStatus, order: Order | undefined): string |
 function courierStatus(status: OrderStatus | undefined, order: Order | undefined): string | undefined {
   if (status === 'searching') return t`You are no longer on this job`;
   if (status !== 'cancelled') return undefined;
-  return order?.goodsFate === 'return'
+  return order && hasGoodsOut(order)
     ? t`Your job was cancelled. Bring the goods back`
     : t`Your job was cancelled`;
 }

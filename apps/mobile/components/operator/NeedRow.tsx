@@ -48,6 +48,13 @@ function lookOf({ kind, id }: Need): {
         icon: 'cash-outline',
         ...order,
       };
+    case 'goods_out':
+      return {
+        title: t`Goods are still to come back`,
+        message: t`Call the courier if it takes long.`,
+        icon: 'arrow-undo-outline',
+        ...order,
+      };
     case 'applicant':
       return {
         title: t`A courier has applied`,

@@ -76,7 +76,7 @@ export function ShopOrderBox({ token, order }: { token: string; order: ShopOrder
       {order.reprint && (
         <Banner mood="warning" title={t`The sender has changed the words. Print the card again.`} />
       )}
-      {lines.some(({ soldOut }) => soldOut) ? (
+      {lines.every(({ soldOut }) => soldOut) ? (
         <Banner
           mood="warning"
           title={t`Errand will sort this order out`}

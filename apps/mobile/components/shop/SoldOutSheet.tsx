@@ -16,9 +16,11 @@ interface Props {
   onClose: () => void;
 }
 
-export function SoldOutSheet({ token, order: { orderId, lines }, onClose }: Props): ReactElement {
+export function SoldOutSheet({ token, order, onClose }: Props): ReactElement {
   const { t } = useLingui();
   const lang = useLang();
+  const { orderId, othersLoaded } = order;
+  const lines = order.lines.filter(({ soldOut }) => !soldOut);
   const [productId, setProductId] = useState(lines.length === 1 ? lines[0]?.productId : undefined);
   const [tried, setTried] = useState(false);
   const { mutate, isPending, error } = useMutation({
@@ -34,8 +36,12 @@ export function SoldOutSheet({ token, order: { orderId, lines }, onClose }: Prop
       open
       danger
       title={t`What is sold out?`}
-      message={t`The whole order is cancelled and refunded, and that product is taken off sale until Errand adds stock.`}
-      confirmLabel={t`Cancel the order`}
+      message={
+        othersLoaded
+          ? t`That product is left out of this order, and taken off sale until Errand adds stock.`
+          : t`The whole order is cancelled and refunded, and that product is taken off sale until Errand adds stock.`
+      }
+      confirmLabel={othersLoaded ? t`Leave it out` : t`Cancel the order`}
       busy={isPending}
       error={tried && !productId ? t`Choose the product that is sold out.` : error && errorText(error)}
       onConfirm={() => (productId ? mutate() : setTried(true))}

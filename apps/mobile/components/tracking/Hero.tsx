@@ -43,7 +43,7 @@ export function Hero({ order }: { order: Order }): ReactElement {
       </ScrollView>
     );
 
-  const goods = order.items.filter(({ photo }) => photo).slice(0, MOST_GOODS);
+  const goods = order.items.filter(({ photo, soldOut }) => photo && !soldOut).slice(0, MOST_GOODS);
   return (
     <View aria-hidden style={styles.goods}>
       {goods.map(({ id, photo }) => (

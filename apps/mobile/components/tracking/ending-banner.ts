@@ -32,6 +32,7 @@ function causeWords(order: Order, cause: EndCause): string {
 
 function goodsWords({ stops, goodsFate }: Order): string | undefined {
   if (goodsFate === 'write_off') return t`The goods will not come back. Errand bears their cost.`;
+  if (goodsFate === 'courier') return t`The goods will not come back. The courier bears their cost.`;
   if (goodsFate === 'customer') return t`The goods will not go back, and are charged to you.`;
   const returns = stops.filter(({ kind }) => kind === 'return');
   if (returns.length === 0) return undefined;
@@ -53,6 +54,8 @@ function keptWords(order: Order): string | undefined {
 
 function moneyWords(order: Order): string | undefined {
   const { receipt, amountDue } = order;
+  if (receipt.length === 0 && order.paymentMethod === 'transfer')
+    return t`If you sent a transfer, all of it goes to your wallet, and you can order again with it.`;
   if (receipt.length === 0) return amountDue > 0 ? undefined : t`You paid nothing.`;
   const refunded = receipt.reduce((sum, line) => sum - Math.min(0, line.amount), 0);
   const amount = money(refunded);

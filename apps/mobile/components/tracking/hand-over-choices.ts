@@ -1,5 +1,6 @@
 import {
   cargoOf,
+  goodsOnBill,
   mayRedirect,
   mayRetry,
   netPaid,
@@ -21,7 +22,7 @@ export interface HandOverChoice extends Choice<DecisionRequest['choice']> {
 
 /** What the way back leaves the customer with, or owing. Products are refunded, and the ride is not. */
 export function settlementWords(order: Order, returnFee: number): string {
-  const refundable = cargoOf(order) === 'products' ? order.goodsEstimate : 0;
+  const refundable = cargoOf(order) === 'products' ? goodsOnBill(order) : 0;
   const owed = order.total - refundable + returnFee - netPaid(order) - order.amountDue;
   const amount = money(Math.abs(owed));
   if (owed <= 0) return t`${amount} returns to your wallet`;

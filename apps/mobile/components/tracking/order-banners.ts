@@ -1,7 +1,9 @@
 import {
+  goodsTotal,
   highestTotal,
   isFetching,
   mayAskForAnother,
+  nameIn,
   refusalText,
   situationOf,
   type CashSettlement,
@@ -126,13 +128,21 @@ function wayBack(order: Order): OrderBanner | undefined {
   };
 }
 
-function soldOut({ problems, endCause }: Order): OrderBanner | undefined {
-  if (endCause || !problems.some(({ kind, resolvedAt }) => kind === 'sold_out' && !resolvedAt))
-    return undefined;
+function soldOut({ items, problems, endCause, receipt }: Order): OrderBanner | undefined {
+  const lines = items.filter((item) => item.soldOut);
+  if (endCause || lines.length === 0) return undefined;
+  const name = lines.map((line) => nameIn(currentLang(), line)).join(', ');
+  const amount = money(goodsTotal(lines));
+  const refunded = receipt.some(({ cause }) => cause === 'sold_out');
+  const undecided = problems.some(({ kind, resolvedAt }) => kind === 'sold_out' && !resolvedAt);
+  const said = [
+    refunded ? t`${amount} is back in your wallet.` : t`You will not pay for it.`,
+    undecided && t`The courier already has your other goods, so an operator will sort it out with you.`,
+  ];
   return {
     mood: 'warning',
-    title: t`A shop has sold out`,
-    message: t`The courier already has your other goods, so an operator will sort it out with you.`,
+    title: t`The shop has sold out of ${name}`,
+    message: said.filter(Boolean).join('\n'),
   };
 }
 

@@ -9,7 +9,9 @@ export function reviewText(
   { type, items }: Pick<Order, 'type' | 'items'>,
   { stars, comment }: Review,
 ): string {
-  const products = items.filter(({ productId }) => productId).map((item) => nameIn(currentLang(), item));
+  const products = items
+    .filter(({ productId, soldOut }) => productId && !soldOut)
+    .map((item) => nameIn(currentLang(), item));
   const what = products.join(', ') || SERVICE_LOOKS[type].name();
   return [`${'★'.repeat(stars)} ${t`${stars}/5 for ${what} on Errand`}`, comment].filter(Boolean).join('\n');
 }

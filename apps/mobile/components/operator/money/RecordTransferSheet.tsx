@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import { recordTransfer } from '@/api/operator-money';
+import { Banner } from '@/components/ui/Banner';
 import { useSchemaForm } from '@/components/ui/form';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
@@ -43,6 +44,13 @@ export function RecordTransferSheet({
       onClose={onClose}
     >
       <Text tone="muted">{t`Copy these from your own bank's statement, never from a customer's screenshot.`}</Text>
+      {expected?.orderId !== undefined && !expected.waiting && (
+        <Banner
+          mood="warning"
+          title={t`Its order no longer waits for it`}
+          message={t`The money goes to the customer's wallet, and they are told.`}
+        />
+      )}
       <form.AppField name="amount">
         {(field) => <field.TextField label={t`Amount`} inputMode="numeric" suffix="₫" />}
       </form.AppField>

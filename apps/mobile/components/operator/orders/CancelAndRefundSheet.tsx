@@ -3,7 +3,6 @@ import {
   cancelRequestSchema,
   cargoOf,
   fault,
-  goodsFateSchema,
   isCarrying,
   netPaid,
   type Order,
@@ -43,7 +42,7 @@ export function CancelAndRefundSheet({
         amountField({ min: 0, max: paid }).optional(),
       ),
       payCourier: z.boolean(),
-      goods: goodsFateSchema,
+      goods: cancelRequestSchema.shape.goods.unwrap(),
     })
     .refine(
       ({ reason, goods, refund = paid }) => (refund === paid && goods !== 'customer') || Boolean(reason),

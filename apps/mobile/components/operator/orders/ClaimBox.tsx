@@ -1,4 +1,4 @@
-import { isOnTheRoad, type Claim, type ClaimDecision, type Order } from '@errand/core';
+import { mayBookClaim, type Claim, type ClaimDecision, type Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 
@@ -30,19 +30,19 @@ export function ClaimBox({ order, claim }: { order: Order; claim: Claim }): Reac
     ],
     collection: [
       t`The courier says they collected ${amount}`,
-      t`It joins the unsettled cash, to be returned to the customer.`,
+      t`It joins the unsettled cash, to be returned to the customer. It earns no fee: if one is owed, adjust the courier's account.`,
     ],
     pickup: [
       t`The courier says they picked the goods up`,
-      t`If the order has ended, its shop is paid for them. The customer is not charged.`,
+      t`Its shop is paid for them. The customer is not charged.`,
     ],
     delivery: [
       t`The courier says they delivered it`,
-      t`If the order has ended, the courier and any shops are paid. The customer is not charged.`,
+      t`The courier and any shops are paid. The customer is not charged.`,
     ],
   }[claim.kind];
   const stop = order.stops.find(({ id }) => id === claim.stopId);
-  const stillOnTheJob = isOnTheRoad(order.status) && order.courierId === claim.byUserId;
+  const bookable = mayBookClaim(order, claim);
   const booking = decision === 'book';
 
   return (
@@ -61,12 +61,16 @@ export function ClaimBox({ order, claim }: { order: Order; claim: Claim }): Reac
         <PhotoThumb source={claim.photo} size={96} label={t`The courier's photo`} />
       )}
       {claim.reason !== undefined && <Text tone="muted">{claim.reason}</Text>}
-      {claim.status === 'open' && stillOnTheJob && (
-        <Text tone="muted">{t`The courier is still on this job and can take the step again, so it cannot be booked yet.`}</Text>
+      {claim.status === 'open' && !bookable && (
+        <Text tone="muted">
+          {order.courierId === claim.byUserId
+            ? t`The courier is still on this job and can take the step again, so it cannot be booked yet.`
+            : t`It can be booked once the order has ended. If the claim is true, cancel the order first.`}
+        </Text>
       )}
       {claim.status === 'open' && (
         <Row wrap>
-          {!stillOnTheJob && <Button compact label={t`Book the claim`} onPress={() => setDecision('book')} />}
+          {bookable && <Button compact label={t`Book the claim`} onPress={() => setDecision('book')} />}
           <Button
             compact
             variant="danger"

@@ -1,4 +1,4 @@
-import { hasEnded, mayRelease, netPaid, type Order } from '@errand/core';
+import { hasEnded, isFetching, netPaid, type Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 
@@ -23,7 +23,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
 
   return (
     <Row wrap>
-      {mayRelease(order) && (
+      {isFetching(order.status) && (
         <Button
           compact
           variant="outline"
@@ -50,7 +50,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           onClose={close}
         />
       )}
-      {step === 'reassign' && mayRelease(order) && (
+      {step === 'reassign' && isFetching(order.status) && (
         <ActionSheet
           title={t`Take the job from ${name}?`}
           message={t`The search starts again. It counts as a release, and the third one ends the order.`}

@@ -1,7 +1,7 @@
-import { formatPhone, isHeld, isOnTheRoad, type Order } from '@errand/core';
+import { formatPhone, hasGoodsOut, isHeld, isOnTheRoad, type Order } from '@errand/core';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useWatchedOrder } from '@/api/operator';
 import { Transcript } from '@/components/shared/messages/Transcript';
@@ -26,6 +26,7 @@ import { flagWords } from './flag-wording';
 import { HeldStopBox } from './HeldStopBox';
 import { OrderActions } from './OrderActions';
 import { ReportBox } from './ReportBox';
+import { WayBackSheet } from './WayBackSheet';
 
 function PartyRow({
   id,
@@ -54,6 +55,7 @@ function Outcome({ order }: { order: Order }): ReactElement | null {
     return: t`They go back`,
     write_off: t`Errand bears them`,
     customer: t`The customer bears them`,
+    courier: t`The courier bears them`,
   };
   const lines = [
     { label: t`Reason for cancelling`, value: order.endReason ?? '' },
@@ -63,6 +65,23 @@ function Outcome({ order }: { order: Order }): ReactElement | null {
     { label: t`Rating`, value: review ? `${review.stars} / 5\n${review.comment ?? ''}`.trim() : '' },
   ].filter((line) => line.value);
   return lines.length > 0 ? <SummaryBox lines={lines} /> : null;
+}
+
+function GoodsOut({ order }: { order: Order }): ReactElement {
+  const { t } = useLingui();
+  const [closing, setClosing] = useState(false);
+  return (
+    <>
+      <Banner
+        mood="warning"
+        icon="arrow-undo-outline"
+        title={t`Goods are still to come back`}
+        message={t`Call the courier if it takes long.`}
+        action={{ label: t`Say what became of them`, onPress: () => setClosing(true) }}
+      />
+      {closing && <WayBackSheet order={order} onClose={() => setClosing(false)} />}
+    </>
+  );
 }
 
 function Case({ order }: { order: Order }): ReactElement {
@@ -78,6 +97,7 @@ function Case({ order }: { order: Order }): ReactElement {
       {order.flags?.map((flag) => (
         <Banner key={flag} mood="warning" icon="flag" {...flagWords(flag)} />
       ))}
+      {hasGoodsOut(order) && <GoodsOut order={order} />}
       {held.map((stop) => (
         <HeldStopBox key={stop.id} order={order} stop={stop} />
       ))}

@@ -22,6 +22,7 @@ export function ReportBox({ order, report }: { order: Order; report: Problem }):
     cant_deliver: t`The courier can't deliver`,
     sold_out: t`A shop is sold out`,
   };
+  const holdsUpRest = report.kind === 'sold_out' && isOnTheRoad(order.status) && !report.resolvedAt;
   // That is answered by choosing what follows, which the hand-over's own box offers.
   if (isOnTheRoad(order.status) && order.stops.some((stop) => stop.id === report.stopId && isHeld(stop)))
     return null;
@@ -40,15 +41,31 @@ export function ReportBox({ order, report }: { order: Order; report: Problem }):
       </Row>
       <Text variant="strong">{titles[report.kind]}</Text>
       {report.reason !== '' && <Text>{report.reason}</Text>}
+      {holdsUpRest && (
+        <Text tone="muted">{t`Ask the customer whether to bring the rest, or cancel the order.`}</Text>
+      )}
       {answer !== undefined && <Text tone="muted">{t`Answer: ${answer}`}</Text>}
       {!report.resolvedAt && (
-        <Button compact variant="outline" label={t`Mark resolved`} onPress={() => setResolving(true)} />
+        <Button
+          compact
+          variant="outline"
+          label={holdsUpRest ? t`Bring the rest` : t`Mark resolved`}
+          onPress={() => setResolving(true)}
+        />
       )}
       {resolving && (
         <EntrySheet
           title={t`Resolve this report?`}
-          message={t`It moves no money, and leaves other reports and claims open.`}
-          note={{ label: t`Answer (optional)`, hint: t`Whoever reported it sees this.`, optional: true }}
+          message={
+            holdsUpRest
+              ? t`Its price comes off the bill, and the fee stays. The courier skips the shop if it has nothing else.`
+              : t`It moves no money, and leaves other reports and claims open.`
+          }
+          note={{
+            label: t`Answer (optional)`,
+            hint: report.kind === 'sold_out' ? t`The courier sees this.` : t`Whoever reported it sees this.`,
+            optional: true,
+          }}
           submitLabel={t`Resolve it`}
           onSubmit={({ note }) => resolveReport(order.id, report.id, note)}
           done={t`Report resolved`}

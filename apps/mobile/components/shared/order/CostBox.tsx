@@ -27,7 +27,7 @@ function goodsCosts(order: Order, amount: number): Cost[] {
   return order.items.map((item) => ({
     label: itemLabel(item),
     amount: item.qty * (item.unitPrice ?? 0),
-    detail: item.note,
+    detail: item.soldOut ? t`Sold out` : item.note,
   }));
 }
 
@@ -47,6 +47,7 @@ function feeLabel(order: Order, kind: Exclude<PriceLine['kind'], 'goods'>, dista
     redirect: t`Another address`,
     return: t`The way back`,
     goods_returned: t`Goods back at the shop`,
+    sold_out: t`Less what is sold out`,
     covered: t`Covered by Errand`,
   }[kind];
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { GiftCard } from '@/components/shared/card/GiftCard';
 import { StopMarker } from '@/components/shared/map/Markers';
+import { contactLine } from '@/components/shared/places/chosen-place';
 import { windowWords } from '@/components/shared/when/window-words';
 import { Box } from '@/components/ui/Box';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,9 +15,13 @@ import { useFormat } from '@/lib/format';
 import { PhotoThumb } from './PhotoThumb';
 import { itemLabel, placeOf, shortCode } from './wording';
 
-function contactOf({ contactName, contactPhone, directions }: Stop): string {
-  const contact = [contactName, contactPhone && formatPhone(contactPhone)].filter(Boolean).join(' · ');
-  return [contact, directions].filter(Boolean).join('\n');
+/** The person comes first, as on Review. A shop's name is too long to share its line. */
+function stopWords(stop: Stop): { title: string; subtitle: string } {
+  const who = stop.supplierId
+    ? [stop.contactName, formatPhone(stop.contactPhone ?? '')]
+    : [contactLine(stop)];
+  const [title = '', ...details] = [...who, placeOf(stop), stop.directions].filter(Boolean);
+  return { title, subtitle: details.join('\n') };
 }
 
 /** What was ordered and where it goes. */
@@ -40,8 +45,7 @@ export function OrderContents({ order }: { order: Order }): ReactElement {
           <ListRow
             key={stop.id}
             left={<StopMarker number={index + 1} state={stop.state} kind={stop.kind} />}
-            title={placeOf(stop)}
-            subtitle={contactOf(stop)}
+            {...stopWords(stop)}
             right={
               several &&
               stop.collectAmount !== undefined && (

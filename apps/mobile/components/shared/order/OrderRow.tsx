@@ -58,11 +58,7 @@ export function OrderRow({ order, onPress = () => router.push(`/order/${order.id
           <Text>{priceOf(order, isCourier, money)}</Text>
         </Row>
         {collection !== undefined && <Text variant="label">{collection}</Text>}
-        {address !== undefined && (
-          <Text variant="small" numberOfLines={1}>
-            {address}
-          </Text>
-        )}
+        {address !== undefined && <Text variant="small">{address}</Text>}
         <Text variant="small" tone="muted">
           {`${when} · ${shortCode(order.id)}`}
         </Text>

@@ -9,6 +9,7 @@ import { useFormat } from '@/lib/format';
 function refundLabel(cause: PaymentLine['cause']): string {
   if (cause === 'receipt') return t`Unspent, back to the wallet`;
   if (cause === 'address') return t`A shorter ride, back to the wallet`;
+  if (cause === 'sold_out') return t`Sold out, back to the wallet`;
   return cause === 'late_charge' ? t`Late payment, back to the wallet` : t`Refunded to the wallet`;
 }
 

@@ -49,6 +49,14 @@ function doneLabel(order: Order, stop: Stop): string {
   return stop.tasks.includes('hand_over') ? t`Delivered` : t`Cash collected`;
 }
 
+function aheadLabel({ kind, tasks }: Stop): string {
+  if (kind === 'return') return t`Courier brings it back`;
+  if (tasks.includes('meet')) return t`Meeting with the courier`;
+  if (tasks.includes('buy')) return t`Courier buys the goods`;
+  if (tasks.includes('load')) return t`Courier picks it up`;
+  return tasks.includes('hand_over') ? t`Courier hands it over` : t`Courier collects the cash`;
+}
+
 function failureRow(stop: Stop, { at, reason, choice }: NonNullable<Stop['failure']>): TimelineRow {
   const next =
     choice &&
@@ -78,21 +86,26 @@ function stopRows(order: Order, stop: Stop): TimelineRow[] {
 }
 
 function rowsAhead(order: Order): TimelineRow[] {
-  const { status, stops, type } = order;
+  const { status, stops } = order;
   // A cancelled order may still have its way back.
   const open = stops.filter((stop) => isOpen(stop) && (!hasEnded(status) || stop.kind === 'return'));
   const firstLoading = stops.find(isLoading);
   const firstDoor = stops.find(isUnloading);
   const rows: Omit<TimelineRow, 'state'>[] = [];
-  const expect = (next: OrderStatus): void => void rows.push({ key: next, label: statusLabel(next, type) });
 
-  if (!hasEnded(status) && !order.courierId) expect('accepted');
+  if (!hasEnded(status) && !order.courierId)
+    rows.push({ key: 'accepted', label: t`A courier takes the job` });
   for (const stop of open) {
-    if (stop === firstLoading && stop.state === 'waiting') expect('at_pickup');
-    if (stop === firstDoor && status !== 'delivering') expect('delivering');
+    if (stop === firstLoading && stop.state === 'waiting')
+      rows.push({
+        key: 'at_pickup',
+        label: stop.kind === 'buy' ? t`Courier reaches the shop` : t`Courier reaches the pick-up`,
+      });
+    if (stop === firstDoor && status !== 'delivering')
+      rows.push({ key: 'delivering', label: t`Courier sets off` });
     if (owesCash(stop)) rows.push({ key: `${stop.id}.cash`, label: t`Cash due to the courier` });
     if (isLoading(stop) || isUnloading(stop))
-      rows.push({ key: stop.id, label: doneLabel(order, stop), detail: whoAndWhere(stop) });
+      rows.push({ key: stop.id, label: aheadLabel(stop), detail: whoAndWhere(stop) });
   }
   return rows.map((row) => ({ ...row, state: 'ahead' }));
 }
