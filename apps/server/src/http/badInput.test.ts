@@ -203,6 +203,13 @@ const NEEDS: [RegExp, (world: World, scene) => Promise<unknown>][] = [
       scene.ids.claims = [claims[0].id];
     },
   ],
+  [
+    /\/way-back$/,
+    async (world, scene) => {
+      const { path } = await focusOn(world, scene, delivery(), 'delivering');
+      await world.operator.post(`${path}/cancel`);
+    },
+  ],
   [/^post \/api\/operator\/transfers$/, async (_world, scene) => (scene.known.id = ['FT-new'])],
 ];
 
