@@ -49,6 +49,11 @@ test("a receiver is spared the signed-in app's script, and a customer whose conn
   );
   expect(fetched).toMatch(/\/index-\w+\.js/);
   expect(fetched).not.toContain('signed-in-app');
+  const firstScriptBytes = await receiver.page.evaluate<number>(
+    `performance.getEntriesByType('resource').find(({ name }) => name.includes('/index-')).encodedBodySize`,
+  );
+  // What the map, its tiles and the icons leave of the link's 600 KB.
+  expect(firstScriptBytes).toBeLessThan(465_000);
 
   const customer = await journey.open({ as: account });
   await customer.page.route('**/signed-in-app-*', (route) => route.abort());

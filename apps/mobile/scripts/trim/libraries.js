@@ -3,19 +3,21 @@ const { build } = require('esbuild');
 /** Large libraries of which the app uses little. No other library may import one, or both copies would be sent. */
 const LIBRARIES = ['zod', '@lingui/core', 'libphonenumber-js/max', 'zustand/middleware'];
 
-/** Every name in the braces of an import or an export, and every `z.name`. */
-function importedNames(source) {
-  const braced = [...source.matchAll(/\b(?:import|export) \{([^}]+)\}/g)].flatMap((found) => found[1].match(/\w+/g));
-  const dotted = [...source.matchAll(/\bz\s*\.(\w+)/g)].map((found) => found[1]);
+/** The names that the source imports from the library, or reads from its namespace. Some are only types. */
+function namesTaken(source, library) {
+  const all = (pattern) => [...source.matchAll(new RegExp(pattern, 'g'))].map((found) => found[1]);
+  const braced = all(`\\{([^{}]+)\\} from '${library}'`).flatMap((list) => list.match(/\w+/g));
+  const namespaces = [...new Set(all(`\\* as (\\w+) from '${library}'`))];
+  const dotted = namespaces.flatMap((namespace) => all(`\\b${namespace}\\s*\\.(\\w+)`));
   // `z.core` is named only for its types, and would bring everything.
   return new Set([...braced, ...dotted.filter((name) => name !== 'core')]);
 }
 
 /** Of each library, the exports that the source names and what those need. */
 async function trimLibraries(source) {
-  const names = importedNames(source);
   const files = {};
   for (const library of LIBRARIES) {
+    const names = namesTaken(source, library);
     const used = Object.keys(require(library)).filter((name) => names.has(name));
     if (used.length === 0) throw new Error(`The source names no export of ${library}.`);
     const { outputFiles } = await build({
