@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { inBatches } from './batches';
 import type { Clock } from './commit';
-import type { Database } from './database';
+import type { Database, Transaction } from './database';
 import { prepared } from './prepared';
 import type { Tables, TimerKind } from './tables';
 
@@ -27,6 +28,13 @@ type Timer = Tables['timers'];
 
 const deleteUntouched = prepared((db, timer: Timer) => db.deleteFrom('timers').where((eb) => eb.and(timer)));
 
+/** In the order of their keys, so that two transactions that each take several cannot wait for each other. */
+function holdTimers({ sql, lock }: Transaction, kind: TimerKind, keys: string[]): Promise<void> {
+  return lock(() =>
+    sql.selectFrom('timers').select('key').where('kind', '=', kind).where('key', 'in', keys).orderBy('key'),
+  );
+}
+
 /** The timers of one kind. Each kind has its own lane, so a stalled gateway delays no deadline. */
 class Lane {
   private readonly running = new Set<Promise<unknown>>();
@@ -35,6 +43,15 @@ class Lane {
     private readonly around: Surroundings,
     private readonly handler: TimerHandler,
   ) {}
+
+  /** Those that finish together share a commit, which costs PostgreSQL more than a deletion does. */
+  private readonly clear = inBatches<Timer>((timers) =>
+    this.around.db.transact(async (transaction) => {
+      const keys = timers.map(({ key }) => key);
+      await holdTimers(transaction, this.handler.kind, keys);
+      for (const timer of timers) await deleteUntouched(transaction.sql, timer);
+    }),
+  );
 
   /** Moving a timer into the future is what keeps every other process off it. */
   private async claimDue(): Promise<Timer[]> {
@@ -50,20 +67,18 @@ class Lane {
       .limit(sql.lit(Math.max(0, atOnce - this.running.size)))
       .execute();
     if (due.length === 0) return [];
-    return db.transact((transaction) =>
-      transaction.sql
+    const keys = due.map(({ key }) => key);
+    return db.transact(async (transaction) => {
+      await holdTimers(transaction, kind, keys);
+      return transaction.sql
         .updateTable('timers')
         .set((eb) => ({ runAt: now + leaseMs, tries: eb('tries', '+', 1) }))
         .where('kind', '=', kind)
-        .where(
-          'key',
-          'in',
-          due.map(({ key }) => key),
-        )
+        .where('key', 'in', keys)
         .where('runAt', '<=', now)
         .returningAll()
-        .execute(),
-    );
+        .execute();
+    });
   }
 
   private async fire({ kind, key, runAt, tries }: Timer): Promise<void> {
@@ -71,7 +86,7 @@ class Lane {
     const untouched = { kind, key, runAt, tries };
     try {
       await this.handler.run(key, tries);
-      await db.transact(({ sql }) => deleteUntouched(sql, untouched));
+      await this.clear([untouched]);
     } catch (error) {
       reportError(error, `the ${kind} timer ${key}`);
       const later = { runAt: clock.now() + Math.min(1000 * 2 ** tries, LONGEST_BACK_OFF_MS) };
