@@ -142,7 +142,7 @@ export function pipelineOver(pool: pg.Pool, { keepsStatements }: { keepsStatemen
         .finally(() => (isOver = true))
         .catch(async (error: unknown) => {
           await loan.send('rollback').catch(() => undefined);
-          throw error;
+          throw loan.firstFailure ?? error;
         });
       // The commit of a failed transaction rolls it back, and reports no error of its own.
       await loan.send('commit');

@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import type { Reader } from '../db/database';
+import { isDuplicateIn } from '../db/duplicate';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { commit } from '../db/commit';
@@ -9,11 +10,7 @@ import type { Services } from '../services';
 import { Refusal } from './refusal';
 
 const claimKey = prepared((sql, row: Tables['idempotencyKeys']) =>
-  sql
-    .insertInto('idempotencyKeys')
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('key'),
+  sql.insertInto('idempotencyKeys').values(row),
 );
 const selectKey = prepared((sql, { key }: { key: string }) =>
   sql.selectFrom('idempotencyKeys').selectAll().where('key', '=', key),
@@ -47,7 +44,11 @@ export async function closeKey<Result>(
   given: string,
 ): Promise<{ result: Result } | undefined> {
   const key = storedKey(callerId, route, {}, given);
-  await claimKey(sql, { key, bodyHash: CLOSED, result: '[]', createdAt: now });
+  await sql
+    .insertInto('idempotencyKeys')
+    .values({ key, bodyHash: CLOSED, result: '[]', createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   const [first] = await selectKey(sql, { key });
   return first && first.bodyHash !== CLOSED
     ? { result: (JSON.parse(first.result) as [Result])[0] }
@@ -71,15 +72,15 @@ export function commitOnce<Result>(
 
   return commit(services, async (change) => {
     const { sql } = change;
-    // On PostgreSQL this waits for a twin request that is still running.
-    const [claimed] = await claimKey(sql, { key, bodyHash, result: '[]', createdAt: change.now });
-    if (!claimed) {
-      const [first] = await selectKey(sql, { key });
-      if (first?.bodyHash !== bodyHash) throw new Refusal('key_reused');
-      return (JSON.parse(first.result) as [Result])[0];
-    }
+    // A used key fails the transaction, so a new one costs no round trip. PostgreSQL first waits for a twin that is still running.
+    await claimKey(sql, { key, bodyHash, result: '[]', createdAt: change.now });
     const result = await work(change);
     if (result !== undefined) await keepResult(sql, { key, result: JSON.stringify([result]) });
     return result;
+  }).catch(async (error: unknown) => {
+    if (!isDuplicateIn('idempotencyKeys', error)) throw error;
+    const [first] = await selectKey(services.db.read, { key });
+    if (first?.bodyHash !== bodyHash) throw new Refusal('key_reused');
+    return (JSON.parse(first.result) as [Result])[0];
   });
 }

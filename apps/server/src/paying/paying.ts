@@ -10,6 +10,7 @@ import type * as z from 'zod';
 import { commit } from '../db/commit';
 import type { Change } from '../db/commit';
 import type { Reader } from '../db/database';
+import { prepared } from '../db/prepared';
 import { isoTime } from '../db/values';
 import { originOf } from '../http/api';
 import { commitOnce } from '../http/once';
@@ -63,7 +64,7 @@ async function pay(
       }),
     withoutCardSecrets(body),
   );
-  if (gateway && opened) {
+  if (gateway && chargeId && opened?.charge.id === chargeId) {
     const { charge, card } = opened;
     const addresses = addressesFor(services.secret, originOf(services, request), charge);
     const answer = orUnknown(
@@ -87,19 +88,21 @@ async function repeats(
   return method === pending.method && (!pending.confirmUrl || (await isChargeOn(reader, pending, card)));
 }
 
+const selectAtTheBank = prepared((sql, owner: { userId: string; orderId: string }) =>
+  sql
+    .selectFrom('charges')
+    .selectAll()
+    .where((eb) => eb.and(owner))
+    .where('confirmUrl', 'is not', null),
+);
+
 /** She may have approved at the bank a moment ago, and must not pay twice for want of asking. */
 async function catchUpWithBank(
   services: Services,
   userId: string,
   body: ParsedPaymentRequest,
 ): Promise<void> {
-  const atTheBank = await services.db.read
-    .selectFrom('charges')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('orderId', '=', body.orderId)
-    .where('confirmUrl', 'is not', null)
-    .executeTakeFirst();
+  const [atTheBank] = await selectAtTheBank(services.db.read, { userId, orderId: body.orderId });
   if (atTheBank && !(await repeats(services.db.read, atTheBank, body)))
     await waitBriefly(services, lookUpOnce(services, atTheBank.id));
 }
