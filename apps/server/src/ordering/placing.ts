@@ -66,7 +66,7 @@ export async function placeOrder(
   customerId: string,
   request: ParsedOrderRequest,
   planned: Ahead<Plan>,
-): Promise<string> {
+): Promise<OrderRecord> {
   await holdUser(change, customerId);
   // Asked together, they cost PostgreSQL one round trip.
   const [settings, customer, open] = await Promise.all([
@@ -116,5 +116,5 @@ export async function placeOrder(
   if (request.paymentMethod === 'cash') await confirmOrder(change, order);
   else order.events.push({ id: newId(), status: 'draft', at, byUserId: customerId });
   await addOrder(change, order);
-  return order.id;
+  return order;
 }

@@ -10,7 +10,8 @@ import * as z from 'zod';
 import type { Api } from '../http/api';
 import { commitOnce, committedResult } from '../http/once';
 import { planOrder } from '../orders/planning';
-import { showOrder } from '../orders/present';
+import { presentOrder, showOrder, viewerOf } from '../orders/present';
+import type { OrderRecord } from '../orders/record';
 import { workAhead } from '../orders/riding';
 import { slotsFor } from '../orders/timing';
 import type { Services } from '../services';
@@ -55,10 +56,15 @@ export function placingRoutes(api: Api, services: Services): void {
     },
     async (request) => {
       const planned = await workAhead(planOrder(services, request.body));
-      const id = await commitOnce(services, request, (change) =>
-        placeOrder(services, change, request.caller.id, request.body, planned),
-      );
-      return showOrder(services, request, id);
+      let placed: OrderRecord | undefined;
+      const id = await commitOnce(services, request, async (change) => {
+        placed = await placeOrder(services, change, request.caller.id, request.body, planned);
+        return placed.id;
+      });
+      // Only a repeated request has to read its order.
+      return placed?.id === id
+        ? presentOrder(viewerOf(services, request), request.caller, placed)
+        : showOrder(services, request, id);
     },
   );
 

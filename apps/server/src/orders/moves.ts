@@ -58,6 +58,13 @@ async function announceJob(change: Change, order: OrderRecord): Promise<void> {
   }
 }
 
+/** Both at once, so that a product that many are buying stays locked for one round trip less. */
+async function startSearch(change: Change, order: OrderRecord): Promise<void> {
+  const [announcing, reserving] = [announceJob(change, order), holdStock(change, order, 'reserved')];
+  // No write may outlast a failure, which rolls the transaction back.
+  await Promise.all([announcing, reserving]).finally(() => reserving);
+}
+
 /** The only place where an order changes status, with its timeline, deadlines, courier and events. To end one, call `endOrder`. */
 export async function moveOrder(
   change: Change,
@@ -74,9 +81,9 @@ export async function moveOrder(
   tellBoth(change, order, { kind: 'status', status });
 
   if (order.courierId && wasOnTheRoad && !isOnTheRoad(status)) await freeCourier(change, order.courierId);
-  if (status === 'scheduled' || status === 'searching') await holdStock(change, order, 'reserved');
+  if (status === 'scheduled') await holdStock(change, order, 'reserved');
   if (status === 'accepted') await holdStock(change, order, 'taken');
-  if (status === 'searching') await announceJob(change, order);
+  if (status === 'searching') await startSearch(change, order);
 }
 
 export function tellShops(change: Change, order: OrderRecord, kind: 'shop_new' | 'shop_cancelled'): void {

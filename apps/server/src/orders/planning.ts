@@ -1,5 +1,5 @@
 import { SERVICES, cargoOf, flatDistanceM, goodsTotal, isServed, quoteRide, tasksAt } from '@errand/core';
-import type { LatLng, ParsedQuoteRequest, Quote, Route, StopRequest } from '@errand/core';
+import type { LatLng, ParsedQuoteRequest, Quote, Route, ServiceArea, StopRequest } from '@errand/core';
 import { activeAreas } from '../areas/areas';
 import { goodsForSale } from '../catalogue/forSale';
 import type { Goods, Shop } from '../catalogue/forSale';
@@ -21,7 +21,10 @@ export interface Plan extends Goods {
 }
 
 export async function requireServed(reader: Reader, stops: LatLng[]): Promise<void> {
-  const areas = await activeAreas(reader);
+  requireWithin(await activeAreas(reader), stops);
+}
+
+function requireWithin(areas: ServiceArea[], stops: LatLng[]): void {
   if (isServed(stops, areas)) return;
   throw new Refusal('outside_area', { stopIndex: stops.findLastIndex((stop) => !isServed([stop], areas)) });
 }
@@ -41,9 +44,9 @@ function stopAt({ id, name, placeName, lat, lng, phone, prepMinutes, sharePercen
 }
 
 /** Stands in for an address that the receiver has yet to give. */
-async function farthestCorner(reader: Reader, shops: Shop[]): Promise<PlannedStop> {
-  await requireServed(reader, shops);
-  const corners = (await activeAreas(reader))
+function farthestCorner(areas: ServiceArea[], shops: Shop[]): PlannedStop {
+  requireWithin(areas, shops);
+  const corners = areas
     .filter((area) => isServed(shops, [area]))
     .flatMap(({ polygon }) => polygon.map(([lat, lng]) => ({ lat, lng })));
   const awayM = (corner: LatLng): number => Math.min(...shops.map((shop) => flatDistanceM(shop, corner)));
@@ -76,12 +79,12 @@ export async function planOrder(
   { db, city }: Pick<Parts, 'db' | 'city'>,
   request: ParsedQuoteRequest & { shortest?: boolean },
 ): Promise<Plan> {
-  const { lines, shops } = await goodsOf(db.read, request);
+  const [{ lines, shops }, areas] = await Promise.all([goodsOf(db.read, request), activeAreas(db.read)]);
   const upTo = request.gift?.askAddress || undefined;
-  const named = upTo ? [await farthestCorner(db.read, shops)] : namedStops(request);
+  const named = upTo ? [farthestCorner(areas, shops)] : namedStops(request);
   const inOrder = request.shortest ? await withShortest(city, named, 'dropoff') : named;
   const route = await withShops(city, inOrder, shops.map(stopAt));
-  if (!upTo) await requireServed(db.read, route);
+  if (!upTo) requireWithin(areas, route);
 
   const stops = route.map((stop) => ({ ...stop, tasks: tasksAt(request, stop) }));
   const [legs, wayBack] = await Promise.all([
