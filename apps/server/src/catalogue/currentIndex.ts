@@ -1,6 +1,8 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Reader } from '../db/database';
 import { ProductIndex } from './productIndex';
+import { listedSuppliers } from './products';
+import type { ListedSuppliers } from './products';
 import { readRevision } from './revision';
 import { INDEXED_COLUMNS } from './terms';
 
@@ -23,18 +25,19 @@ async function indexAll(reader: Reader): Promise<ProductIndex> {
   }
 }
 
-/** Returns a function that gives this process's index, holding every change that any process has committed. */
-export function followCatalogue(reader: Reader): () => Promise<ProductIndex> {
-  let known: { index: ProductIndex; revision: number } | undefined;
+interface Catalogue {
+  index: ProductIndex;
+  suppliers: ListedSuppliers;
+  revision: number;
+}
+
+/** Returns a function that gives this process's index and suppliers, with every change that any process has committed. */
+export function followCatalogue(reader: Reader): () => Promise<Catalogue> {
+  let known: Catalogue | undefined;
   let catchingUp: Promise<void> | undefined;
 
   async function catchUp(revision: number): Promise<void> {
-    const suppliers = await reader
-      .selectFrom('suppliers')
-      .select(['id', 'name'])
-      .where('approved', '=', 1)
-      .where('suspended', '=', 0)
-      .execute();
+    const suppliers = await listedSuppliers(reader);
     const changed = await reader
       .selectFrom('products')
       .select(INDEXED_COLUMNS)
@@ -45,8 +48,8 @@ export function followCatalogue(reader: Reader): () => Promise<ProductIndex> {
     let index = known?.index;
     if (!index || changed.length > MOST_CHANGES || !index.hasRoomFor(changed)) index = await indexAll(reader);
     else index.write(changed.sort((a, b) => (a.id < b.id ? -1 : 1)));
-    index.list(suppliers);
-    known = { index, revision };
+    index.list([...suppliers.values()]);
+    known = { index, suppliers, revision };
   }
 
   return async () => {
@@ -54,6 +57,6 @@ export function followCatalogue(reader: Reader): () => Promise<ProductIndex> {
     while (!known || known.revision < revision) {
       await (catchingUp ??= catchUp(revision).finally(() => (catchingUp = undefined)));
     }
-    return known.index;
+    return known;
   };
 }

@@ -4,15 +4,15 @@ import type { Api } from '../http/api';
 import { found } from '../http/refusal';
 import type { Services } from '../services';
 import { followCatalogue } from './currentIndex';
-import { presentProduct, selectListed } from './products';
+import { listedProducts, presentProduct, selectListed } from './products';
 
 export function catalogueRoutes(api: Api, services: Services): void {
   const config = { access: 'user' } as const;
-  const currentIndex = followCatalogue(services.db.read);
+  const catalogue = followCatalogue(services.db.read);
 
   // A large catalogue takes seconds to index, so that starts before the first search.
   api.addHook('onListen', async () => {
-    currentIndex().catch((error: unknown) => {
+    catalogue().catch((error: unknown) => {
       if (!services.closing.aborted) services.reportError(error, 'indexing the catalogue');
     });
   });
@@ -28,10 +28,9 @@ export function catalogueRoutes(api: Api, services: Services): void {
       },
     },
     async ({ query }) => {
-      const { items: ids, nextCursor } = (await currentIndex()).search(query);
-      const rows = ids.length > 0 ? await selectListed(services.db.read, { ids }) : [];
-      rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-      return { items: rows.map(presentProduct), nextCursor };
+      const { index, suppliers } = await catalogue();
+      const { items: ids, nextCursor } = index.search(query);
+      return { items: await listedProducts(services.db.read, ids, suppliers), nextCursor };
     },
   );
 
@@ -42,7 +41,7 @@ export function catalogueRoutes(api: Api, services: Services): void {
       schema: { summary: 'A listed product', params: idParamsSchema, response: { 200: productSchema } },
     },
     async ({ params }) => {
-      const [row] = await selectListed(services.db.read, { ids: [params.id] });
+      const [row] = await selectListed(services.db.read, { id: params.id });
       return presentProduct(found(row));
     },
   );
@@ -56,6 +55,6 @@ export function catalogueRoutes(api: Api, services: Services): void {
         response: { 200: z.object({ items: z.array(z.string()) }) },
       },
     },
-    async () => ({ items: (await currentIndex()).tags() }),
+    async () => ({ items: (await catalogue()).index.tags() }),
   );
 }
