@@ -49,7 +49,7 @@ export function customerView(viewer: Viewer, order: OrderRecord): Order {
     note: order.note,
     gift: giftCard(viewer, order),
     receipt: paymentsOf(order),
-    pendingPayment: pendingPaymentSchema.optional().parse(order.pendingPayment),
+    pendingPayment: order.pendingPayment && pendingPaymentSchema.parse(order.pendingPayment),
     paymentError: order.paymentError,
     problems: order.reports
       .filter(({ kind, byUserId }) => kind !== 'problem' || byUserId === order.customerId)
