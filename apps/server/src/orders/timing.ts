@@ -1,5 +1,6 @@
-import { openUntil, rideToDoorMs, windowsFor } from '@errand/core';
+import { TIMINGS, openUntil, rideToDoorMs, windowsFor } from '@errand/core';
 import type { Opening, Route, Slots, Trip } from '@errand/core';
+import { LRUCache } from 'lru-cache';
 import { readSupplier } from '../catalogue/suppliers';
 import type { Reader } from '../db/database';
 import { isoTime } from '../db/values';
@@ -30,9 +31,15 @@ function isOpenNow({ shops }: Trip, now: number): boolean {
   return shops.every((shop) => openUntil(shop, now) !== undefined);
 }
 
+/** Every trip chooses among the same 1,440 windows, and writing their times took half of each request. */
+const windowTimes = new LRUCache<number, string>({
+  max: (2 * TIMINGS.scheduleAheadMs) / TIMINGS.windowStepMs,
+  memoMethod: isoTime,
+});
+
 export function slotsFor(trip: Trip, now: number): Slots {
   return {
-    items: windowsFor(trip, now).map((at) => ({ deliverAt: isoTime(at) })),
+    items: windowsFor(trip, now).map((at) => ({ deliverAt: windowTimes.memo(at) })),
     now: isOpenNow(trip, now),
   };
 }
