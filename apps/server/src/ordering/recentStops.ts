@@ -1,5 +1,7 @@
 import { isPlaced } from '@errand/core';
 import type { RecentStop } from '@errand/core';
+import { sql } from 'kysely';
+import { prepared } from '../db/prepared';
 import type { OrderRecord } from '../orders/record';
 import { hasPrivateAddress } from '../orders/standing';
 import { mapReadable } from '../orders/store';
@@ -7,6 +9,15 @@ import type { Services } from '../services';
 
 const ORDERS_READ = 30;
 const OFFERED_OF_A_KIND = 12;
+
+const selectLatest = prepared((db, { customerId }: { customerId: string }) =>
+  db
+    .selectFrom('orders')
+    .select(['id', 'record'])
+    .where('customerId', '=', customerId)
+    .orderBy('id', 'desc')
+    .limit(sql.lit(ORDERS_READ)),
+);
 
 function namedStops(order: OrderRecord): RecentStop[] {
   if (hasPrivateAddress(order)) return [];
@@ -22,13 +33,7 @@ function namedStops(order: OrderRecord): RecentStop[] {
 
 /** The places and receivers that the customer has named lately, newest first, each once. */
 export async function recentStops(services: Services, customerId: string): Promise<RecentStop[]> {
-  const rows = await services.db.read
-    .selectFrom('orders')
-    .select(['id', 'record'])
-    .where('customerId', '=', customerId)
-    .orderBy('id', 'desc')
-    .limit(ORDERS_READ)
-    .execute();
+  const rows = await selectLatest(services.db.read, { customerId });
   const offered = new Map<string, RecentStop>();
   const counts = { buy: 0, pickup: 0, dropoff: 0 };
   for (const stop of mapReadable(services, rows, namedStops).flat()) {

@@ -8,7 +8,7 @@ import { prepared } from '../db/prepared';
 const COURIERS_TOLD_OF_A_JOB = 10;
 
 /** A place, with the length of a degree of longitude there. */
-interface Centre extends LatLng {
+export interface Centre extends LatLng {
   eastM: number;
 }
 
