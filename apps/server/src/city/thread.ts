@@ -10,16 +10,31 @@ export interface Halves {
   places: Places;
 }
 
-async function open({ dataDir, half }: { dataDir: string; half: keyof Halves }): Promise<Roads | Places> {
-  const map = (await readMap(dataDir))!;
-  return half === 'roads'
-    ? (await import('./roads/openRoads')).openRoads(map.network)
-    : (await import('./openCity')).openPlaces(map.unpackGround());
+/** Does all that a damaged map can fail, and gives what is left to do. */
+async function unpack({
+  dataDir,
+  half,
+}: {
+  dataDir: string;
+  half: keyof Halves;
+}): Promise<() => Roads | Places> {
+  const { network, unpackGround } = (await readMap(dataDir))!;
+  if (half === 'roads') {
+    const { openRoads } = await import('./roads/openRoads');
+    return () => openRoads(network);
+  }
+  const { openPlaces } = await import('./openCity');
+  const ground = unpackGround();
+  return () => openPlaces(ground);
 }
 
 const port = parentPort!;
-createBirpc(await open(workerData as Parameters<typeof open>[0]), {
+const answers = await unpack(workerData as Parameters<typeof unpack>[0]).then((index) => {
+  // The server starts while the indexes are built. A question that comes meanwhile waits in the port.
+  port.postMessage('open');
+  return index();
+});
+createBirpc(answers, {
   post: (answer) => port.postMessage(answer),
   on: (listener) => port.on('message', listener),
 });
-port.postMessage('open');
