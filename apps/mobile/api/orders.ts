@@ -1,4 +1,4 @@
-import type { CancelRequest, Order, Page } from '@errand/core';
+import { hasEnded, type CancelRequest, type Order, type Page } from '@errand/core';
 import {
   useMutation,
   useQuery,
@@ -57,10 +57,12 @@ export function storeOrder(order: Order): void {
         })),
       },
   );
+  // The history is the dearest list to load, and an order that has not ended is not in it.
+  const queryKey = hasEnded(order.status) ? keys.orderLists : keys.orderList('active');
   // Invalidating alone would reuse a list's first load, which may have begun before this order existed.
   void queryClient
-    .cancelQueries({ queryKey: keys.orderLists, predicate: ({ state }) => state.data === undefined })
-    .then(() => queryClient.invalidateQueries({ queryKey: keys.orderLists }));
+    .cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined })
+    .then(() => queryClient.invalidateQueries({ queryKey }));
 }
 
 export async function fetchOrder(id: string): Promise<Order> {
