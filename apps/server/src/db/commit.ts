@@ -124,7 +124,11 @@ export async function commit<Result>(
       setTimer: (kind, key, runAt) => timers.set(`${kind} ${key}`, { kind, key, runAt }),
     };
     const outcome = await work(change);
-    if (timers.size > 0) await writeTimers(change, [...timers.values()]);
+    if (timers.size > 0)
+      await writeTimers(
+        change,
+        [...timers.keys()].sort().map((name) => timers.get(name)!),
+      );
     if (outgoing.length > 0) await publish(change, outgoing);
     return outcome;
   });

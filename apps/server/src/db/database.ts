@@ -6,7 +6,7 @@ export type Reader = Pick<Kysely<Tables>, 'selectFrom' | 'executeQuery'>;
 
 /**
  * Rows are locked in this order: idempotency key, user (which guards that user's orders, charges and wallet),
- * courier, a revision counter, products by id, timers, event cursors by user id.
+ * courier, a revision counter, products by id, timers by key, event cursors by user id.
  */
 export interface Transaction {
   sql: Kysely<Tables>;
