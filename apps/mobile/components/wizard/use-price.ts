@@ -6,7 +6,7 @@ import {
   quoteRequestSchema,
   quoteRide,
   quoteSchema,
-  straightRoute,
+  straightLegs,
   withSupplierStops,
   type OrderType,
   type PaymentMethod,
@@ -45,7 +45,7 @@ export function routeStops(request: QuoteRequest, basket: BasketLine[]): RouteSt
 /** Its lines price the straight line, and its total is the most that the customer agrees to. */
 function ceilingQuote(request: QuoteRequest, basket: BasketLine[]): Quote {
   const stops = routeStops(request, basket);
-  const legs = stops.slice(1).map((stop, index) => straightRoute(stops[index] ?? stop, stop));
+  const legs = straightLegs(stops);
   const goodsEstimate = quoteRequestSchema.parse(request).goodsEstimate ?? goodsTotal(basket);
   const ride = { stops, wayBack: [], goodsEstimate, size: request.package?.size };
   const longer = legs.map((leg) => ({ ...leg, distanceM: longestLikelyM(leg.distanceM) }));

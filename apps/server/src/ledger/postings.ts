@@ -55,8 +55,6 @@ export function moving(amount: number, from: Account, to: Account): Line[] {
   ];
 }
 
-export { sumOf };
-
 /** Each cause that can touch a wallet has that name in the wallet's history. */
 export function walletKindOf(cause: Cause): WalletTxn['kind'] {
   return cause as WalletTxn['kind'];

@@ -204,10 +204,11 @@ describe('a line that sells out with the flowers already loaded', () => {
     expect((await world.stranger.get(`/track/${tokenOf(order.linkUrl)}`)).items).toMatchObject([
       { name: 'Roses' },
     ]);
+    await world.audit();
   });
 
   test('is not asked for in cash', async () => {
-    const { customer, courier, order, job, resolve } = await withoutCake({
+    const { world, customer, courier, order, job, resolve } = await withoutCake({
       type: 'shop',
       paymentMethod: 'cash',
       gift: undefined,
@@ -217,15 +218,17 @@ describe('a line that sells out with the flowers already loaded', () => {
     expect((await customer.order(order)).receipt).toMatchObject([
       { method: 'cash', amount: 250_000 + order.fee },
     ]);
+    await world.audit();
   });
 
   test('goes to the wallet if it was paid in cash, which the courier still holds', async () => {
-    const { customer, order, resolve } = await withoutCake({
+    const { world, customer, order, resolve } = await withoutCake({
       paymentMethod: 'cash',
       stops: [SENDER, DROPOFF],
     });
     const job = await resolve();
     expect([await customer.balance(), cashDueAt(job, job.stops[0])]).toEqual([2_200_000, order.total]);
+    await world.audit();
   });
 
   test('once resolved, takes its empty shop off the way there and back, and is refunded only once', async () => {
@@ -242,6 +245,7 @@ describe('a line that sells out with the flowers already loaded', () => {
     const { stops, fee } = await courier.ride(job, 'failed');
     expect(stops.slice(3)).toMatchObject([{ kind: 'return', supplierId: order.stops[0].supplierId }]);
     expect([await customer.balance(), await owed()]).toEqual([2_000_000 - fee, [0, 0]]);
+    await world.audit();
   });
 
   test('leaves its shop’s other lines to be fetched, and only those are borne after a cancel', async () => {
@@ -261,6 +265,7 @@ describe('a line that sells out with the flowers already loaded', () => {
     await courier.ride(job, 'delivering');
     await world.operator.post(`/orders/${order.id}/cancel`, { goods: 'customer', reason: 'She asked' });
     expect([await customer.balance(), (await bakery.read()).owed]).toEqual([2_000_000 - 270_000, 18_000]);
+    await world.audit();
   });
 });
 

@@ -1,9 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { goodsTotal, hasEnded, isOnTheRoad, lessShare, owesCash, statusByStops } from '@errand/core';
+import { goodsTotal, hasEnded, isOnTheRoad, lessShare, owesCash, statusByStops, sumOf } from '@errand/core';
 import type { Reader } from '../db/database';
 import type { Tables } from '../db/tables';
 import { readCourierAccount } from '../ledger/couriers';
-import { sumOf } from '../ledger/postings';
 import type { Posting } from '../ledger/postings';
 import { readWallet } from '../ledger/wallet';
 import { NO_MONEY, afterPosting } from '../orders/money';
@@ -139,7 +138,9 @@ async function auditStockAndJobs(reader: Reader, orders: OrderRecord[], { firstS
   for (const order of orders) {
     const keptOrBack =
       order.goodsFate || order.claims.length > 0 || order.stops.some(({ kind }) => kind === 'return');
-    const holds = order.items.filter(({ productId }) => productId).map(({ hold }) => hold);
+    const holds = order.items
+      .filter(({ productId, soldOut }) => productId && !soldOut)
+      .map(({ hold }) => hold);
     if (!keptOrBack || order.endCause === 'returned')
       same(
         `stock held by ${order.id}`,
@@ -151,10 +152,10 @@ async function auditStockAndJobs(reader: Reader, orders: OrderRecord[], { firstS
     orders.flatMap((order) => order.items),
     (item) => `${item.productId} ${item.hold}`,
   );
-  for (const { id, stock, reserved } of await reader.selectFrom('products').selectAll().execute()) {
+  for (const { id, stock, reserved, soldOut } of await reader.selectFrom('products').selectAll().execute()) {
     const held = (hold: string) =>
       sumOf((items.get(`${id} ${hold}`) ?? []).map(({ qty }) => ({ amount: qty })));
-    if (id in firstStock) same(`stock of ${id}`, stock, firstStock[id]! - held('taken'));
+    if (id in firstStock && !soldOut) same(`stock of ${id}`, stock, firstStock[id]! - held('taken'));
     same(`reserved of ${id}`, reserved, held('reserved'));
   }
   const jobs = groupBy(

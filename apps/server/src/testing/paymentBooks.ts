@@ -1,6 +1,6 @@
+import { sumOf } from '@errand/core';
 import type { Reader } from '../db/database';
 import type { Tables } from '../db/tables';
-import { sumOf } from '../ledger/postings';
 import type { OrderRecord } from '../orders/record';
 
 /** The part of the audit that holds charges, arrivals and withdrawals against the ledger. */
