@@ -83,7 +83,7 @@ test('stray transfers are matched or sent back, and withdrawals paid or refused'
   for (const amount of [9000, 5000]) await operator.api.post('/operator/transfers', { id: amount, amount });
   const p = await journey.open({ as: operator, path: '/operator/transfers?show=unmatched' });
 
-  await p.tap('Record a transfer');
+  await p.tap('Add a transfer');
   await p.field('Amount').fill('70.000');
   await p.field('Memo').fill('nap tien');
   await p.field("The bank's reference").fill('FT1');

@@ -46,7 +46,7 @@ test('a gift is sent by keyboard alone, and a closed sheet gives the focus back'
   await press(p.button('Deliver where?'));
   await type('Search for a place or address', 'nha tho duc ba');
   await press(p.button(/Nhà thờ Đức Bà/).first());
-  await expect.poll(() => hasFocus(p.button(/^Deliver where\? Nhà thờ/))).toBe(true);
+  await expect.poll(() => hasFocus(p.button(/^Deliver where\? .*Nhà thờ/))).toBe(true);
   await type("Receiver's name", RECEIVER.contactName);
   await type("Receiver's phone", RECEIVER.contactPhone);
   await tabTo(p.button('Now'));

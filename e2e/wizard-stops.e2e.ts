@@ -39,7 +39,7 @@ test('a seller pastes six messages and has one order searching within 12 taps; a
   await p.page.keyboard.type('4500g');
   await p.sees('= 4.5 kg');
   await p.tap('Continue');
-  await p.button(/^Pick up where\? Chợ Bến Thành/).waitFor();
+  await p.button(/^Pick up where\? .*Chợ Bến Thành/).waitFor();
   await p.tap('Paste messages');
   await p.sees('Our map does not have number 905.');
   await p.checkScreen('wizard-pasted-pin');
@@ -170,11 +170,11 @@ test('a late location and a hanging search never choose for the customer', async
   expect(await market.isDisabled()).toBe(true);
   await searchPlace(p, 'Chợ Bến Thành');
 
-  await p.button(/^Pick up where\? Chợ Bến Thành/).waitFor();
+  await p.button(/^Pick up where\? .*Chợ Bến Thành/).waitFor();
   answer();
   await (await lookUp.response()).finished();
   await p.settle();
-  await p.button(/^Pick up where\? Chợ Bến Thành/).waitFor();
+  await p.button(/^Pick up where\? .*Chợ Bến Thành/).waitFor();
 });
 
 test('at 320 px: repeats and an eleventh message are named, a message that search missed is kept, and a faulty door is found', async () => {
@@ -199,7 +199,7 @@ test('at 320 px: repeats and an eleventh message are named, a message that searc
   await p.sees('Not ready yet: Stop 3 · Choose a place.');
   await expect.poll(async () => (await p.button(/^Stop 3 /).boundingBox()).y).toBeLessThan(100);
   await p.checkScreen('wizard-several-320');
-  await p.tap(/^Stop 3 .*Find it on the map$/);
+  await p.tap(/^Stop 3 .*Find it on the map/);
   await p.page
     .getByRole('dialog')
     .getByRole('button', { name: /284 Cống Quỳnh/ })

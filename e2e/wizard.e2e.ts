@@ -187,7 +187,7 @@ test('a shop order goes from Home to delivered on a tablet', async () => {
   await p.tap('Close');
   await p.tap('Continue');
   await p.tap(/Use my current location$/);
-  await p.button(/^Deliver where\? Chợ Bến Thành/).waitFor();
+  await p.button(/^Deliver where\? .*Chợ Bến Thành/).waitFor();
   await p.tap('Review');
   await radio(p, /Cash/).click();
   await p.sees('Goods total');

@@ -28,7 +28,7 @@ test('a cash delivery of two pasted messages goes from Home to searching, withou
   await screen.findByText('You can go on without a photo.');
   await tap('Continue');
   await tap(/Use my current location/);
-  await screen.findByLabelText(/^Pick up where\? Chợ Bến Thành/);
+  await screen.findByLabelText(/^Pick up where\? .*Chợ Bến Thành/);
   await tap('Deliver where?');
   await type(
     'Search for a place or address',

@@ -156,7 +156,7 @@ export function TransfersScreen(): ReactElement {
       scroll={false}
       title={t`Transfers`}
       top={chips}
-      right={<AddButton label={t`Record a transfer`} onPress={() => setRecording({})} />}
+      right={<AddButton label={t`Add a transfer`} onPress={() => setRecording({})} />}
     >
       {show ? (
         <Arrived status={show === 'unmatched' ? show : undefined} />

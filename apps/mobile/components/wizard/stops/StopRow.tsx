@@ -9,7 +9,7 @@ import { contactLine } from '@/components/shared/places/chosen-place';
 import { Badge } from '@/components/ui/Badge';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/format';
@@ -63,39 +63,39 @@ export function StopRow(props: Props): ReactElement {
       ? undefined
       : stopSchema(type, draft, slot).safeParse(stop).error?.issues[0];
   const isOutside = pin && areas && !isServed([pin], areas);
+  // In the order in which they are shown, so that voice control finds the row by them.
+  const shownWords = [title, ...details, pinTask, amount].filter(Boolean).join(', ');
 
   return (
     <>
-      <Tappable
-        aria-label={
-          isBlank
-            ? question
-            : `${question} ${[address, contact, directions, amount, pinTask].filter(Boolean).join(', ')}`
-        }
-        aria-expanded={isBlank || pinTask ? undefined : unfolded}
-        onPress={onPress}
-        style={styles.row}
-      >
+      <Row gap="md">
         {number !== undefined && <StopNumber number={number} />}
-        <Column grow gap="xxs">
-          <Text variant={isBlank ? 'strong' : 'body'} tone={isBlank ? 'tint' : 'text'}>
-            {isBlank ? question : title}
-          </Text>
-          {!isBlank && details.length > 0 && (
-            <Text variant="small" tone="muted">
-              {details.join(' · ')}
+        <Tappable
+          aria-label={isBlank ? question : `${question} ${shownWords}`}
+          aria-expanded={isBlank || pinTask ? undefined : unfolded}
+          onPress={onPress}
+          style={[styles.row, number !== undefined && styles.overNumber]}
+        >
+          <Column grow gap="xxs">
+            <Text variant={isBlank ? 'strong' : 'body'} tone={isBlank ? 'tint' : 'text'}>
+              {isBlank ? question : title}
             </Text>
-          )}
-          {pinTask && <Badge mood="warning" icon="map-outline" label={pinTask} />}
-        </Column>
-        {isBlank && <Icon name="search" size={20} tone="tint" />}
-        {!isBlank &&
-          (amount && !unfolded ? (
-            <Text variant="label">{amount}</Text>
-          ) : (
-            <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
-          ))}
-      </Tappable>
+            {!isBlank && details.length > 0 && (
+              <Text variant="small" tone="muted">
+                {details.join(' · ')}
+              </Text>
+            )}
+            {pinTask && <Badge mood="warning" icon="map-outline" label={pinTask} />}
+          </Column>
+          {isBlank && <Icon name="search" size={20} tone="tint" />}
+          {!isBlank &&
+            (amount && !unfolded ? (
+              <Text variant="label">{amount}</Text>
+            ) : (
+              <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
+            ))}
+        </Tappable>
+      </Row>
       <FieldError
         message={isOutside ? refusalText('outside_area', lang) : issue && describeIssue(issue, lang)}
       />
@@ -105,10 +105,13 @@ export function StopRow(props: Props): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   row: {
+    flex: 1,
     minHeight: theme.size.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.space.md,
     paddingVertical: theme.space.sm,
   },
+  // The number is no part of the button's name, yet a tap on it counts.
+  overNumber: { marginLeft: -theme.space.xl - theme.space.md, paddingLeft: theme.space.xl + theme.space.md },
 }));
