@@ -17,7 +17,11 @@ function project(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/native-mocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/testing/each-test.ts'],
     transform: { '\\.po$': '<rootDir>/testing/po-transformer.js' },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    // React's renderer is plain JavaScript, and by far the slowest file for Babel.
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/Renderer/implementations/',
+    ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
       // Its phone build needs the phone's XMLHttpRequest.

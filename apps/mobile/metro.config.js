@@ -15,7 +15,7 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
 });
 
 // Set by the web build, to what scripts/trim wrote. While developing, a new icon or message shows at once.
-const { TRIMMED_DIR } = process.env;
+const TRIMMED_DIR = process.env.TRIMMED_DIR;
 
 /** Metro resolves a name once for each importing folder. */
 function trimmedName(name, folder) {
